@@ -46,7 +46,17 @@ def _run_espeak(text: str, voice: str) -> bytes:
     # espeak-ng reads control characters as commands, and text after "[[" as phoneme codes.
     plain_text = "".join(" " if char < " " or char in "[]" else char for char in text)
     # The text goes through stdin, where it cannot be an option or appear in a process listing.
-    command = [_PROGRAM, "-v", voice, "-s", str(_WORDS_PER_MINUTE), "-b", "1", "--stdin", "--stdout"]
+    command = [
+        _PROGRAM,
+        "-v",
+        voice,
+        "-s",
+        str(_WORDS_PER_MINUTE),
+        "-b",
+        "1",
+        "--stdin",
+        "--stdout",
+    ]
     try:
         output = subprocess.run(
             command,
@@ -59,4 +69,6 @@ def _run_espeak(text: str, voice: str) -> bytes:
         with wave.open(io.BytesIO(output)) as reader:
             return encode_wav(reader.readframes(len(output)), reader.getframerate())
     except (OSError, EOFError, subprocess.SubprocessError, wave.Error) as error:
-        raise SynthesisEngineError(f"{_PROGRAM} voice={voice} raised {type(error).__name__}") from None
+        raise SynthesisEngineError(
+            f"{_PROGRAM} voice={voice} raised {type(error).__name__}"
+        ) from None
