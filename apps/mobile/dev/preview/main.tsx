@@ -1,0 +1,8 @@
+import { createRoot } from 'react-dom/client';
+
+import { App } from '../../src/App';
+import { createPreviewServices } from './services';
+
+const services = createPreviewServices(import.meta.env.API_URL);
+
+createRoot(document.getElementById('root')!).render(<App services={services} />);

@@ -1,0 +1,30 @@
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+}
+
+/* A phone draws no focus ring around a text field. */
+input:focus,
+textarea:focus {
+  outline: none;
+}
+
+#root:has(> .phone) {
+  align-items: center;
+  justify-content: center;
+  background: #05080a;
+}
+
+.phone {
+  width: 390px;
+  height: min(844px, 100vh - 48px);
+  border: 8px solid #26313a;
+  border-radius: 36px;
+}

@@ -1,0 +1,9 @@
+import { AppRegistry } from 'react-native';
+
+import { apiUrl, name } from './app.json';
+import { App } from './src/App';
+import { createPhoneServices } from './src/native/phone/services';
+
+const services = createPhoneServices(apiUrl);
+
+AppRegistry.registerComponent(name, () => () => <App services={services} />);

@@ -1,0 +1,35 @@
+import { assistant } from './assistant';
+import { auth } from './auth';
+import { billing } from './billing';
+import { calls } from './calls';
+import { common } from './common';
+import { components } from './components';
+import { dictation } from './dictation';
+import { files } from './files';
+import { healthcare } from './healthcare';
+import { history } from './history';
+import { messages } from './messages';
+import { organization } from './organization';
+import { rooms } from './rooms';
+import { settings } from './settings';
+import { translation } from './translation';
+import { voice } from './voice';
+
+export const en = {
+  assistant,
+  auth,
+  billing,
+  calls,
+  common,
+  components,
+  dictation,
+  files,
+  healthcare,
+  history,
+  messages,
+  organization,
+  rooms,
+  settings,
+  translation,
+  voice,
+};

@@ -1,0 +1,5 @@
+import type { calls as english } from '../en/calls';
+
+export const calls: typeof english = {
+  errors: {},
+};

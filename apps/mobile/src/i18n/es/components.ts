@@ -1,0 +1,5 @@
+import type { components as english } from '../en/components';
+
+export const components: typeof english = {
+  errors: {},
+};

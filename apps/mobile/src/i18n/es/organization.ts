@@ -1,0 +1,5 @@
+import type { organization as english } from '../en/organization';
+
+export const organization: typeof english = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type { rooms as english } from '../en/rooms';
+
+export const rooms: typeof english = {
+  errors: {},
+};

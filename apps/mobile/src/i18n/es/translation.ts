@@ -1,0 +1,5 @@
+import type { translation as english } from '../en/translation';
+
+export const translation: typeof english = {
+  errors: {},
+};

@@ -1,0 +1,8 @@
+export type PermissionName = 'microphone' | 'camera' | 'photos';
+export type PermissionStatus = 'granted' | 'denied';
+
+export interface Permissions {
+  /** Shows the system prompt only while the user has not decided. */
+  request(name: PermissionName): Promise<PermissionStatus>;
+  openSettings(): Promise<void>;
+}

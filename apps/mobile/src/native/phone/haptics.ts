@@ -1,0 +1,12 @@
+import { trigger } from 'react-native-haptic-feedback';
+
+import type { Haptics } from '../haptics';
+
+const FEEDBACK_TYPES = {
+  selection: 'selection',
+  impact: 'impactMedium',
+  success: 'notificationSuccess',
+  error: 'notificationError',
+} as const;
+
+export const phoneHaptics: Haptics = { trigger: effect => trigger(FEEDBACK_TYPES[effect]) };

@@ -1,0 +1,12 @@
+import { Linking } from 'react-native';
+
+import type { Links } from '../links';
+
+export const phoneLinks: Links = {
+  openUrl: url => Linking.openURL(url),
+  getInitialUrl: async () => (await Linking.getInitialURL()) ?? null,
+  subscribe(listener) {
+    const subscription = Linking.addEventListener('url', event => listener(event.url));
+    return () => subscription.remove();
+  },
+};

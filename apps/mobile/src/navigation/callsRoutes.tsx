@@ -1,0 +1,7 @@
+import type { FeatureRoutes } from './types';
+
+export type CallsParamList = Record<never, undefined>;
+
+export const callsRoutes: FeatureRoutes<CallsParamList> = {
+  screens: {},
+};

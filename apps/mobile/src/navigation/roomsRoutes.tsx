@@ -1,0 +1,9 @@
+import type { FeatureRoutes } from './types';
+
+export type RoomsParamList = {
+  Rooms: undefined;
+};
+
+export const roomsRoutes: FeatureRoutes<RoomsParamList> = {
+  screens: {},
+};

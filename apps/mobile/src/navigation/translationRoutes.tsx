@@ -1,0 +1,9 @@
+import type { FeatureRoutes } from './types';
+
+export type TranslationParamList = {
+  Text: undefined;
+};
+
+export const translationRoutes: FeatureRoutes<TranslationParamList> = {
+  screens: {},
+};

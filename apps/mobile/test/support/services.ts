@@ -1,0 +1,58 @@
+import type { KeyValueStorage } from '../../src/native/keyValueStorage';
+import type { AppServices } from '../../src/native/services';
+
+export function createMemoryStorage(): KeyValueStorage {
+  const items = new Map<string, string>();
+  return {
+    getItem: async key => items.get(key) ?? null,
+    setItem: async (key, value) => void items.set(key, value),
+    removeItem: async key => void items.delete(key),
+    getAllKeys: async () => [...items.keys()],
+  };
+}
+
+export function createFakeNetwork() {
+  const listeners = new Set<(isConnected: boolean) => void>();
+  let isConnected = true;
+  return {
+    subscribe(listener: (isConnected: boolean) => void) {
+      listeners.add(listener);
+      listener(isConnected);
+      return () => void listeners.delete(listener);
+    },
+    setConnected(value: boolean) {
+      isConnected = value;
+      listeners.forEach(listener => listener(value));
+    },
+  };
+}
+
+function createFakeClipboard() {
+  let content = '';
+  return {
+    getText: async () => content,
+    setText: async (text: string) => {
+      content = text;
+    },
+  };
+}
+
+export function createTestServices(overrides: Partial<AppServices> = {}): AppServices {
+  return {
+    apiUrl: 'http://127.0.0.1',
+    clipboard: createFakeClipboard(),
+    haptics: { trigger: jest.fn() },
+    keyValueStorage: createMemoryStorage(),
+    links: {
+      openUrl: jest.fn(async () => {}),
+      getInitialUrl: async () => null,
+      subscribe: () => () => {},
+    },
+    locale: { getLanguageTags: () => ['en-US'] },
+    network: createFakeNetwork(),
+    permissions: { request: async () => 'granted', openSettings: jest.fn(async () => {}) },
+    secureStorage: createMemoryStorage(),
+    sharing: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
+    ...overrides,
+  };
+}

@@ -1,0 +1,24 @@
+import babel from '@rolldown/plugin-babel';
+import react from '@vitejs/plugin-react';
+import { defineConfig } from 'vite';
+
+// React Native libraries ship their browser code in `.web.*` files.
+const extensions = ['.web.mjs', '.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
+const globals = { __DEV__: 'true', global: 'globalThis' };
+const apiUrl = process.env.API_URL ?? `http://127.0.0.1:${process.env.API_PORT ?? 8000}`;
+
+export default defineConfig({
+  root: 'dev/preview',
+  plugins: [react(), babel({ plugins: ['react-native-worklets/plugin'] })],
+  define: { ...globals, 'import.meta.env.API_URL': JSON.stringify(apiUrl) },
+  resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
+  optimizeDeps: {
+    rolldownOptions: {
+      resolve: { extensions },
+      moduleTypes: { '.js': 'jsx' },
+      transform: { define: globals },
+    },
+  },
+  server: { host: '127.0.0.1', port: Number(process.env.PREVIEW_PORT ?? 5173), strictPort: true },
+  clearScreen: false,
+});
