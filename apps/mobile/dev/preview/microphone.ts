@@ -24,29 +24,7 @@ registerProcessor('${PROCESSOR_NAME}', class extends AudioWorkletProcessor {
 });`;
 const PROCESSOR_URL = URL.createObjectURL(new Blob([PROCESSOR_SOURCE], { type: 'text/javascript' }));
 
-/** Unprocessed input, like the phone's voice recognition source. */
-function openInput(): Promise<MediaStream> {
-  return navigator.mediaDevices.getUserMedia({
-    audio: { echoCancellation: false, noiseSuppression: false, autoGainControl: false },
-  });
-}
-
-function closeInput(input: MediaStream): void {
-  input.getTracks().forEach((track) => track.stop());
-}
-
 export const previewMicrophone: Microphone = {
-  async requestPermission() {
-    const { state } = await navigator.permissions.query({ name: 'microphone' });
-    if (state === 'granted') return true;
-    try {
-      closeInput(await openInput());
-      return true;
-    } catch {
-      return false;
-    }
-  },
-
   async start({ onAudio, onInterrupted }) {
     const context = new AudioContext({ sampleRate: SAMPLE_RATE_HZ });
     await context.audioWorklet.addModule(PROCESSOR_URL);
@@ -57,12 +35,15 @@ export const previewMicrophone: Microphone = {
     });
     encoder.port.onmessage = ({ data }: MessageEvent<ArrayBuffer>) =>
       onAudio(base64.encode(new Uint8Array(data)));
-    const input = await openInput();
+    // Unprocessed input, like the phone's voice recognition source.
+    const input = await navigator.mediaDevices.getUserMedia({
+      audio: { echoCancellation: false, noiseSuppression: false, autoGainControl: false },
+    });
     input.getTracks().forEach((track) => track.addEventListener('ended', onInterrupted));
     context.createMediaStreamSource(input).connect(encoder);
     return {
       async stop() {
-        closeInput(input);
+        input.getTracks().forEach((track) => track.stop());
         await context.close();
         encoder.port.close();
       },

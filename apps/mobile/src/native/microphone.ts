@@ -14,8 +14,6 @@ export interface Recording {
 }
 
 export interface Microphone {
-  /** Shows the system prompt if the user has not decided yet. Resolves to whether access is granted. */
-  requestPermission(): Promise<boolean>;
   /** Rejects when the input device cannot be opened. Only one recording may be open at a time. */
   start(listener: RecordingListener): Promise<Recording>;
 }

@@ -1,13 +1,9 @@
-import { AppState, Platform } from 'react-native';
+import { AppState } from 'react-native';
 import { AudioManager } from 'react-native-audio-api';
 import AudioRecord from 'react-native-audio-record';
-import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 
 import { SAMPLE_RATE_HZ, type Microphone } from '../microphone';
 import { activateAudioSession } from './audioSession';
-
-const PERMISSION =
-  Platform.OS === 'ios' ? PERMISSIONS.IOS.MICROPHONE : PERMISSIONS.ANDROID.RECORD_AUDIO;
 
 /** Returns the function that removes the listeners. */
 function observeInterruptions(onInterrupted: () => void): () => void {
@@ -29,10 +25,6 @@ function observeInterruptions(onInterrupted: () => void): () => void {
 
 /** Depends on patches/react-native-audio-record+0.2.2.patch, which keeps the audio off the disk. */
 export const phoneMicrophone: Microphone = {
-  async requestPermission() {
-    return (await request(PERMISSION)) === RESULTS.GRANTED;
-  },
-
   async start({ onAudio, onInterrupted }) {
     await activateAudioSession();
     AudioRecord.init({ sampleRate: SAMPLE_RATE_HZ, channels: 1, bitsPerSample: 16 });
