@@ -22,7 +22,9 @@ registerProcessor('${PROCESSOR_NAME}', class extends AudioWorkletProcessor {
     return true;
   }
 });`;
-const PROCESSOR_URL = URL.createObjectURL(new Blob([PROCESSOR_SOURCE], { type: 'text/javascript' }));
+const PROCESSOR_URL = URL.createObjectURL(
+  new Blob([PROCESSOR_SOURCE], { type: 'text/javascript' })
+);
 
 export const previewMicrophone: Microphone = {
   async start({ onAudio, onInterrupted }) {
@@ -39,11 +41,11 @@ export const previewMicrophone: Microphone = {
     const input = await navigator.mediaDevices.getUserMedia({
       audio: { echoCancellation: false, noiseSuppression: false, autoGainControl: false },
     });
-    input.getTracks().forEach((track) => track.addEventListener('ended', onInterrupted));
+    input.getTracks().forEach(track => track.addEventListener('ended', onInterrupted));
     context.createMediaStreamSource(input).connect(encoder);
     return {
       async stop() {
-        input.getTracks().forEach((track) => track.stop());
+        input.getTracks().forEach(track => track.stop());
         await context.close();
         encoder.port.close();
       },

@@ -8,6 +8,9 @@ import {
   previewPermissions,
   previewSharing,
 } from './device';
+import { previewKeepAwake } from './keepAwake';
+import { previewMicrophone } from './microphone';
+import { previewSpeechOutput } from './speechOutput';
 import { createPreviewStorage } from './storage';
 
 export function createPreviewServices(apiUrl: string): AppServices {
@@ -15,12 +18,15 @@ export function createPreviewServices(apiUrl: string): AppServices {
     apiUrl,
     clipboard: previewClipboard,
     haptics: previewHaptics,
+    keepAwake: previewKeepAwake,
     keyValueStorage: createPreviewStorage('storage:'),
     links: previewLinks,
     locale: previewLocale,
+    microphone: previewMicrophone,
     network: previewNetwork,
     permissions: previewPermissions,
     secureStorage: createPreviewStorage('keychain:'),
     sharing: previewSharing,
+    speechOutput: previewSpeechOutput,
   };
 }

@@ -28,10 +28,10 @@ function isNoveltyVoice(voice: DeviceVoice): boolean {
 export function selectVoice(
   voices: readonly DeviceVoice[],
   lang: string,
-  { offlineOnly }: { offlineOnly: boolean },
+  { offlineOnly }: { offlineOnly: boolean }
 ): DeviceVoice | undefined {
   return voices
-    .filter((voice) => canSpeak(voice, lang) && !isNoveltyVoice(voice))
-    .filter((voice) => !(offlineOnly && voice.requiresNetwork))
+    .filter(voice => canSpeak(voice, lang) && !isNoveltyVoice(voice))
+    .filter(voice => !(offlineOnly && voice.requiresNetwork))
     .sort((first, second) => scoreVoice(second, lang) - scoreVoice(first, lang))[0];
 }

@@ -28,7 +28,7 @@ describe('the installed @mhpdev/react-native-speech', () => {
     const path = 'android/src/main/java/com/speech/RNSpeechModule.kt';
 
     expect(readPackageFile('@mhpdev/react-native-speech', path)).toContain(
-      'putBoolean("requiresNetwork", voice.isNetworkConnectionRequired)',
+      'putBoolean("requiresNetwork", voice.isNetworkConnectionRequired)'
     );
   });
 });

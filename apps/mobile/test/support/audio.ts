@@ -35,7 +35,7 @@ export function createFakeSpeechOutput(voices: DeviceVoice[] = []) {
   const speechOutput = {
     getVoices: async () => voices,
     speak: jest.fn((_text: string, _voice: DeviceVoice, signal: AbortSignal) =>
-      waitUntilFinished(signal),
+      waitUntilFinished(signal)
     ),
     playWav: jest.fn((_wav: ArrayBuffer, signal: AbortSignal) => waitUntilFinished(signal)),
   } satisfies SpeechOutput;

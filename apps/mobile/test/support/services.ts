@@ -1,5 +1,6 @@
 import type { KeyValueStorage } from '../../src/native/keyValueStorage';
 import type { AppServices } from '../../src/native/services';
+import { createFakeMicrophone, createFakeSpeechOutput } from './audio';
 
 export function createMemoryStorage(): KeyValueStorage {
   const items = new Map<string, string>();
@@ -42,6 +43,7 @@ export function createTestServices(overrides: Partial<AppServices> = {}): AppSer
     apiUrl: 'http://127.0.0.1',
     clipboard: createFakeClipboard(),
     haptics: { trigger: jest.fn() },
+    keepAwake: { setEnabled: jest.fn() },
     keyValueStorage: createMemoryStorage(),
     links: {
       openUrl: jest.fn(async () => {}),
@@ -49,10 +51,12 @@ export function createTestServices(overrides: Partial<AppServices> = {}): AppSer
       subscribe: () => () => {},
     },
     locale: { getLanguageTags: () => ['en-US'] },
+    microphone: createFakeMicrophone(),
     network: createFakeNetwork(),
     permissions: { request: async () => 'granted', openSettings: jest.fn(async () => {}) },
     secureStorage: createMemoryStorage(),
     sharing: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
+    speechOutput: createFakeSpeechOutput(),
     ...overrides,
   };
 }

@@ -13,7 +13,7 @@ function observeInterruptions(onInterrupted: () => void): () => void {
     if (type === 'began') onInterrupted();
   });
   // Both platforms stop delivering microphone audio to a background app.
-  const appStateSubscription = AppState.addEventListener('change', (state) => {
+  const appStateSubscription = AppState.addEventListener('change', state => {
     if (state === 'background') onInterrupted();
   });
   return () => {

@@ -3,13 +3,16 @@ import 'react-native-get-random-values';
 import type { AppServices } from '../services';
 import { phoneClipboard } from './clipboard';
 import { phoneHaptics } from './haptics';
+import { phoneKeepAwake } from './keepAwake';
 import { phoneKeyValueStorage } from './keyValueStorage';
 import { phoneLinks } from './links';
 import { phoneLocale } from './locale';
+import { phoneMicrophone } from './microphone';
 import { phoneNetwork } from './network';
 import { phonePermissions } from './permissions';
 import { phoneSecureStorage } from './secureStorage';
 import { deleteSharedFiles, phoneSharing } from './sharing';
+import { phoneSpeechOutput } from './speechOutput';
 
 export function createPhoneServices(apiUrl: string): AppServices {
   deleteSharedFiles();
@@ -17,12 +20,15 @@ export function createPhoneServices(apiUrl: string): AppServices {
     apiUrl,
     clipboard: phoneClipboard,
     haptics: phoneHaptics,
+    keepAwake: phoneKeepAwake,
     keyValueStorage: phoneKeyValueStorage,
     links: phoneLinks,
     locale: phoneLocale,
+    microphone: phoneMicrophone,
     network: phoneNetwork,
     permissions: phonePermissions,
     secureStorage: phoneSecureStorage,
     sharing: phoneSharing,
+    speechOutput: phoneSpeechOutput,
   };
 }

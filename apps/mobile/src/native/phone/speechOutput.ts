@@ -14,8 +14,8 @@ export const phoneSpeechOutput: SpeechOutput = {
   async getVoices() {
     const voices: PatchedVoiceProps[] = await Speech.getAvailableVoices();
     return voices
-      .filter((voice) => !voice.requiresDownload)
-      .map((voice) => ({
+      .filter(voice => !voice.requiresDownload)
+      .map(voice => ({
         id: voice.identifier,
         language: voice.language,
         requiresNetwork: voice.requiresNetwork ?? false,
@@ -39,10 +39,10 @@ export const phoneSpeechOutput: SpeechOutput = {
         Speech.onStopped(handleEnd),
         Speech.onError(({ id }) => {
           if (id === utteranceId) reject(new Error(`Voice ${voice.id} failed to speak`));
-        }),
+        })
       );
       signal.addEventListener('abort', () => Speech.stop().then(resolve, reject));
-    }).finally(() => subscriptions.forEach((subscription) => subscription.remove()));
+    }).finally(() => subscriptions.forEach(subscription => subscription.remove()));
   },
 
   async playWav(wav, signal) {
@@ -53,7 +53,7 @@ export const phoneSpeechOutput: SpeechOutput = {
       source.buffer = await context.decodeAudioData(wav);
       if (signal.aborted) return;
       source.connect(context.destination);
-      await new Promise<void>((resolve) => {
+      await new Promise<void>(resolve => {
         source.onEnded = () => resolve();
         signal.addEventListener('abort', () => resolve());
         source.start();
