@@ -1,5 +1,26 @@
 import type { components as english } from '../en/components';
 
 export const components: typeof english = {
+  clearSearch: 'Borrar búsqueda',
+  errorTitle: 'No se pudo cargar',
+  errorMessage: 'Revisa tu conexión e inténtalo de nuevo.',
+  offlineTitle: 'Sin conexión',
+  offlineMessage: 'Se cargará cuando vuelvas a tener conexión.',
+  showSomeone: 'Mostrar a pantalla completa',
+  flipText: 'Girar hacia la otra persona',
+  permission: {
+    microphone: {
+      title: 'Tolka no puede oírte',
+      message: 'Permite el micrófono en Ajustes. Tolka solo escucha cuando se lo pides.',
+    },
+    camera: {
+      title: 'Tolka no puede usar la cámara',
+      message: 'Permite la cámara en Ajustes. Tolka solo la usa mientras ves la imagen.',
+    },
+    photos: {
+      title: 'Tolka no puede abrir tus fotos',
+      message: 'Permite las fotos en Ajustes. Tolka solo lee la foto que elijas.',
+    },
+  },
   errors: {},
 };

@@ -1,0 +1,37 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, ErrorState, SkeletonList } from '../design';
+
+interface QueryStateProps<Data> {
+  query: Pick<UseQueryResult<Data, unknown>, 'isError' | 'isPaused' | 'isFetching'> & {
+    data: Data | undefined;
+    refetch: () => unknown;
+  };
+  skeleton?: ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders the query's data when it has any, even stale; otherwise its offline, error or loading state. */
+export function QueryState<Data>({ query, skeleton, children }: QueryStateProps<Data>) {
+  const { t } = useTranslation();
+  if (query.data !== undefined) {
+    return children(query.data);
+  }
+  if (query.isPaused) {
+    return (
+      <EmptyState
+        icon={WifiOff}
+        tone="warning"
+        title={t('components.offlineTitle')}
+        message={t('components.offlineMessage')}
+      />
+    );
+  }
+  if (query.isError && !query.isFetching) {
+    return <ErrorState onRetry={() => query.refetch()} />;
+  }
+  return skeleton ?? <SkeletonList />;
+}

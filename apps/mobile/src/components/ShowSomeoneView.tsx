@@ -1,0 +1,90 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles, IconButton, Row, spacing, Text } from '../design';
+
+interface ShowSomeoneViewProps {
+  visible: boolean;
+  text: string;
+  language?: string;
+  /** Shown small beneath `text`, so that the phone's owner knows what it says. */
+  sourceText?: string;
+  actions?: ReactNode;
+  onClose: () => void;
+}
+
+function getFontSize(characterCount: number): number {
+  if (characterCount <= 24) {
+    return 48;
+  }
+  return characterCount <= 120 ? 38 : 28;
+}
+
+export function ShowSomeoneView({
+  visible,
+  text,
+  language,
+  sourceText,
+  actions,
+  onClose,
+}: ShowSomeoneViewProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [isFlipped, setIsFlipped] = useState(false);
+  const fontSize = getFontSize(text.length);
+
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      visible={visible}
+      onRequestClose={onClose}
+      aria-label={t('components.showSomeone')}
+    >
+      <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+        <ScrollView style={isFlipped && styles.flipped} contentContainerStyle={styles.content}>
+          <Text
+            variant="title"
+            language={language}
+            maxFontSizeMultiplier={1.2}
+            style={{ fontSize, lineHeight: fontSize * 1.22 }}
+          >
+            {text}
+          </Text>
+          {sourceText ? <Text color="textSecondary">{sourceText}</Text> : null}
+        </ScrollView>
+        <Row justify="space-between" style={styles.controls}>
+          <IconButton
+            icon={RotateCw}
+            variant="tonal"
+            size={56}
+            label={t('components.flipText')}
+            onPress={() => setIsFlipped(!isFlipped)}
+          />
+          {actions}
+          <IconButton
+            icon={X}
+            variant="tonal"
+            size={56}
+            label={t('common.close')}
+            onPress={onClose}
+          />
+        </Row>
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  flipped: { transform: [{ rotate: '180deg' }] },
+  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, padding: spacing.xl },
+  controls: { padding: spacing.gutter },
+}));

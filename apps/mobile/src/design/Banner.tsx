@@ -1,0 +1,69 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { View } from 'react-native';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { createStyles, useTheme } from './theme';
+import { radius, sizes, spacing, tones, type Tone } from './tokens';
+import { Touchable } from './Touchable';
+
+interface BannerProps {
+  message: string;
+  icon?: LucideIcon;
+  tone?: Tone;
+  action?: { label: string; onPress: () => void };
+  /** Spans the screen under its header instead of sitting in the content as a rounded notice. */
+  fullWidth?: boolean;
+}
+
+export function Banner({
+  message,
+  icon,
+  tone = 'warning',
+  action,
+  fullWidth = false,
+}: BannerProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { foreground, background } = tones[tone];
+  return (
+    <View
+      style={[
+        styles.banner,
+        fullWidth ? styles.fullWidth : styles.inline,
+        { backgroundColor: colors[background] },
+      ]}
+    >
+      {icon && <Icon icon={icon} color={foreground} size={sizes.smallIcon} />}
+      <Text
+        role="alert"
+        aria-live="polite"
+        variant="metaStrong"
+        color={foreground}
+        style={styles.message}
+      >
+        {message}
+      </Text>
+      {action && (
+        <Touchable onPress={() => action.onPress()} style={styles.action}>
+          <Text variant="metaStrong" color="text" align="right">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  banner: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fullWidth: { marginBottom: spacing.sm, paddingHorizontal: spacing.gutter },
+  inline: { paddingHorizontal: spacing.md, borderRadius: radius.control },
+  message: { flex: 1, paddingVertical: 10 },
+  action: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    maxWidth: '40%',
+    justifyContent: 'center',
+  },
+}));

@@ -1,0 +1,98 @@
+import { createContext, useCallback, useContext, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView } from 'react-native';
+import { Dialog, Portal } from 'react-native-paper';
+
+import { Button } from './Button';
+import { Text } from './Text';
+import { createStyles } from './theme';
+import { radius, spacing } from './tokens';
+
+export interface ConfirmOptions {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+}
+
+type Confirm = (options: ConfirmOptions) => Promise<boolean>;
+
+interface ConfirmRequest extends ConfirmOptions {
+  resolve: (isConfirmed: boolean) => void;
+}
+
+const ConfirmContext = createContext<Confirm | null>(null);
+
+/** Returns a function that shows a dialog and resolves to whether the user confirmed. */
+export function useConfirm(): Confirm {
+  const confirm = useContext(ConfirmContext);
+  if (!confirm) {
+    throw new Error('useConfirm requires a DesignProvider ancestor');
+  }
+  return confirm;
+}
+
+export function ConfirmProvider({ children }: { children: ReactNode }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [requests, setRequests] = useState<ConfirmRequest[]>([]);
+  const request = requests[0];
+
+  const confirm = useCallback<Confirm>(options => {
+    Keyboard.dismiss();
+    return new Promise(resolve => setRequests(queue => [...queue, { ...options, resolve }]));
+  }, []);
+
+  function resolveRequest(isConfirmed: boolean) {
+    request?.resolve(isConfirmed);
+    setRequests(queue => queue.filter(queued => queued !== request));
+  }
+
+  return (
+    <ConfirmContext value={confirm}>
+      {children}
+      {request && (
+        <Portal>
+          <Dialog visible onDismiss={() => resolveRequest(false)} style={styles.dialog}>
+            <ScrollView
+              role="alertdialog"
+              aria-label={request.title}
+              style={styles.scroll}
+              contentContainerStyle={styles.content}
+            >
+              <Text role="heading" variant="header">
+                {request.title}
+              </Text>
+              {request.message ? <Text color="textSecondary">{request.message}</Text> : null}
+              <Button
+                variant={request.destructive ? 'danger' : 'primary'}
+                label={request.confirmLabel}
+                onPress={() => resolveRequest(true)}
+                style={styles.confirmButton}
+              />
+              <Button
+                variant="outline"
+                label={request.cancelLabel ?? t('common.cancel')}
+                onPress={() => resolveRequest(false)}
+              />
+            </ScrollView>
+          </Dialog>
+        </Portal>
+      )}
+    </ConfirmContext>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  dialog: {
+    maxHeight: '85%',
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  scroll: { marginTop: 0 },
+  content: { gap: spacing.sm, padding: spacing.xl },
+  confirmButton: { marginTop: spacing.md },
+}));

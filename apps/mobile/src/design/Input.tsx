@@ -1,0 +1,33 @@
+import type { Ref } from 'react';
+import { TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
+
+import { getDirectionStyle } from './textDirection';
+import { createStyles, useTheme } from './theme';
+import { typography, type TextVariant } from './tokens';
+
+export interface InputProps extends TextInputProps {
+  variant?: TextVariant;
+  /** BCP 47 tag of the content; sets the text direction. */
+  language?: string;
+  ref?: Ref<TextInputInstance>;
+}
+
+/** A themed `TextInput` with no frame, for use inside a panel or a composer. */
+export function Input({ variant = 'body', language, style, ...props }: InputProps) {
+  const styles = useStyles();
+  const { colors, isDark } = useTheme();
+  return (
+    <TextInput
+      placeholderTextColor={colors.textTertiary}
+      cursorColor={colors.primary}
+      keyboardAppearance={isDark ? 'dark' : 'light'}
+      textAlignVertical={props.multiline ? 'top' : 'center'}
+      style={[typography[variant], styles.input, getDirectionStyle(language), style]}
+      {...props}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  input: { minWidth: 0, padding: 0, color: colors.text, outlineStyle: 'solid', outlineWidth: 0 },
+}));

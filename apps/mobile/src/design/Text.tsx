@@ -1,0 +1,53 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { getDirectionStyle } from './textDirection';
+import { useTheme } from './theme';
+import { fonts, typography, type ColorName, type TextVariant } from './tokens';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+  /** BCP 47 tag of the content. Sets the text direction and the screen reader's voice. */
+  language?: string;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  language,
+  style,
+  ...props
+}: TextProps) {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      accessibilityLanguage={language}
+      style={[
+        typography[variant],
+        { color: colors[color] },
+        getDirectionStyle(language),
+        align && { textAlign: align },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+interface SpanProps extends NativeTextProps {
+  color?: ColorName;
+  font?: keyof typeof fonts;
+}
+
+/** An inline run inside `Text`. It inherits every attribute that it does not set. */
+export function Span({ color, font, style, ...props }: SpanProps) {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      style={[color && { color: colors[color] }, font && { fontFamily: fonts[font] }, style]}
+      {...props}
+    />
+  );
+}

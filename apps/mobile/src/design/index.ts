@@ -1,0 +1,42 @@
+export { Avatar } from './Avatar';
+export { Badge } from './Badge';
+export { Banner } from './Banner';
+export { Button } from './Button';
+export { Chip } from './Chip';
+export { useConfirm } from './ConfirmProvider';
+export { DesignProvider } from './DesignProvider';
+export { EmptyState, ErrorState } from './EmptyState';
+export { Header } from './Header';
+export { Icon, IconTile } from './Icon';
+export { IconButton } from './IconButton';
+export { Input } from './Input';
+export { ListGroup } from './ListGroup';
+export { ListRow } from './ListRow';
+export { Panel } from './Panel';
+export { ProgressBar } from './ProgressBar';
+export { Row } from './Row';
+export { Screen, ScreenBannerContext } from './Screen';
+export { SearchField } from './SearchField';
+export { SectionLabel } from './SectionLabel';
+export { Sheet } from './Sheet';
+export { Skeleton, SkeletonList } from './Skeleton';
+export { StatusPill } from './StatusPill';
+export { SwitchRow } from './SwitchRow';
+export { TalkOrb } from './TalkOrb';
+export { Span, Text } from './Text';
+export { TextField } from './TextField';
+export { createStyles, useTheme, type Theme, type ThemePreference } from './theme';
+export { useToast } from './ToastProvider';
+export {
+  fonts,
+  motion,
+  radius,
+  sizes,
+  spacing,
+  tones,
+  typography,
+  type ColorName,
+  type TextVariant,
+  type Tone,
+} from './tokens';
+export { Touchable } from './Touchable';
