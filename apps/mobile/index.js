@@ -1,6 +1,7 @@
 import { AppRegistry } from 'react-native';
 
-import { apiUrl, name } from './app.json';
+import { name } from './app.json';
+import { apiUrl } from './release/config.json';
 import { App } from './src/App';
 import { createPhoneServices } from './src/native/phone/services';
 
