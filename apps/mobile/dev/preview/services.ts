@@ -16,6 +16,7 @@ import { createPreviewStorage } from './storage';
 export function createPreviewServices(apiUrl: string): AppServices {
   return {
     apiUrl,
+    tatoebaUrl: `${window.location.origin}/tatoeba`,
     clipboard: previewClipboard,
     haptics: previewHaptics,
     keepAwake: previewKeepAwake,

@@ -16,6 +16,7 @@ import type { SpeechOutput } from './speechOutput';
 /** Everything that the app needs from outside JavaScript. Each entry point builds its own. */
 export interface AppServices {
   apiUrl: string;
+  tatoebaUrl: string;
   clipboard: Clipboard;
   haptics: Haptics;
   keepAwake: KeepAwake;

@@ -41,6 +41,7 @@ function createFakeClipboard() {
 export function createTestServices(overrides: Partial<AppServices> = {}): AppServices {
   return {
     apiUrl: 'http://127.0.0.1',
+    tatoebaUrl: 'http://127.0.0.1:0',
     clipboard: createFakeClipboard(),
     haptics: { trigger: jest.fn() },
     keepAwake: { setEnabled: jest.fn() },

@@ -18,6 +18,7 @@ export function createPhoneServices(apiUrl: string): AppServices {
   deleteSharedFiles();
   return {
     apiUrl,
+    tatoebaUrl: 'https://tatoeba.org',
     clipboard: phoneClipboard,
     haptics: phoneHaptics,
     keepAwake: phoneKeepAwake,
