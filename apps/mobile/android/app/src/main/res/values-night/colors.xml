@@ -1,0 +1,3 @@
+<resources>
+    <color name="background">#101418</color>
+</resources>
