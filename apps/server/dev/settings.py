@@ -1,0 +1,42 @@
+"""Local defaults. The keys here are public, so they protect nothing."""
+
+import os
+from base64 import b64encode
+from pathlib import Path
+
+from tolka.core.settings import Settings
+
+SERVER_DIRECTORY = Path(__file__).parent.parent
+DATABASE_URL = os.environ.get("DATABASE_URL", "postgresql://localhost/tolka_dev")
+REDIS_URL = os.environ.get("REDIS_URL", "redis://localhost")
+API_HOST = os.environ.get("API_HOST", "127.0.0.1")
+API_PORT = int(os.environ.get("API_PORT", "8000"))
+PREVIEW_PORT = int(os.environ.get("PREVIEW_PORT", "5173"))
+
+
+def get_default_environment(smtp_port: int) -> dict[str, str]:
+    """Returns the variables that a deployment would set. The real environment overrides them."""
+    hosts = ("localhost", "127.0.0.1")
+    origins = [f'"http://{host}:{port}"' for host in hosts for port in (PREVIEW_PORT, API_PORT)]
+    return {
+        "DATABASE_URL": DATABASE_URL,
+        "DATABASE_POOL_SIZE": "5",
+        "REDIS_URL": REDIS_URL,
+        "REDIS_PREFIX": DATABASE_URL.rpartition("/")[2],
+        "PUBLIC_URL": os.environ.get("API_URL", f"http://localhost:{API_PORT}"),
+        "ALLOWED_ORIGINS": f"[{','.join(origins)}]",
+        "SECRET_KEY": "development-only-secret-key-0123456789",
+        "MASTER_KEYS__1": b64encode(b"development-only-master-key-0123").decode(),
+        "AUTH__SIGN_IN_RATE_LIMIT_PER_ADDRESS": "1000/minute",
+        "MAIL__HOST": "127.0.0.1",
+        "MAIL__PORT": str(smtp_port),
+        "MAIL__SECURITY": "none",
+        "MAIL__SENDER": "Tolka <no-reply@tolka.test>",
+    }
+
+
+def load_dev_settings(smtp_port: int) -> Settings:
+    """Exports the defaults, so that child processes get the same settings."""
+    for name, value in get_default_environment(smtp_port).items():
+        os.environ.setdefault(name, value)
+    return Settings()

@@ -1,0 +1,27 @@
+from fastapi import APIRouter
+
+from tolka.accounts.schemas import Account, ProfileUpdate
+from tolka.auth.dependencies import CurrentUser
+from tolka.billing.schemas import SubscriptionView
+from tolka.billing.subscriptions import get_subscription
+from tolka.context import Context, DbSession
+
+router = APIRouter(tags=["accounts"])
+
+
+@router.get("/me")
+async def get_account(db_session: DbSession, context: Context, user: CurrentUser) -> Account:
+    subscription = await get_subscription(db_session, context, user)
+    return Account(
+        **user.model_dump(),
+        subscription=SubscriptionView.from_subscription(subscription) if subscription else None,
+    )
+
+
+@router.patch("/me")
+async def update_profile(
+    db_session: DbSession, context: Context, user: CurrentUser, body: ProfileUpdate
+) -> Account:
+    user.sqlmodel_update(body.model_dump(exclude_none=True, by_alias=False))
+    db_session.add(user)
+    return await get_account(db_session, context, user)

@@ -1,0 +1,21 @@
+from datetime import datetime
+from uuid import UUID
+
+from tolka.billing.schemas import SubscriptionView
+from tolka.core.schemas import ApiModel, DisplayName, LanguageTag
+from tolka.models.user import AccountType
+
+
+class Account(ApiModel):
+    id: UUID
+    email: str
+    display_name: str
+    language: str
+    account_type: AccountType
+    created_at: datetime
+    subscription: SubscriptionView | None
+
+
+class ProfileUpdate(ApiModel):
+    display_name: DisplayName | None = None
+    language: LanguageTag | None = None

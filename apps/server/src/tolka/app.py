@@ -1,0 +1,74 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+import socketio
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from tolka.accounts.router import router as accounts_router
+from tolka.auth.router import router as auth_router
+from tolka.billing.router import router as billing_router
+from tolka.context import AppContext
+from tolka.core.error_handlers import add_error_handlers
+from tolka.core.errors import (
+    InvalidRequestError,
+    RateLimitedError,
+    UnauthorizedError,
+    UnavailableError,
+    declare_errors,
+)
+from tolka.core.settings import Settings
+from tolka.providers import Providers
+from tolka.realtime.event_table import EventTable
+from tolka.realtime.gateway import SocketGateway
+from tolka.sessions.router import router as sessions_router
+
+ROUTERS = [
+    accounts_router,
+    auth_router,
+    billing_router,
+    sessions_router,
+]
+EVENT_TABLES: list[EventTable] = []
+
+
+@asynccontextmanager
+async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    context: AppContext = app.state.context
+    yield
+    await context.sockets.server.shutdown()
+    await context.close()
+
+
+def create_api() -> FastAPI:
+    """Builds the routes alone, which is all that the OpenAPI file needs."""
+    api = FastAPI(
+        title="Tolka",
+        version="1",
+        lifespan=manage_lifespan,
+        # The interactive pages load their scripts from a third party.
+        docs=None,
+        generate_unique_id_function=lambda route: route.name,
+        responses=declare_errors(
+            UnauthorizedError, InvalidRequestError, RateLimitedError, UnavailableError
+        ),
+    )
+    add_error_handlers(api)
+    for router in ROUTERS:
+        api.include_router(router)
+    return api
+
+
+def create_app(settings: Settings, providers: Providers) -> FastAPI:
+    context = AppContext(settings, providers, serves_sockets=True)
+    app = create_api()
+    app.state.context = context
+    SocketGateway(context, EVENT_TABLES)
+    app.router.add_websocket_route("/socket.io/", socketio.ASGIApp(context.sockets.server))
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origins=settings.allowed_origins,
+        allow_methods=["*"],
+        allow_headers=["*"],
+    )
+    return app

@@ -1,0 +1,102 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from tolka.auth.codes import hash_email
+from tolka.billing.errors import InsufficientTokensError, PlanRequiredError, TrialUsedError
+from tolka.billing.ledger import change_balance, expire_period_tokens
+from tolka.context import AppContext
+from tolka.models.billing import (
+    BalanceType,
+    LedgerReason,
+    Plan,
+    Subscription,
+    SubscriptionStatus,
+    TrialClaim,
+)
+from tolka.models.user import User
+
+ANALYTICS_PLANS = frozenset({Plan.TRIAL, Plan.PRO, Plan.ENTERPRISE})
+
+
+async def lock_subscription(
+    db_session: AsyncSession, owner_id: UUID, now: datetime
+) -> Subscription | None:
+    """Also applies the end of the period, so that expiry does not depend on the worker."""
+    await db_session.flush()
+    subscription = await db_session.get(
+        Subscription, owner_id, with_for_update=True, populate_existing=True
+    )
+    if subscription is not None and subscription.period_end <= now:
+        subscription.status = SubscriptionStatus.EXPIRED
+        expire_period_tokens(db_session, subscription, now)
+    return subscription
+
+
+async def get_subscription(
+    db_session: AsyncSession, context: AppContext, user: User
+) -> Subscription | None:
+    """Returns the subscription that pays for `user`. `db_session` must be a transaction."""
+    now = context.get_time()
+    subscription = await db_session.get(Subscription, await get_payer_id(db_session, context, user))
+    if subscription is not None and subscription.period_end <= now:
+        return await lock_subscription(db_session, subscription.user_id, now)
+    return subscription
+
+
+async def get_payer_id(db_session: AsyncSession, context: AppContext, user: User) -> UUID:
+    return user.id
+
+
+def require_balance(subscription: Subscription | None, token_count: int) -> Subscription:
+    if subscription is None or subscription.status == SubscriptionStatus.EXPIRED:
+        raise PlanRequiredError
+    if subscription.total_tokens < token_count:
+        raise InsufficientTokensError(
+            f"The estimate is {token_count} tokens and the balance is {subscription.total_tokens}."
+        )
+    return subscription
+
+
+def includes_analytics(subscription: Subscription | None) -> bool:
+    return (
+        subscription is not None
+        and subscription.status != SubscriptionStatus.EXPIRED
+        and subscription.plan in ANALYTICS_PLANS
+    )
+
+
+async def is_trial_available(db_session: AsyncSession, context: AppContext, user: User) -> bool:
+    return (
+        await db_session.get(Subscription, user.id) is None
+        and await db_session.get(TrialClaim, hash_email(context, user.email)) is None
+    )
+
+
+async def start_trial(
+    db_session: AsyncSession, context: AppContext, user: User, intended_plan: Plan
+) -> Subscription:
+    claim = await db_session.exec(
+        insert(TrialClaim)
+        .values(email_hash=hash_email(context, user.email))
+        .on_conflict_do_nothing()
+    )
+    if claim.rowcount == 0 or await db_session.get(Subscription, user.id) is not None:
+        raise TrialUsedError
+    settings = context.settings.billing
+    now = context.get_time()
+    subscription = Subscription(
+        user_id=user.id,
+        plan=Plan.TRIAL,
+        intended_plan=intended_plan,
+        status=SubscriptionStatus.TRIALING,
+        period_end=now + settings.trial_duration,
+        storage_quota_mb=settings.trial_storage_quota_mb,
+    )
+    db_session.add(subscription)
+    change_balance(
+        db_session, subscription, BalanceType.TRIAL, settings.trial_tokens, LedgerReason.GRANT, now
+    )
+    return subscription

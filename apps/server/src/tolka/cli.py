@@ -1,0 +1,26 @@
+"""The `tolka` command, for operators."""
+
+import asyncio
+from contextlib import suppress
+
+import typer
+
+from tolka.command_context import create_command_context
+from tolka.core.logging import configure_logging
+from tolka.worker import run_worker
+
+# Typer's own tracebacks print local variables, which can hold keys and content.
+app = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False)
+
+
+@app.callback()
+def prepare_command() -> None:
+    """Operate a Tolka server. Settings come from the environment."""
+    configure_logging()
+
+
+@app.command("worker")
+def start_worker() -> None:
+    """Run background jobs until interrupted."""
+    with suppress(asyncio.CancelledError):
+        asyncio.run(run_worker(create_command_context()))

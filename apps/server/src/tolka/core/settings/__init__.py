@@ -1,0 +1,31 @@
+"""Configuration from the environment. A nested field is set as `GROUP__FIELD`."""
+
+from pydantic import Field, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+from tolka.core.settings.auth import AuthSettings
+from tolka.core.settings.billing import BillingSettings
+from tolka.core.settings.mail import MailSettings
+
+
+class Settings(BaseSettings):
+    model_config = SettingsConfigDict(
+        env_file=".env", env_nested_delimiter="__", extra="ignore", hide_input_in_errors=True
+    )
+
+    database_url: str
+    database_pool_size: int = 10
+    redis_url: str
+    # Separates deployments that share one Redis database.
+    redis_prefix: str = "tolka"
+    # The address at which clients reach this API, such as https://api.example.org.
+    public_url: str
+    allowed_origins: list[str] = []
+    # Signs tokens, and keys the hashes of sign-in codes and email addresses.
+    secret_key: SecretStr = Field(min_length=32)
+    # Base64-encoded 32-byte keys by version. The highest version wraps new data keys.
+    master_keys: dict[int, SecretStr] = Field(min_length=1)
+
+    auth: AuthSettings = AuthSettings()
+    billing: BillingSettings = BillingSettings()
+    mail: MailSettings

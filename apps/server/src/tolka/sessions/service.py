@@ -1,0 +1,114 @@
+"""Writes the Sessions of every mode."""
+
+from collections.abc import Sequence
+from uuid import UUID, uuid4
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from tolka.context import AppContext
+from tolka.models.session import Segment, SessionMode, SessionStatus, TranslationSession
+from tolka.models.user import User
+from tolka.sessions.schemas import SegmentView
+
+MAX_TITLE_LENGTH = 120
+
+
+def get_segment_record_id(session_id: UUID, index: int) -> str:
+    return f"{session_id}:{index}"
+
+
+async def create_session(
+    db_session: AsyncSession,
+    context: AppContext,
+    user: User,
+    *,
+    mode: SessionMode,
+    source_lang: str,
+    target_lang: str,
+    status: SessionStatus,
+    session_id: UUID | None = None,
+    title: str | None = None,
+    engine: str | None = None,
+    segments: Sequence[SegmentView] = (),
+    tokens_used: int = 0,
+) -> TranslationSession:
+    session = TranslationSession(
+        id=session_id or uuid4(),
+        user_id=user.id,
+        mode=mode,
+        source_lang=source_lang,
+        target_lang=target_lang,
+        status=status,
+        phi=user.is_healthcare,
+        engine=engine,
+        tokens_used=tokens_used,
+        created_at=context.get_time(),
+    )
+    if title:
+        set_title(context, user, session, title)
+    # Updating the summary first lets a complete session be stored by one INSERT.
+    _update_summary(context, user, session, segments)
+    db_session.add(session)
+    await db_session.flush()
+    _add_segment_rows(db_session, context, user, session, segments)
+    return session
+
+
+async def append_segments(
+    db_session: AsyncSession,
+    context: AppContext,
+    user: User,
+    session: TranslationSession,
+    segments: Sequence[SegmentView],
+) -> None:
+    """`session` must be loaded in `db_session`. The next free index is its `segment_count`."""
+    _update_summary(context, user, session, segments)
+    _add_segment_rows(db_session, context, user, session, segments)
+
+
+async def finish_session(
+    db_session: AsyncSession,
+    context: AppContext,
+    session: TranslationSession,
+    *,
+    tokens_used: int,
+    status: SessionStatus = SessionStatus.DONE,
+) -> None:
+    session.status = status
+    session.tokens_used = tokens_used
+    db_session.add(session)
+
+
+def set_title(context: AppContext, user: User, session: TranslationSession, title: str) -> None:
+    single_line_title = " ".join(title.split())[:MAX_TITLE_LENGTH]
+    session.encrypted_title = context.get_cipher(user).encrypt_text(single_line_title, session.id)
+
+
+def _update_summary(
+    context: AppContext, user: User, session: TranslationSession, segments: Sequence[SegmentView]
+) -> None:
+    if segments and session.encrypted_title is None:
+        set_title(context, user, session, segments[0].source_text)
+    for segment in segments:
+        session.segment_count = max(session.segment_count, segment.index + 1)
+        session.duration_ms = max(session.duration_ms, segment.end_ms)
+
+
+def _add_segment_rows(
+    db_session: AsyncSession,
+    context: AppContext,
+    user: User,
+    session: TranslationSession,
+    segments: Sequence[SegmentView],
+) -> None:
+    cipher = context.get_cipher(user)
+    db_session.add_all(
+        Segment(
+            session_id=session.id,
+            index=segment.index,
+            encrypted_content=cipher.encrypt_text(
+                segment.model_dump_json(), get_segment_record_id(session.id, segment.index)
+            ),
+        )
+        for segment in segments
+    )

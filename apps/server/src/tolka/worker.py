@@ -1,0 +1,49 @@
+import json
+from dataclasses import replace
+from datetime import UTC
+
+from arq import Worker
+
+from tolka.auth.jobs import jobs as auth_jobs
+from tolka.billing.jobs import jobs as billing_jobs
+from tolka.context import AppContext
+from tolka.core.jobs import serialize_job
+
+JOB_TABLES = [
+    auth_jobs,
+    billing_jobs,
+]
+POLL_INTERVAL_SECONDS = 0.05
+
+
+def create_worker(context: AppContext, *, burst: bool = False) -> Worker:
+    """With `burst`, the worker runs the queued jobs and exits, and runs no scheduled job."""
+    # arq deduplicates scheduled runs by name across a whole Redis database.
+    cron_jobs = [
+        replace(job, name=f"{context.jobs.name}:{job.name}")
+        for table in JOB_TABLES
+        for job in table.cron_jobs
+    ]
+    return Worker(
+        functions=[function for table in JOB_TABLES for function in table.functions],
+        cron_jobs=[] if burst else cron_jobs,
+        redis_pool=context.jobs.pool,
+        queue_name=context.jobs.name,
+        ctx={"context": context},
+        burst=burst,
+        handle_signals=not burst,
+        poll_delay=POLL_INTERVAL_SECONDS,
+        keep_result=0,
+        timezone=UTC,
+        job_serializer=serialize_job,
+        job_deserializer=json.loads,
+    )
+
+
+async def run_worker(context: AppContext) -> None:
+    worker = create_worker(context)
+    try:
+        await worker.async_run()
+    finally:
+        await worker.close()
+        await context.close()

@@ -1,0 +1,1 @@
+pytest_plugins = ["tests.fixtures.server", "tests.fixtures.accounts", "tests.fixtures.sockets"]
