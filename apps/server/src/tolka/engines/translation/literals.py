@@ -1,0 +1,105 @@
+"""Replaces the parts of a sentence that an engine must not change with placeholders."""
+
+from collections.abc import Mapping
+from dataclasses import dataclass
+from functools import lru_cache
+
+import regex
+
+from tolka.engines.translation.base import LanguagePair
+from tolka.engines.translation.numbers import NUMBER, localize_numbers
+from tolka.engines.translation.values import MINUS, SYMBOL, UNIT
+
+_URL_CHARACTER = r"[^\s<>\"“”«»()\u3000-\u303f\uff00-\uffef]"
+_URL_TAIL = rf"(?:{_URL_CHARACTER}|\({_URL_CHARACTER}*\))+(?<![.,;:!?'’\]])"
+_ADDRESS_CHARACTER = r"[\p{Latin}\d._%+'-]"
+ADDRESS = (
+    rf"(?i:(?:https?://|ftp://|www\.){_URL_TAIL})"
+    rf"|(?<!{_ADDRESS_CHARACTER}){_ADDRESS_CHARACTER}++@[\p{{Latin}}\d-]+(?:\.[\p{{Latin}}\d-]+)+"
+    rf"|(?<![\w.-])(?:[a-zA-Z\d-]++\.)+(?:com|org|net|edu|gov|io|app|info)\b(?:/{_URL_TAIL})?"
+)
+# \X takes the whole grapheme cluster: skin tones, flags and joined sequences.
+EMOJI = r"(?=[\p{Extended_Pictographic}\p{Regional_Indicator}]|[\d#*]\ufe0f?\u20e3)\X"
+# Engines copy this shape like a product code; they drop or translate brackets and symbols.
+PLACEHOLDER_PATTERN = regex.compile(r"(?i)X(\d{1,4})X")
+
+_LITERAL = rf"{ADDRESS}|(?:{EMOJI})+|[xX]\d{{1,4}}[xX]"
+_VALUE = rf"(?:{MINUS})?[$€£¥]?{NUMBER}(?:[:/–-]{NUMBER})*(?:\s?{UNIT})?|(?:{SYMBOL})+"
+# Scripts that attach words or particles without a space have no word boundary to test.
+_WORD_CHARACTER = (
+    r"[\w--[\p{Han}\p{Hiragana}\p{Katakana}\p{Hangul}\p{Thai}\p{Lao}\p{Khmer}\p{Myanmar}ー]]"
+)
+_TERM = rf"(?<!{_WORD_CHARACTER})(?i:\L<terms>)(?!{_WORD_CHARACTER})"
+
+
+@dataclass(frozen=True)
+class Literal:
+    text: str
+    # Whether masking added a space on that side, to keep the placeholder a word of its own.
+    is_padded_before: bool
+    is_padded_after: bool
+
+
+@dataclass(frozen=True)
+class MaskedSentence:
+    text: str
+    literals: list[Literal]
+
+    def has_all_placeholders(self, translation: str) -> bool:
+        indexes = sorted(int(index) for index in PLACEHOLDER_PATTERN.findall(translation))
+        return indexes == list(range(1, len(self.literals) + 1))
+
+    def restore_literals(self, translation: str) -> str:
+        """`translation` must satisfy `has_all_placeholders`."""
+        restored, *parts = PLACEHOLDER_PATTERN.split(translation)
+        for index, following_text in zip(parts[::2], parts[1::2], strict=True):
+            literal = self.literals[int(index) - 1]
+            if literal.is_padded_before:
+                restored = restored.removesuffix(" ")
+            if literal.is_padded_after:
+                following_text = following_text.removeprefix(" ")
+            restored += literal.text + following_text
+        return str(restored)
+
+
+class LiteralMasker:
+    def __init__(self, pair: LanguagePair, glossary: Mapping[str, str]) -> None:
+        self._pair = pair
+        self._terms = frozenset(glossary)
+        self._glossary = {term.casefold(): translation for term, translation in glossary.items()}
+
+    def mask_sentence(self, sentence: str, *, include_values: bool) -> MaskedSentence:
+        """Mask addresses, emoji and glossary terms; with `include_values`, numbers and symbols."""
+        literals: list[Literal] = []
+
+        def replace_match(match: regex.Match[str]) -> str:
+            is_padded = match.lastgroup != "term"
+            literal = Literal(
+                text=self._get_target_text(match),
+                is_padded_before=is_padded and sentence[: match.start()][-1:].isalnum(),
+                is_padded_after=is_padded and sentence[match.end() :][:1].isalnum(),
+            )
+            literals.append(literal)
+            before, after = " " * literal.is_padded_before, " " * literal.is_padded_after
+            return f"{before}X{len(literals)}X{after}"
+
+        pattern = _compile_pattern(self._terms, include_values)
+        return MaskedSentence(pattern.sub(replace_match, sentence), literals)
+
+    def _get_target_text(self, match: regex.Match[str]) -> str:
+        text: str = match[0]
+        if match.lastgroup == "term":
+            return self._glossary.get(text.casefold(), text)
+        if match.lastgroup == "value":
+            return localize_numbers(text, *self._pair)
+        return text
+
+
+@lru_cache(maxsize=256)
+def _compile_pattern(terms: frozenset[str], include_values: bool) -> regex.Pattern[str]:
+    pattern = f"(?P<literal>{_LITERAL})"
+    if terms:
+        pattern += f"|(?P<term>{_TERM})"
+    if include_values:
+        pattern += f"|(?P<value>{_VALUE})"
+    return regex.compile(pattern, regex.V1, terms=terms, ignore_unused=True, cache_pattern=False)
