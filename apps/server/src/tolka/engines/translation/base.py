@@ -1,6 +1,8 @@
 from collections.abc import Mapping, Sequence
 from typing import NamedTuple, Protocol
 
+from tolka.engines.languages import ModelDirection
+
 
 class LanguagePair(NamedTuple):
     source: str
@@ -34,3 +36,9 @@ class TranslationEngine(Protocol):
         """Return one output for each single-line input, or raise `TranslationEngineError`."""
 
     async def close(self) -> None: ...
+
+
+def get_model_pair(language: str, direction: ModelDirection) -> LanguagePair:
+    if direction == "from_english":
+        return LanguagePair("en", language)
+    return LanguagePair(language, "en")

@@ -3,10 +3,15 @@ from collections import OrderedDict
 from collections.abc import AsyncIterator, Callable, Hashable
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
+from pathlib import Path
 from typing import Protocol, TypeVar, cast
 
 MEGABYTE = 2**20
 DEFAULT_MEMORY_LIMIT_BYTES = 4096 * MEGABYTE
+
+
+def get_directory_size(directory: Path) -> int:
+    return sum(path.stat().st_size for path in directory.iterdir())
 
 
 class Model(Protocol):
@@ -31,7 +36,7 @@ class ModelCache:
     """
 
     def __init__(self, memory_limit_bytes: int = DEFAULT_MEMORY_LIMIT_BYTES) -> None:
-        self._memory_limit_bytes = memory_limit_bytes
+        self.memory_limit_bytes = memory_limit_bytes
         self._entries: OrderedDict[Hashable, _Entry] = OrderedDict()
         self._released = asyncio.Event()
 
@@ -45,7 +50,7 @@ class ModelCache:
     ) -> AsyncIterator[ModelT]:
         """`create_model` runs on the event loop, so the model must load its weights lazily."""
         while key not in self._entries:
-            if not self._entries or self.used_bytes + size_bytes <= self._memory_limit_bytes:
+            if not self._entries or self.used_bytes + size_bytes <= self.memory_limit_bytes:
                 self._entries[key] = _Entry(create_model(), size_bytes)
             else:
                 await self._free_memory()

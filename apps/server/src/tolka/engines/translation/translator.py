@@ -20,7 +20,7 @@ MAX_INLINE_CHARACTER_COUNT = 10_000
 SENTENCE_BATCH_SIZE = 128
 
 NO_ENGINE = "none"
-UNSPACED_LANGUAGES = {"ja", "yue", "zh-Hans", "zh-Hant"}
+UNSPACED_LANGUAGES = {"ja", "zh-Hans", "zh-Hant"}
 
 
 @dataclass(frozen=True)

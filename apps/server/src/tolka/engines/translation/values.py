@@ -6,7 +6,7 @@ from decimal import Decimal
 import regex
 
 from tolka.engines.translation.base import LanguagePair
-from tolka.engines.translation.numbers import NUMBER, parse_number
+from tolka.engines.translation.numbers import NUMBER, is_spelled_out, parse_number
 
 UNIT = (
     r"(?:(?:mcg|[mµμnk]?g|[mdcµμ]?[lL]|cc|IU|mEq|mmol|mmHg|bpm|kcal|[kcm]m|mph)"
@@ -26,8 +26,11 @@ _SYMBOL_PATTERN = regex.compile(SYMBOL)
 def has_same_values(source: str, translation: str, pair: LanguagePair) -> bool:
     source_numbers, source_units = _count_quantities(source, pair.source)
     target_numbers, target_units = _count_quantities(translation, pair.target)
+    added_numbers = target_numbers - source_numbers
     return (
-        source_numbers == target_numbers
+        source_numbers <= target_numbers
+        # An engine may write "twelve" as 12, and Chinese writes "March" as 3月.
+        and all(is_spelled_out(value, source, pair.source) for value in added_numbers)
         and source_units <= target_units
         and Counter(_SYMBOL_PATTERN.findall(source)) <= Counter(translation)
     )
