@@ -34,7 +34,7 @@ export interface Spec extends TurboModule {
   purchase(
     productId: string,
     accountToken: string,
-    replacedProof: string | null,
+    replacedProof: string | null
   ): Promise<PurchaseResult>;
   /** Active subscriptions and every unfinished purchase. Never prompts the user. */
   getPurchases(): Promise<StorePurchase[]>;
