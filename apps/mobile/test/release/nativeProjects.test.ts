@@ -133,7 +133,8 @@ describe('the Android project', () => {
       ...findMatches(sources, /(?:<(?:string|color|style) name="|@\+id\/)(\w+)/g),
     ];
 
-    const usedNames = findMatches(sources, /(?:(?<!android\.)\bR\.\w+\.|"@\w+\/)(\w+)/g);
+    // AppCompat defines the resources with the prefix abc_.
+    const usedNames = findMatches(sources, /(?:(?<!android\.)\bR\.\w+\.|"@\w+\/)(?!abc_)(\w+)/g);
 
     expect(usedNames.filter(name => !definedNames.includes(name))).toEqual([]);
   });
