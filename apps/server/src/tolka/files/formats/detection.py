@@ -1,0 +1,42 @@
+"""Identifies a file by its content. Its name and declared type are never trusted."""
+
+import filetype
+
+from tolka.files.formats.base import Document
+from tolka.files.formats.docx import OLE_SIGNATURE, DocxDocument
+from tolka.files.formats.pdf import PdfDocument
+from tolka.files.formats.photo import PhotoDocument
+from tolka.files.formats.plain_text import PlainTextDocument, decode_text
+
+PDF = "application/pdf"
+DOCX = "application/vnd.openxmlformats-officedocument.wordprocessingml.document"
+TXT = "text/plain"
+PNG = "image/png"
+JPEG = "image/jpeg"
+PHOTO_TYPES = (PNG, JPEG)
+EXTENSIONS = {PDF: ".pdf", DOCX: ".docx", TXT: ".txt", PNG: ".png", JPEG: ".jpg"}
+
+
+def detect_mime(content: bytes) -> str | None:
+    """Return one of the supported types, or None."""
+    # Member names are stored uncompressed, so this also recognises a truncated package.
+    if content.startswith(b"PK\x03\x04"):
+        return DOCX if b"word/" in content else None
+    if content.startswith(OLE_SIGNATURE):
+        return DOCX if "EncryptedPackage".encode("utf-16-le") in content else None
+    guessed_mime = filetype.guess_mime(content)
+    if guessed_mime in EXTENSIONS:
+        return str(guessed_mime)
+    # Other signatures are too short to rule text out: "BMW" starts like a bitmap.
+    is_markup = guessed_mime in ("application/rtf", "application/postscript")
+    return None if is_markup or decode_text(content) is None else TXT
+
+
+def open_document(content: bytes, mime: str, target_language: str) -> Document:
+    if mime == PDF:
+        return PdfDocument(content, target_language)
+    if mime == DOCX:
+        return DocxDocument(content, target_language)
+    if mime in PHOTO_TYPES:
+        return PhotoDocument(content, mime, target_language)
+    return PlainTextDocument(content)

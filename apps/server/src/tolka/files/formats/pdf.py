@@ -1,0 +1,121 @@
+from collections.abc import Iterator
+from contextlib import closing, contextmanager
+from dataclasses import dataclass
+
+import pypdfium2
+
+from tolka.engines.ocr.base import OcrEngine
+from tolka.engines.ocr.preprocessing import convert_to_gray
+from tolka.files.failures import FailureCode, FileProcessingError
+from tolka.files.formats.base import PageText, SizeEstimate, Translations, check_ocr_language
+from tolka.files.formats.pdf_reading import (
+    PDFIUM_LOCK,
+    get_view_frame,
+    open_pdf,
+    read_page_content,
+    render_page,
+)
+from tolka.files.formats.pdf_writing import Overlay
+from tolka.files.layout.blocks import group_lines
+from tolka.files.layout.free_space import measure_free_space
+from tolka.files.layout.geometry import TextBlock, TextLine
+from tolka.files.layout.ink import InkedLine, measure_lines
+from tolka.files.layout.typesetting import Typesetter
+from tolka.files.limits import MAX_PAGE_COUNT, check_limit
+from tolka.files.scripts import has_letters
+
+POINTS_PER_INCH = 72
+OCR_SCALE = 300 / POINTS_PER_INCH
+LAYOUT_SCALE = 1.5
+ESTIMATED_CHARACTERS_PER_SCAN = 1_500
+
+
+@dataclass(frozen=True)
+class PageLayout:
+    blocks: list[TextBlock]
+    scanned_lines: list[InkedLine]
+    """Lines that are part of a picture, and so are covered instead of removed."""
+
+
+class PdfDocument:
+    """Replaces each page's text, and leaves its graphics, links and form fields as they are."""
+
+    def __init__(self, content: bytes, target_language: str) -> None:
+        self._content = content
+        self._target_language = target_language
+        with PDFIUM_LOCK:
+            self._pdf = open_pdf(content)
+            self.page_count = len(self._pdf)
+            if self.page_count > MAX_PAGE_COUNT:
+                self._pdf.close()
+        check_limit(FailureCode.TOO_MANY_PAGES, "page count", self.page_count, MAX_PAGE_COUNT)
+        self._layouts: dict[int, PageLayout] = {}
+        self._typesetter = Typesetter(target_language)
+        self._overlay = Overlay()
+
+    @contextmanager
+    def _open_page(self, index: int) -> Iterator[pypdfium2.PdfPage]:
+        try:
+            with PDFIUM_LOCK, closing(self._pdf[index]) as page:
+                yield page
+        except pypdfium2.PdfiumError as error:
+            message = f"Page {index + 1} of the PDF is damaged."
+            raise FileProcessingError(FailureCode.DAMAGED_FILE, message) from error
+
+    def estimate_size(self) -> SizeEstimate:
+        counts = []
+        for index in range(self.page_count):
+            with self._open_page(index) as page, closing(page.get_textpage()) as text_page:
+                counts.append(len(" ".join(text_page.get_text_bounded().split())))
+        character_count = sum(count or ESTIMATED_CHARACTERS_PER_SCAN for count in counts)
+        return SizeEstimate(character_count, is_exact=all(counts))
+
+    def read_page(self, index: int, ocr: OcrEngine, language: str | None) -> PageText:
+        with self._open_page(index) as page:
+            content = read_page_content(page)
+        scanned_lines = []
+        if content.needs_ocr:
+            scanned_lines = [
+                inked
+                for inked in self._recognize_page(index, ocr, language)
+                if not overlaps_any(inked.line, content.lines)
+            ]
+        blocks = group_lines(content.lines + [inked.line for inked in scanned_lines])
+        self._layouts[index] = PageLayout(blocks, scanned_lines)
+        return PageText([block.text for block in blocks if has_letters(block.text)])
+
+    def _recognize_page(self, index: int, ocr: OcrEngine, language: str | None) -> list[InkedLine]:
+        check_ocr_language(ocr, language)
+        with self._open_page(index) as page:
+            pixels, scale = render_page(page, OCR_SCALE)
+        # Layout analysis finds no text in pictures and signs, which the line detector handles.
+        ocr_lines = ocr.read_scan(pixels, language) or ocr.read_photo(pixels, language)
+        return measure_lines(pixels, ocr_lines, language or "en", units_per_pixel=1 / scale)
+
+    def write_page(self, index: int, translations: Translations) -> None:
+        layout = self._layouts.pop(index)
+        with self._open_page(index) as page:
+            pixels, scale = render_page(page, LAYOUT_SCALE)
+            self._overlay.add_page(index, page.get_size(), get_view_frame(page))
+        for inked in layout.scanned_lines:
+            line = inked.line
+            box = line.get_box(line.frame).inflate(0.12 * line.font_size)
+            self._overlay.fill_box(line.frame, box, inked.background_color)
+        gray = convert_to_gray(pixels)
+        for block in layout.blocks:
+            text = translations.get(block.text, block.text)
+            space = measure_free_space(block, gray, scale)
+            for run in self._typesetter.typeset(block, text, space):
+                self._overlay.draw_run(run)
+
+    def save(self) -> bytes:
+        return self._overlay.apply(self._content, self._target_language)
+
+    def close(self) -> None:
+        with PDFIUM_LOCK:
+            self._pdf.close()
+
+
+def overlaps_any(line: TextLine, others: list[TextLine]) -> bool:
+    box = line.get_box(line.frame)
+    return any(box.overlaps(other.get_box(line.frame)) for other in others)

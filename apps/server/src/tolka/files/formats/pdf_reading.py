@@ -1,0 +1,221 @@
+"""Extracts positioned lines and pixels from PDF pages with PDFium."""
+
+import ctypes
+import math
+import threading
+from collections import Counter
+from dataclasses import dataclass, field
+
+import numpy as np
+import pypdfium2
+import pypdfium2.raw as pdfium
+import regex
+
+from tolka.engines.ocr.base import Pixels
+from tolka.files.failures import FailureCode, FileProcessingError
+from tolka.files.layout.geometry import Color, Frame, Point, TextLine, Typeface
+
+# PDFium is not thread-safe, even across documents. Hold this lock around every use.
+PDFIUM_LOCK = threading.RLock()
+
+# Bullets, check boxes and icons. Text in these fonts is neither read nor removed.
+SYMBOL_FONT = regex.compile(r"dings|dingbats|symbol|awesome|icons|emoji", regex.IGNORECASE)
+BOLD_FONT = regex.compile(r"bold|black|heavy|cmbx|-medi\b", regex.IGNORECASE)
+ITALIC_FONT = regex.compile(r"italic|oblique|cmti", regex.IGNORECASE)
+MONOSPACE_FONT = regex.compile(r"mono|courier|consol|cmtt", regex.IGNORECASE)
+SERIF_FONT = regex.compile(
+    r"(?<!sans.?)serif|times|roman|georgia|garamond|cambria|palatino|minion|cmr\d|cmbx|cmti",
+    regex.IGNORECASE,
+)
+MAX_RENDERED_PIXEL_COUNT = 9_000_000
+MIN_SCAN_COVERAGE = 0.5
+MAX_SCAN_CHARACTER_COUNT = 100
+MAX_UNMAPPED_RATIO = 0.3
+# A wider gap, in font sizes, separates table cells or columns.
+MAX_WORD_GAP = 1.0
+LINE_END_HYPHEN = "\x02"
+
+
+def open_pdf(content: bytes) -> pypdfium2.PdfDocument:
+    try:
+        return pypdfium2.PdfDocument(content)
+    except pypdfium2.PdfiumError as error:
+        if error.err_code in (pdfium.FPDF_ERR_PASSWORD, pdfium.FPDF_ERR_SECURITY):
+            message = "The PDF needs a password."
+            raise FileProcessingError(FailureCode.PASSWORD_PROTECTED, message) from error
+        raise FileProcessingError(FailureCode.DAMAGED_FILE, "The PDF is damaged.") from error
+
+
+def render_page(page: pypdfium2.PdfPage, scale: float) -> tuple[Pixels, float]:
+    """Return RGB pixels and the pixels per point, which is lowered for an oversized page."""
+    width, height = page.get_size()
+    scale = min(scale, math.sqrt(MAX_RENDERED_PIXEL_COUNT / (width * height)))
+    bitmap = page.render(scale=scale, rev_byteorder=True)
+    pixels = np.array(bitmap.to_numpy()[..., :3])
+    bitmap.close()
+    return pixels, scale
+
+
+def get_view_frame(page: pypdfium2.PdfPage) -> Frame:
+    """Return the frame of the page as displayed, in PDF space with the y axis negated."""
+    left, bottom, right, top = page.get_bbox()
+    rotation = page.get_rotation()
+    x, y = {0: (left, top), 90: (left, bottom), 180: (right, bottom), 270: (right, top)}[rotation]
+    return Frame(x, -y, -math.radians(rotation))
+
+
+@dataclass(frozen=True)
+class TextStyle:
+    font_size: float
+    angle: float
+    typeface: Typeface
+    color: Color
+
+
+@dataclass
+class LineBuilder:
+    frame: Frame
+    font_size: float
+    left: float
+    right: float
+    characters: list[str] = field(default_factory=list)
+    styles: Counter[TextStyle] = field(default_factory=Counter)
+
+    def build(self) -> TextLine:
+        style = self.styles.most_common(1)[0][0]
+        # PDFium reports characters outside the Basic Multilingual Plane as surrogate pairs.
+        encoded = "".join(self.characters).encode("utf-16", "surrogatepass")
+        return TextLine(
+            text=" ".join(encoded.decode("utf-16", "ignore").split()),
+            frame=Frame(*self.frame.to_page(self.left, 0), self.frame.angle),
+            width=self.right - self.left,
+            font_size=style.font_size,
+            typeface=style.typeface,
+            color=style.color,
+        )
+
+
+@dataclass(frozen=True)
+class PageContent:
+    lines: list[TextLine]
+    """The visible text."""
+    needs_ocr: bool
+
+
+def get_address(pdf_object: object) -> int | None:
+    return ctypes.cast(pdf_object, ctypes.c_void_p).value  # type: ignore[arg-type]
+
+
+def read_page_content(page: pypdfium2.PdfPage) -> PageContent:
+    width, height = page.get_size()
+    texts: set[int | None] = set()
+    covered_texts: set[int | None] = set()
+    image_area, graphic_count = 0.0, 0
+    for page_object in page.get_objects():
+        if page_object.type == pdfium.FPDF_PAGEOBJ_TEXT:
+            texts.add(get_address(page_object.raw))
+        elif page_object.type == pdfium.FPDF_PAGEOBJ_IMAGE:
+            left, bottom, right, top = page_object.get_bounds()
+            area = (right - left) * (top - bottom)
+            image_area += area
+            # Some scanners put their text layer under the page image.
+            if area > 0.9 * width * height:
+                covered_texts |= texts
+        graphic_count += page_object.type in (pdfium.FPDF_PAGEOBJ_IMAGE, pdfium.FPDF_PAGEOBJ_PATH)
+
+    text_page = page.get_textpage()
+    lines = read_lines(text_page, get_view_frame(page), covered_texts)
+    text_page.close()
+    character_count = sum(len(line.text) for line in lines)
+    is_mostly_image = image_area > MIN_SCAN_COVERAGE * width * height
+    is_scan = is_mostly_image and character_count < MAX_SCAN_CHARACTER_COUNT
+    return PageContent(lines, needs_ocr=is_scan or (not lines and bool(graphic_count or texts)))
+
+
+def read_lines(
+    text_page: pypdfium2.PdfTextPage, view: Frame, covered_texts: set[int | None]
+) -> list[TextLine]:
+    """Return no lines if the fonts lack a mapping to Unicode, so that the page goes to OCR."""
+    styles: dict[int | None, TextStyle | None] = dict.fromkeys(covered_texts)
+    builders: list[LineBuilder] = []
+    character_count, unmapped_count = text_page.count_chars(), 0
+    for index in range(character_count):
+        character = chr(pdfium.FPDFText_GetUnicode(text_page.raw, index))
+        if character.isspace():
+            if builders:
+                builders[-1].characters.append(" ")
+            continue
+        address = get_address(pdfium.FPDFText_GetTextObject(text_page.raw, index))
+        if address not in styles:
+            styles[address] = read_style(text_page, index, view) if address else None
+        if (style := styles[address]) is None:
+            continue
+        character = "-" if character in (LINE_END_HYPHEN, "\xad", "\ufffe") else character
+        if character < " " or pdfium.FPDFText_HasUnicodeMapError(text_page.raw, index) == 1:
+            unmapped_count += 1
+            continue
+        add_character(builders, character, style, *read_position(text_page, index, view))
+    if unmapped_count > MAX_UNMAPPED_RATIO * character_count:
+        return []
+    return [line for builder in builders if (line := builder.build()).text]
+
+
+def read_position(
+    text_page: pypdfium2.PdfTextPage, index: int, view: Frame
+) -> tuple[Point, list[Point]]:
+    """Return the character's origin and two opposite corners of its box."""
+    x, y, box = ctypes.c_double(), ctypes.c_double(), pdfium.FS_RECTF()
+    pdfium.FPDFText_GetCharOrigin(text_page.raw, index, x, y)
+    pdfium.FPDFText_GetLooseCharBox(text_page.raw, index, box)
+    corners = [view.to_local(box.left, -box.top), view.to_local(box.right, -box.bottom)]
+    return view.to_local(x.value, -y.value), corners
+
+
+def add_character(
+    builders: list[LineBuilder], character: str, style: TextStyle, origin: Point, box: list[Point]
+) -> None:
+    line = builders[-1] if builders else None
+    if line is not None:
+        left, right = sorted(line.frame.to_local(*corner)[0] for corner in box)
+        size = max(line.font_size, style.font_size)
+        is_on_baseline = abs(line.frame.to_local(*origin)[1]) < 0.55 * size
+        is_adjacent = max(left - line.right, line.left - right) < MAX_WORD_GAP * size
+        if is_on_baseline and is_adjacent and abs(style.angle - line.frame.angle) < 0.05:
+            line.left, line.right = min(line.left, left), max(line.right, right)
+        else:
+            line = None
+    if line is None:
+        frame = Frame(*origin, style.angle)
+        line = LineBuilder(frame, style.font_size, 0, max(frame.to_local(*c)[0] for c in box))
+        builders.append(line)
+    line.characters.append(character)
+    line.styles[style] += 1
+
+
+def read_style(text_page: pypdfium2.PdfTextPage, index: int, view: Frame) -> TextStyle | None:
+    """Return None for invisible text and for symbols."""
+    text_object = pdfium.FPDFText_GetTextObject(text_page.raw, index)
+    red, green, blue, alpha = (ctypes.c_uint() for _ in range(4))
+    pdfium.FPDFText_GetFillColor(text_page.raw, index, red, green, blue, alpha)
+    name_buffer = ctypes.create_string_buffer(256)
+    pdfium.FPDFText_GetFontInfo(text_page.raw, index, name_buffer, len(name_buffer), None)
+    font_name = name_buffer.value.decode("latin-1")
+    matrix = pdfium.FS_MATRIX()
+    pdfium.FPDFText_GetMatrix(text_page.raw, index, matrix)
+    font_size = pdfium.FPDFText_GetFontSize(text_page.raw, index) * math.hypot(matrix.c, matrix.d)
+
+    render_mode = pdfium.FPDFTextObj_GetTextRenderMode(text_object)
+    is_invisible = render_mode == pdfium.FPDF_TEXTRENDERMODE_INVISIBLE or alpha.value == 0
+    if is_invisible or font_size < 1 or SYMBOL_FONT.search(font_name):
+        return None
+    typeface = Typeface(
+        family="monospace"
+        if MONOSPACE_FONT.search(font_name)
+        else ("serif" if SERIF_FONT.search(font_name) else "sans"),
+        is_bold=bool(BOLD_FONT.search(font_name)),
+        is_italic=bool(ITALIC_FONT.search(font_name)),
+    )
+    angle = math.remainder(math.atan2(-matrix.b, matrix.a) - view.angle, math.tau)
+    # Translucent text, such as a watermark, takes the colour that it has on white paper.
+    r, g, b = (255 - (255 - channel.value) * alpha.value // 255 for channel in (red, green, blue))
+    return TextStyle(round(font_size, 1), round(angle, 3), typeface, (r, g, b))

@@ -1,0 +1,84 @@
+from dataclasses import dataclass
+
+import charset_normalizer
+import regex
+
+from tolka.engines.ocr.base import OcrEngine
+from tolka.files.failures import FailureCode, FileProcessingError
+from tolka.files.formats.base import PageText, SizeEstimate, Translations, paginate
+from tolka.files.limits import MAX_CHARACTER_COUNT, check_limit
+from tolka.files.scripts import has_letters, split_proportionally
+
+# Groups: indentation, content, trailing whitespace with the line ending.
+LINE = regex.compile(r"([^\S\r\n]*)((?:[^\r\n]*\S)?)([^\S\r\n]*(?:\r\n|\r|\n|\Z))")
+MIN_WRAPPED_LINE_LENGTH = 50
+# What Notepad, TextEdit and Word save. Rarer candidates make the detector misread short files.
+ENCODINGS = [
+    *("ascii", "utf_8", "utf_16", "utf_16_le", "utf_16_be", "utf_32"),
+    *("cp1252", "cp1251", "cp1250", "cp1253", "cp1254", "cp1255", "cp1256"),
+    *("cp932", "gb18030", "big5", "cp949"),
+]
+
+
+@dataclass
+class Line:
+    indentation: str
+    content: str
+    ending: str
+
+
+def decode_text(content: bytes) -> str | None:
+    """Return the text, or None if `content` is not text."""
+    match = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS).best()
+    return None if match is None else str(match)
+
+
+def group_wrapped_lines(lines: list[Line]) -> list[list[Line]]:
+    """Group the lines of each paragraph that an editor wrapped in the middle of a sentence."""
+    paragraphs: list[list[Line]] = []
+    previous_length = 0
+    for line in lines:
+        if previous_length >= MIN_WRAPPED_LINE_LENGTH and regex.match(r"\p{Ll}(?![.)])", line.content):
+            paragraphs[-1].append(line)
+        elif line.content:
+            paragraphs.append([line])
+        previous_length = len(line.content)
+    return [paragraph for paragraph in paragraphs if has_letters(join_lines(paragraph))]
+
+
+def join_lines(paragraph: list[Line]) -> str:
+    return " ".join(line.content for line in paragraph)
+
+
+class PlainTextDocument:
+    """Keeps indentation, blank lines and line endings. The output is always UTF-8."""
+
+    def __init__(self, content: bytes) -> None:
+        text = decode_text(content)
+        if text is None:
+            raise FileProcessingError(FailureCode.DAMAGED_FILE, "The file is not text.")
+        check_limit(FailureCode.TOO_MUCH_CONTENT, "character count", len(text), MAX_CHARACTER_COUNT)
+        self._lines = [Line(*match.groups()) for match in LINE.finditer(text)]
+        paragraphs = group_wrapped_lines(self._lines)
+        self._pages = paginate(paragraphs, lambda paragraph: len(join_lines(paragraph)))
+        self.page_count = len(self._pages)
+
+    def estimate_size(self) -> SizeEstimate:
+        lengths = (len(join_lines(paragraph)) for page in self._pages for paragraph in page)
+        return SizeEstimate(sum(lengths), is_exact=True)
+
+    def read_page(self, index: int, ocr: OcrEngine, language: str | None) -> PageText:
+        return PageText([join_lines(paragraph) for paragraph in self._pages[index]])
+
+    def write_page(self, index: int, translations: Translations) -> None:
+        for paragraph in self._pages[index]:
+            weights = [len(line.content) for line in paragraph]
+            parts = split_proportionally(translations[join_lines(paragraph)], weights)
+            for line, part in zip(paragraph, parts, strict=True):
+                line.content = part.strip()
+
+    def save(self) -> bytes:
+        return "".join(line.indentation + line.content + line.ending for line in self._lines).encode()
+
+    def close(self) -> None:
+        pass

@@ -1,0 +1,99 @@
+"""Recovers the size, weight and colours of recognised text from its pixels."""
+
+import math
+from dataclasses import dataclass, replace
+from statistics import median
+
+import cv2
+import numpy as np
+
+from tolka.engines.ocr.base import OcrLine, Pixels
+from tolka.engines.ocr.preprocessing import crop_upright, normalize_line
+from tolka.files.layout.fonts import FontStack
+from tolka.files.layout.geometry import Color, Frame, TextLine, Typeface
+
+# The stroke width of bold text, as a fraction of the font size.
+MIN_BOLD_STROKE = 0.115
+SAME_SIZE_RATIO = 1.12
+
+
+@dataclass(frozen=True)
+class InkedLine:
+    line: TextLine
+    background_color: Color
+
+
+def measure_lines(
+    pixels: Pixels, ocr_lines: list[OcrLine], language: str, units_per_pixel: float = 1
+) -> list[InkedLine]:
+    fonts = FontStack(Typeface(), language)
+    measured = [measure_line(pixels, line, fonts, units_per_pixel) for line in ocr_lines]
+    inked_lines = [inked for inked in measured if inked is not None]
+    sizes = [inked.line.font_size for inked in inked_lines]
+    # Measurements of one font size vary a little; the translations should not.
+    return [
+        replace(inked, line=replace(inked.line, font_size=snap_size(inked.line.font_size, sizes)))
+        for inked in inked_lines
+    ]
+
+
+def snap_size(size: float, sizes: list[float]) -> float:
+    return median(other for other in sizes if 1 / SAME_SIZE_RATIO < other / size < SAME_SIZE_RATIO)
+
+
+def find_ink(crop: Pixels) -> Pixels:
+    """Return a mask that is 1 on the letters of an upright line."""
+    _, mask = cv2.threshold(normalize_line(crop), 0, 1, cv2.THRESH_BINARY_INV | cv2.THRESH_OTSU)
+    # A shape that touches only the top or bottom edge belongs to a neighbouring line or a rule.
+    _, labels, statistics, centroids = cv2.connectedComponentsWithStats(mask)
+    height = mask.shape[0]
+    tops = statistics[:, cv2.CC_STAT_TOP]
+    bottoms = tops + statistics[:, cv2.CC_STAT_HEIGHT]
+    is_foreign = ((tops == 0) & (centroids[:, 1] < 0.2 * height)) | (
+        (bottoms == height) & (centroids[:, 1] > 0.8 * height)
+    )
+    is_speck = statistics[:, cv2.CC_STAT_AREA] < (height / 20) ** 2
+    return np.where((is_foreign | is_speck)[labels], 0, mask).astype(np.uint8)
+
+
+def get_median_color(samples: Pixels) -> Color:
+    red, green, blue = np.median(samples[:: len(samples) // 2000 + 1], axis=0)
+    return int(red), int(green), int(blue)
+
+
+def measure_line(
+    pixels: Pixels, ocr_line: OcrLine, fonts: FontStack, units_per_pixel: float
+) -> InkedLine | None:
+    crop = crop_upright(pixels, ocr_line.corners)
+    mask = find_ink(crop)
+    extents = [
+        font.measure_ink(character)
+        for text, font in fonts.split_by_font(ocr_line.text)
+        for character in set(text)
+    ]
+    if not mask.any() or mask.all() or not extents:
+        return None
+    left, top, width, height = cv2.boundingRect(mask)
+
+    # Set in a known font, the same text tells which font size gives this height and width.
+    ascent, descent = (max(lengths) for lengths in zip(*extents, strict=True))
+    size_by_height = height / max(ascent + descent, 0.3)
+    font_size = min(size_by_height, 1.12 * width / fonts.measure_width(ocr_line.text))
+
+    depth = cv2.distanceTransform(mask, cv2.DIST_L2, 3)
+    contours, _ = cv2.findContours(mask, cv2.RETR_LIST, cv2.CHAIN_APPROX_NONE)
+    perimeter = sum(cv2.arcLength(contour, closed=True) for contour in contours)
+    stroke_width = 2 * int(mask.sum()) / max(perimeter, 1)
+
+    (x, y), (end_x, end_y) = ocr_line.corners[:2].tolist()
+    crop_frame = Frame(x, y, math.atan2(end_y - y, end_x - x))
+    origin_x, origin_y = crop_frame.to_page(left, top + ascent * size_by_height)
+    line = TextLine(
+        text=ocr_line.text,
+        frame=Frame(origin_x * units_per_pixel, origin_y * units_per_pixel, crop_frame.angle),
+        width=width * units_per_pixel,
+        font_size=font_size * units_per_pixel,
+        typeface=Typeface(is_bold=stroke_width > MIN_BOLD_STROKE * size_by_height),
+        color=get_median_color(crop[depth >= np.percentile(depth[mask == 1], 75)]),
+    )
+    return InkedLine(line, get_median_color(crop[mask == 0]))
