@@ -32,6 +32,7 @@ def get_default_environment(smtp_port: int) -> dict[str, str]:
         "MAIL__PORT": str(smtp_port),
         "MAIL__SECURITY": "none",
         "MAIL__SENDER": "Tolka <no-reply@tolka.test>",
+        "STORAGE__URL": str(SERVER_DIRECTORY / "var" / "files"),
     }
 
 

@@ -22,12 +22,14 @@ from tolka.providers import Providers
 from tolka.realtime.event_table import EventTable
 from tolka.realtime.gateway import SocketGateway
 from tolka.sessions.router import router as sessions_router
+from tolka.storage.router import router as storage_router
 
 ROUTERS = [
     accounts_router,
     auth_router,
     billing_router,
     sessions_router,
+    storage_router,
 ]
 EVENT_TABLES: list[EventTable] = []
 

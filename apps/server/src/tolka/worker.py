@@ -8,10 +8,12 @@ from tolka.auth.jobs import jobs as auth_jobs
 from tolka.billing.jobs import jobs as billing_jobs
 from tolka.context import AppContext
 from tolka.core.jobs import serialize_job
+from tolka.storage.jobs import jobs as storage_jobs
 
 JOB_TABLES = [
     auth_jobs,
     billing_jobs,
+    storage_jobs,
 ]
 POLL_INTERVAL_SECONDS = 0.05
 

@@ -1,8 +1,8 @@
 """Limits on one file. docs/files.md states the same values."""
 
 from tolka.files.failures import FailureCode, FileProcessingError
+from tolka.storage.service import MEGABYTE
 
-MEGABYTE = 1024 * 1024
 MAX_FILE_BYTES = 20 * MEGABYTE
 MAX_UNZIPPED_BYTES = 200 * MEGABYTE
 MAX_XML_BYTES = 60 * MEGABYTE

@@ -6,6 +6,7 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 from tolka.core.settings.auth import AuthSettings
 from tolka.core.settings.billing import BillingSettings
 from tolka.core.settings.mail import MailSettings
+from tolka.core.settings.storage import StorageSettings
 
 
 class Settings(BaseSettings):
@@ -29,3 +30,4 @@ class Settings(BaseSettings):
     auth: AuthSettings = AuthSettings()
     billing: BillingSettings = BillingSettings()
     mail: MailSettings
+    storage: StorageSettings

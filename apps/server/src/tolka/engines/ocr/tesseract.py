@@ -116,7 +116,9 @@ class TesseractEngine:
 
     def _read_regions(self, pixels: Pixels, regions: list[Corners], language: str) -> list[OcrLine]:
         return list(
-            self._executor.map(lambda corners: self._read_region(pixels, corners, language), regions)
+            self._executor.map(
+                lambda corners: self._read_region(pixels, corners, language), regions
+            )
         )
 
     def _read_region(self, pixels: Pixels, corners: Corners, language: str) -> OcrLine:

@@ -82,7 +82,9 @@ class Passage:
         ]
 
     def get_fragments(self) -> list[str]:
-        return [span.text.strip() for span in self._spans if span.is_styled and has_letters(span.text)]
+        return [
+            span.text.strip() for span in self._spans if span.is_styled and has_letters(span.text)
+        ]
 
     def write(self, translations: Translations) -> None:
         original = "".join(span.text for span in self._spans)
@@ -125,7 +127,9 @@ def describe_style(run: Element) -> tuple[object, ...]:
     style = []
     for properties in run.iterchildren(*PROPERTY_TAGS):
         for node in properties.iter():
-            attributes = sorted(item for item in node.items() if item[0] not in INVISIBLE_ATTRIBUTES)
+            attributes = sorted(
+                item for item in node.items() if item[0] not in INVISIBLE_ATTRIBUTES
+            )
             is_empty = not attributes and node.tag in (*PROPERTY_TAGS, qn("w:rFonts"))
             if node.tag not in INVISIBLE_PROPERTY_TAGS and not is_empty:
                 style.append((node.tag, *attributes))

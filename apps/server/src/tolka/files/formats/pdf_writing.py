@@ -87,7 +87,9 @@ def remove_page_text(
         form.write(remove_text(form, form.get("/Resources", page.resources)))
 
 
-def find_forms(resources: pikepdf.Object, visited: set[tuple[int, int]]) -> Iterator[pikepdf.Object]:
+def find_forms(
+    resources: pikepdf.Object, visited: set[tuple[int, int]]
+) -> Iterator[pikepdf.Object]:
     """Yield each nested form XObject that is not in `visited`, and add it there."""
     for _, xobject in resources.get("/XObject", pikepdf.Dictionary()).items():
         if xobject.get("/Subtype") == "/Form" and xobject.objgen not in visited:
@@ -113,7 +115,9 @@ def remove_text(owner: pikepdf.Object, resources: pikepdf.Object) -> bytes:
         if operator == "BDC" and operands:
             # Marked content can carry a copy of its text in /ActualText.
             if operands[0] == "/Span":
-                instruction = pikepdf.ContentStreamInstruction([operands[0]], pikepdf.Operator("BMC"))
+                instruction = pikepdf.ContentStreamInstruction(
+                    [operands[0]], pikepdf.Operator("BMC")
+                )
         elif operator in SHOW_TEXT_OPERATORS and not is_symbol_font:
             continue
         instructions.append(instruction)

@@ -38,7 +38,9 @@ def group_wrapped_lines(lines: list[Line]) -> list[list[Line]]:
     paragraphs: list[list[Line]] = []
     previous_length = 0
     for line in lines:
-        if previous_length >= MIN_WRAPPED_LINE_LENGTH and regex.match(r"\p{Ll}(?![.)])", line.content):
+        if previous_length >= MIN_WRAPPED_LINE_LENGTH and regex.match(
+            r"\p{Ll}(?![.)])", line.content
+        ):
             paragraphs[-1].append(line)
         elif line.content:
             paragraphs.append([line])
@@ -78,7 +80,9 @@ class PlainTextDocument:
                 line.content = part.strip()
 
     def save(self) -> bytes:
-        return "".join(line.indentation + line.content + line.ending for line in self._lines).encode()
+        return "".join(
+            line.indentation + line.content + line.ending for line in self._lines
+        ).encode()
 
     def close(self) -> None:
         pass

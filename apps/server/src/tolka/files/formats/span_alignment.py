@@ -51,7 +51,9 @@ def align_spans(spans: list[Span], translation: str, fragments: Translations) ->
         expected_end = estimate_ends[index]
         expected_start = max(expected_end - len(estimates[index]), position)
         match = find_phrase(translation, fragments.get(source, source), position, expected_start)
-        if match is None and (span.is_required or len(WORD.findall(source)) >= LONG_SPAN_WORD_COUNT):
+        if match is None and (
+            span.is_required or len(WORD.findall(source)) >= LONG_SPAN_WORD_COUNT
+        ):
             next_word = WORD.search(translation, expected_start)
             end = max(len(translation[:expected_end].rstrip()), next_word.end() if next_word else 0)
             match = expected_start, max(end, expected_start)

@@ -58,7 +58,11 @@ class Typesetter:
         alignment = infer_alignment(block, space)
         box = expand_box(block, space, alignment)
         is_rtl = is_right_to_left(text)
-        if len(block.lines) > 1 and alignment != "center" and is_rtl != is_right_to_left(block.text):
+        if (
+            len(block.lines) > 1
+            and alignment != "center"
+            and is_rtl != is_right_to_left(block.text)
+        ):
             alignment = "right" if is_rtl else "left"
 
         lines, font_size, pitch = self._fit(block, split_tokens(text), fonts, box)
