@@ -28,3 +28,28 @@ textarea:focus {
   border: 8px solid #26313a;
   border-radius: 36px;
 }
+
+@font-face {
+  font-family: 'Inter-Regular';
+  src: url('../../assets/fonts/Inter-Regular.ttf');
+}
+
+@font-face {
+  font-family: 'Inter-Italic';
+  src: url('../../assets/fonts/Inter-Italic.ttf');
+}
+
+@font-face {
+  font-family: 'Inter-SemiBold';
+  src: url('../../assets/fonts/Inter-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: 'Inter-Bold';
+  src: url('../../assets/fonts/Inter-Bold.ttf');
+}
+
+@font-face {
+  font-family: 'Inter-ExtraBold';
+  src: url('../../assets/fonts/Inter-ExtraBold.ttf');
+}

@@ -1,23 +1,62 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import type { InitialState, Theme } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
 
-import { features } from './features';
-import { TabNavigator } from './TabNavigator';
-import type { RootStackParamList, StackRoute } from './types';
+import { createStyles, useTheme } from '../design';
+import { AccountProvider } from '../state/AccountProvider';
+import { useRuntime } from '../state/runtime';
+import { AccountNavigator } from './AccountNavigator';
+import { SignInNavigator } from './SignInNavigator';
 
-type RouteName = keyof RootStackParamList;
+const DOCUMENT_TITLE = { enabled: false };
 
-const Stack = createNativeStackNavigator<RootStackParamList>();
-const routes = features.flatMap(
-  feature => Object.entries(feature.screens) as [RouteName, StackRoute<RouteName>][]
-);
-
-export function RootNavigator() {
-  return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Tabs" component={TabNavigator} />
-      {routes.map(([name, route]) => (
-        <Stack.Screen key={name} name={name} {...route} />
-      ))}
-    </Stack.Navigator>
+function useNavigationTheme(): Theme {
+  const { colors, isDark } = useTheme();
+  return useMemo(
+    () => ({
+      dark: isDark,
+      fonts: DefaultTheme.fonts,
+      colors: {
+        primary: colors.primary,
+        background: colors.background,
+        card: colors.surface,
+        text: colors.text,
+        border: colors.outline,
+        notification: colors.primary,
+      },
+    }),
+    [colors, isDark]
   );
 }
+
+export function RootNavigator({ initialState }: { initialState?: InitialState }) {
+  const styles = useStyles();
+  const theme = useNavigationTheme();
+  const userId = useStore(useRuntime().auth.store, state => state.credentials?.userId);
+
+  return (
+    <View style={styles.root}>
+      {userId ? (
+        <AccountProvider userId={userId}>
+          <NavigationContainer
+            theme={theme}
+            documentTitle={DOCUMENT_TITLE}
+            initialState={initialState}
+          >
+            <AccountNavigator />
+          </NavigationContainer>
+        </AccountProvider>
+      ) : (
+        <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>
+          <SignInNavigator />
+        </NavigationContainer>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  root: { flex: 1, backgroundColor: colors.background },
+}));

@@ -1,0 +1,87 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useErrorMessage } from '../api/errors';
+import { Button, useToast } from '../design';
+import { useServices } from '../native/services';
+import { requestCodeMutation, verifyCodeMutation } from '../protocol/@tanstack/react-query.gen';
+import { useRuntime } from '../state/runtime';
+import { CodeField } from './CodeField';
+import { CODE_LENGTH } from './signInInput';
+import { useCountdown } from './useCountdown';
+
+const RESEND_DELAY_SECONDS = 30;
+
+interface EmailCodeFormProps {
+  /** The address that a code has been sent to. */
+  email: string;
+  onSignedIn?: () => void;
+}
+
+export function EmailCodeForm({ email, onSignedIn }: EmailCodeFormProps) {
+  const { t } = useTranslation();
+  const { haptics, SignInAccessory } = useServices();
+  const { auth } = useRuntime();
+  const getErrorMessage = useErrorMessage();
+  const showToast = useToast();
+  const [code, setCode] = useState('');
+  const [resendDelaySeconds, restartCountdown] = useCountdown(RESEND_DELAY_SECONDS);
+
+  const verification = useMutation({
+    ...verifyCodeMutation(),
+    async onSuccess(credentials) {
+      await auth.signIn(credentials);
+      onSignedIn?.();
+    },
+    onError: () => haptics.trigger('error'),
+  });
+  const resend = useMutation({
+    ...requestCodeMutation(),
+    onSuccess() {
+      changeCode('');
+      restartCountdown();
+      showToast(t('auth.code.resent'));
+    },
+    onError: error => showToast(getErrorMessage(error), 'error'),
+  });
+
+  function changeCode(nextCode: string): void {
+    if (verification.isPending || nextCode === code) {
+      return;
+    }
+    setCode(nextCode);
+    verification.reset();
+    if (nextCode.length === CODE_LENGTH) {
+      verification.mutate({ body: { email, code: nextCode } });
+    }
+  }
+
+  return (
+    <>
+      <CodeField
+        code={code}
+        error={verification.error && getErrorMessage(verification.error)}
+        onChange={changeCode}
+      />
+      <Button
+        label={t('auth.code.submit')}
+        disabled={code.length < CODE_LENGTH}
+        loading={verification.isPending}
+        onPress={() => verification.mutate({ body: { email, code } })}
+      />
+      <Button
+        variant="text"
+        label={
+          resendDelaySeconds > 0
+            ? t('auth.code.resendIn', { seconds: resendDelaySeconds })
+            : t('auth.code.resend')
+        }
+        disabled={resendDelaySeconds > 0}
+        loading={resend.isPending}
+        onPress={() => resend.mutate({ body: { email } })}
+      />
+      {SignInAccessory && <SignInAccessory email={email} onFill={changeCode} />}
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import { useMutation } from '@tanstack/react-query';
+import Languages from 'lucide-react-native/icons/languages';
+import Lock from 'lucide-react-native/icons/lock';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useErrorMessage } from '../api/errors';
+import { parseEmail } from '../auth/signInInput';
+import { Banner, Button, createStyles, Screen, spacing, TalkOrb, Text, TextField } from '../design';
+import { useServices } from '../native/services';
+import type { ScreenProps } from '../navigation/types';
+import { requestCodeMutation } from '../protocol/@tanstack/react-query.gen';
+import { useRuntime } from '../state/runtime';
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { SignInAccessory } = useServices();
+  const getErrorMessage = useErrorMessage();
+  const isExpired = useStore(useRuntime().auth.store, state => state.isExpired);
+  const [input, setInput] = useState('');
+  const [error, setError] = useState<string | null>(null);
+
+  const codeRequest = useMutation({
+    ...requestCodeMutation(),
+    onSuccess: (_, { body }) => navigation.navigate('SignInCode', { email: body.email }),
+    onError: cause => setError(getErrorMessage(cause)),
+  });
+
+  function changeInput(text: string): void {
+    setInput(text);
+    setError(null);
+  }
+
+  function submitEmail(): void {
+    const email = parseEmail(input);
+    setError(email ? null : t('auth.email.invalid'));
+    if (email && !codeRequest.isPending) {
+      codeRequest.mutate({ body: { email } });
+    }
+  }
+
+  return (
+    <Screen
+      footer={
+        <>
+          <TextField
+            hideLabel
+            label={t('auth.email.label')}
+            autoCapitalize="none"
+            autoComplete="email"
+            autoCorrect={false}
+            inputMode="email"
+            enterKeyHint="go"
+            value={input}
+            error={error}
+            onChangeText={changeInput}
+            onSubmitEditing={submitEmail}
+          />
+          <Button
+            label={t('auth.email.submit')}
+            loading={codeRequest.isPending}
+            onPress={submitEmail}
+          />
+          <Text variant="meta" color="textTertiary" align="center">
+            {t('auth.email.hint')}
+          </Text>
+        </>
+      }
+    >
+      <View style={styles.hero}>
+        <TalkOrb active icon={Languages} size={76} />
+        <Text role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+          {t('auth.headline')}
+        </Text>
+        <Text color="textSecondary">{t('auth.tagline')}</Text>
+      </View>
+      {isExpired && <Banner icon={Lock} tone="primary" message={t('auth.expired')} />}
+      {SignInAccessory && <SignInAccessory email={null} onFill={changeInput} />}
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  hero: { flexGrow: 1, justifyContent: 'center', gap: spacing.md, paddingVertical: spacing.xl },
+}));
