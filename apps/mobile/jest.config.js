@@ -7,6 +7,7 @@ const UNTRANSPILED_PACKAGES = [
   '@scure',
   '@panva',
   'hpke',
+  'iso-639-3',
   'marked',
   'github-slugger',
   'standard-navigation',

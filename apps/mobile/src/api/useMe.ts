@@ -1,16 +1,16 @@
 import { useQuery } from '@tanstack/react-query';
 import type { QueryClient } from '@tanstack/react-query';
 
-import { getMeOptions, getMeQueryKey } from '../protocol/@tanstack/react-query.gen';
+import { getAccountOptions, getAccountQueryKey } from '../protocol/@tanstack/react-query.gen';
 
 const STALE_TIME_MS = 30_000;
 
 /** The account and its subscription. */
 export function useMe() {
-  return useQuery({ ...getMeOptions(), staleTime: STALE_TIME_MS, meta: { persist: true } });
+  return useQuery({ ...getAccountOptions(), staleTime: STALE_TIME_MS, meta: { persist: true } });
 }
 
 /** Call after anything that changes the token balance or the plan. */
 export function refreshMe(queryClient: QueryClient): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: getMeQueryKey() });
+  return queryClient.invalidateQueries({ queryKey: getAccountQueryKey() });
 }

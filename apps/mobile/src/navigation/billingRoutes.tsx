@@ -1,3 +1,5 @@
+import { PackOfferProvider } from '../billing/PackOfferSheet';
+import { PlanPickerScreen } from '../screens/PlanPickerScreen';
 import type { FeatureRoutes } from './types';
 
 export type BillingParamList = {
@@ -5,5 +7,6 @@ export type BillingParamList = {
 };
 
 export const billingRoutes: FeatureRoutes<BillingParamList> = {
-  screens: {},
+  screens: { PlanPicker: { component: PlanPickerScreen } },
+  Provider: PackOfferProvider,
 };

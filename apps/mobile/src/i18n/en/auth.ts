@@ -1,3 +1,32 @@
 export const auth = {
-  errors: {},
+  headline: 'Be understood, wherever you are.',
+  tagline: 'Translate speech, text, photos and calls.',
+  expired: 'Please sign in again. Everything on this phone is still here.',
+  email: {
+    label: 'Email address',
+    submit: 'Continue with email',
+    hint: 'We’ll email you a code. No password needed.',
+    invalid: 'Enter an email address, like name@example.com.',
+  },
+  code: {
+    title: 'Check your email',
+    sentTo: 'Enter the 6-digit code we sent to',
+    label: '6-digit code',
+    submit: 'Sign in',
+    resend: 'Send a new code',
+    resendIn: 'Send a new code in {{seconds}} s',
+    resent: 'New code sent',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out of Tolka?',
+    message:
+      'Everything saved on this phone will be erased. Encrypted messages and messages you haven’t sent can’t be recovered. Your history stays in your account.',
+  },
+  errors: {
+    wrong_code: 'That code isn’t right. Check the email and try again.',
+    expired_code: 'That code no longer works. Send a new one.',
+    mail_unavailable: 'We couldn’t send the email. Please try again in a moment.',
+    unauthorized: 'Please sign in again.',
+  },
 };

@@ -1,5 +1,34 @@
 import type { auth as english } from '../en/auth';
 
 export const auth: typeof english = {
-  errors: {},
+  headline: 'Hazte entender, estés donde estés.',
+  tagline: 'Traduce voz, texto, fotos y llamadas.',
+  expired: 'Vuelve a iniciar sesión. Todo lo de este teléfono sigue aquí.',
+  email: {
+    label: 'Correo electrónico',
+    submit: 'Continuar con el correo',
+    hint: 'Te enviaremos un código. Sin contraseñas.',
+    invalid: 'Escribe un correo, como nombre@example.com.',
+  },
+  code: {
+    title: 'Revisa tu correo',
+    sentTo: 'Escribe el código de 6 dígitos que enviamos a',
+    label: 'Código de 6 dígitos',
+    submit: 'Iniciar sesión',
+    resend: 'Enviar otro código',
+    resendIn: 'Enviar otro código en {{seconds}} s',
+    resent: 'Código enviado',
+  },
+  signOut: {
+    action: 'Cerrar sesión',
+    title: '¿Cerrar sesión en Tolka?',
+    message:
+      'Se borrará todo lo guardado en este teléfono. Los mensajes cifrados y los que no hayas enviado no se podrán recuperar. Tu historial seguirá en tu cuenta.',
+  },
+  errors: {
+    wrong_code: 'El código no es correcto. Revisa el correo e inténtalo de nuevo.',
+    expired_code: 'Ese código ya no sirve. Pide otro.',
+    mail_unavailable: 'No pudimos enviar el correo. Inténtalo de nuevo en un momento.',
+    unauthorized: 'Vuelve a iniciar sesión.',
+  },
 };

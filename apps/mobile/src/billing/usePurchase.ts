@@ -1,0 +1,20 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+import { refreshMe } from '../api/useMe';
+import { useServices } from '../native/services';
+
+/** Buys a product by its ID. The account is current by the time the mutation succeeds. */
+export function usePurchase(onPurchased: () => void) {
+  const { billing, haptics } = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (productId: string) => billing.purchase(productId),
+    async onSuccess(outcome) {
+      if (outcome === 'success') {
+        await refreshMe(queryClient);
+        haptics.trigger('success');
+        onPurchased();
+      }
+    },
+  });
+}

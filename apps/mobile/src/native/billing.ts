@@ -1,0 +1,20 @@
+import type { Catalog, PlanOffer, SubscriptionView } from '../protocol/types.gen';
+
+export type PurchaseOutcome = 'success' | 'cancelled' | 'pending';
+
+export interface PricedCatalog extends Catalog {
+  /** The price to show, in the buyer's currency, by product ID. */
+  displayPrices: Record<string, string>;
+}
+
+/** Every method rejects with an `ApiError`. The server owns the balance and the plan. */
+export interface Billing {
+  /** The plans, token packs and storage add-ons on sale. */
+  getPlans(): Promise<PricedCatalog>;
+  startTrial(intendedPlan: PlanOffer['plan']): Promise<void>;
+  /** Resolves to `success` only after the server has granted the product. */
+  purchase(productId: string): Promise<PurchaseOutcome>;
+  /** Resolves to whether the store had anything to restore. */
+  restore(): Promise<boolean>;
+  getEntitlement(): Promise<SubscriptionView | null>;
+}
