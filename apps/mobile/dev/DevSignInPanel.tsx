@@ -28,7 +28,9 @@ function Mailbox({ email, onFill }: SignInAccessoryProps) {
   const { data: mailbox } = useQuery({
     queryKey: ['devMailbox', email],
     queryFn: async () =>
-      mailboxSchema.parse((await client.get({ url: '/dev/mailbox/{email}', path: { email } })).data),
+      mailboxSchema.parse(
+        (await client.get({ url: '/dev/mailbox/{email}', path: { email } })).data
+      ),
     refetchInterval: MAILBOX_POLL_INTERVAL_MS,
     gcTime: 0,
   });

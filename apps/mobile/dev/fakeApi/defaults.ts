@@ -44,9 +44,27 @@ export const catalog: Catalog = {
   trialTokens: 5_000,
   isTrialAvailable: true,
   plans: [
-    { productId: 'plan.personal', plan: 'personal', priceUsdCents: 999, monthlyTokens: 10_000, storageQuotaMb: 1_000 },
-    { productId: 'plan.pro', plan: 'pro', priceUsdCents: 2_499, monthlyTokens: 35_000, storageQuotaMb: 10_000 },
-    { productId: 'plan.enterprise', plan: 'enterprise', priceUsdCents: 7_999, monthlyTokens: 120_000, storageQuotaMb: 100_000 },
+    {
+      productId: 'plan.personal',
+      plan: 'personal',
+      priceUsdCents: 999,
+      monthlyTokens: 10_000,
+      storageQuotaMb: 1_000,
+    },
+    {
+      productId: 'plan.pro',
+      plan: 'pro',
+      priceUsdCents: 2_499,
+      monthlyTokens: 35_000,
+      storageQuotaMb: 10_000,
+    },
+    {
+      productId: 'plan.enterprise',
+      plan: 'enterprise',
+      priceUsdCents: 7_999,
+      monthlyTokens: 120_000,
+      storageQuotaMb: 100_000,
+    },
   ],
   packs: [
     { productId: 'pack.small', priceUsdCents: 299, tokens: 2_000 },

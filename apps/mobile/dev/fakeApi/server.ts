@@ -22,8 +22,7 @@ export interface FakeResponse {
 }
 
 export type RouteHandler =
-  | FakeResponse
-  | ((request: FakeRequest) => FakeResponse | Promise<FakeResponse>);
+  FakeResponse | ((request: FakeRequest) => FakeResponse | Promise<FakeResponse>);
 
 /** Returns the ack: `{data}` or `{error: {code, message}}`. */
 export type EventHandler = (payload: never) => unknown;

@@ -1,4 +1,6 @@
 import type { AppServices } from '../../src/native/services';
+import { DevSignInPanel } from '../DevSignInPanel';
+import { FakeBilling } from '../FakeBilling';
 import {
   previewClipboard,
   previewHaptics,
@@ -15,7 +17,9 @@ import { createPreviewStorage } from './storage';
 
 export function createPreviewServices(apiUrl: string): AppServices {
   return {
+    SignInAccessory: localStorage.getItem('hideDevPanel') ? undefined : DevSignInPanel,
     apiUrl,
+    billing: new FakeBilling(),
     tatoebaUrl: `${window.location.origin}/tatoeba`,
     clipboard: previewClipboard,
     haptics: previewHaptics,

@@ -8,6 +8,7 @@ import { useServices } from '../native/services';
 import { requestCodeMutation, verifyCodeMutation } from '../protocol/@tanstack/react-query.gen';
 import { useRuntime } from '../state/runtime';
 import { CodeField } from './CodeField';
+import { getDeviceName } from './deviceName';
 import { CODE_LENGTH } from './signInInput';
 import { useCountdown } from './useCountdown';
 
@@ -21,7 +22,7 @@ interface EmailCodeFormProps {
 
 export function EmailCodeForm({ email, onSignedIn }: EmailCodeFormProps) {
   const { t } = useTranslation();
-  const { haptics, SignInAccessory } = useServices();
+  const { haptics, locale, SignInAccessory } = useServices();
   const { auth } = useRuntime();
   const getErrorMessage = useErrorMessage();
   const showToast = useToast();
@@ -46,6 +47,13 @@ export function EmailCodeForm({ email, onSignedIn }: EmailCodeFormProps) {
     onError: error => showToast(getErrorMessage(error), 'error'),
   });
 
+  function verifyCode(enteredCode: string): void {
+    const language = locale.getLanguageTags()[0]?.split('-')[0];
+    verification.mutate({
+      body: { email, code: enteredCode, language, deviceName: getDeviceName() },
+    });
+  }
+
   function changeCode(nextCode: string): void {
     if (verification.isPending || nextCode === code) {
       return;
@@ -53,7 +61,7 @@ export function EmailCodeForm({ email, onSignedIn }: EmailCodeFormProps) {
     setCode(nextCode);
     verification.reset();
     if (nextCode.length === CODE_LENGTH) {
-      verification.mutate({ body: { email, code: nextCode } });
+      verifyCode(nextCode);
     }
   }
 
@@ -68,7 +76,7 @@ export function EmailCodeForm({ email, onSignedIn }: EmailCodeFormProps) {
         label={t('auth.code.submit')}
         disabled={code.length < CODE_LENGTH}
         loading={verification.isPending}
-        onPress={() => verification.mutate({ body: { email, code } })}
+        onPress={() => verifyCode(code)}
       />
       <Button
         variant="text"

@@ -1,5 +1,7 @@
 import { createContext, use } from 'react';
+import type { ComponentType } from 'react';
 
+import type { Billing } from './billing';
 import type { Clipboard } from './clipboard';
 import type { Haptics } from './haptics';
 import type { KeepAwake } from './keepAwake';
@@ -13,9 +15,19 @@ import type { SecureStorage } from './secureStorage';
 import type { Sharing } from './sharing';
 import type { SpeechOutput } from './speechOutput';
 
+export interface SignInAccessoryProps {
+  /** The address that a code has been sent to, or null on the email step. */
+  email: string | null;
+  /** Fills the field of the current step. */
+  onFill: (value: string) => void;
+}
+
 /** Everything that the app needs from outside JavaScript. Each entry point builds its own. */
 export interface AppServices {
+  /** Extra content for both sign-in steps. */
+  SignInAccessory?: ComponentType<SignInAccessoryProps>;
   apiUrl: string;
+  billing: Billing;
   tatoebaUrl: string;
   clipboard: Clipboard;
   haptics: Haptics;

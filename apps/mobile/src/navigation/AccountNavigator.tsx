@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { useMe } from '../api/useMe';
 import { AccountLoadingScreen } from '../screens/AccountLoadingScreen';
+import { PlanPickerScreen } from '../screens/PlanPickerScreen';
 import { features } from './features';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList, StackRoute } from './types';
@@ -22,7 +23,11 @@ function AccountStack() {
   }
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Tabs" component={TabNavigator} />
+      {me.data.subscription ? (
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+      ) : (
+        <Stack.Screen name="FirstPlan" component={PlanPickerScreen} />
+      )}
       {routes.map(([name, route]) => (
         <Stack.Screen key={name} name={name} {...route} />
       ))}

@@ -45,9 +45,12 @@ export function PlanPickerScreen({ navigation, route }: ScreenProps<'FirstPlan' 
         />
       ) : (
         <Button
-          label={t(selectedPlan === currentPlan ? 'billing.plans.owned' : 'billing.plans.subscribe', {
-            plan: t(`billing.planNames.${selectedPlan}`),
-          })}
+          label={t(
+            selectedPlan === currentPlan ? 'billing.plans.owned' : 'billing.plans.subscribe',
+            {
+              plan: t(`billing.planNames.${selectedPlan}`),
+            }
+          )}
           disabled={selectedPlan === currentPlan}
           loading={purchase.isPending}
           onPress={() => purchase.mutate(selectedOffer.productId)}

@@ -1,6 +1,14 @@
 import { createStore } from 'zustand';
 
-export type PackOfferReason = 'tokens' | 'storage' | 'browse';
+export type PackOfferReason = 'tokens' | 'storage' | 'plan' | 'browse';
+
+/** Maps the error code of a 402 or a refused ack to what the offer sells. */
+export function getPackOfferReason(errorCode: string): PackOfferReason {
+  if (errorCode === 'plan_required') {
+    return 'plan';
+  }
+  return errorCode.includes('storage') ? 'storage' : 'tokens';
+}
 
 interface PackOffer {
   reason: PackOfferReason;

@@ -11,7 +11,7 @@ import { createAuthStore } from './authStore';
 import type { AuthStore } from './authStore';
 import { createConnectivityStore, monitorConnectivity } from './connectivityStore';
 import type { ConnectivityStore } from './connectivityStore';
-import { createPackOfferStore } from './packOfferStore';
+import { createPackOfferStore, getPackOfferReason } from './packOfferStore';
 import type { PackOfferStore } from './packOfferStore';
 import { loadPreferenceStore } from './preferenceStore';
 import type { PreferenceStore } from './preferenceStore';
@@ -44,7 +44,7 @@ export async function openRuntime(services: AppServices): Promise<Runtime> {
     apiUrl,
     auth,
     refreshTokens,
-    offerPack: error => packOffer.open(error.code.includes('storage') ? 'storage' : 'tokens'),
+    offerPack: error => packOffer.open(getPackOfferReason(error.code)),
     setServerReachable: isServerReachable => connectivity.setState({ isServerReachable }),
   });
   client.setConfig({ axios: http, baseURL: apiUrl });

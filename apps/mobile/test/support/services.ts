@@ -1,3 +1,4 @@
+import { FakeBilling } from '../../dev/FakeBilling';
 import type { KeyValueStorage } from '../../src/native/keyValueStorage';
 import type { AppServices } from '../../src/native/services';
 import { createFakeMicrophone, createFakeSpeechOutput } from './audio';
@@ -42,6 +43,7 @@ export function createTestServices(overrides: Partial<AppServices> = {}): AppSer
   return {
     apiUrl: 'http://127.0.0.1',
     tatoebaUrl: 'http://127.0.0.1:0',
+    billing: new FakeBilling(),
     clipboard: createFakeClipboard(),
     haptics: { trigger: jest.fn() },
     keepAwake: { setEnabled: jest.fn() },

@@ -24,6 +24,11 @@ export const common = {
   errors: {
     unknown: 'Something went wrong. Please try again.',
     network: 'Can’t reach Tolka. Check your connection and try again.',
+    forbidden: 'You don’t have access to this.',
+    not_found: 'This is no longer available.',
+    invalid_request: 'Tolka couldn’t accept that. Check it and try again.',
+    rate_limited: 'Too many tries. Wait a few minutes and try again.',
+    unavailable: 'Tolka is unavailable right now. Please try again in a moment.',
     timeout: 'This is taking too long. Please try again.',
     invalid_response: 'Tolka sent a reply this version can’t read. Update the app and try again.',
   },

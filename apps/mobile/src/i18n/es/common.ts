@@ -26,6 +26,11 @@ export const common: typeof english = {
   errors: {
     unknown: 'Algo ha fallado. Inténtalo de nuevo.',
     network: 'No se puede conectar con Tolka. Revisa tu conexión e inténtalo de nuevo.',
+    forbidden: 'No tienes acceso a esto.',
+    not_found: 'Esto ya no está disponible.',
+    invalid_request: 'Tolka no pudo aceptarlo. Revísalo e inténtalo de nuevo.',
+    rate_limited: 'Demasiados intentos. Espera unos minutos y vuelve a probar.',
+    unavailable: 'Tolka no está disponible ahora. Inténtalo de nuevo en un momento.',
     timeout: 'Está tardando demasiado. Inténtalo de nuevo.',
     invalid_response: 'Esta versión no puede leer la respuesta de Tolka. Actualiza la app.',
   },

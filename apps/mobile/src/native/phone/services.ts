@@ -1,5 +1,6 @@
 import 'react-native-get-random-values';
 
+import { serverBilling } from '../../api/serverBilling';
 import type { AppServices } from '../services';
 import { phoneClipboard } from './clipboard';
 import { phoneHaptics } from './haptics';
@@ -18,6 +19,7 @@ export function createPhoneServices(apiUrl: string): AppServices {
   deleteSharedFiles();
   return {
     apiUrl,
+    billing: serverBilling,
     tatoebaUrl: 'https://tatoeba.org',
     clipboard: phoneClipboard,
     haptics: phoneHaptics,
