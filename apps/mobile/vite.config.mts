@@ -8,6 +8,7 @@ import { handleTatoebaSearch } from './dev/fakeTatoeba.ts';
 // React Native libraries ship their browser code in `.web.*` files.
 const extensions = ['.web.mjs', '.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
 const globals = { __DEV__: 'true', global: 'globalThis' };
+const port = Number(process.env.PREVIEW_PORT ?? 5173);
 const apiUrl = process.env.API_URL ?? `http://127.0.0.1:${process.env.API_PORT ?? 8000}`;
 
 const fakeTatoeba: Plugin = {
@@ -32,6 +33,13 @@ export default defineConfig({
       transform: { define: globals },
     },
   },
-  server: { host: '127.0.0.1', port: Number(process.env.PREVIEW_PORT ?? 5173), strictPort: true },
+  server: { host: '127.0.0.1', port, strictPort: true },
+  build: {
+    outDir: '../../../../build/preview',
+    emptyOutDir: true,
+    minify: false,
+    rolldownOptions: { moduleTypes: { '.js': 'jsx' } },
+  },
+  preview: { port },
   clearScreen: false,
 });

@@ -91,7 +91,9 @@ async def create_signed_in_account(context: AppContext, options: AccountOptions)
     async with context.database.begin() as db_session:
         user = await create_user(db_session, context, options)
         tokens = await start_sign_in(db_session, context, user)
-    return CreatedAccount(id=user.id, email=user.email, **dict(tokens))
+    return CreatedAccount(
+        id=user.id, email=user.email, **tokens.model_dump(by_alias=False, exclude={"user_id"})
+    )
 
 
 async def seed_test_logins(context: AppContext) -> None:

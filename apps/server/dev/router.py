@@ -2,7 +2,9 @@ from fastapi import APIRouter
 
 from dev.accounts import TEST_LOGINS, AccountOptions, CreatedAccount, create_signed_in_account
 from dev.mail_sink import MailSink
-from tolka.context import Context
+from dev.purchases import FakePurchase, grant_product
+from tolka.auth.dependencies import CurrentUser
+from tolka.context import Context, DbSession
 from tolka.core.email_address import EmailAddress
 from tolka.core.errors import NotFoundError
 
@@ -25,5 +27,11 @@ def create_dev_router(mail_sink: MailSink) -> APIRouter:
     async def create_account(context: Context, options: AccountOptions) -> CreatedAccount:
         """With the email of an existing account, signs it in on another device."""
         return await create_signed_in_account(context, options)
+
+    @router.post("/purchases", status_code=204)
+    async def grant_purchase(
+        db_session: DbSession, context: Context, user: CurrentUser, purchase: FakePurchase
+    ) -> None:
+        await grant_product(db_session, context, user, purchase.product_id)
 
     return router

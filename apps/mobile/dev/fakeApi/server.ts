@@ -86,10 +86,10 @@ export async function startFakeApi(routes: Record<string, RouteHandler> = {}, po
 
   const socketServer = new Server(httpServer, { serveClient: false });
   socketServer.on('connection', socket =>
-    socket.onAny(async (name: string, payload: never, sendAck?: (ack: unknown) => void) => {
+    socket.onAny(async (name: string, payload: unknown, sendAck?: (ack: unknown) => void) => {
       events.push({ name, payload });
       const handler = eventHandlers.get(name);
-      const ack = handler ? await handler(payload) : { data: null };
+      const ack = handler ? await handler(payload as never) : { data: null };
       sendAck?.(ack);
     })
   );

@@ -123,10 +123,13 @@ function PackOfferSheet({ reason }: { reason: PackOfferReason }) {
 /** Shows the pack offer over any screen, after a 402 or a `usePackOffer` call. */
 export function PackOfferProvider({ children }: PropsWithChildren) {
   const offer = useStore(useRuntime().packOffer.store, state => state.offer);
+  const subscription = useMe().data?.subscription;
+  // Packs and storage are usable only with a plan.
+  const hasPlan = subscription && subscription.status !== 'expired';
   return (
     <>
       {children}
-      {offer && <PackOfferSheet reason={offer.reason} />}
+      {offer && <PackOfferSheet reason={hasPlan ? offer.reason : 'plan'} />}
     </>
   );
 }

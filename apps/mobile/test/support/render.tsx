@@ -32,11 +32,8 @@ async function prepareEnvironment({ routes, events = {}, me, ...options }: Rende
     await services.secureStorage.setItem(CREDENTIALS_KEY, JSON.stringify(credentials));
   }
 
-  function waitForSocket(): Promise<void> {
-    return waitFor(async () => {
-      const [socket] = await api.socketServer.fetchSockets();
-      expect(socket).toBeDefined();
-    });
+  async function waitForSocket(): Promise<void> {
+    await waitFor(() => expect(api.socketServer.sockets.sockets.size).toBe(1));
   }
 
   return { api, services, waitForSocket };

@@ -1,4 +1,5 @@
 from typing import Annotated
+from uuid import UUID
 
 from pydantic import AfterValidator, Field
 
@@ -30,5 +31,6 @@ class RefreshRequest(ApiModel):
 
 
 class TokenPair(ApiModel):
+    user_id: UUID
     access_token: str
     refresh_token: str

@@ -58,6 +58,7 @@ def decode_token(context: AppContext, token: str, kind: TokenKind) -> TokenClaim
 def issue_tokens(context: AppContext, sign_in: SignIn) -> TokenPair:
     settings = context.settings.auth
     return TokenPair(
+        user_id=sign_in.user_id,
         access_token=encode_token(context, sign_in, "access", settings.access_token_lifetime),
         refresh_token=encode_token(context, sign_in, "refresh", settings.refresh_token_lifetime),
     )

@@ -1,0 +1,51 @@
+import { execFileSync } from 'node:child_process';
+import { defineConfig } from '@playwright/test';
+
+import { API_URL, CHROMIUM_ARGUMENTS, PHONE_VIEWPORT, PREVIEW_URL } from './e2e/environment';
+
+const SERVER_TIMEOUT_MS = 300_000;
+
+const executablePath =
+  process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
+
+export default defineConfig({
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: Number(process.env.BROWSER_WORKERS ?? 1),
+  timeout: 120_000,
+  expect: { timeout: 30_000 },
+  reporter: 'list',
+  use: {
+    baseURL: PREVIEW_URL,
+    viewport: PHONE_VIEWPORT,
+    colorScheme: 'dark',
+    locale: 'en-US',
+    permissions: ['clipboard-read', 'clipboard-write', 'microphone', 'camera'],
+    launchOptions: { executablePath, args: CHROMIUM_ARGUMENTS },
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'browser', testDir: 'e2e', testIgnore: '**/e2e/screenshots/**' },
+    { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
+  ],
+  webServer: [
+    {
+      command: 'poetry run python -m dev',
+      cwd: 'apps/server',
+      env: { DATABASE_URL: process.env.DATABASE_URL ?? 'postgresql://localhost/tolka_e2e' },
+      url: `${API_URL}/dev/logins`,
+      reuseExistingServer: true,
+      timeout: SERVER_TIMEOUT_MS,
+      gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
+    },
+    {
+      // Each test loads the app in a new context, which is much faster from one bundle.
+      command: 'npx vite build --logLevel error && npx vite preview',
+      cwd: 'apps/mobile',
+      url: PREVIEW_URL,
+      reuseExistingServer: true,
+      timeout: SERVER_TIMEOUT_MS,
+    },
+  ],
+});
