@@ -53,7 +53,8 @@ async def detect_language(
     is_confident = all(
         scores[ranking[0]] > MIN_CONFIDENCE_RATIO * scores[code] for code in ranking[1:2]
     )
-    return Detection(ranking[0], is_confident, ranking[:CANDIDATE_COUNT])
+    candidates = [code for code in ranking[:CANDIDATE_COUNT] if scores[code] > 0]
+    return Detection(ranking[0], is_confident, candidates or ranking[:1])
 
 
 def _get_prior(code: str, preferred: Sequence[str]) -> float:

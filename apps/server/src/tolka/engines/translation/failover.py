@@ -27,7 +27,11 @@ class FailoverRoute:
                     texts = await _translate_leg(leg, texts)
             except TranslationEngineError as error:
                 logger.warning(
-                    "translation_engine_failed", engine=leg.engine.name, error=str(error)
+                    "translation_engine_failed",
+                    engine=leg.engine.name,
+                    source_lang=leg.pair.source,
+                    target_lang=leg.pair.target,
+                    exc_info=error,
                 )
                 self._failed_legs.append(leg)
                 continue

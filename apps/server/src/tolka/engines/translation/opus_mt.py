@@ -6,9 +6,6 @@ import threading
 from collections.abc import Sequence
 from pathlib import Path
 
-import ctranslate2
-from sentencepiece import SentencePieceProcessor
-
 from tolka.engines.languages import LANGUAGES, OpusMtModel
 from tolka.engines.translation.base import LanguagePair, TranslationEngineError, get_model_pair
 from tolka.engines.translation.model_cache import MEGABYTE, ModelCache, get_directory_size
@@ -71,6 +68,10 @@ class OpusMtEngine:
 
 class _LoadedModel:
     def __init__(self, directory: Path, worker_count: int) -> None:
+        # These imports are slow, and a server without OPUS-MT models does not need them.
+        import ctranslate2
+        from sentencepiece import SentencePieceProcessor
+
         self.translator = ctranslate2.Translator(
             str(directory), inter_threads=worker_count, intra_threads=1
         )

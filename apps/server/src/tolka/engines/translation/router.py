@@ -28,8 +28,13 @@ class Router:
         for engine in engines:
             for pair in engine.pairs:
                 self._legs[pair].append(Leg(engine, pair))
-        self.source_languages = frozenset(pair.source for pair in self._legs)
-        self.target_languages = frozenset(pair.target for pair in self._legs)
+        # Every source reaches every target, because each has a route to or from English.
+        codes = {code for pair in self._legs for code in pair} - {"en"}
+        sources = {code for code in codes if self.find_route(LanguagePair(code, "en"))}
+        targets = {code for code in codes if self.find_route(LanguagePair("en", code))}
+        self.source_languages = frozenset(sources | {"en"} if targets else sources)
+        self.target_languages = frozenset(targets | {"en"} if sources else targets)
+        self.languages = self.source_languages | self.target_languages
 
     def find_route(self, pair: LanguagePair, excluded_legs: Collection[Leg] = ()) -> Route | None:
         """Return the route with the highest product of its legs' qualities."""

@@ -1,0 +1,132 @@
+"""Text mode: one translation, its charge and its Session."""
+
+import asyncio
+from uuid import uuid4
+
+from sqlmodel import col, select
+
+from tolka.billing.costs import compute_text_cost
+from tolka.billing.metering import hold_tokens, settle_reservation
+from tolka.context import AppContext
+from tolka.core.errors import NotFoundError
+from tolka.engines.translation.romanization import ROMANIZED_LANGUAGES, romanize_text
+from tolka.models.billing import UsageMode
+from tolka.models.session import SessionMode, SessionStatus, TranslationSession
+from tolka.models.user import User
+from tolka.sessions.queries import get_owned_session, list_segments
+from tolka.sessions.schemas import SegmentView
+from tolka.sessions.service import create_session
+from tolka.translation.errors import EmptyTextError, SameLanguageError, UncertainLanguageError
+from tolka.translation.schemas import (
+    AUTO_DETECT,
+    BackTranslationRequest,
+    BackTranslationView,
+    TranslationRequest,
+    TranslationView,
+)
+from tolka.translation.service import UserTranslator, get_user_translator
+
+RECENT_SESSION_COUNT = 20
+
+
+async def translate_text(
+    context: AppContext, user: User, request: TranslationRequest
+) -> TranslationView:
+    text, source_lang, target_lang = request.text, request.source_lang, request.target_lang
+    if not text.strip():
+        raise EmptyTextError
+    async with context.database.read() as db_session:
+        translator = await get_user_translator(db_session, context, user)
+    if source_lang == AUTO_DETECT:
+        source_lang = await _detect_source_language(context, user, translator, request)
+    if source_lang == target_lang:
+        raise SameLanguageError
+    translator.ensure_supported(source_lang, target_lang)
+
+    session_id = uuid4()
+    cost = compute_text_cost(len(text))
+    async with hold_tokens(context, user, cost, UsageMode.TEXT, session_id) as reservation:
+        result = await translator.translate(text, source_lang, target_lang)
+        romanization = await _romanize_translation(result.text, target_lang)
+        segment = SegmentView(
+            index=0,
+            source_lang=source_lang,
+            target_lang=target_lang,
+            source_text=text,
+            translated_text=result.text,
+            values_preserved=result.values_preserved,
+        )
+        async with context.database.begin() as db_session:
+            await settle_reservation(db_session, context, reservation.id, cost)
+            await create_session(
+                db_session,
+                context,
+                user,
+                session_id=session_id,
+                mode=SessionMode.TEXT,
+                source_lang=source_lang,
+                target_lang=target_lang,
+                status=SessionStatus.DONE,
+                engine=result.engine,
+                segments=[segment],
+                tokens_used=cost,
+            )
+    return TranslationView(
+        translated_text=result.text,
+        source_lang=source_lang,
+        target_lang=target_lang,
+        session_id=session_id,
+        tokens_used=cost,
+        engine=result.engine,
+        values_preserved=result.values_preserved,
+        romanization=romanization,
+    )
+
+
+async def back_translate_segment(
+    context: AppContext, user: User, request: BackTranslationRequest
+) -> BackTranslationView:
+    """Free of charge, since it takes only a translation that the user has already paid for."""
+    async with context.database.begin() as db_session:
+        await get_owned_session(db_session, user, request.session_id)
+        segments = await list_segments(db_session, context.get_cipher(user), request.session_id)
+    segment = next((item for item in segments if item.index == request.segment_index), None)
+    if segment is None:
+        raise NotFoundError(f"The session has no segment {request.segment_index}.")
+    # Without the glossary, which would turn a wrong term back into the expected one.
+    translator = UserTranslator(context.providers.translator, user.is_healthcare)
+    result = await translator.translate(
+        segment.translated_text, segment.target_lang, segment.source_lang
+    )
+    return BackTranslationView(text=result.text, language=segment.source_lang)
+
+
+async def _detect_source_language(
+    context: AppContext, user: User, translator: UserTranslator, request: TranslationRequest
+) -> str:
+    recent_languages = await _list_recent_languages(context, user)
+    preferred = [code for code in recent_languages if code != request.target_lang]
+    detection = await translator.detect_language(request.text, preferred)
+    if not detection.is_confident:
+        candidates = [code for code in detection.candidates if code != request.target_lang]
+        raise UncertainLanguageError(candidates)
+    return detection.language
+
+
+async def _list_recent_languages(context: AppContext, user: User) -> list[str]:
+    """Source languages come before target languages, and each group has the newest first."""
+    async with context.database.read() as db_session:
+        rows = await db_session.exec(
+            select(TranslationSession.source_lang, TranslationSession.target_lang)
+            .where(TranslationSession.user_id == user.id)
+            .order_by(col(TranslationSession.created_at).desc())
+            .limit(RECENT_SESSION_COUNT)
+        )
+        pairs = rows.all()
+    return list(dict.fromkeys([source for source, _ in pairs] + [target for _, target in pairs]))
+
+
+async def _romanize_translation(text: str, language: str) -> str | None:
+    if language not in ROMANIZED_LANGUAGES:
+        return None
+    return await asyncio.to_thread(romanize_text, text, language)
