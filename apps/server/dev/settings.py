@@ -28,6 +28,8 @@ def get_default_environment(smtp_port: int) -> dict[str, str]:
         "SECRET_KEY": "development-only-secret-key-0123456789",
         "MASTER_KEYS__1": b64encode(b"development-only-master-key-0123").decode(),
         "AUTH__SIGN_IN_RATE_LIMIT_PER_ADDRESS": "1000/minute",
+        "MODELS_DIRECTORY": str(SERVER_DIRECTORY / "models"),
+        "TRANSLATION__APPROVED_ENGINES": '["firefox", "opus-mt", "apertium"]',
         "MAIL__HOST": "127.0.0.1",
         "MAIL__PORT": str(smtp_port),
         "MAIL__SECURITY": "none",

@@ -23,6 +23,7 @@ from tolka.realtime.event_table import EventTable
 from tolka.realtime.gateway import SocketGateway
 from tolka.sessions.router import router as sessions_router
 from tolka.storage.router import router as storage_router
+from tolka.translation.router import router as translation_router
 
 ROUTERS = [
     accounts_router,
@@ -30,6 +31,7 @@ ROUTERS = [
     billing_router,
     sessions_router,
     storage_router,
+    translation_router,
 ]
 EVENT_TABLES: list[EventTable] = []
 

@@ -6,6 +6,8 @@ from tolka.core.clock import Clock, get_system_time
 from tolka.core.settings import Settings
 from tolka.engines.ocr.base import OcrEngine
 from tolka.engines.ocr.tesseract import TesseractEngine
+from tolka.engines.translation.factory import create_translator
+from tolka.engines.translation.translator import Translator
 from tolka.integrations.file_storage import FileStorage
 from tolka.integrations.mail import Mailer
 
@@ -16,9 +18,11 @@ class Providers:
     file_storage: FileStorage
     mailer: Mailer
     ocr: OcrEngine
+    translator: Translator
 
     async def close(self) -> None:
         """Stops the processes and connections that the providers own."""
+        await self.translator.close()
 
 
 def create_providers(settings: Settings) -> Providers:
@@ -27,4 +31,5 @@ def create_providers(settings: Settings) -> Providers:
         file_storage=FileStorage(settings.storage.url),
         mailer=Mailer(settings.mail),
         ocr=TesseractEngine(),
+        translator=create_translator(settings.translation, settings.models_directory),
     )

@@ -12,7 +12,6 @@ def list_served_languages(providers: Providers, user: User) -> list[LanguageView
     allowed = providers.translator.get_router(TranslationOptions(approved_only=user.is_healthcare))
     speech_in_languages: frozenset[str] = frozenset()
     speech_out_languages: frozenset[str] = frozenset()
-    camera_languages: frozenset[str] = frozenset()
     return [
         LanguageView(
             code=code,
@@ -24,7 +23,7 @@ def list_served_languages(providers: Providers, user: User) -> list[LanguageView
             text_target=code in allowed.target_languages,
             speech_in=code in speech_in_languages,
             speech_out=code in speech_out_languages,
-            camera=code in camera_languages and code in allowed.source_languages,
+            camera=code in providers.ocr.languages and code in allowed.source_languages,
             awaiting_approval=code in installed.languages and code not in allowed.languages,
         )
         for code, language in LANGUAGES.items()

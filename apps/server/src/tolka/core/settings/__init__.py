@@ -1,5 +1,7 @@
 """Configuration from the environment. A nested field is set as `GROUP__FIELD`."""
 
+from pathlib import Path
+
 from pydantic import Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
@@ -7,6 +9,9 @@ from tolka.core.settings.auth import AuthSettings
 from tolka.core.settings.billing import BillingSettings
 from tolka.core.settings.mail import MailSettings
 from tolka.core.settings.storage import StorageSettings
+from tolka.core.settings.translation import TranslationSettings
+
+DEFAULT_MODELS_DIRECTORY = Path("models")
 
 
 class Settings(BaseSettings):
@@ -26,8 +31,11 @@ class Settings(BaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     # Base64-encoded 32-byte keys by version. The highest version wraps new data keys.
     master_keys: dict[int, SecretStr] = Field(min_length=1)
+    # Filled by `tolka models fetch`, and read when a process starts.
+    models_directory: Path = DEFAULT_MODELS_DIRECTORY
 
     auth: AuthSettings = AuthSettings()
     billing: BillingSettings = BillingSettings()
     mail: MailSettings
     storage: StorageSettings
+    translation: TranslationSettings = TranslationSettings()
