@@ -1,1 +1,6 @@
-pytest_plugins = ["tests.fixtures.server", "tests.fixtures.accounts", "tests.fixtures.sockets"]
+pytest_plugins = [
+    "tests.fixtures.accounts",
+    "tests.fixtures.contacts",
+    "tests.fixtures.server",
+    "tests.fixtures.sockets",
+]

@@ -8,6 +8,8 @@ from fastapi.middleware.cors import CORSMiddleware
 from tolka.accounts.router import router as accounts_router
 from tolka.auth.router import router as auth_router
 from tolka.billing.router import router as billing_router
+from tolka.contacts.events import events as contacts_events
+from tolka.contacts.router import router as contacts_router
 from tolka.context import AppContext
 from tolka.core.error_handlers import add_error_handlers
 from tolka.core.errors import (
@@ -29,11 +31,14 @@ ROUTERS = [
     accounts_router,
     auth_router,
     billing_router,
+    contacts_router,
     sessions_router,
     storage_router,
     translation_router,
 ]
-EVENT_TABLES: list[EventTable] = []
+EVENT_TABLES: list[EventTable] = [
+    contacts_events,
+]
 
 
 @asynccontextmanager

@@ -6,6 +6,7 @@ from arq import Worker
 
 from tolka.auth.jobs import jobs as auth_jobs
 from tolka.billing.jobs import jobs as billing_jobs
+from tolka.contacts.jobs import jobs as contacts_jobs
 from tolka.context import AppContext
 from tolka.core.jobs import serialize_job
 from tolka.storage.jobs import jobs as storage_jobs
@@ -13,6 +14,7 @@ from tolka.storage.jobs import jobs as storage_jobs
 JOB_TABLES = [
     auth_jobs,
     billing_jobs,
+    contacts_jobs,
     storage_jobs,
 ]
 POLL_INTERVAL_SECONDS = 0.05

@@ -1,0 +1,193 @@
+from functools import partial
+from uuid import UUID
+
+from sqlalchemy import func, tuple_
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import col, delete, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from tolka.contacts.events import announce_contacts_change
+from tolka.contacts.jobs import mail_contact_invitation
+from tolka.contacts.reachability import build_block_condition, build_reach_condition, can_reach
+from tolka.contacts.schemas import Contact, ContactList, Person, ReceivedInvitation, SentInvitation
+from tolka.context import AppContext
+from tolka.core.database import run_after_commit
+from tolka.core.errors import ConflictError, NotFoundError
+from tolka.models.contact import ContactBlock, ContactInvitation, ContactLink
+from tolka.models.user import User
+
+INVITATION_RATE_LIMIT = "50/day"
+
+
+class OwnAddressError(ConflictError):
+    code = "own_address"
+    default_message = "email is the caller's own address."
+
+
+class AlreadyContactError(ConflictError):
+    code = "already_contact"
+    default_message = "email belongs to a contact of the caller."
+
+
+class BlockedAddressError(ConflictError):
+    code = "blocked_address"
+    default_message = "email belongs to a user whom the caller has blocked."
+
+
+async def list_contacts(db_session: AsyncSession, user: User) -> ContactList:
+    name_order = func.lower(User.display_name)
+    contacts = await db_session.exec(
+        select(User).where(build_reach_condition(user.id, col(User.id))).order_by(name_order)
+    )
+    received = await db_session.exec(
+        select(ContactInvitation, User)
+        .join(User)
+        .where(
+            ContactInvitation.email == user.email,
+            ~col(ContactInvitation.is_declined),
+            ~build_block_condition(user.id, col(User.id)),
+        )
+        .order_by(col(ContactInvitation.created_at).desc())
+    )
+    sent = await db_session.exec(
+        select(ContactInvitation)
+        .where(ContactInvitation.sender_id == user.id)
+        .order_by(col(ContactInvitation.created_at).desc())
+    )
+    blocked = await db_session.exec(
+        select(User)
+        .join(ContactBlock, col(ContactBlock.blocked_id) == User.id)
+        .where(ContactBlock.user_id == user.id)
+        .order_by(name_order)
+    )
+    return ContactList(
+        contacts=[Contact.model_validate(contact) for contact in contacts],
+        received_invitations=[
+            ReceivedInvitation(id=invitation.id, sender=Person.model_validate(sender))
+            for invitation, sender in received
+        ],
+        sent_invitations=[SentInvitation.model_validate(invitation) for invitation in sent],
+        blocked=[Person.model_validate(person) for person in blocked],
+    )
+
+
+async def invite_contact(
+    db_session: AsyncSession, context: AppContext, user: User, email: str
+) -> None:
+    """Behaves the same for an unknown address and for a user who has blocked the caller."""
+    if email == user.email:
+        raise OwnAddressError
+    await context.rate_limiter.enforce_limit(INVITATION_RATE_LIMIT, "invitations", user.id)
+    recipient = (await db_session.exec(select(User).where(User.email == email))).first()
+    if recipient and await can_reach(db_session, user.id, recipient.id):
+        raise AlreadyContactError
+    if recipient and await db_session.get(ContactBlock, (user.id, recipient.id)):
+        raise BlockedAddressError
+
+    invitation = ContactInvitation(sender_id=user.id, email=email, created_at=context.get_time())
+    result = await db_session.exec(
+        insert(ContactInvitation).values(invitation.model_dump()).on_conflict_do_nothing()
+    )
+    announce_contacts_change(db_session, context, user.id)
+    is_blocked = recipient and await db_session.get(ContactBlock, (recipient.id, user.id))
+    if result.rowcount == 0 or is_blocked:
+        return
+    run_after_commit(
+        db_session,
+        partial(context.jobs.enqueue_job, mail_contact_invitation.__name__, invitation.id),
+    )
+    if recipient:
+        announce_contacts_change(db_session, context, recipient.id)
+
+
+async def get_received_invitation(
+    db_session: AsyncSession, user: User, invitation_id: UUID
+) -> ContactInvitation:
+    invitation = await db_session.get(ContactInvitation, invitation_id, with_for_update=True)
+    if invitation is None or invitation.email != user.email:
+        raise NotFoundError("invitation_id names no invitation to the caller.")
+    return invitation
+
+
+async def accept_invitation(
+    db_session: AsyncSession, context: AppContext, user: User, invitation_id: UUID
+) -> None:
+    invitation = await get_received_invitation(db_session, user, invitation_id)
+    await link_users(
+        db_session, context, user, await db_session.get_one(User, invitation.sender_id)
+    )
+
+
+async def link_users(
+    db_session: AsyncSession, context: AppContext, first: User, second: User
+) -> None:
+    now = context.get_time()
+    links = [
+        {"user_id": first.id, "contact_id": second.id, "created_at": now},
+        {"user_id": second.id, "contact_id": first.id, "created_at": now},
+    ]
+    await db_session.exec(insert(ContactLink).values(links).on_conflict_do_nothing())
+    await db_session.exec(
+        delete(ContactInvitation).where(
+            tuple_(col(ContactInvitation.sender_id), col(ContactInvitation.email)).in_(
+                [(first.id, second.email), (second.id, first.email)]
+            )
+        )
+    )
+    announce_contacts_change(db_session, context, first.id, second.id)
+
+
+async def decline_invitation(
+    db_session: AsyncSession, context: AppContext, user: User, invitation_id: UUID
+) -> None:
+    invitation = await get_received_invitation(db_session, user, invitation_id)
+    invitation.is_declined = True
+    announce_contacts_change(db_session, context, user.id)
+
+
+async def cancel_invitation(
+    db_session: AsyncSession, context: AppContext, user: User, invitation_id: UUID
+) -> None:
+    invitation = await db_session.get(ContactInvitation, invitation_id)
+    if invitation is None or invitation.sender_id != user.id:
+        raise NotFoundError("invitation_id names no invitation from the caller.")
+    await db_session.delete(invitation)
+    recipient_ids = await db_session.exec(select(User.id).where(User.email == invitation.email))
+    announce_contacts_change(db_session, context, user.id, *recipient_ids)
+
+
+async def remove_contact(
+    db_session: AsyncSession, context: AppContext, user: User, contact_id: UUID
+) -> None:
+    result = await db_session.exec(
+        delete(ContactLink).where(
+            tuple_(col(ContactLink.user_id), col(ContactLink.contact_id)).in_(
+                [(user.id, contact_id), (contact_id, user.id)]
+            )
+        )
+    )
+    if result.rowcount == 0:
+        raise NotFoundError("user_id names no contact that the caller can remove.")
+    announce_contacts_change(db_session, context, user.id, contact_id)
+
+
+async def block_user(
+    db_session: AsyncSession, context: AppContext, user: User, blocked_id: UUID
+) -> None:
+    """Keeps the link between the two, so that unblocking restores the contact."""
+    if blocked_id == user.id or await db_session.get(User, blocked_id) is None:
+        raise NotFoundError("user_id names no other user.")
+    await db_session.exec(
+        insert(ContactBlock)
+        .values(user_id=user.id, blocked_id=blocked_id, created_at=context.get_time())
+        .on_conflict_do_nothing()
+    )
+    announce_contacts_change(db_session, context, user.id, blocked_id)
+
+
+async def unblock_user(
+    db_session: AsyncSession, context: AppContext, user: User, blocked_id: UUID
+) -> None:
+    if block := await db_session.get(ContactBlock, (user.id, blocked_id)):
+        await db_session.delete(block)
+        announce_contacts_change(db_session, context, user.id, blocked_id)
