@@ -8,9 +8,9 @@ from tolka.context import Context, DbSession
 from tolka.core.errors import NotFoundError, declare_errors
 from tolka.core.pagination import DEFAULT_PAGE_LIMIT, PageCursor, PageLimit, fetch_page
 from tolka.core.schemas import Page
-from tolka.models.session import TranslationSession
-from tolka.sessions import queries
-from tolka.sessions.schemas import SessionDetail, SessionSummary
+from tolka.models.session import SessionMode, TranslationSession
+from tolka.sessions import queries, search, service
+from tolka.sessions.schemas import SessionDetail, SessionSearch, SessionSummary, SpeakerRename
 
 router = APIRouter(prefix="/sessions", tags=["sessions"])
 
@@ -20,12 +20,13 @@ async def list_sessions(
     db_session: DbSession,
     context: Context,
     user: CurrentUser,
+    mode: SessionMode | None = None,
     cursor: PageCursor = None,
     limit: PageLimit = DEFAULT_PAGE_LIMIT,
 ) -> Page[SessionSummary]:
     sessions, next_cursor = await fetch_page(
         db_session,
-        select(TranslationSession).where(TranslationSession.user_id == user.id),
+        select(TranslationSession).where(queries.build_history_filter(user, mode)),
         col(TranslationSession.created_at),
         col(TranslationSession.id),
         cursor,
@@ -36,14 +37,50 @@ async def list_sessions(
     return Page(items=items, next_cursor=next_cursor)
 
 
+@router.post("/search")
+async def search_sessions(
+    context: Context,
+    user: CurrentUser,
+    body: SessionSearch,
+    cursor: PageCursor = None,
+    limit: PageLimit = DEFAULT_PAGE_LIMIT,
+) -> Page[SessionSummary]:
+    """A POST, so that the query stays out of URLs and access logs."""
+    await search.index_pending_sessions(context, user)
+    cipher = context.get_cipher(user)
+    async with context.database.read() as db_session:
+        sessions, next_cursor = await search.find_sessions(
+            db_session, cipher, user, body, cursor, limit
+        )
+    items = [queries.build_summary(cipher, session) for session in sessions]
+    return Page(items=items, next_cursor=next_cursor)
+
+
 @router.get("/{session_id}", responses=declare_errors(NotFoundError))
 async def get_session(
     db_session: DbSession, context: Context, user: CurrentUser, session_id: UUID
 ) -> SessionDetail:
     session = await queries.get_owned_session(db_session, user, session_id)
+    return await queries.build_detail(db_session, context.get_cipher(user), session)
+
+
+@router.put("/{session_id}/speakers", responses=declare_errors(NotFoundError))
+async def rename_speaker(
+    db_session: DbSession,
+    context: Context,
+    user: CurrentUser,
+    session_id: UUID,
+    body: SpeakerRename,
+) -> SessionDetail:
+    session = await queries.get_owned_session(db_session, user, session_id)
+    await db_session.refresh(session, with_for_update=True)
     cipher = context.get_cipher(user)
-    segments = await queries.list_segments(db_session, cipher, session_id)
-    return SessionDetail(**dict(queries.build_summary(cipher, session)), segments=segments)
+    detail = await queries.build_detail(db_session, cipher, session)
+    if all(segment.speaker_label != body.speaker_label for segment in detail.segments):
+        raise NotFoundError(f"No segment of session {session_id} has this speakerLabel.")
+    service.rename_speaker(cipher, session, body.speaker_label, body.name)
+    detail.speaker_names = service.get_speaker_names(cipher, session)
+    return detail
 
 
 @router.delete("/{session_id}", status_code=204, responses=declare_errors(NotFoundError))

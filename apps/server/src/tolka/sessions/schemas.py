@@ -1,7 +1,9 @@
 from datetime import datetime
 from uuid import UUID
 
-from tolka.core.schemas import ApiModel
+from pydantic import Field
+
+from tolka.core.schemas import ApiModel, DisplayName
 from tolka.models.session import SessionMode, SessionStatus
 
 
@@ -30,6 +32,7 @@ class SessionSummary(ApiModel):
     phi: bool
     engine: str | None
     title: str | None
+    preview: str | None
     segment_count: int
     duration_ms: int
     created_at: datetime
@@ -37,3 +40,23 @@ class SessionSummary(ApiModel):
 
 class SessionDetail(SessionSummary):
     segments: list[SegmentView]
+    speaker_names: dict[str, str]
+
+
+class SessionSearch(ApiModel):
+    query: str = Field(max_length=100)
+    mode: SessionMode | None = None
+
+
+class SpeakerRename(ApiModel):
+    speaker_label: str = Field(max_length=200)
+    name: DisplayName
+
+
+class Phrase(ApiModel):
+    session_id: UUID
+    segment: SegmentView
+
+
+class Phrasebook(ApiModel):
+    items: list[Phrase]

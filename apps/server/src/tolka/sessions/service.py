@@ -3,18 +3,45 @@
 from collections.abc import Sequence
 from uuid import UUID, uuid4
 
+from pydantic import TypeAdapter
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tolka.context import AppContext
+from tolka.core.database import run_after_commit
+from tolka.core.encryption import ContentCipher
 from tolka.models.session import Segment, SessionMode, SessionStatus, TranslationSession
 from tolka.models.user import User
 from tolka.sessions.schemas import SegmentView
 
 MAX_TITLE_LENGTH = 120
+FINISHED_SESSION_JOBS = ("index_session", "analyze_session")
+
+speaker_names_adapter = TypeAdapter(dict[str, str])
 
 
 def get_segment_record_id(session_id: UUID, index: int) -> str:
     return f"{session_id}:{index}"
+
+
+def get_preview_record_id(session_id: UUID) -> str:
+    return f"{session_id}:preview"
+
+
+def get_speaker_names(cipher: ContentCipher, session: TranslationSession) -> dict[str, str]:
+    if session.encrypted_speaker_names is None:
+        return {}
+    return speaker_names_adapter.validate_json(
+        cipher.decrypt_bytes(session.encrypted_speaker_names, f"{session.id}:speakers")
+    )
+
+
+def rename_speaker(
+    cipher: ContentCipher, session: TranslationSession, speaker_label: str, name: str
+) -> None:
+    names = get_speaker_names(cipher, session) | {speaker_label: name}
+    session.encrypted_speaker_names = cipher.encrypt_bytes(
+        speaker_names_adapter.dump_json(names), f"{session.id}:speakers"
+    )
 
 
 async def create_session(
@@ -32,6 +59,7 @@ async def create_session(
     segments: Sequence[SegmentView] = (),
     tokens_used: int = 0,
 ) -> TranslationSession:
+    """Enqueues no job, to keep a translation fast; `enqueue_unindexed_sessions` finds it."""
     session = TranslationSession(
         id=session_id or uuid4(),
         user_id=user.id,
@@ -77,11 +105,22 @@ async def finish_session(
     session.status = status
     session.tokens_used = tokens_used
     db_session.add(session)
+    run_after_commit(db_session, lambda: enqueue_finished_session_jobs(context, session.id))
+
+
+async def enqueue_finished_session_jobs(context: AppContext, session_id: UUID) -> None:
+    for job_name in FINISHED_SESSION_JOBS:
+        await context.jobs.enqueue_job(job_name, session_id)
 
 
 def set_title(context: AppContext, user: User, session: TranslationSession, title: str) -> None:
-    single_line_title = " ".join(title.split())[:MAX_TITLE_LENGTH]
-    session.encrypted_title = context.get_cipher(user).encrypt_text(single_line_title, session.id)
+    cipher = context.get_cipher(user)
+    session.encrypted_title = cipher.encrypt_text(_shorten_to_line(title), session.id)
+    session.indexed_segment_count = None
+
+
+def _shorten_to_line(text: str) -> str:
+    return " ".join(text.split())[:MAX_TITLE_LENGTH]
 
 
 def _update_summary(
@@ -89,6 +128,10 @@ def _update_summary(
 ) -> None:
     if segments and session.encrypted_title is None:
         set_title(context, user, session, segments[0].source_text)
+    if segments and session.encrypted_preview is None:
+        session.encrypted_preview = context.get_cipher(user).encrypt_text(
+            _shorten_to_line(segments[0].translated_text), get_preview_record_id(session.id)
+        )
     for segment in segments:
         session.segment_count = max(session.segment_count, segment.index + 1)
         session.duration_ms = max(session.duration_ms, segment.end_ms)
