@@ -6,6 +6,7 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from tolka.accounts.router import router as accounts_router
+from tolka.analytics.router import router as analytics_router
 from tolka.auth.router import router as auth_router
 from tolka.billing.router import router as billing_router
 from tolka.contacts.events import events as contacts_events
@@ -23,15 +24,18 @@ from tolka.core.settings import Settings
 from tolka.providers import Providers
 from tolka.realtime.event_table import EventTable
 from tolka.realtime.gateway import SocketGateway
+from tolka.sessions.phrasebook_router import router as phrasebook_router
 from tolka.sessions.router import router as sessions_router
 from tolka.storage.router import router as storage_router
 from tolka.translation.router import router as translation_router
 
 ROUTERS = [
     accounts_router,
+    analytics_router,
     auth_router,
     billing_router,
     contacts_router,
+    phrasebook_router,
     sessions_router,
     storage_router,
     translation_router,

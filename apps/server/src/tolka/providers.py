@@ -4,6 +4,8 @@ from dataclasses import dataclass
 
 from tolka.core.clock import Clock, get_system_time
 from tolka.core.settings import Settings
+from tolka.engines.analytics.analyzer import TextAnalyzer
+from tolka.engines.analytics.factory import create_text_analyzer
 from tolka.engines.ocr.base import OcrEngine
 from tolka.engines.ocr.tesseract import TesseractEngine
 from tolka.engines.translation.factory import create_translator
@@ -17,6 +19,7 @@ class Providers:
     clock: Clock
     file_storage: FileStorage
     mailer: Mailer
+    text_analyzer: TextAnalyzer
     ocr: OcrEngine
     translator: Translator
 
@@ -30,6 +33,7 @@ def create_providers(settings: Settings) -> Providers:
         clock=get_system_time,
         file_storage=FileStorage(settings.storage.url),
         mailer=Mailer(settings.mail),
+        text_analyzer=create_text_analyzer(settings.analytics.spacy_model_directory),
         ocr=TesseractEngine(),
         translator=create_translator(settings.translation, settings.models_directory),
     )

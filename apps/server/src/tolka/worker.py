@@ -4,17 +4,21 @@ from datetime import UTC
 
 from arq import Worker
 
+from tolka.analytics.jobs import jobs as analytics_jobs
 from tolka.auth.jobs import jobs as auth_jobs
 from tolka.billing.jobs import jobs as billing_jobs
 from tolka.contacts.jobs import jobs as contacts_jobs
 from tolka.context import AppContext
 from tolka.core.jobs import serialize_job
+from tolka.sessions.jobs import jobs as sessions_jobs
 from tolka.storage.jobs import jobs as storage_jobs
 
 JOB_TABLES = [
+    analytics_jobs,
     auth_jobs,
     billing_jobs,
     contacts_jobs,
+    sessions_jobs,
     storage_jobs,
 ]
 POLL_INTERVAL_SECONDS = 0.05

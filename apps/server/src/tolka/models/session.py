@@ -7,7 +7,6 @@ from sqlmodel import Field
 
 from tolka.models.base import Table, create_enum_type
 
-
 # Queries repeat this SQL verbatim so that PostgreSQL selects the partial index.
 IS_UNINDEXED = text("indexed_segment_count IS DISTINCT FROM segment_count")
 

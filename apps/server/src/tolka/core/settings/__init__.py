@@ -5,6 +5,7 @@ from pathlib import Path
 from pydantic import Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+from tolka.core.settings.analytics import AnalyticsSettings
 from tolka.core.settings.auth import AuthSettings
 from tolka.core.settings.billing import BillingSettings
 from tolka.core.settings.mail import MailSettings
@@ -34,6 +35,7 @@ class Settings(BaseSettings):
     # Filled by `tolka models fetch`, and read when a process starts.
     models_directory: Path = DEFAULT_MODELS_DIRECTORY
 
+    analytics: AnalyticsSettings = AnalyticsSettings()
     auth: AuthSettings = AuthSettings()
     billing: BillingSettings = BillingSettings()
     mail: MailSettings
