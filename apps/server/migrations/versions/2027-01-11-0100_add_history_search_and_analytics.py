@@ -5,7 +5,7 @@ import sqlmodel
 from alembic import op
 
 revision = "c3120a211260"
-down_revision = "06baf188cbd9"
+down_revision = "6606d40395c2"
 
 
 def upgrade() -> None:
