@@ -14,8 +14,11 @@ class SpeakerEmbedder(Protocol):
     @property
     def name(self) -> str: ...
 
-    def get_distance_threshold(self, duration_seconds: float) -> float:
-        """Return the distance past which an utterance of this duration is another voice."""
+    def measure_distance(self, difference: Embedding, durations: tuple[float, float]) -> float:
+        """Score the difference of two embeddings, which cover `durations` seconds of speech.
+
+        A result above 1 means two different voices.
+        """
         ...
 
     async def embed(self, audio: Samples) -> Embedding: ...

@@ -25,9 +25,9 @@ class NeuralSpeakerEmbedder:
     def __init__(self, model_path: Path) -> None:
         self._model_path = model_path
 
-    def get_distance_threshold(self, duration_seconds: float) -> float:
+    def measure_distance(self, difference: Embedding, durations: tuple[float, float]) -> float:
         # Embeddings are unit vectors, for which distance² = 2 - 2 * cosine similarity.
-        return math.sqrt(2 - 2 * _MIN_COSINE_SIMILARITY)
+        return float(np.linalg.norm(difference)) / math.sqrt(2 - 2 * _MIN_COSINE_SIMILARITY)
 
     async def embed(self, audio: Samples) -> Embedding:
         return await asyncio.to_thread(self._compute_embedding, audio)
