@@ -93,6 +93,11 @@ class SpeechPipeline:
         self._is_input_closed = True
         self._input_changed.set()
 
+    def discard_input(self) -> None:
+        """Close the input and drop unprocessed audio. The open utterance is still completed."""
+        self._buffer.clear()
+        self.close_input()
+
     async def generate_events(self) -> AsyncIterator[SpeechEvent]:
         """Raises RecognitionEngineError when every recogniser of the route has failed."""
         segmenter = await asyncio.to_thread(UtteranceSegmenter, self._start_ms)

@@ -20,7 +20,7 @@ class RecognitionRouter:
     def __init__(
         self, recognizers: Sequence[Recognizer], approved_names: Collection[str] = ()
     ) -> None:
-        self._recognizers = list(recognizers)
+        self.recognizers = list(recognizers)
         self._approved = [engine for engine in recognizers if engine.name in approved_names]
 
     @property
@@ -28,20 +28,20 @@ class RecognitionRouter:
         return self.get_languages()
 
     def get_languages(self, *, approved_only: bool = False) -> frozenset[str]:
-        recognizers = self._approved if approved_only else self._recognizers
+        recognizers = self._approved if approved_only else self.recognizers
         return frozenset(language for engine in recognizers for language in engine.languages)
 
     def select_route(self, language: str, *, approved_only: bool = False) -> "RecognitionRoute":
         if language not in self.languages:
             raise UnsupportedSpeechLanguageError(f"No recogniser serves language={language}")
-        recognizers = self._approved if approved_only else self._recognizers
+        recognizers = self._approved if approved_only else self.recognizers
         candidates = [engine for engine in recognizers if language in engine.languages]
         if not candidates:
             raise NoApprovedRecognizerError(f"No approved recogniser serves language={language}")
         return RecognitionRoute(language, candidates)
 
     async def close(self) -> None:
-        for recognizer in self._recognizers:
+        for recognizer in self.recognizers:
             await recognizer.close()
 
 

@@ -1,0 +1,43 @@
+"""A user's access to the speech engines, with API errors."""
+
+from tolka.context import AppContext
+from tolka.engines.recognition.base import NoApprovedRecognizerError, UnsupportedSpeechLanguageError
+from tolka.engines.recognition.capacity import CapacityExceededError, StreamSlot
+from tolka.engines.recognition.router import RecognitionRoute
+from tolka.engines.synthesis.base import SynthesisEngineError
+from tolka.models.user import User
+from tolka.speech.errors import (
+    RecognitionNotApprovedError,
+    RecognitionUnavailableError,
+    SpeechCapacityError,
+    SynthesisFailedError,
+    SynthesisUnavailableError,
+)
+
+
+def select_recognition_route(context: AppContext, user: User, language: str) -> RecognitionRoute:
+    try:
+        return context.providers.recognition.select_route(
+            language, approved_only=user.is_healthcare
+        )
+    except UnsupportedSpeechLanguageError:
+        raise RecognitionUnavailableError from None
+    except NoApprovedRecognizerError:
+        raise RecognitionNotApprovedError from None
+
+
+def acquire_stream_slot(context: AppContext, user: User) -> StreamSlot:
+    try:
+        return context.providers.stream_capacity.acquire_slot(user.id)
+    except CapacityExceededError:
+        raise SpeechCapacityError from None
+
+
+async def synthesize_wav(context: AppContext, text: str, language: str) -> bytes:
+    synthesizer = context.providers.synthesizer
+    if language not in synthesizer.languages:
+        raise SynthesisUnavailableError
+    try:
+        return await synthesizer.synthesize(text, language)
+    except SynthesisEngineError:
+        raise SynthesisFailedError from None
