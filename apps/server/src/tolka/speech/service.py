@@ -13,6 +13,14 @@ from tolka.speech.errors import (
     SynthesisFailedError,
     SynthesisUnavailableError,
 )
+from tolka.translation.errors import SameLanguageError
+from tolka.translation.service import UserTranslator
+
+
+def ensure_translatable(translator: UserTranslator, source_lang: str, target_lang: str) -> None:
+    if source_lang == target_lang:
+        raise SameLanguageError
+    translator.ensure_supported(source_lang, target_lang)
 
 
 def select_recognition_route(context: AppContext, user: User, language: str) -> RecognitionRoute:

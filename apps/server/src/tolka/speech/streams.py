@@ -23,7 +23,7 @@ from tolka.speech.live_stream import LiveStream
 from tolka.speech.meter import AudioMeter
 from tolka.speech.pipeline import SpeechPipeline
 from tolka.speech.schemas import StreamResume, StreamResumed, StreamStart, StreamStarted
-from tolka.speech.service import acquire_stream_slot, select_recognition_route
+from tolka.speech.service import acquire_stream_slot, ensure_translatable, select_recognition_route
 from tolka.speech.stream_writer import StreamWriter
 from tolka.translation.service import get_user_translator
 
@@ -127,7 +127,7 @@ async def _build_pipeline(
     translator = None
     if session.mode != SessionMode.TRANSCRIPTION:
         user_translator = await get_user_translator(db_session, context, user)
-        stream_store.ensure_translatable(user_translator, stream.source_lang, stream.target_lang)
+        ensure_translatable(user_translator, stream.source_lang, stream.target_lang)
         target_langs = [stream.target_lang]
         translator = CaptionTranslator(user_translator, stream.source_lang, lambda: target_langs)
 

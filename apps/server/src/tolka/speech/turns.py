@@ -12,7 +12,8 @@ from tolka.models.user import User
 from tolka.sessions.schemas import SegmentView
 from tolka.sessions.service import append_segments, create_session, finish_session
 from tolka.speech.schemas import SpeechTurn, SpeechTurnRequest
-from tolka.speech.stream_store import ensure_translatable, get_side_label, lock_conversation
+from tolka.speech.service import ensure_translatable
+from tolka.speech.stream_store import get_side_label, lock_conversation
 from tolka.translation.service import get_user_translator
 
 
