@@ -26,6 +26,8 @@ from tolka.realtime.event_table import EventTable
 from tolka.realtime.gateway import SocketGateway
 from tolka.sessions.phrasebook_router import router as phrasebook_router
 from tolka.sessions.router import router as sessions_router
+from tolka.speech.events import events as speech_events
+from tolka.speech.router import router as speech_router
 from tolka.storage.router import router as storage_router
 from tolka.translation.router import router as translation_router
 
@@ -37,11 +39,13 @@ ROUTERS = [
     contacts_router,
     phrasebook_router,
     sessions_router,
+    speech_router,
     storage_router,
     translation_router,
 ]
 EVENT_TABLES: list[EventTable] = [
     contacts_events,
+    speech_events,
 ]
 
 

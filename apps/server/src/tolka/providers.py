@@ -8,6 +8,16 @@ from tolka.engines.analytics.analyzer import TextAnalyzer
 from tolka.engines.analytics.factory import create_text_analyzer
 from tolka.engines.ocr.base import OcrEngine
 from tolka.engines.ocr.tesseract import TesseractEngine
+from tolka.engines.recognition.capacity import StreamCapacity
+from tolka.engines.recognition.router import RecognitionRouter
+from tolka.engines.speakers.base import SpeakerEmbedder
+from tolka.engines.speech_factory import (
+    create_recognition_router,
+    create_speaker_embedder,
+    create_stream_capacity,
+)
+from tolka.engines.synthesis.base import SpeechSynthesizer
+from tolka.engines.synthesis.espeak import EspeakSynthesizer
 from tolka.engines.translation.factory import create_translator
 from tolka.engines.translation.translator import Translator
 from tolka.integrations.file_storage import FileStorage
@@ -21,10 +31,15 @@ class Providers:
     mailer: Mailer
     text_analyzer: TextAnalyzer
     ocr: OcrEngine
+    recognition: RecognitionRouter
+    speaker_embedder: SpeakerEmbedder
+    stream_capacity: StreamCapacity
+    synthesizer: SpeechSynthesizer
     translator: Translator
 
     async def close(self) -> None:
         """Stops the processes and connections that the providers own."""
+        await self.recognition.close()
         await self.translator.close()
 
 
@@ -35,5 +50,9 @@ def create_providers(settings: Settings) -> Providers:
         mailer=Mailer(settings.mail),
         text_analyzer=create_text_analyzer(settings.analytics.spacy_model_directory),
         ocr=TesseractEngine(),
+        recognition=create_recognition_router(settings.speech, settings.models_directory),
+        speaker_embedder=create_speaker_embedder(settings.models_directory),
+        stream_capacity=create_stream_capacity(settings.speech),
+        synthesizer=EspeakSynthesizer(),
         translator=create_translator(settings.translation, settings.models_directory),
     )

@@ -11,6 +11,7 @@ from tolka.contacts.jobs import jobs as contacts_jobs
 from tolka.context import AppContext
 from tolka.core.jobs import serialize_job
 from tolka.sessions.jobs import jobs as sessions_jobs
+from tolka.speech.jobs import jobs as speech_jobs
 from tolka.storage.jobs import jobs as storage_jobs
 
 JOB_TABLES = [
@@ -19,6 +20,7 @@ JOB_TABLES = [
     billing_jobs,
     contacts_jobs,
     sessions_jobs,
+    speech_jobs,
     storage_jobs,
 ]
 POLL_INTERVAL_SECONDS = 0.05

@@ -26,7 +26,9 @@ class SpeechStream(Table, table=True):
     session_id: UUID | None = Field(
         foreign_key="translation_sessions.id", ondelete="SET NULL", index=True
     )
-    reservation_id: UUID = Field(foreign_key="token_reservations.id", ondelete="CASCADE", index=True)
+    reservation_id: UUID = Field(
+        foreign_key="token_reservations.id", ondelete="CASCADE", index=True
+    )
     source_lang: str
     target_lang: str
     # Incremented by each resume. A process that holds an older value can no longer write.

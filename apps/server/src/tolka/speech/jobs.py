@@ -13,7 +13,9 @@ async def end_expired_streams(context: AppContext) -> None:
     """Saves and settles the streams whose API process has died."""
     statement = (
         select(SpeechStream)
-        .where(col(SpeechStream.end_reason).is_(None), SpeechStream.expires_at <= context.get_time())
+        .where(
+            col(SpeechStream.end_reason).is_(None), SpeechStream.expires_at <= context.get_time()
+        )
         .limit(1)
         .with_for_update(skip_locked=True)
     )

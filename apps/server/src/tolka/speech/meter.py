@@ -29,7 +29,13 @@ async def reserve_first_minute(
     session_id: UUID | None,
 ) -> TokenReservation:
     return await reserve_tokens(
-        db_session, context, user, _MINUTE_TOKENS, mode, session_id=session_id, minimum_token_count=1
+        db_session,
+        context,
+        user,
+        _MINUTE_TOKENS,
+        mode,
+        session_id=session_id,
+        minimum_token_count=1,
     )
 
 

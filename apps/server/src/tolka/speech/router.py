@@ -29,7 +29,9 @@ async def create_speech_turn(
     responses={200: {"content": WAV_CONTENT}}
     | declare_errors(SynthesisUnavailableError, SynthesisFailedError),
 )
-async def synthesize_speech(context: Context, user: CurrentUser, body: SynthesisRequest) -> Response:
+async def synthesize_speech(
+    context: Context, user: CurrentUser, body: SynthesisRequest
+) -> Response:
     limit = context.settings.speech.synthesis_rate_limit
     await context.rate_limiter.enforce_limit(limit, "speech synthesis", user.id)
     wav = await synthesize_wav(context, body.text, body.lang)

@@ -9,6 +9,7 @@ from tolka.core.settings.analytics import AnalyticsSettings
 from tolka.core.settings.auth import AuthSettings
 from tolka.core.settings.billing import BillingSettings
 from tolka.core.settings.mail import MailSettings
+from tolka.core.settings.speech import SpeechSettings
 from tolka.core.settings.storage import StorageSettings
 from tolka.core.settings.translation import TranslationSettings
 
@@ -39,5 +40,6 @@ class Settings(BaseSettings):
     auth: AuthSettings = AuthSettings()
     billing: BillingSettings = BillingSettings()
     mail: MailSettings
+    speech: SpeechSettings = SpeechSettings()
     storage: StorageSettings
     translation: TranslationSettings = TranslationSettings()
