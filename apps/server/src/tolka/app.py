@@ -21,6 +21,8 @@ from tolka.core.errors import (
     declare_errors,
 )
 from tolka.core.settings import Settings
+from tolka.messages.events import events as messages_events
+from tolka.messages.router import router as messages_router
 from tolka.providers import Providers
 from tolka.realtime.event_table import EventTable
 from tolka.realtime.gateway import SocketGateway
@@ -37,6 +39,7 @@ ROUTERS = [
     auth_router,
     billing_router,
     contacts_router,
+    messages_router,
     phrasebook_router,
     sessions_router,
     speech_router,
@@ -45,6 +48,7 @@ ROUTERS = [
 ]
 EVENT_TABLES: list[EventTable] = [
     contacts_events,
+    messages_events,
     speech_events,
 ]
 
