@@ -37,7 +37,7 @@ export const phoneSpeechOutput: SpeechOutput = {
       subscriptions.push(
         Speech.onFinish(handleEnd),
         Speech.onStopped(handleEnd),
-        Speech.onError(({ id }) => {
+        Speech.onError(({ id }: EventProps) => {
           if (id === utteranceId) reject(new Error(`Voice ${voice.id} failed to speak`));
         })
       );

@@ -1,0 +1,53 @@
+import { useCallback, useEffect, useId } from 'react';
+
+import { useErrorMessage } from '../api/errors';
+import { useMe } from '../api/useMe';
+import { useToast } from '../design';
+import { useServices } from '../native/services';
+import { enqueuePlayback, stopPlayback, usePlayingId } from './playbackQueue';
+import { speakText } from './speakText';
+
+export interface Utterance {
+  /** Reported as `playingId` while the utterance plays. */
+  id: string;
+  text: string;
+  lang: string;
+}
+
+/** Reads text aloud. Failures show a toast, and unmounting stops the caller's own playback. */
+export function useSpeechPlayback() {
+  const { speechOutput } = useServices();
+  const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const offlineOnly = useMe().data?.accountType !== 'standard';
+  const ownerId = useId();
+  const playingId = usePlayingId();
+
+  const enqueue = useCallback(
+    ({ id, text, lang }: Utterance) =>
+      enqueuePlayback({
+        id,
+        ownerId,
+        play: signal =>
+          speakText(speechOutput, { text, lang, offlineOnly, signal }).catch((error: unknown) => {
+            if (!signal.aborted) showToast(getErrorMessage(error), 'error');
+          }),
+      }),
+    [getErrorMessage, offlineOnly, ownerId, showToast, speechOutput]
+  );
+
+  /** Replaces whatever is playing. */
+  const play = useCallback(
+    (utterance: Utterance) => {
+      stopPlayback();
+      enqueue(utterance);
+    },
+    [enqueue]
+  );
+
+  const stop = useCallback(() => stopPlayback(), []);
+
+  useEffect(() => () => stopPlayback(ownerId), [ownerId]);
+
+  return { play, enqueue, stop, playingId };
+}

@@ -1,0 +1,106 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback, useReducer, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSharedValue } from 'react-native-reanimated';
+
+import { getErrorCode, useErrorMessage } from '../api/errors';
+import { refreshMe } from '../api/useMe';
+import { usePackOffer } from '../billing/packOffer';
+import { useToast } from '../design';
+import { useServices } from '../native/services';
+import type { StreamStart } from '../protocol/types.gen';
+import { useRealtime } from '../realtime/useRealtime';
+import { getPackOfferReason } from '../state/packOfferStore';
+import { measureLevel, replaceWithSilence } from './pcm';
+import { isPlaybackAudible, stopPlayback } from './playbackQueue';
+import { SpeechStream, type StreamResult } from './speechStream';
+import { initialStreamState, reduceStreamState } from './streamState';
+
+const PAYMENT_ERROR_CODES = ['insufficient_tokens', 'stream_insufficient_tokens', 'plan_required'];
+
+/**
+ * Records the microphone into the server's speech pipeline. It asks for permission, keeps the
+ * display awake, shows failures to the user, and stops when its screen loses focus.
+ */
+export function useSpeechStream() {
+  const { t } = useTranslation();
+  const { keepAwake, microphone, permissions } = useServices();
+  const realtime = useRealtime();
+  const queryClient = useQueryClient();
+  const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const offerPack = usePackOffer();
+  const [state, dispatch] = useReducer(reduceStreamState, initialStreamState);
+  // From 0 to 1. A shared value, because it changes with every chunk.
+  const level = useSharedValue(0);
+  const stopController = useRef<AbortController | null>(null);
+
+  const stop = useCallback(() => stopController.current?.abort(), []);
+
+  useFocusEffect(useCallback(() => stop, [stop]));
+
+  async function streamMicrophone(request: StreamStart, stopSignal: AbortSignal) {
+    const stopRequested = new Promise(resolve => stopSignal.addEventListener('abort', resolve));
+    const stream = new SpeechStream(realtime, dispatch);
+    const recording = await microphone.start({
+      onAudio(input) {
+        // Silence keeps the timeline intact and keeps the app's own voice out of the transcript.
+        const audio = isPlaybackAudible() ? replaceWithSilence(input) : input;
+        stream.pushAudio(audio);
+        level.set(measureLevel(audio));
+      },
+      onInterrupted() {
+        showToast(t('voice.interrupted'), 'error');
+        stop();
+      },
+    });
+    dispatch({ type: 'microphoneOpened' });
+    void stream.start(request);
+
+    await Promise.race([stopRequested, stream.result]);
+    dispatch({ type: 'microphoneClosed' });
+    await recording.stop().finally(() => stream.stop());
+    return stream.result;
+  }
+
+  function showError(error: unknown) {
+    showToast(getErrorMessage(error), 'error');
+    const code = getErrorCode(error);
+    if (PAYMENT_ERROR_CODES.includes(code)) void offerPack(getPackOfferReason(code));
+  }
+
+  /** Resolves when the recording has ended, or to null if it never began. */
+  async function record(request: StreamStart): Promise<StreamResult | null> {
+    if (stopController.current) return null;
+    const controller = new AbortController();
+    stopController.current = controller;
+    dispatch({ type: 'requested' });
+    stopPlayback();
+    keepAwake.setEnabled(true);
+    try {
+      if ((await permissions.request('microphone')) !== 'granted') {
+        dispatch({ type: 'permissionDenied' });
+        return null;
+      }
+      if (controller.signal.aborted) return null;
+      const result = await streamMicrophone(request, controller.signal);
+      void refreshMe(queryClient);
+      if (result.error) showError(result.error);
+      return result;
+    } catch {
+      showToast(t('voice.microphoneUnavailable'), 'error');
+      return null;
+    } finally {
+      stopController.current = null;
+      keepAwake.setEnabled(false);
+      level.set(0);
+      dispatch({ type: 'ended' });
+    }
+  }
+
+  /** Clears the captions of a recording that has ended. */
+  const reset = () => dispatch({ type: 'reset' });
+
+  return { ...state, level, record, stop, reset };
+}
