@@ -21,6 +21,7 @@ from tolka.core.errors import (
     declare_errors,
 )
 from tolka.core.settings import Settings
+from tolka.dictation.router import router as dictation_router
 from tolka.messages.events import events as messages_events
 from tolka.messages.router import router as messages_router
 from tolka.providers import Providers
@@ -38,6 +39,7 @@ ROUTERS = [
     analytics_router,
     auth_router,
     billing_router,
+    dictation_router,
     contacts_router,
     messages_router,
     phrasebook_router,
