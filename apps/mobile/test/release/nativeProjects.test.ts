@@ -109,7 +109,7 @@ describe('the Android project', () => {
     expect(() => findFiles('android/app/src/**/*.xml').forEach(readXml)).not.toThrow();
   });
 
-  test.each(['settings.gradle', 'app/build.gradle'])('refers to existing paths in %s', file => {
+  test.each(['settings.gradle', 'build.gradle', 'app/build.gradle'])('refers to existing paths in %s', file => {
     const gradlePath = path.join(APP_DIRECTORY, 'android', file);
     const paths = findMatches(readText(gradlePath), /["'](\.\.\/[^"']+)["']/g);
 
