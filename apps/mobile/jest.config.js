@@ -7,6 +7,7 @@ const UNTRANSPILED_PACKAGES = [
   '@scure',
   '@panva',
   'hpke',
+  'uuid',
   'iso-639-3',
   'marked',
   'github-slugger',

@@ -82,5 +82,10 @@ export const defaultRoutes: Record<string, RouteHandler> = {
   'POST /auth/sign-out': { status: 204 },
   'GET /me': { body: createMe() },
   'GET /billing/catalog': { body: catalog },
+  'GET /contacts': {
+    body: { contacts: [], receivedInvitations: [], sentInvitations: [], blocked: [] },
+  },
+  'GET /conversations': { body: { items: [] } },
+  'PUT /device-key': { status: 204 },
   'POST /dev/purchases': { status: 204 },
 };
