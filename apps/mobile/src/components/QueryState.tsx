@@ -4,9 +4,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, ErrorState, SkeletonList } from '../design';
+import { useIsOnline } from '../state/connectivity';
 
 interface QueryStateProps<Data> {
-  query: Pick<UseQueryResult<Data, unknown>, 'isError' | 'isPaused' | 'isFetching'> & {
+  query: Pick<UseQueryResult<Data, unknown>, 'isError' | 'isFetching'> & {
     data: Data | undefined;
     refetch: () => unknown;
   };
@@ -17,10 +18,11 @@ interface QueryStateProps<Data> {
 /** Renders the query's data when it has any, even stale; otherwise its offline, error or loading state. */
 export function QueryState<Data>({ query, skeleton, children }: QueryStateProps<Data>) {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   if (query.data !== undefined) {
     return children(query.data);
   }
-  if (query.isPaused) {
+  if (!isOnline) {
     return (
       <EmptyState
         icon={WifiOff}

@@ -49,11 +49,14 @@ export function useLanguagePair() {
     addRecentLanguages(pair.targetLang, pair.sourceLang, targetLang, sourceLang);
   }
 
-  /** Detect cannot be a target, so the detected or else the most recent language replaces it. */
-  function swap(detectedLang?: string) {
-    const candidates = [sourceLang, detectedLang, ...recentLanguages, 'en', 'es'];
-    const nextTarget = candidates.find(code => code !== undefined && code !== DETECT_LANGUAGE && code !== targetLang);
-    setPair({ sourceLang: targetLang, targetLang: nextTarget ?? defaultPair.targetLang });
+  /** The source for a mode that cannot detect it: the most recent other language replaces Detect. */
+  const spokenLang =
+    [sourceLang, ...recentLanguages, defaultPair.sourceLang].find(
+      code => code !== DETECT_LANGUAGE && code !== targetLang
+    ) ?? defaultPair.targetLang;
+
+  function swap() {
+    setPair({ sourceLang: targetLang, targetLang: spokenLang });
   }
 
   function setSourceLang(code: string) {
@@ -64,5 +67,5 @@ export function useLanguagePair() {
     return code === sourceLang ? swap() : setPair({ sourceLang, targetLang: code });
   }
 
-  return { sourceLang, targetLang, setPair, setSourceLang, setTargetLang, swap };
+  return { sourceLang, spokenLang, targetLang, setPair, setSourceLang, setTargetLang, swap };
 }

@@ -1,0 +1,17 @@
+export const languages = {
+  from: 'Translate from',
+  to: 'Translate to',
+  swap: 'Swap languages',
+  pair: '{{source}} → {{target}}',
+  detect: 'Detect',
+  detectTitle: 'Detect language',
+  detectHint: 'For text, photos and documents',
+  search: 'Search languages',
+  experimental: 'Experimental',
+  notApproved: 'Not approved',
+  noMatchTitle: 'No language found',
+  noMatchMessage: 'Try its English name or its own name.',
+  section: { recent: 'Recent', all: 'Languages', textOnly: 'Typed text only' },
+  capability: { speechIn: 'Speech', speechOut: 'Read aloud', camera: 'Camera' },
+  errors: {},
+};

@@ -1,0 +1,12 @@
+import type { home as english } from '../en/home';
+
+export const home: typeof english = {
+  tab: 'Inicio',
+  balance: 'Saldo: {{tokens}}',
+  settings: 'Ajustes',
+  typeToTranslate: 'Escribe para traducir',
+  speak: 'Habla para traducir',
+  recent: 'Recientes',
+  seeAll: 'Ver todo',
+  errors: {},
+};
