@@ -8,6 +8,8 @@ import { dictation } from './dictation';
 import { files } from './files';
 import { healthcare } from './healthcare';
 import { history } from './history';
+import { home } from './home';
+import { languages } from './languages';
 import { messages } from './messages';
 import { organization } from './organization';
 import { rooms } from './rooms';
@@ -26,6 +28,8 @@ export const en = {
   files,
   healthcare,
   history,
+  home,
+  languages,
   messages,
   organization,
   rooms,
