@@ -140,7 +140,7 @@ class TesseractEngine:
         reader = self._get_reader(language)
         reader.SetPageSegMode(tesserocr.PSM.SINGLE_LINE)
         set_image(reader, prepare_line(crop))
-        return OcrLine(clean_text(reader.GetUTF8Text()), corners, reader.MeanTextConf())
+        return OcrLine(clean_text(reader.GetUTF8Text(), language), corners, reader.MeanTextConf())
 
     def _read_whole_page(self, pixels: Pixels, language: str) -> list[OcrLine]:
         page, to_source = prepare_scan(pixels)
@@ -156,7 +156,7 @@ class TesseractEngine:
             corners = [(left, top, 1), (right, top, 1), (right, bottom, 1), (left, bottom, 1)]
             lines.append(
                 OcrLine(
-                    text=clean_text(" ".join(text for text, _, _ in words)),
+                    text=clean_text(" ".join(text for text, _, _ in words), language),
                     corners=np.array(corners, np.float32) @ to_source.T,
                     confidence=fmean(confidence for _, _, confidence in words),
                 )
@@ -192,9 +192,12 @@ def set_image(reader: tesserocr.PyTessBaseAPI, gray: Pixels) -> None:
     reader.SetImageBytes(gray.tobytes(), width, height, 1, width)
 
 
-def clean_text(text: str) -> str:
-    without_direction_marks = regex.sub("[\u200e\u200f]", "", text)
-    return str(UNSPACED_GAP.sub("", " ".join(without_direction_marks.split())))
+def clean_text(text: str, language: str) -> str:
+    text = " ".join(regex.sub("[\u200e\u200f]", "", text).split())
+    # Tesseract has no bullet character, and reads one as "e" where that is not a word.
+    if language not in ("gl", "it", "pt"):
+        text = regex.sub(r"^[e¢°] (?=\p{Lu})", "• ", text)
+    return str(UNSPACED_GAP.sub("", text))
 
 
 def is_legible(line: OcrLine) -> bool:

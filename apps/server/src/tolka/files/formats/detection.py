@@ -2,19 +2,12 @@
 
 import filetype
 
+from tolka.files.file_types import DOCX, EXTENSIONS, PDF, PHOTO_TYPES, TXT
 from tolka.files.formats.base import Document
 from tolka.files.formats.docx import OLE_SIGNATURE, DocxDocument
 from tolka.files.formats.pdf import PdfDocument
 from tolka.files.formats.photo import PhotoDocument
 from tolka.files.formats.plain_text import PlainTextDocument, decode_text
-
-PDF = "application/pdf"
-DOCX = "application/vnd.openxmlformats-officedocument.wordprocessingml.document"
-TXT = "text/plain"
-PNG = "image/png"
-JPEG = "image/jpeg"
-PHOTO_TYPES = (PNG, JPEG)
-EXTENSIONS = {PDF: ".pdf", DOCX: ".docx", TXT: ".txt", PNG: ".png", JPEG: ".jpg"}
 
 
 def detect_mime(content: bytes) -> str | None:

@@ -100,7 +100,7 @@ class PdfDocument:
         for inked in layout.scanned_lines:
             line = inked.line
             box = line.get_box(line.frame).inflate(0.12 * line.font_size)
-            self._overlay.fill_box(line.frame, box, inked.background_color)
+            self._overlay.fill_box(line.frame, box, inked.background_colors)
         gray = convert_to_gray(pixels)
         for block in layout.blocks:
             text = translations.get(block.text, block.text)

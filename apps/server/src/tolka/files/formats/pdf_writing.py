@@ -3,6 +3,7 @@
 import io
 import math
 from collections.abc import Iterator
+from dataclasses import replace
 from typing import Any
 
 import pikepdf
@@ -35,9 +36,15 @@ class Overlay:
         self._pdf.add_page(format=size)
         self._views[source_index] = view
 
-    def fill_box(self, frame: Frame, box: Box, color: Color) -> None:
-        self._pdf.set_fill_color(*color)
-        self._pdf.polygon(frame.get_corners(box), style="F")
+    def fill_box(self, frame: Frame, box: Box, colors: list[Color]) -> None:
+        """Fill equal slices from left to right. Each covers the rest, which leaves no seams."""
+        previous_color = None
+        for index, color in enumerate(colors):
+            if color != previous_color:
+                rest = replace(box, left=box.left + box.width * index / len(colors))
+                self._pdf.set_fill_color(*color)
+                self._pdf.polygon(frame.get_corners(rest), style="F")
+            previous_color = color
 
     def draw_run(self, run: GlyphRun) -> None:
         if run.font not in self._font_names:

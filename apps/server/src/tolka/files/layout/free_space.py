@@ -16,6 +16,7 @@ EDGE_CONTRAST = 28
 SEARCH_WIDTH = 40
 SEARCH_HEIGHT = 3
 CLEARANCE = 0.3
+RIGHT_MARGIN_WIDTH = 7
 
 
 @dataclass(frozen=True)
@@ -79,5 +80,7 @@ def infer_alignment(block: TextBlock, space: FreeSpace) -> Alignment:
         }
         best = min(spreads, key=spreads.__getitem__)
         return best if spreads[best] < size / 2 < spreads["left"] else "left"
+    if space.right < RIGHT_MARGIN_WIDTH * size < space.left / 5:
+        return "right"
     is_balanced = abs(space.left - space.right) < 0.4 * size + 0.03 * (space.left + space.right)
     return "center" if is_balanced and space.left < (SEARCH_WIDTH - 1) * size else "left"

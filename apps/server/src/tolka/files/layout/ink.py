@@ -15,12 +15,14 @@ from tolka.files.layout.geometry import Color, Frame, TextLine, Typeface
 # The stroke width of bold text, as a fraction of the font size.
 MIN_BOLD_STROKE = 0.115
 SAME_SIZE_RATIO = 1.12
+MAX_BASELINE_JITTER = 0.4
 
 
 @dataclass(frozen=True)
 class InkedLine:
     line: TextLine
-    background_color: Color
+    background_colors: list[Color]
+    """Of equal slices from left to right, since a shadow can cross the line."""
 
 
 def measure_lines(
@@ -29,16 +31,23 @@ def measure_lines(
     fonts = FontStack(Typeface(), language)
     measured = [measure_line(pixels, line, fonts, units_per_pixel) for line in ocr_lines]
     inked_lines = [inked for inked in measured if inked is not None]
-    sizes = [inked.line.font_size for inked in inked_lines]
-    # Measurements of one font size vary a little; the translations should not.
-    return [
-        replace(inked, line=replace(inked.line, font_size=snap_size(inked.line.font_size, sizes)))
-        for inked in inked_lines
-    ]
+    lines = [inked.line for inked in inked_lines]
+    return [replace(inked, line=remove_jitter(inked.line, lines)) for inked in inked_lines]
 
 
-def snap_size(size: float, sizes: list[float]) -> float:
-    return median(other for other in sizes if 1 / SAME_SIZE_RATIO < other / size < SAME_SIZE_RATIO)
+def remove_jitter(line: TextLine, lines: list[TextLine]) -> TextLine:
+    """Give `line` the size and angle of similar lines, from which it differs only by noise."""
+    font_size = median(
+        other.font_size
+        for other in lines
+        if 1 / SAME_SIZE_RATIO < other.font_size / line.font_size < SAME_SIZE_RATIO
+    )
+    angle = median(other.frame.angle for other in lines)
+    end_offset = (line.frame.angle - angle) * line.width
+    if abs(end_offset) > MAX_BASELINE_JITTER * font_size:
+        return replace(line, font_size=font_size)
+    frame = Frame(line.frame.x, line.frame.y + end_offset / 2, angle)
+    return replace(line, font_size=font_size, frame=frame)
 
 
 def find_ink(crop: Pixels) -> Pixels:
@@ -80,7 +89,8 @@ def measure_line(
     size_by_height = height / max(ascent + descent, 0.3)
     font_size = min(size_by_height, 1.12 * width / fonts.measure_width(ocr_line.text))
 
-    depth = cv2.distanceTransform(mask, cv2.DIST_L2, 3)
+    lightness = normalize_line(crop)
+    is_stroke_center = (mask == 1) & (lightness <= np.percentile(lightness[mask == 1], 25))
     contours, _ = cv2.findContours(mask, cv2.RETR_LIST, cv2.CHAIN_APPROX_NONE)
     perimeter = sum(cv2.arcLength(contour, closed=True) for contour in contours)
     stroke_width = 2 * int(mask.sum()) / max(perimeter, 1)
@@ -94,6 +104,10 @@ def measure_line(
         width=width * units_per_pixel,
         font_size=font_size * units_per_pixel,
         typeface=Typeface(is_bold=stroke_width > MIN_BOLD_STROKE * size_by_height),
-        color=get_median_color(crop[depth >= np.percentile(depth[mask == 1], 75)]),
+        color=get_median_color(crop[is_stroke_center]),
     )
-    return InkedLine(line, get_median_color(crop[mask == 0]))
+    # The margins of a crop are background, so every slice has some.
+    mask[[0, -1]] = 0
+    slices = np.array_split(np.arange(left, left + width), math.ceil(width / crop.shape[0] * 2))
+    colors = [get_median_color(crop[:, part][mask[:, part] == 0]) for part in slices]
+    return InkedLine(line, colors)

@@ -22,7 +22,7 @@ from tolka.files.layout.geometry import (
 )
 from tolka.files.scripts import RIGHT_TO_LEFT_LETTER, is_right_to_left, split_tokens
 
-SHRINK_STEP = 0.96
+SHRINK_STEP = 0.97
 MIN_SCALE = 0.2
 DEFAULT_LINE_HEIGHT = 1.15
 # A neighbour may grow into the same gap, and a margin should remain.
@@ -99,6 +99,8 @@ class Typesetter:
             if (fits and not should_shrink) or font_size < MIN_SCALE * block.font_size:
                 return lines, font_size, pitch
             font_size *= SHRINK_STEP
+            if line_height > DEFAULT_LINE_HEIGHT:
+                line_height *= SHRINK_STEP
 
     def _wrap(
         self, tokens: list[str], fonts: FontStack, max_width: float
@@ -138,6 +140,8 @@ def expand_box(block: TextBlock, space: FreeSpace, alignment: Alignment) -> Box:
         return Box(box.left, box.top, box.right, box.bottom + below)
     if alignment == "center":
         left = right = min(space.left, space.right) * USABLE_SPACE_RATIO
+    elif alignment == "right":
+        left, right = space.left * USABLE_SPACE_RATIO, 0
     else:
         left, right = 0, space.right * USABLE_SPACE_RATIO
     return Box(box.left - left, box.top, box.right + right, box.bottom + below)
