@@ -95,7 +95,7 @@ def draw_street_scene(lines, **font_options):
 
 
 def create_two_column_pdf(page_count=1, **encryption):
-    """Has a ruled picture, and stores the right column first to differ from reading order."""
+    """Has a picture, and stores the right column first to differ from reading order."""
     pdf = FPDF(unit="pt")
     if encryption:
         pdf.set_encryption(**encryption)
@@ -112,6 +112,13 @@ def create_two_column_pdf(page_count=1, **encryption):
                 pdf.multi_cell(245, 15, paragraph, align="L")
                 pdf.ln(14)
         pdf.image(Image.new("RGB", (8, 8), (0, 128, 128)), 40, 300, 120, 80)
+    return bytes(pdf.output())
+
+
+def create_blank_pdf(page_count=1):
+    pdf = FPDF()
+    for _ in range(page_count):
+        pdf.add_page()
     return bytes(pdf.output())
 
 
@@ -163,7 +170,8 @@ def create_structured_docx():
       <w:r><w:t xml:space="preserve"> before the lesson.</w:t></w:r>
       <w:r><w:rPr><w:vertAlign w:val="superscript"/></w:rPr><w:footnoteReference w:id="1"/></w:r>
       <w:r><w:t xml:space="preserve"> The teacher is ill.</w:t></w:r>
-      <w:r><w:pict><v:shape type="#_x0000_t202" style="width:130pt;height:30pt"><v:textbox>
+      <w:r><w:pict><v:shape
+        type="#_x0000_t202" style="position:absolute;margin-left:330pt;margin-top:-30pt;width:130pt;height:30pt"><v:textbox>
         <w:txbxContent><w:p><w:r><w:t>The small box</w:t></w:r></w:p></w:txbxContent>
       </v:textbox></v:shape></w:pict></w:r>
     </w:p>"""

@@ -16,13 +16,14 @@ from tolka.files.file_types import PHOTO_TYPES, build_output_name
 from tolka.files.formats.base import PageText
 from tolka.files.formats.detection import open_document
 from tolka.files.pipeline import DocumentPipeline, TranslatedDocument
-from tolka.files.service import AUTO_DETECT, RESERVATION_LEASE, get_file_name
+from tolka.files.service import RESERVATION_LEASE, get_file_name
 from tolka.models.files import FileJob, FileJobStage, FileJobStatus
 from tolka.models.session import TranslationSession
 from tolka.models.user import User
 from tolka.sessions.schemas import SegmentView
 from tolka.sessions.service import append_segments, finish_session
 from tolka.storage import service as storage
+from tolka.translation.schemas import AUTO_DETECT
 from tolka.translation.service import get_user_translator
 
 PROGRESS_INTERVAL_SECONDS = 0.25

@@ -25,9 +25,9 @@ from tolka.sessions.queries import get_owned_session
 from tolka.sessions.service import create_session, finish_session
 from tolka.storage import service as storage
 from tolka.translation.errors import SameLanguageError
+from tolka.translation.schemas import AUTO_DETECT
 from tolka.translation.service import get_user_translator
 
-AUTO_DETECT = "auto"
 PROCESS_JOB_NAME = "process_file_job"
 # Longer than any job can wait and run, so that only this feature settles its reservations.
 RESERVATION_LEASE = timedelta(days=1)

@@ -1,0 +1,103 @@
+import io
+import zipfile
+
+import docx
+import pytest
+from docx.oxml.ns import qn
+from lxml import etree
+
+from tests.files.samples import create_docx, create_structured_docx
+
+
+def list_runs(content):
+    runs = docx.Document(io.BytesIO(content)).paragraphs[0].runs
+    return [(run.text, bool(run.bold)) for run in runs if run.text]
+
+
+def read_parts(content):
+    archive = zipfile.ZipFile(io.BytesIO(content))
+    return {name: archive.read(name) for name in archive.namelist()}
+
+
+def test_sentence_in_several_runs_is_read_whole(read_paragraphs):
+    content = create_docx(["Do ", "*not*", " drive today."])
+
+    assert read_paragraphs(content) == ["Do not drive today."]
+
+
+def test_bold_stays_on_the_matching_word(rewrite):
+    translations = {"Do not drive today.": "Hoy no conduzcas.", "not": "No"}
+
+    output = rewrite(create_docx(["Do ", "*not*", " drive today."]), translations.get)
+
+    assert list_runs(output) == [("Hoy ", False), ("no", True), (" conduzcas.", False)]
+
+
+def test_bold_follows_a_word_that_moves_and_inflects(rewrite):
+    translations = {"Red cars are fast.": "Los coches rojos son rápidos.", "Red": "Rojo"}
+
+    output = rewrite(create_docx(["*Red*", " cars are fast."]), translations.get)
+
+    assert list_runs(output) == [("Los coches ", False), ("rojos", True), (" son rápidos.", False)]
+
+
+def test_bold_with_no_matching_word_marks_no_other_word(rewrite):
+    translations = {"I do like it.": "Me gusta.", "do": "hacer"}
+
+    output = rewrite(create_docx(["I ", "*do*", " like it."]), translations.get)
+
+    assert not any(is_bold for _, is_bold in list_runs(output))
+
+
+@pytest.mark.parametrize("part", ["document", "header1", "footer1", "footnotes"])
+def test_all_text_of_each_part_is_translated(rewrite, part):
+    source = create_structured_docx()
+
+    output = rewrite(source, str.upper)
+
+    source_text, output_text = (
+        "".join(etree.fromstring(read_parts(content)[f"word/{part}.xml"]).itertext(qn("w:t")))
+        for content in (source, output)
+    )
+    assert output_text == source_text.upper() != source_text
+
+
+def test_structure_of_the_body_is_unchanged(rewrite):
+    source = create_structured_docx()
+
+    output = rewrite(source, str.upper)
+
+    source_tags, output_tags = (
+        [node.tag for node in etree.fromstring(read_parts(content)["word/document.xml"]).iter()]
+        for content in (source, output)
+    )
+    assert output_tags == source_tags
+
+
+def test_images_and_relationships_are_copied(rewrite):
+    source = create_structured_docx()
+
+    output_parts = read_parts(rewrite(source, str.upper))
+
+    for name in ("word/media/image1.png", "word/_rels/document.xml.rels"):
+        assert output_parts[name] == read_parts(source)[name]
+
+
+def test_hyperlink_keeps_its_own_words(rewrite):
+    output = docx.Document(io.BytesIO(rewrite(create_structured_docx(), str.upper)))
+
+    assert output.paragraphs[1].hyperlinks[0].text == "THE BOOK"
+
+
+def test_markup_characters_in_a_translation_stay_text(rewrite):
+    output = rewrite(create_docx("Hello"), lambda _: "<w:p/> & más")
+
+    assert list_runs(output) == [("<w:p/> & más", False)]
+
+
+def test_arabic_translation_makes_the_paragraph_right_to_left(rewrite):
+    output = rewrite(create_docx("Good morning"), lambda _: "صباح الخير", "ar")
+
+    paragraph = docx.Document(io.BytesIO(output)).paragraphs[0]
+    assert paragraph._p.xpath("w:pPr/w:bidi/@w:val") == ["1"]
+    assert paragraph.runs[0].font.rtl

@@ -1,0 +1,42 @@
+import pytest
+
+SPANISH = "El niño comió piña en el jardín.\n¿Dónde está la estación? ¡Mañana costará 5 €!\n"
+JAPANESE = "今日は天気がとても良いです。\n駅までの道を教えてください。\n"
+
+
+@pytest.mark.parametrize(
+    ("text", "encoding"),
+    [
+        (SPANISH, "utf-8-sig"),
+        (SPANISH, "utf-16"),
+        (SPANISH, "utf-16-be"),
+        (SPANISH, "cp1252"),
+        ("Le garçon a déjà mangé à l’hôtel près de la forêt.\n", "cp1252"),
+        ("Große Häuser stehen an der Straße, für alle schön.\n", "cp1252"),
+        ("Não há pão na estação, mas você pode comer maçãs.\n", "cp1252"),
+        ("The café’s “special” costs £5 – that’s cheap.\n", "cp1252"),
+        ("Сегодня хорошая погода, и мы идём гулять в парк.\n", "cp1251"),
+        (JAPANESE, "shift_jis"),
+    ],
+)
+def test_common_encodings_give_the_same_result_as_utf8(rewrite, text, encoding):
+    assert rewrite(text.encode(encoding), str.upper) == text.upper().encode()
+
+
+@pytest.mark.parametrize("ending", ["\n", "\r\n", "\r"])
+def test_line_endings_blank_lines_and_indentation_are_kept(rewrite, ending):
+    text = ending.join(["Shopping", "", "  - bread  ", "\t- milk", "", "12.50"])
+
+    assert rewrite(text.encode(), str.upper).decode() == text.upper()
+
+
+def test_hard_wrapped_sentence_is_read_whole(read_paragraphs):
+    lines = ["Visit your doctor at least six weeks before the long", "journey starts.", "Thanks"]
+
+    assert read_paragraphs("\n".join(lines).encode()) == [f"{lines[0]} {lines[1]}", "Thanks"]
+
+
+def test_hard_wrapped_sentence_keeps_its_line_count(rewrite):
+    text = "Visit your doctor at least six weeks before the long\njourney starts in May.\n"
+
+    assert rewrite(text.encode(), str.upper).decode() == text.upper()
