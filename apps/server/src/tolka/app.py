@@ -22,6 +22,7 @@ from tolka.core.errors import (
 )
 from tolka.core.settings import Settings
 from tolka.dictation.router import router as dictation_router
+from tolka.files.router import router as files_router
 from tolka.messages.events import events as messages_events
 from tolka.messages.router import router as messages_router
 from tolka.providers import Providers
@@ -43,6 +44,7 @@ ROUTERS = [
     contacts_router,
     messages_router,
     phrasebook_router,
+    files_router,
     sessions_router,
     speech_router,
     storage_router,

@@ -10,6 +10,7 @@ from tolka.billing.jobs import jobs as billing_jobs
 from tolka.contacts.jobs import jobs as contacts_jobs
 from tolka.context import AppContext
 from tolka.core.jobs import serialize_job
+from tolka.files.jobs import jobs as file_jobs
 from tolka.sessions.jobs import jobs as sessions_jobs
 from tolka.speech.jobs import jobs as speech_jobs
 from tolka.storage.jobs import jobs as storage_jobs
@@ -21,6 +22,7 @@ JOB_TABLES = [
     contacts_jobs,
     sessions_jobs,
     speech_jobs,
+    file_jobs,
     storage_jobs,
 ]
 POLL_INTERVAL_SECONDS = 0.05

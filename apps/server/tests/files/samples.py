@@ -64,7 +64,9 @@ def draw_menu():
 def add_shadow(image):
     shade = Image.new("L", image.size, 255)
     width, height = image.size
-    ImageDraw.Draw(shade).polygon([(0, 0), (width * 0.5, 0), (width * 0.2, height), (0, height)], 130)
+    ImageDraw.Draw(shade).polygon(
+        [(0, 0), (width * 0.5, 0), (width * 0.2, height), (0, height)], 130
+    )
     factors = np.asarray(shade.filter(ImageFilter.BoxBlur(25)))[..., None] / 255
     return Image.fromarray((np.asarray(image) * factors).astype(np.uint8))
 

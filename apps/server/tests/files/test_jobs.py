@@ -72,7 +72,9 @@ async def test_acceptance_check_12_job_that_fails_in_processing_is_refunded(
 async def test_docx_is_translated_with_bold_on_the_matching_word(translate_file, account):
     job = await translate_file(create_docx(["Do ", "*not*", " drive today."]))
 
-    output = docx.Document(io.BytesIO((await account.client.get(f"/files/{job['id']}/output")).content))
+    output = docx.Document(
+        io.BytesIO((await account.client.get(f"/files/{job['id']}/output")).content)
+    )
 
     assert [run.text.lower() for run in output.paragraphs[0].runs if run.bold] == ["no"]
 
@@ -91,7 +93,11 @@ async def test_job_appears_in_history_with_its_text(translate_file, account):
 
     session = (await account.client.get(f"/sessions/{job['sessionId']}")).json()
 
-    assert (session["mode"], session["status"], session["title"]) == ("document", "done", "notes.txt")
+    assert (session["mode"], session["status"], session["title"]) == (
+        "document",
+        "done",
+        "notes.txt",
+    )
     assert session["segments"][0]["translatedText"] == "La casa es grande."
 
 
@@ -114,7 +120,10 @@ async def test_pdf_page_has_a_preview_picture(translate_file, account):
 @pytest.mark.parametrize(
     ("create_content", "code"),
     [
-        (lambda: create_two_column_pdf(owner_password="a", user_password="b"), "password_protected"),
+        (
+            lambda: create_two_column_pdf(owner_password="a", user_password="b"),
+            "password_protected",
+        ),
         (lambda: OLE_SIGNATURE + "EncryptedPackage".encode("utf-16-le"), "password_protected"),
         (lambda: create_two_column_pdf()[:600], "damaged_file"),
         (lambda: create_docx("Hello")[:9000], "damaged_file"),
@@ -184,7 +193,9 @@ async def test_cancelling_twice_refunds_once(queued_job_id, account, run_queued_
     assert await list_refunds(account) == [1]
 
 
-async def test_job_cancelled_while_running_stays_cancelled(queued_job_id, account, context, get_job):
+async def test_job_cancelled_while_running_stays_cancelled(
+    queued_job_id, account, context, get_job
+):
     attempt = await claim_job(context, queued_job_id)
     await account.client.post(f"/files/{queued_job_id}/cancel")
 

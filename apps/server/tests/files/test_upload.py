@@ -5,7 +5,13 @@ import pytest
 from PIL import ExifTags, Image
 from sqlalchemy import update
 
-from tests.files.samples import create_blank_pdf, create_docx, create_two_column_pdf, draw_menu, encode_image
+from tests.files.samples import (
+    create_blank_pdf,
+    create_docx,
+    create_two_column_pdf,
+    draw_menu,
+    encode_image,
+)
 from tolka.files.file_types import DOCX, PDF, PNG, TXT, normalize_file_name
 from tolka.files.limits import MAX_FILE_BYTES, MAX_PAGE_COUNT, MAX_UNZIPPED_BYTES
 from tolka.models.billing import Subscription

@@ -91,7 +91,9 @@ async def create_job(context: AppContext, user: User, upload: Upload) -> FileJob
     return job
 
 
-async def start_job(db_session: AsyncSession, context: AppContext, user: User, job: FileJob) -> None:
+async def start_job(
+    db_session: AsyncSession, context: AppContext, user: User, job: FileJob
+) -> None:
     await check_languages(db_session, context, user, job.source_lang, job.target_lang)
     source_file = await storage.get_owned_file(db_session, context, user, job.source_file_id)
     mode = SessionMode.IMAGE if job.mime in PHOTO_TYPES else SessionMode.DOCUMENT
