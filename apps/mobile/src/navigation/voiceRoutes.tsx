@@ -1,3 +1,6 @@
+import { CaptionsScreen } from '../screens/CaptionsScreen';
+import { TranscribeScreen } from '../screens/TranscribeScreen';
+import { VoiceScreen } from '../screens/VoiceScreen';
 import type { FeatureRoutes } from './types';
 
 export type VoiceParamList = {
@@ -7,5 +10,9 @@ export type VoiceParamList = {
 };
 
 export const voiceRoutes: FeatureRoutes<VoiceParamList> = {
-  screens: {},
+  screens: {
+    Voice: { component: VoiceScreen },
+    Captions: { component: CaptionsScreen },
+    Transcribe: { component: TranscribeScreen },
+  },
 };

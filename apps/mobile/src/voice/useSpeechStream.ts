@@ -8,6 +8,7 @@ import { getErrorCode, useErrorMessage } from '../api/errors';
 import { refreshMe } from '../api/useMe';
 import { usePackOffer } from '../billing/packOffer';
 import { useToast } from '../design';
+import { refreshSessions } from '../history/refreshSessions';
 import { useServices } from '../native/services';
 import type { StreamStart } from '../protocol/types.gen';
 import { useRealtime } from '../realtime/useRealtime';
@@ -86,6 +87,7 @@ export function useSpeechStream() {
       if (controller.signal.aborted) return null;
       const result = await streamMicrophone(request, controller.signal);
       void refreshMe(queryClient);
+      void refreshSessions(queryClient);
       if (result.error) showError(result.error);
       return result;
     } catch {

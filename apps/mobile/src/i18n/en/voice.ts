@@ -9,7 +9,6 @@ export const voice = {
   lowBalance_one: 'Your tokens run out in about {{count}} second.',
   lowBalance_other: 'Your tokens run out in about {{count}} seconds.',
   jumpToLatest: 'Jump to latest',
-  speaker: 'Speaker {{number}}',
   notTranslated: 'This part couldn’t be translated.',
   conversation: {
     title: 'Voice',

@@ -11,7 +11,6 @@ export const voice: typeof english = {
   lowBalance_one: 'Tus tokens se agotan en {{count}} segundo.',
   lowBalance_other: 'Tus tokens se agotan en unos {{count}} segundos.',
   jumpToLatest: 'Ir a lo último',
-  speaker: 'Hablante {{number}}',
   notTranslated: 'Esta parte no se pudo traducir.',
   conversation: {
     title: 'Voz',

@@ -1,0 +1,95 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import { memo, useCallback, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { SegmentRow } from '../components/SegmentRow';
+import { Button, createStyles, spacing } from '../design';
+import { getSpeakerName } from '../history/speakers';
+import type { Caption } from './captions';
+import { useFollowNewest } from './useFollowNewest';
+
+interface Languages {
+  sourceLang: string;
+  /** Null for a transcription. */
+  targetLang: string | null;
+}
+
+const CaptionRow = memo(function CaptionRow({
+  caption: { source, translation, speakerLabel, isFinal },
+  sourceLang,
+  targetLang,
+}: Languages & { caption: Caption }) {
+  const { t } = useTranslation();
+  const hasTranslationFailed = isFinal && translation.stable === '';
+  return (
+    <SegmentRow
+      speaker={speakerLabel ? getSpeakerName(t, speakerLabel) : undefined}
+      speakerIndex={Number(speakerLabel ?? 1) - 1}
+      sourceText={source.stable}
+      provisionalSourceText={source.provisional.trimStart()}
+      sourceLang={sourceLang}
+      {...(targetLang && {
+        targetLang,
+        translatedText: translation.stable,
+        provisionalTranslatedText: hasTranslationFailed
+          ? t('voice.notTranslated')
+          : translation.provisional.trimStart(),
+      })}
+    />
+  );
+});
+
+const getKey = ({ index }: Caption) => String(index);
+const ANCHOR_TO_BOTTOM = { startRenderingFromBottom: true };
+
+export function CaptionList({
+  captions,
+  sourceLang,
+  targetLang,
+}: Languages & { captions: Caption[] }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const list = useRef<FlashListRef<Caption>>(null);
+  const { isFollowing, follow, scrollProps } = useFollowNewest(() =>
+    list.current?.scrollToEnd({ animated: false })
+  );
+  const renderItem = useCallback(
+    ({ item }: { item: Caption }) => (
+      <CaptionRow caption={item} sourceLang={sourceLang} targetLang={targetLang} />
+    ),
+    [sourceLang, targetLang]
+  );
+
+  return (
+    <View style={styles.container}>
+      <FlashList
+        ref={list}
+        testID="captions"
+        data={captions}
+        keyExtractor={getKey}
+        renderItem={renderItem}
+        maintainVisibleContentPosition={ANCHOR_TO_BOTTOM}
+        contentContainerStyle={styles.content}
+        {...scrollProps}
+      />
+      {!isFollowing && (
+        <Button
+          compact
+          variant="tonal"
+          icon={ArrowDown}
+          label={t('voice.jumpToLatest')}
+          onPress={follow}
+          style={styles.jumpButton}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  container: { flex: 1 },
+  content: { paddingHorizontal: spacing.gutter },
+  jumpButton: { position: 'absolute', bottom: spacing.sm, alignSelf: 'center' },
+}));

@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { createStyles, radius, spacing } from '../design';
+import { ListenButton } from './ListenButton';
+import { LiveText } from './LiveText';
+import type { SideTone } from './SideLabel';
+import type { Turn } from './useConversation';
+
+interface FaceToFaceHalfProps {
+  lang: string;
+  /** The colour of the other side, whose words this half translates. */
+  incomingTone: SideTone;
+  latestTurn: Turn | undefined;
+  isRotated?: boolean;
+  button: ReactNode;
+}
+
+/** Shows the latest turn in `lang`: this person's own words, or the other person's translated. */
+export function FaceToFaceHalf({
+  lang,
+  incomingTone,
+  latestTurn,
+  isRotated = false,
+  button,
+}: FaceToFaceHalfProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const incomingTurn = latestTurn?.targetLang === lang ? latestTurn : undefined;
+  const ownTurn = latestTurn?.sourceLang === lang ? latestTurn : undefined;
+  const hasFailed = incomingTurn?.status === 'done' && !incomingTurn.translation.stable;
+
+  return (
+    <View style={[styles.half, isRotated && styles.rotated]}>
+      <ScrollView contentContainerStyle={styles.text}>
+        {ownTurn && (
+          <LiveText
+            variant="translation"
+            color="textSecondary"
+            align="center"
+            language={lang}
+            text={ownTurn.source}
+          />
+        )}
+        {incomingTurn && (
+          <LiveText
+            variant="translationLarge"
+            color={incomingTone}
+            align="center"
+            language={lang}
+            text={
+              hasFailed
+                ? { stable: '', provisional: t('voice.notTranslated') }
+                : incomingTurn.translation
+            }
+          />
+        )}
+      </ScrollView>
+      <View style={styles.button}>{button}</View>
+      {incomingTurn?.status === 'done' && !hasFailed && (
+        <View style={styles.replay}>
+          <ListenButton
+            id={incomingTurn.id}
+            text={incomingTurn.translation.stable}
+            lang={lang}
+            color={incomingTone}
+            label={t('voice.conversation.replay')}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  half: {
+    flex: 1,
+    paddingBottom: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.panel,
+    backgroundColor: colors.surface,
+  },
+  rotated: { transform: [{ rotate: '180deg' }] },
+  text: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  button: { alignItems: 'center' },
+  replay: { position: 'absolute', end: spacing.sm, bottom: spacing.sm },
+}));

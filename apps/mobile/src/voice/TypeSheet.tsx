@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useErrorMessage } from '../api/errors';
+import { Button, createStyles, Sheet, TextField } from '../design';
+import { useLanguages } from '../translation/useLanguages';
+
+const MAX_CHARACTER_COUNT = 5000;
+
+interface TypeSheetProps {
+  lang: string;
+  visible: boolean;
+  onVisibleChange: (visible: boolean) => void;
+  onSubmit: (text: string) => Promise<void>;
+}
+
+/** Keeps its draft when it is closed, and reopens with the draft and the error if `onSubmit` fails. */
+export function TypeSheet({ lang, visible, onVisibleChange, onSubmit }: TypeSheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { getLanguageName } = useLanguages();
+  const getErrorMessage = useErrorMessage();
+  const [draft, setDraft] = useState('');
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  async function submit() {
+    // The sheet is a native modal and would cover the pack offer.
+    onVisibleChange(false);
+    setErrorMessage(null);
+    try {
+      await onSubmit(draft.trim());
+      setDraft('');
+    } catch (error) {
+      setErrorMessage(getErrorMessage(error));
+      onVisibleChange(true);
+    }
+  }
+
+  return (
+    <Sheet
+      visible={visible}
+      title={t('voice.conversation.typeLabel', { language: getLanguageName(lang) })}
+      onClose={() => onVisibleChange(false)}
+      footer={
+        <Button
+          label={t('voice.conversation.translate')}
+          disabled={!draft.trim()}
+          onPress={submit}
+        />
+      }
+    >
+      <TextField
+        autoFocus
+        multiline
+        hideLabel
+        label={t('voice.conversation.message')}
+        language={lang}
+        maxLength={MAX_CHARACTER_COUNT}
+        value={draft}
+        error={errorMessage}
+        onChangeText={setDraft}
+        style={styles.input}
+      />
+    </Sheet>
+  );
+}
+
+const useStyles = createStyles(() => ({ input: { minHeight: 96 } }));

@@ -1,0 +1,104 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { enqueuePlayback } from '../../src/voice/playbackQueue';
+import { createAudio, createEnded, createPartial, createSegment, STREAM_ID } from './fixtures';
+import { endOpenStream, renderSpeechScreen } from './renderSpeechScreen';
+
+async function pressButton(name: string): Promise<void> {
+  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+async function startCaptions() {
+  const context = await renderSpeechScreen('Captions');
+  await pressButton('Start captions');
+  await context.emitAudio(createAudio(900));
+  return context;
+}
+
+describe('a recording', () => {
+  afterEach(endOpenStream);
+
+  it('shows a partial translation while the user talks', async () => {
+    const { api } = await startCaptions();
+
+    api.emit('stream:partial', createPartial({ translatedText: 'Buenos' }));
+
+    expect(await screen.findByText('Buenos')).toBeOnTheScreen();
+  });
+
+  it('shows the tokens used', async () => {
+    const { api } = await startCaptions();
+
+    api.emit('stream:usage', { streamId: STREAM_ID, tokensUsed: 23, remainingSeconds: null });
+
+    expect(await screen.findByText('23 tokens')).toBeOnTheScreen();
+  });
+
+  it('warns before the balance runs out', async () => {
+    const { api } = await startCaptions();
+
+    api.emit('stream:usage', { streamId: STREAM_ID, tokensUsed: 1, remainingSeconds: 18 });
+
+    expect(await screen.findByText('Your tokens run out in about 18 seconds.')).toBeOnTheScreen();
+  });
+
+  it('keeps the transcript when the balance runs out', async () => {
+    const { api } = await startCaptions();
+    api.emit('stream:final', { streamId: STREAM_ID, segment: createSegment() });
+
+    api.emit('stream:ended', createEnded({ reason: 'insufficient_tokens' }));
+
+    await screen.findByText(/your tokens ran out/, { includeHiddenElements: true });
+    expect(screen.getByText('Buenos días.', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  it('keeps the display awake only while recording', async () => {
+    const { services } = await startCaptions();
+    expect(services.keepAwake.setEnabled).toHaveBeenLastCalledWith(true);
+
+    await pressButton('Stop');
+
+    await waitFor(() => expect(services.keepAwake.setEnabled).toHaveBeenLastCalledWith(false));
+  });
+
+  it('stops the stream when the user leaves the screen', async () => {
+    const { api } = await startCaptions();
+
+    await pressButton('Back');
+
+    await waitFor(() => expect(api.getEventPayloads('stream:stop')).toHaveLength(1));
+  });
+
+  it('sends silence while the app plays speech', async () => {
+    const { api, emitAudio } = await startCaptions();
+    let finishPlayback = () => {};
+    const play = () => new Promise<void>(resolve => (finishPlayback = resolve));
+    enqueuePlayback({ id: 'reply', ownerId: 'room', play });
+
+    await emitAudio(createAudio(900));
+    finishPlayback();
+
+    expect(api.getEventPayloads('stream:audio')).toMatchObject([
+      { audio: createAudio(900) },
+      { audio: createAudio(0) },
+    ]);
+  });
+
+  it('requests no translation for Transcribe', async () => {
+    const { api, emitAudio } = await renderSpeechScreen('Transcribe');
+
+    await pressButton('Start transcribing');
+    await emitAudio(createAudio(900));
+
+    expect(api.getEventPayloads('stream:start')).toEqual([
+      { mode: 'transcription', sourceLang: 'en', targetLang: null },
+    ]);
+  });
+});
+
+it('explains a missing recogniser and disables recording', async () => {
+  await renderSpeechScreen('Captions', { english: { speechIn: false } });
+
+  await screen.findByText('Tolka can’t listen to English');
+  expect(screen.getByRole('button', { name: 'Start captions' })).toBeDisabled();
+});
