@@ -20,7 +20,7 @@ def synthesize_pcm(text: str, voice: str = "rms") -> bytes:
         path = str(Path(directory, "speech.wav"))
         subprocess.run(["flite", "-voice", voice, "-t", text, "-o", path], check=True)
         with wave.open(path) as reader:
-            return reader.readframes(reader.getnframes())
+            return bytes(reader.readframes(reader.getnframes()))
 
 
 def create_silence(seconds: float) -> bytes:

@@ -9,7 +9,6 @@ import regex
 # Each character of a script without spaces counts as a word. Words keep their trailing space.
 _UNSPACED_SCRIPTS = r"\p{Han}\p{Hiragana}\p{Katakana}\p{Thai}\p{Lao}\p{Khmer}\p{Myanmar}"
 _WORD = regex.compile(rf"(?:(?=[{_UNSPACED_SCRIPTS}])\X|[^\s{_UNSPACED_SCRIPTS}]+)\s*")
-_NON_WORD_CHARACTERS = regex.compile(r"\W+")
 # A revised hypothesis can spell the stable prefix with a few more words.
 _ALIGNMENT_SLACK_WORDS = 2
 
@@ -25,11 +24,11 @@ class CaptionText:
 
 
 def split_words(text: str) -> list[str]:
-    return _WORD.findall(text)
+    return list(_WORD.findall(text))
 
 
 def normalize_word(word: str) -> str:
-    return _NON_WORD_CHARACTERS.sub("", word).casefold()
+    return "".join(filter(str.isalnum, word)).casefold()
 
 
 class CaptionStabilizer:

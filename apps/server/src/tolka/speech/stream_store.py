@@ -1,6 +1,6 @@
 """The stored state of streams. Rows are locked in the order stream, Session, reservation."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlmodel import col, func, select
@@ -24,8 +24,8 @@ _LEASE_MARGIN = timedelta(seconds=20)
 _ENDED_STREAM_RETENTION = timedelta(days=1)
 
 
-def renew_lease(context: AppContext, stream: SpeechStream) -> None:
-    stream.expires_at = context.get_time() + context.settings.speech.resume_timeout + _LEASE_MARGIN
+def compute_lease_expiry(context: AppContext) -> datetime:
+    return context.get_time() + context.settings.speech.resume_timeout + _LEASE_MARGIN
 
 
 async def lock_stream(db_session: AsyncSession, user: User, stream_id: UUID) -> SpeechStream:
@@ -92,8 +92,8 @@ async def create_stream(
         first_index=session.segment_count,
         start_offset_ms=session.duration_ms,
         prior_billable_ms=prior_billable_ms,
+        expires_at=compute_lease_expiry(context),
     )
-    renew_lease(context, stream)
     db_session.add(stream)
     return stream, session
 

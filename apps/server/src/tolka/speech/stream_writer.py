@@ -16,10 +16,10 @@ from tolka.speech.meter import AudioMeter, compute_stream_cost
 from tolka.speech.pipeline import PCM_BYTES_PER_MS, AudioProgress, FinalCaption
 from tolka.speech.schemas import StreamEnded, StreamUsage
 from tolka.speech.stream_store import (
+    compute_lease_expiry,
     end_stream,
     lock_stream,
     lock_stream_session,
-    renew_lease,
 )
 
 
@@ -113,7 +113,7 @@ class StreamWriter:
         stream.committed_ms = committed_ms
         position = self.chunks.advance_checkpoint(committed_ms * PCM_BYTES_PER_MS)
         stream.checkpoint_sequence, stream.checkpoint_byte_offset = position
-        renew_lease(self._context, stream)
+        stream.expires_at = compute_lease_expiry(self._context)
 
     @asynccontextmanager
     async def _begin_write(self) -> AsyncIterator[tuple[AsyncSession, SpeechStream]]:

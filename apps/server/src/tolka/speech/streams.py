@@ -81,7 +81,7 @@ async def resume_stream(connection: Connection, request: StreamResume) -> Stream
                 resumed.ended = await stream_store.end_stream(db_session, context, stream, reason)
             else:
                 stream.epoch += 1
-                stream_store.renew_lease(context, stream)
+                stream.expires_at = stream_store.compute_lease_expiry(context)
                 pipeline, writer = await _build_pipeline(db_session, context, user, stream, session)
     if resumed.ended:
         slot.release()
