@@ -15,6 +15,12 @@ export function CodeField({ code, error, onChange }: CodeFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles();
 
+  function changeText(text: string): void {
+    // Typing or pasting after a complete code starts a new one.
+    const isAppended = code.length === CODE_LENGTH && text.startsWith(code);
+    onChange(normalizeCode(isAppended ? text.slice(CODE_LENGTH) : text));
+  }
+
   return (
     <View style={styles.field}>
       <View>
@@ -42,7 +48,7 @@ export function CodeField({ code, error, onChange }: CodeFieldProps) {
           inputMode="numeric"
           selectionColor="transparent"
           value={code}
-          onChangeText={text => onChange(normalizeCode(text))}
+          onChangeText={changeText}
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>

@@ -1,6 +1,6 @@
 export const billing = {
   planNames: { trial: 'Trial', personal: 'Personal', pro: 'Pro', enterprise: 'Enterprise' },
-  tokenValue: 'One token translates 100 characters or 6 seconds of speech.',
+  tokenValue: '1 token = 100 characters or 6 seconds of speech',
   pending: 'Your purchase is waiting for approval. It will be added once the store confirms it.',
   benefits: {
     modes: 'Voice, text, photos, documents and calls',
@@ -15,7 +15,7 @@ export const billing = {
   },
   plans: {
     title: 'Choose a plan',
-    trialOffer: 'Every plan starts with {{days}} days and {{tokens, number}} tokens free.',
+    trialOffer: 'Free for {{days}} days, with {{tokens, number}} tokens',
     allowance: '{{tokens, number}} tokens a month · {{gigabytes, number}} GB',
     monthlyPrice: '{{price}}/mo',
     current: 'Current',

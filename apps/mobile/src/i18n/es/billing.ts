@@ -2,7 +2,7 @@ import type { billing as english } from '../en/billing';
 
 export const billing: typeof english = {
   planNames: { trial: 'Prueba', personal: 'Personal', pro: 'Pro', enterprise: 'Empresa' },
-  tokenValue: 'Un token traduce 100 caracteres o 6 segundos de voz.',
+  tokenValue: '1 token = 100 caracteres o 6 segundos de voz',
   pending: 'Tu compra está pendiente de aprobación. Se añadirá cuando la tienda la confirme.',
   benefits: {
     modes: 'Voz, texto, fotos, documentos y llamadas',
@@ -17,7 +17,7 @@ export const billing: typeof english = {
   },
   plans: {
     title: 'Elige un plan',
-    trialOffer: 'Todos los planes empiezan con {{days}} días y {{tokens, number}} tokens gratis.',
+    trialOffer: 'Gratis {{days}} días, con {{tokens, number}} tokens',
     allowance: '{{tokens, number}} tokens al mes · {{gigabytes, number}} GB',
     monthlyPrice: '{{price}}/mes',
     current: 'Actual',

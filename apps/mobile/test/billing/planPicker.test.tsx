@@ -1,0 +1,74 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { catalog, createSubscription } from '../../dev/fakeApi/defaults';
+import { createErrorResponse } from '../../dev/fakeApi/server';
+import { FakeBilling } from '../../dev/FakeBilling';
+import { renderApp, renderScreen } from '../support/render';
+
+const withoutPlan = { subscription: null };
+
+async function pressButton(name: string) {
+  await fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+test('the trial starts with the selected plan', async () => {
+  const { api } = await renderApp({
+    me: withoutPlan,
+    routes: { 'POST /subscriptions/trial': { body: createSubscription({ plan: 'trial' }) } },
+  });
+  await fireEvent.press(await screen.findByRole('radio', { name: /^Personal/ }));
+
+  await pressButton('Start free trial');
+
+  await screen.findByText('Your free trial has started');
+  expect(api.getRequests('POST /subscriptions/trial')).toMatchObject([
+    { body: { intendedPlan: 'personal' } },
+  ]);
+});
+
+test('an account that has had its trial is offered a subscription', async () => {
+  await renderApp({
+    me: withoutPlan,
+    routes: { 'GET /billing/catalog': { body: { ...catalog, isTrialAvailable: false } } },
+  });
+
+  expect(await screen.findByRole('button', { name: 'Subscribe to Pro' })).toBeEnabled();
+});
+
+test('the current plan cannot be bought again', async () => {
+  await renderScreen('PlanPicker');
+
+  expect(await screen.findByRole('button', { name: 'You’re on Pro' })).toBeDisabled();
+});
+
+test('subscribing buys the selected plan', async () => {
+  const billing = new FakeBilling();
+  await renderScreen('PlanPicker', { services: { billing } });
+  await fireEvent.press(await screen.findByRole('radio', { name: /^Enterprise/ }));
+
+  await pressButton('Subscribe to Enterprise');
+
+  await screen.findByText('Your plan is active');
+  expect(billing.purchasedProductIds).toEqual(['plan.enterprise']);
+});
+
+test('a restore that finds nothing says so', async () => {
+  await renderApp({ me: withoutPlan });
+
+  await pressButton('Restore purchases');
+
+  expect(await screen.findByText(/No purchases found/)).toBeVisible();
+});
+
+test('plans that failed to load can be retried', async () => {
+  const { api } = await renderApp({
+    me: withoutPlan,
+    routes: { 'GET /billing/catalog': createErrorResponse(500, 'internal_error') },
+  });
+  await screen.findByRole('button', { name: 'Try again' });
+  api.setRoute('GET /billing/catalog', { body: catalog });
+
+  await pressButton('Try again');
+
+  expect(await screen.findAllByRole('radio')).toHaveLength(3);
+});

@@ -1,0 +1,99 @@
+import { waitFor } from '@testing-library/react-native';
+import { z } from 'zod';
+
+import { connectRealtime } from '../../src/realtime/realtime';
+import type { Realtime } from '../../src/realtime/realtime';
+import { startTestApi } from '../support/api';
+
+const textSchema = z.object({ text: z.string() });
+
+let realtime: Realtime;
+
+afterEach(() => realtime.close());
+
+async function connect(initialToken = 'valid') {
+  const api = await startTestApi();
+  api.socketServer.use((socket, next) =>
+    next(socket.handshake.auth.token === 'valid' ? undefined : new Error('unauthorized'))
+  );
+  let token = initialToken;
+  const refreshTokens = jest.fn(async () => {
+    token = 'valid';
+  });
+  realtime = connectRealtime({ url: api.url, getAccessToken: () => token, refreshTokens });
+  await waitFor(() => expect(realtime.isConnected()).toBe(true));
+  return { api, refreshTokens };
+}
+
+test('a request resolves to the data of its ack', async () => {
+  const { api } = await connect();
+  api.setEventHandler('test:echo', data => ({ data }));
+
+  expect(await realtime.request('test:echo', { text: 'hola' }, textSchema)).toEqual({
+    text: 'hola',
+  });
+});
+
+test('an error ack rejects with its code', async () => {
+  const { api } = await connect();
+  api.setEventHandler('test:echo', () => ({ error: { code: 'forbidden', message: 'No.' } }));
+
+  await expect(realtime.request('test:echo', {}, textSchema)).rejects.toMatchObject({
+    code: 'forbidden',
+  });
+});
+
+test('an ack that does not match the schema is rejected', async () => {
+  const { api } = await connect();
+  api.setEventHandler('test:echo', () => ({ data: { text: 1 } }));
+
+  await expect(realtime.request('test:echo', {}, textSchema)).rejects.toMatchObject({
+    code: 'invalid_response',
+  });
+});
+
+test('a missing ack times out', async () => {
+  const { api } = await connect();
+  api.setEventHandler('test:echo', () => new Promise(() => {}));
+
+  await expect(
+    realtime.request('test:echo', {}, textSchema, { timeoutMs: 50 })
+  ).rejects.toMatchObject({ code: 'timeout' });
+});
+
+test('a listener receives only payloads that match its schema', async () => {
+  const { api } = await connect();
+  const listener = jest.fn();
+  realtime.subscribe('test:event', textSchema, listener);
+
+  api.emit('test:event', { text: 1 });
+  api.emit('test:event', { text: 'hola' });
+
+  await waitFor(() => expect(listener.mock.calls).toEqual([[{ text: 'hola' }]]));
+});
+
+test('a refused handshake is repeated with a refreshed token', async () => {
+  const { refreshTokens } = await connect('expired');
+
+  expect(refreshTokens).toHaveBeenCalledTimes(1);
+});
+
+test('the socket reconnects after a server-side disconnect', async () => {
+  const { api } = await connect();
+  const listener = jest.fn();
+  realtime.subscribeToConnection(listener);
+
+  api.socketServer.disconnectSockets();
+
+  await waitFor(() => expect(listener.mock.calls).toEqual([[false], [true]]));
+});
+
+test('a request fails at once while disconnected', async () => {
+  const { api } = await connect();
+  await api.close();
+  await waitFor(() => expect(realtime.isConnected()).toBe(false));
+
+  await expect(realtime.request('test:echo', {}, textSchema)).rejects.toMatchObject({
+    code: 'network',
+  });
+});
