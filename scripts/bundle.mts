@@ -15,6 +15,10 @@ const HERMES_COMPILER = path.join(
   'hermesc'
 );
 
+interface IndexMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 function buildBundle(platform: string, bundlePath: string): void {
   const options = {
     '--platform': platform,
@@ -23,6 +27,7 @@ function buildBundle(platform: string, bundlePath: string): void {
     '--minify': 'false',
     '--entry-file': 'index.js',
     '--bundle-output': bundlePath,
+    '--assets-dest': path.join(OUTPUT_DIRECTORY, platform),
     '--sourcemap-output': `${bundlePath}.map`,
   };
   execFileSync('npx', ['react-native', 'bundle', ...Object.entries(options).flat()], {
@@ -32,7 +37,8 @@ function buildBundle(platform: string, bundlePath: string): void {
 }
 
 function assertReleaseCodeOnly(bundlePath: string): void {
-  const { sources }: { sources: string[] } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+  const sourceMap: IndexMap = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+  const sources = sourceMap.sections.flatMap(section => section.map.sources);
   if (!sources.includes(path.join(APP_DIRECTORY, 'index.js'))) {
     throw new Error(`${bundlePath}.map does not list index.js by its absolute path`);
   }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { expect, test } from '../fixtures';
+import { submitText } from '../textScreen';
 import { captureScreen } from './capture';
 
 test('sign-in', async ({ page }) => {
@@ -32,4 +33,22 @@ test('plan picker', async ({ page, signIn }) => {
   await page.getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByRole('alertdialog')).toBeVisible();
   await captureScreen(page, 'sign-out');
+});
+
+test('pack offer', async ({ page, signIn }) => {
+  await signIn({ plan: 'personal', tokenBalance: 3 });
+  await submitText(page, 'Where is the nearest pharmacy? '.repeat(20));
+  await expect(page.getByRole('button', { name: /^Buy for/ })).toBeVisible();
+  await captureScreen(page, 'pack-offer');
+
+  await page.getByRole('button', { name: 'See plans' }).click();
+  await expect(page.getByRole('button', { name: 'Subscribe to Pro' })).toBeVisible();
+  await captureScreen(page, 'plan-picker-upgrade');
+});
+
+test('unreachable server', async ({ page, signIn }) => {
+  await page.route('**/{me,health}', route => route.abort());
+  await signIn();
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(page, 'account-unreachable');
 });

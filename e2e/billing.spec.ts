@@ -1,0 +1,39 @@
+import { expect, test } from './fixtures';
+import { submitText } from './textScreen';
+
+const THOUSAND_CHARACTERS = 'The train is late.  '.repeat(50).replace(/ $/, '!');
+
+test('acceptance check 2: too few tokens block a translation and open the pack offer', async ({
+  page,
+  signIn,
+}) => {
+  const { api } = await signIn({ plan: 'personal', tokenBalance: 3 });
+
+  await submitText(page, THOUSAND_CHARACTERS);
+
+  await expect(page.getByRole('heading', { name: 'Not enough tokens' })).toBeVisible();
+  await expect(page.getByRole('radio', { name: /^2,000 tokens/ })).toBeVisible();
+  expect((await (await api.get('/me')).json()).subscription.tokenBalance).toBe(3);
+});
+
+test('buying a pack completes the blocked translation', async ({ page, signIn }) => {
+  const { api } = await signIn({ plan: 'personal', tokenBalance: 3 });
+  await submitText(page, THOUSAND_CHARACTERS);
+
+  await page.getByRole('button', { name: 'Buy for $2.99' }).click();
+
+  await expect(page.getByText(/^El tren/)).toBeVisible();
+  expect((await (await api.get('/me')).json()).subscription.tokenBalance).toBe(3 + 2000 - 10);
+});
+
+test('subscribing grants the monthly tokens of the plan', async ({ page, signIn }) => {
+  await signIn({ plan: 'trial', tokenBalance: 0 });
+  await submitText(page, 'good morning');
+  await page.getByRole('button', { name: 'See plans' }).click();
+
+  await page.getByRole('button', { name: 'Subscribe to Pro' }).click();
+
+  await page.getByText('Your plan is active').waitFor();
+  await page.reload();
+  await expect(page.getByLabel('Balance: 35,000 tokens')).toBeVisible();
+});
