@@ -7,7 +7,7 @@ from redis.asyncio import Redis
 from redis.exceptions import RedisError
 
 from dev.database import prepare_database
-from dev.settings import API_HOST, API_PORT, DATABASE_URL, REDIS_URL
+from dev.settings import API_PORT, BIND_ADDRESS, DATABASE_URL, REDIS_URL
 
 
 async def require_services() -> None:
@@ -26,7 +26,7 @@ async def require_services() -> None:
 
 def bind_api_socket() -> socket.socket:
     try:
-        return socket.create_server((API_HOST, API_PORT))
+        return socket.create_server((BIND_ADDRESS, API_PORT))
     except OSError as error:
         raise SystemExit(
             f"Cannot listen on port {API_PORT}. Free it, or set API_PORT. ({error})"

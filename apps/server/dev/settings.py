@@ -9,7 +9,7 @@ from tolka.core.settings import Settings
 SERVER_DIRECTORY = Path(__file__).parent.parent
 DATABASE_URL = os.environ.get("DATABASE_URL", "postgresql://localhost/tolka_dev")
 REDIS_URL = os.environ.get("REDIS_URL", "redis://localhost")
-API_HOST = os.environ.get("API_HOST", "127.0.0.1")
+BIND_ADDRESS = os.environ.get("BIND_ADDRESS", "127.0.0.1")
 API_PORT = int(os.environ.get("API_PORT", "8000"))
 PREVIEW_PORT = int(os.environ.get("PREVIEW_PORT", "5173"))
 

@@ -20,11 +20,13 @@ from tolka.core.errors import (
     UnavailableError,
     declare_errors,
 )
+from tolka.core.metrics import RequestMetricsMiddleware
 from tolka.core.settings import Settings
 from tolka.dictation.router import router as dictation_router
 from tolka.files.router import router as files_router
 from tolka.messages.events import events as messages_events
 from tolka.messages.router import router as messages_router
+from tolka.operations.router import router as operations_router
 from tolka.providers import Providers
 from tolka.realtime.event_table import EventTable
 from tolka.realtime.gateway import SocketGateway
@@ -45,6 +47,7 @@ ROUTERS = [
     messages_router,
     phrasebook_router,
     files_router,
+    operations_router,
     sessions_router,
     speech_router,
     storage_router,
@@ -90,6 +93,7 @@ def create_app(settings: Settings, providers: Providers) -> FastAPI:
     app.state.context = context
     SocketGateway(context, EVENT_TABLES)
     app.router.add_websocket_route("/socket.io/", socketio.ASGIApp(context.sockets.server))
+    app.add_middleware(RequestMetricsMiddleware)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.allowed_origins,

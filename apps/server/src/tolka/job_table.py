@@ -34,7 +34,7 @@ class JobTable:
     def schedule(
         self, *, hour: int | None = None, minute: int | None = None, second: int | set[int] = 0
     ) -> Callable[[PeriodicJobT], PeriodicJobT]:
-        """Declares a job that runs on one worker at each matching UTC time: by default, every minute."""
+        """Declares a job that one worker runs at each matching UTC time, or every minute."""
 
         def add_job(job: PeriodicJobT) -> PeriodicJobT:
             async def run_job(ctx: dict[Any, Any], *_args: Any, **_kwargs: Any) -> None:  # noqa: ANN401

@@ -13,6 +13,7 @@ from tolka.auth.service import authenticate_token, load_principal
 from tolka.context import AppContext
 from tolka.core.error_handlers import convert_exception
 from tolka.core.errors import ApiError, InvalidRequestError, UnauthorizedError
+from tolka.core.metrics import OPEN_SOCKETS, SOCKET_EVENTS
 from tolka.core.schemas import ApiModel
 from tolka.realtime.connection import Connection
 from tolka.realtime.event_table import ClientEvent, EventTable
@@ -26,12 +27,13 @@ class SocketGateway:
         self._event_tables = event_tables
         self._connections: dict[str, Connection] = {}
         self._monitor_tasks: dict[str, asyncio.Task[None]] = {}
+        OPEN_SOCKETS.set_function(lambda: len(self._connections))
         server = context.sockets.server
         server.on("connect", self._accept_socket)
         server.on("disconnect", self._release_socket)
         for table in event_tables:
             for name, event in table.client_events.items():
-                server.on(name, partial(self._dispatch_event, event))
+                server.on(name, partial(self._dispatch_event, name, event))
 
     async def _accept_socket(self, socket_id: str, _environ: object, auth: object = None) -> None:
         try:
@@ -87,7 +89,7 @@ class SocketGateway:
                 logger.error("disconnect_handler_failed", exc_info=result)
 
     async def _dispatch_event(
-        self, event: ClientEvent, socket_id: str, *arguments: object
+        self, name: str, event: ClientEvent, socket_id: str, *arguments: object
     ) -> dict[str, Any]:
         try:
             connection = self._connections.get(socket_id)
@@ -95,7 +97,10 @@ class SocketGateway:
                 raise UnauthorizedError
             reply = await event.handler(connection, parse_payload(event, arguments))
         except Exception as exception:
-            return {"error": convert_exception(exception).to_body().model_dump()}
+            error = convert_exception(exception)
+            SOCKET_EVENTS.labels(name, error.code).inc()
+            return {"error": error.to_body().model_dump()}
+        SOCKET_EVENTS.labels(name, "ok").inc()
         return {"data": reply.model_dump(mode="json") if reply else None}
 
 

@@ -35,6 +35,8 @@ class Settings(BaseSettings):
     master_keys: dict[int, SecretStr] = Field(min_length=1)
     # Filled by `tolka models fetch`, and read when a process starts.
     models_directory: Path = DEFAULT_MODELS_DIRECTORY
+    # The bearer token of /metrics, which is closed while this is unset.
+    metrics_token: SecretStr | None = None
 
     analytics: AnalyticsSettings = AnalyticsSettings()
     auth: AuthSettings = AuthSettings()
