@@ -1,5 +1,6 @@
 """Ends the dev entry with one line when something that it needs is missing."""
 
+import asyncio
 import socket
 
 import asyncpg
@@ -31,3 +32,8 @@ def bind_api_socket() -> socket.socket:
         raise SystemExit(
             f"Cannot listen on port {API_PORT}. Free it, or set API_PORT. ({error})"
         ) from None
+
+
+if __name__ == "__main__":
+    asyncio.run(require_services())
+    bind_api_socket().close()
