@@ -10,8 +10,7 @@ from tolka.translation.schemas import LanguageView
 def list_served_languages(providers: Providers, user: User) -> list[LanguageView]:
     installed = providers.translator.get_router()
     allowed = providers.translator.get_router(TranslationOptions(approved_only=user.is_healthcare))
-    speech_in_languages: frozenset[str] = frozenset()
-    speech_out_languages: frozenset[str] = frozenset()
+    speech_in_languages = providers.recognition.get_languages(approved_only=user.is_healthcare)
     return [
         LanguageView(
             code=code,
@@ -22,7 +21,7 @@ def list_served_languages(providers: Providers, user: User) -> list[LanguageView
             text_source=code in allowed.source_languages,
             text_target=code in allowed.target_languages,
             speech_in=code in speech_in_languages,
-            speech_out=code in speech_out_languages,
+            speech_out=code in providers.synthesizer.languages,
             camera=code in providers.ocr.languages and code in allowed.source_languages,
             awaiting_approval=code in installed.languages and code not in allowed.languages,
         )

@@ -104,7 +104,7 @@ async def back_translate_segment(
 async def _detect_source_language(
     context: AppContext, user: User, translator: UserTranslator, request: TranslationRequest
 ) -> str:
-    recent_languages = await _list_recent_languages(context, user)
+    recent_languages = await list_recent_languages(context, user)
     preferred = [code for code in recent_languages if code != request.target_lang]
     detection = await translator.detect_language(request.text, preferred)
     if not detection.is_confident:
@@ -113,7 +113,7 @@ async def _detect_source_language(
     return detection.language
 
 
-async def _list_recent_languages(context: AppContext, user: User) -> list[str]:
+async def list_recent_languages(context: AppContext, user: User) -> list[str]:
     """Source languages come before target languages, and each group has the newest first."""
     async with context.database.read() as db_session:
         rows = await db_session.exec(

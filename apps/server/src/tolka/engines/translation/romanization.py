@@ -4,6 +4,7 @@ Arabic and Hebrew scripts omit vowels, kanji have several readings, and Korean, 
 languages change sounds between letters. A letter-by-letter result would mislead, so they get none.
 """
 
+import unicodedata
 from functools import cache
 
 import icu
@@ -38,7 +39,7 @@ def romanize_text(text: str, language: str) -> str | None:
     if language in PINYIN_LANGUAGES:
         return _convert_to_pinyin(text)
     if language in ICU_TRANSFORMS:
-        return transliterate_text(text, ICU_TRANSFORMS[language])
+        return unicodedata.normalize("NFC", transliterate_text(text, ICU_TRANSFORMS[language]))
     return None
 
 
