@@ -48,7 +48,7 @@ const screens = {
   message: 'Only navigation/ imports screens.',
 };
 const features = {
-  regex: '^\\.\\./(?!(\\.\\./)?(api|i18n|native|protocol|realtime|state)(/|$))',
+  regex: '^\\.\\./(?!(\\.\\./)?(api|i18n|native|protocol|realtime|state|package\\.json)(/|$))',
   message: 'api/, realtime/ and state/ must not import features or views.',
 };
 
@@ -102,6 +102,8 @@ export default defineConfig(
       ],
     },
   },
+  // React Native's codegen requires a default export.
+  { files: [`${source}/native/specs/**`], rules: { 'no-restricted-syntax': 'off' } },
   { files: [`${source}/navigation/**`], rules: restrictImports(...sourcePatterns) },
   {
     files: [`${source}/{api,realtime,state}/**`],
