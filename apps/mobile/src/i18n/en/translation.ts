@@ -14,7 +14,6 @@ export const translation = {
   listenToSource: 'Listen to the original',
   listenToTranslation: 'Listen to the translation',
   shareFailed: 'Sharing didn’t work. Please try again.',
-  languageUnavailable: '{{language}} isn’t available for this. Choose another language.',
   discardTitle: 'Discard this text?',
   discardMessage: 'It hasn’t been translated, so it isn’t in your history.',
   discard: 'Discard',

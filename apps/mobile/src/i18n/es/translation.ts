@@ -16,7 +16,6 @@ export const translation: typeof english = {
   listenToSource: 'Escuchar el original',
   listenToTranslation: 'Escuchar la traducción',
   shareFailed: 'No se pudo compartir. Inténtalo de nuevo.',
-  languageUnavailable: '{{language}} no está disponible para esto. Elige otro idioma.',
   discardTitle: '¿Descartar este texto?',
   discardMessage: 'No se ha traducido, así que no está en tu historial.',
   discard: 'Descartar',

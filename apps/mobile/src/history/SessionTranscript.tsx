@@ -1,0 +1,125 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { SegmentRow } from '../components/SegmentRow';
+import { Button, createStyles, EmptyState, SectionLabel, spacing, Text } from '../design';
+import type { SegmentView, SessionDetail } from '../protocol/types.gen';
+import { formatDay, formatOffset, formatTime } from './format';
+import { InsightsPanel } from './InsightsPanel';
+import { modeIcons } from './modeIcons';
+import { SegmentCard } from './SegmentCard';
+import { sessionLinks } from './sessionLinks';
+import { computeSpeakerShares, getSpeakerName } from './speakers';
+import { SpeakerShares } from './SpeakerShares';
+import { StarButton } from './StarButton';
+import { useSessionFacts } from './useSessionFacts';
+import { ValuesNotice } from './ValuesNotice';
+
+export function SessionTranscript({ session }: { session: SessionDetail }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const shares = useMemo(() => computeSpeakerShares(session.segments), [session.segments]);
+  const isTextSession = session.mode === 'text';
+  const hasText = session.segments.length > 0;
+
+  const insights = hasText && (
+    <InsightsPanel
+      sessionId={session.id}
+      speakers={shares.length > 0 && <SpeakerShares session={session} shares={shares} />}
+    />
+  );
+
+  function renderSegment(segment: SegmentView) {
+    if (isTextSession) {
+      return <SegmentCard sessionId={session.id} segment={segment} />;
+    }
+    const { speakerLabel, startMs = 0 } = segment;
+    const labelParts = [
+      speakerLabel && getSpeakerName(t, speakerLabel, session.speakerNames),
+      session.durationMs > 0 && formatOffset(startMs),
+    ];
+    const speakerIndex = shares.findIndex(({ label }) => label === speakerLabel);
+    return (
+      <>
+        <SegmentRow
+          speaker={labelParts.filter(Boolean).join(' · ')}
+          speakerIndex={Math.max(speakerIndex, 0)}
+          sourceText={segment.sourceText}
+          translatedText={segment.translatedText || undefined}
+          sourceLang={segment.sourceLang}
+          targetLang={segment.targetLang}
+          actions={
+            <StarButton sessionId={session.id} segmentIndex={segment.index} color="textTertiary" />
+          }
+        />
+        <ValuesNotice segment={segment} />
+      </>
+    );
+  }
+
+  return (
+    <FlashList
+      data={session.segments}
+      extraData={session}
+      contentContainerStyle={styles.list}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyExtractor={segment => String(segment.index)}
+      renderItem={({ item }) => renderSegment(item)}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <SessionHeader session={session} />
+          {!isTextSession && insights}
+          {!isTextSession && hasText && (
+            <SectionLabel>{t('history.detail.transcript')}</SectionLabel>
+          )}
+        </View>
+      }
+      ListFooterComponent={<View>{isTextSession && insights}</View>}
+      ListEmptyComponent={
+        <EmptyState icon={modeIcons[session.mode]} title={t('history.detail.noText')} />
+      }
+    />
+  );
+}
+
+function SessionHeader({ session }: { session: SessionDetail }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const link = sessionLinks[session.mode];
+  const hasOwnTitle = ['document', 'call', 'room'].includes(session.mode);
+  const facts = [
+    `${formatDay(t, session.createdAt)}, ${formatTime(session.createdAt)}`,
+    ...useSessionFacts(session),
+    t('common.tokens', { count: session.tokensUsed }),
+  ];
+
+  return (
+    <>
+      {hasOwnTitle && session.title ? (
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {session.title}
+        </Text>
+      ) : null}
+      <Text variant="meta" color="textTertiary">
+        {facts.join(' · ')}
+      </Text>
+      {link && session.status !== 'failed' && (
+        <Button
+          variant="tonal"
+          icon={modeIcons[session.mode]}
+          label={t(link.labelKey)}
+          onPress={() => link.open(navigation, session.id)}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  list: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
+  header: { gap: spacing.md, paddingBottom: spacing.sm },
+}));

@@ -1,0 +1,80 @@
+import { ApiError } from '../api/errors';
+import { getSession } from '../protocol/sdk.gen';
+import type { PageSessionSummary, SessionDetail, SessionSummary } from '../protocol/types.gen';
+import { zSessionDetail } from '../protocol/zod.gen';
+import type { Cache } from '../state/storage';
+
+const KEY_PREFIX = 'session:';
+const MAX_CACHED_SESSIONS = 200;
+/** 100 minutes of speech or 100,000 characters. A longer session is cached once it is opened. */
+const MAX_PREFETCHED_TOKENS = 1000;
+
+export function sortNewestFirst<Session extends SessionSummary>(sessions: Session[]): Session[] {
+  return [...sessions].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
+}
+
+/** An entry that an older version of the app wrote in another shape counts as missing. */
+export function loadSession(cache: Cache, sessionId: string): Promise<SessionDetail | null> {
+  return cache.get(KEY_PREFIX + sessionId, zSessionDetail).catch(() => null);
+}
+
+export function saveSession(cache: Cache, session: SessionDetail): Promise<void> {
+  return cache.set(KEY_PREFIX + session.id, session);
+}
+
+export function removeSession(cache: Cache, sessionId: string): Promise<void> {
+  return cache.remove(KEY_PREFIX + sessionId);
+}
+
+export async function loadSessions(cache: Cache): Promise<SessionDetail[]> {
+  const keys = await cache.getKeys(KEY_PREFIX);
+  const sessions = await Promise.all(
+    keys.map(key => loadSession(cache, key.slice(KEY_PREFIX.length)))
+  );
+  return sortNewestFirst(sessions.filter(session => session !== null));
+}
+
+/** Fetches a session and mirrors the answer in `cache`. Resolves to null once it is deleted. */
+export async function downloadSession(
+  cache: Cache,
+  sessionId: string
+): Promise<SessionDetail | null> {
+  try {
+    const { data } = await getSession({ path: { session_id: sessionId } });
+    await saveSession(cache, data);
+    return data;
+  } catch (error) {
+    if (!(error instanceof ApiError && error.code === 'not_found')) {
+      throw error;
+    }
+    await removeSession(cache, sessionId);
+    return null;
+  }
+}
+
+/** Makes `cache` agree with `page`, which lists the newest sessions without a gap. */
+export async function syncSessions(
+  cache: Cache,
+  page: PageSessionSummary,
+  signal: AbortSignal
+): Promise<void> {
+  const cachedSessions = await loadSessions(cache);
+  const listedIds = new Set(page.items.map(session => session.id));
+  const oldest = page.nextCursor ? page.items.at(-1) : undefined;
+
+  for (const [index, cached] of cachedSessions.entries()) {
+    const isInPageRange = !oldest || Date.parse(cached.createdAt) > Date.parse(oldest.createdAt);
+    if (index >= MAX_CACHED_SESSIONS || (isInPageRange && !listedIds.has(cached.id))) {
+      await removeSession(cache, cached.id);
+    }
+  }
+
+  for (const session of page.items) {
+    const cached = cachedSessions.find(({ id }) => id === session.id);
+    const isCurrent =
+      cached?.segmentCount === session.segmentCount && cached.status === session.status;
+    if (!isCurrent && session.tokensUsed <= MAX_PREFETCHED_TOKENS && !signal.aborted) {
+      await downloadSession(cache, session.id);
+    }
+  }
+}

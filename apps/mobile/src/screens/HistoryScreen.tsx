@@ -1,0 +1,154 @@
+import { FlashList } from '@shopify/flash-list';
+import History from 'lucide-react-native/icons/history';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Star from 'lucide-react-native/icons/star';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { QueryState } from '../components/QueryState';
+import {
+  Banner,
+  createStyles,
+  EmptyState,
+  IconButton,
+  Screen,
+  SearchField,
+  SectionLabel,
+  SkeletonList,
+  spacing,
+} from '../design';
+import { insertDayHeadings } from '../history/dayGroups';
+import { formatDay, formatTime } from '../history/format';
+import { ModeFilter } from '../history/ModeFilter';
+import { SessionRow } from '../history/SessionRow';
+import { useDebouncedValue } from '../history/useDebouncedValue';
+import { useSessions } from '../history/useSessions';
+import type { ScreenProps } from '../navigation/types';
+import type { SessionMode } from '../protocol/types.gen';
+import { useIsOnline } from '../state/connectivity';
+
+const SEARCH_DELAY_MS = 200;
+const MAX_QUERY_LENGTH = 100;
+
+export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isOnline = useIsOnline();
+  const [searchText, setSearchText] = useState('');
+  const [mode, setMode] = useState<SessionMode | null>(null);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const query = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
+  const filter = useMemo(() => ({ query, mode }), [query, mode]);
+  const { sessions, remote } = useSessions(filter);
+  const items = useMemo(() => sessions && insertDayHeadings(sessions), [sessions]);
+
+  function loadNextPage() {
+    if (isOnline && remote.hasNextPage && !remote.isFetching) {
+      remote.fetchNextPage();
+    }
+  }
+
+  async function refreshList() {
+    setIsRefreshing(true);
+    await remote.refetch();
+    setIsRefreshing(false);
+  }
+
+  const emptyState =
+    query !== '' || mode !== null ? (
+      <EmptyState
+        icon={SearchX}
+        title={t('history.noMatchTitle')}
+        message={t('history.noMatchMessage')}
+      />
+    ) : (
+      <EmptyState
+        icon={History}
+        title={t('history.emptyTitle')}
+        message={t('history.emptyMessage')}
+        action={{ label: t('history.emptyAction'), onPress: () => navigation.navigate('Text') }}
+      />
+    );
+
+  const listFooter = (
+    <View style={styles.listFooter}>
+      {remote.isFetchingNextPage && <SkeletonList rowCount={2} />}
+      {isOnline && remote.isFetchNextPageError && !remote.isFetching && (
+        <Banner
+          message={t('history.loadMoreFailed')}
+          action={{ label: t('common.retry'), onPress: loadNextPage }}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <Screen
+      title={t('history.title')}
+      onBack={navigation.goBack}
+      actions={
+        <IconButton
+          icon={Star}
+          label={t('history.phrasebook.title')}
+          onPress={() => navigation.navigate('Phrasebook')}
+        />
+      }
+      banner={isOnline ? null : <Banner fullWidth icon={WifiOff} message={t('history.offline')} />}
+      scroll={false}
+      padded={false}
+    >
+      <View style={styles.gutter}>
+        <SearchField
+          label={t('history.search')}
+          value={searchText}
+          maxLength={MAX_QUERY_LENGTH}
+          onChangeText={setSearchText}
+        />
+      </View>
+      <ModeFilter mode={mode} onChange={setMode} />
+      <QueryState
+        query={{ ...remote, data: items }}
+        skeleton={
+          <View style={styles.gutter}>
+            <SkeletonList rowCount={7} />
+          </View>
+        }
+      >
+        {data =>
+          data.length === 0 ? (
+            emptyState
+          ) : (
+            <FlashList
+              key={`${mode}:${query}`}
+              data={data}
+              contentContainerStyle={styles.gutter}
+              keyboardShouldPersistTaps="handled"
+              keyboardDismissMode="on-drag"
+              maintainVisibleContentPosition={{ disabled: true }}
+              refreshing={isRefreshing}
+              onRefresh={refreshList}
+              onEndReached={loadNextPage}
+              getItemType={item => item.type}
+              keyExtractor={item => `${item.type}:${item.session.id}`}
+              ListFooterComponent={listFooter}
+              renderItem={({ item: { type, session } }) =>
+                type === 'heading' ? (
+                  <SectionLabel>{formatDay(t, session.createdAt)}</SectionLabel>
+                ) : (
+                  <SessionRow session={session} time={formatTime(session.createdAt)} />
+                )
+              }
+            />
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  gutter: { paddingHorizontal: spacing.gutter },
+  listFooter: { paddingBottom: spacing.lg },
+}));

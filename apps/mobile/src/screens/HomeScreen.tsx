@@ -1,0 +1,67 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import Coins from 'lucide-react-native/icons/coins';
+import History from 'lucide-react-native/icons/history';
+import Settings from 'lucide-react-native/icons/settings';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { refreshMe, useMe } from '../api/useMe';
+import { usePackOffer } from '../billing/packOffer';
+import { Chip, IconButton, Screen } from '../design';
+import { refreshSessions } from '../history/refreshSessions';
+import { ModeGrid } from '../home/ModeGrid';
+import { RecentSessions } from '../home/RecentSessions';
+import { TranslatePrompt } from '../home/TranslatePrompt';
+import { LanguagePairBar } from '../translation/LanguagePairBar';
+
+const LOW_BALANCE = 100;
+
+export function HomeScreen() {
+  const { t, i18n } = useTranslation();
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const openPackOffer = usePackOffer();
+  const balance = useMe().data?.subscription?.tokenBalance ?? 0;
+
+  useFocusEffect(
+    useCallback(() => {
+      refreshMe(queryClient);
+      refreshSessions(queryClient);
+    }, [queryClient])
+  );
+
+  return (
+    <Screen
+      title={t('common.appName')}
+      actions={
+        <>
+          <Chip
+            icon={Coins}
+            tone={balance < LOW_BALANCE ? 'warning' : 'primary'}
+            label={balance.toLocaleString(i18n.language)}
+            accessibilityLabel={t('home.balance', {
+              tokens: t('common.tokens', { count: balance }),
+            })}
+            onPress={() => openPackOffer()}
+          />
+          <IconButton
+            icon={History}
+            label={t('history.title')}
+            onPress={() => navigation.navigate('History')}
+          />
+          <IconButton
+            icon={Settings}
+            label={t('home.settings')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
+      }
+    >
+      <LanguagePairBar />
+      <TranslatePrompt />
+      <ModeGrid />
+      <RecentSessions />
+    </Screen>
+  );
+}

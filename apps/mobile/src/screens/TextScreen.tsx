@@ -1,0 +1,103 @@
+import { usePreventRemove } from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { useErrorMessage } from '../api/errors';
+import { Banner, Button, createStyles, Panel, Screen, spacing, Text, useConfirm } from '../design';
+import type { ScreenProps } from '../navigation/types';
+import { ExamplesPanel } from '../translation/ExamplesPanel';
+import { LanguagePairBar } from '../translation/LanguagePairBar';
+import { SourceTextEditor } from '../translation/SourceTextEditor';
+import { estimateTextCost } from '../translation/textLimits';
+import { TranslationResult, TranslationSkeleton } from '../translation/TranslationResult';
+import { useLanguagePair } from '../translation/useLanguagePair';
+import { useTextProblem } from '../translation/useTextProblem';
+import { useTextTranslation } from '../translation/useTextTranslation';
+
+export function TextScreen({ navigation, route }: ScreenProps<'Text'>) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const confirm = useConfirm();
+  const getErrorMessage = useErrorMessage();
+  const { sourceLang, targetLang, setPair, swap } = useLanguagePair();
+  const [text, setText] = useState(route.params?.text ?? '');
+  const request = { text, sourceLang, targetLang };
+  const { result, isPending, error, isTextSaved, translate } = useTextTranslation(request);
+  const problem = useTextProblem(request);
+  const notice = problem ?? (error && getErrorMessage(error));
+  const hasText = text.trim() !== '';
+
+  usePreventRemove(hasText && !isTextSaved, async ({ data }) => {
+    const isConfirmed = await confirm({
+      title: t('translation.discardTitle'),
+      message: t('translation.discardMessage'),
+      confirmLabel: t('translation.discard'),
+      cancelLabel: t('translation.keepEditing'),
+      destructive: true,
+    });
+    if (isConfirmed) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  function submitText() {
+    Keyboard.dismiss();
+    translate();
+  }
+
+  function swapLanguages() {
+    if (!result) {
+      return swap();
+    }
+    setText(result.translatedText);
+    setPair({ sourceLang: result.targetLang, targetLang: result.sourceLang });
+  }
+
+  return (
+    <Screen
+      title={t('translation.title')}
+      onBack={navigation.goBack}
+      actions={
+        hasText && (
+          <Text variant="meta" color="textTertiary" style={styles.cost}>
+            {t('common.tokens', { count: result?.tokensUsed ?? estimateTextCost(text) })}
+          </Text>
+        )
+      }
+      footer={
+        <>
+          {notice ? <Banner tone="error" icon={CircleAlert} message={notice} /> : null}
+          {text !== '' && !result && (
+            <Button
+              label={t('translation.translate')}
+              loading={isPending}
+              disabled={problem !== null}
+              onPress={submitText}
+            />
+          )}
+          <LanguagePairBar onSwap={swapLanguages} />
+        </>
+      }
+    >
+      <Panel padded={false}>
+        <SourceTextEditor
+          text={text}
+          sourceLang={sourceLang}
+          detectedLang={result?.sourceLang}
+          onChangeText={setText}
+        />
+        {result && <TranslationResult sourceText={text} translation={result} />}
+        {!result && isPending && <TranslationSkeleton />}
+      </Panel>
+      {result && (
+        <ExamplesPanel text={text} sourceLang={result.sourceLang} targetLang={result.targetLang} />
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  cost: { paddingHorizontal: spacing.sm },
+}));
