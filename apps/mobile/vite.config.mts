@@ -3,7 +3,7 @@ import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 import type { Plugin } from 'vite';
 
-import { handleTatoebaSearch } from './dev/fakeTatoeba.ts';
+import { handleTatoebaSearch } from './dev/fakeApi/tatoeba.ts';
 
 // React Native libraries ship their browser code in `.web.*` files.
 const extensions = ['.web.mjs', '.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];

@@ -43,7 +43,7 @@ export function HomeScreen() {
             accessibilityLabel={t('home.balance', {
               tokens: t('common.tokens', { count: balance }),
             })}
-            onPress={() => openPackOffer()}
+            onPress={() => openPackOffer('browse')}
           />
           <IconButton
             icon={History}
