@@ -1,4 +1,5 @@
 import type { Account, Catalog, SubscriptionView } from '../../src/protocol/types.gen';
+import { languages } from './languages.ts';
 import type { RouteHandler } from './server';
 
 export type MeOverrides = Partial<Omit<Account, 'subscription'>> & {
@@ -81,6 +82,9 @@ export const defaultRoutes: Record<string, RouteHandler> = {
   'POST /auth/refresh': { body: credentials },
   'POST /auth/sign-out': { status: 204 },
   'GET /me': { body: createMe() },
+  'GET /sessions': { body: { items: [], nextCursor: null } },
+  'GET /phrasebook': { body: { items: [] } },
+  'GET /languages': { body: { items: languages } },
   'GET /billing/catalog': { body: catalog },
   'GET /contacts': {
     body: { contacts: [], receivedInvitations: [], sentInvitations: [], blocked: [] },
