@@ -109,12 +109,15 @@ describe('the Android project', () => {
     expect(() => findFiles('android/app/src/**/*.xml').forEach(readXml)).not.toThrow();
   });
 
-  test.each(['settings.gradle', 'build.gradle', 'app/build.gradle'])('refers to existing paths in %s', file => {
-    const gradlePath = path.join(APP_DIRECTORY, 'android', file);
-    const paths = findMatches(readText(gradlePath), /["'](\.\.\/[^"']+)["']/g);
+  test.each(['settings.gradle', 'build.gradle', 'app/build.gradle'])(
+    'refers to existing paths in %s',
+    file => {
+      const gradlePath = path.join(APP_DIRECTORY, 'android', file);
+      const paths = findMatches(readText(gradlePath), /["'](\.\.\/[^"']+)["']/g);
 
-    expect(paths.filter(entry => !existsSync(path.join(gradlePath, '..', entry)))).toEqual([]);
-  });
+      expect(paths.filter(entry => !existsSync(path.join(gradlePath, '..', entry)))).toEqual([]);
+    }
+  );
 
   test('has a class for every component in the manifest', () => {
     const { application } = manifest;

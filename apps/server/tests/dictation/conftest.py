@@ -18,7 +18,7 @@ class Bubble:
         return {"Authorization": f"Bearer {self.token}"}
 
     async def dictate(self, pcm=None):
-        content = synthesize_pcm("Please buy milk and coffee.") if pcm is None else pcm
+        content = synthesize_pcm("We need some milk and coffee.") if pcm is None else pcm
         return await self.client.post(
             "/dictation/transcriptions", content=content, headers=self.headers
         )

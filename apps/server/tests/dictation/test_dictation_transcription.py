@@ -14,18 +14,18 @@ class FailingRecognizer(ScriptedRecognizer):
 
 
 def create_recording(seconds):
-    return synthesize_pcm("Please buy milk.").ljust(len(create_silence(seconds)), b"\0")
+    return synthesize_pcm("We need some milk.").ljust(len(create_silence(seconds)), b"\0")
 
 
 def create_two_utterances():
-    first, second = synthesize_pcm("Please buy milk."), synthesize_pcm("I will be home late.")
+    first, second = synthesize_pcm("We need some milk."), synthesize_pcm("I will be home late.")
     return first + create_silence(2) + second
 
 
 async def test_every_utterance_of_a_recording_is_transcribed(bubble):
     text = (await bubble.dictate(create_two_utterances())).json()["text"]
 
-    assert re.sub(r"[.,]", "", text.lower()) == "please buy milk i will be home late"
+    assert re.sub(r"[.,]", "", text.lower()) == "we need some milk i will be home late"
 
 
 async def test_chinese_utterances_are_joined_without_a_space(enable_bubble, replace_providers):

@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+
+import { createStyles, Panel, radius, Row, SectionLabel, spacing, Text } from '../design';
+
+interface StepListProps {
+  title: string;
+  steps: string[];
+  highlighted?: boolean;
+}
+
+export function StepList({ title, steps, highlighted }: StepListProps) {
+  const styles = useStyles();
+  return (
+    <>
+      <SectionLabel>{title}</SectionLabel>
+      <Panel highlighted={highlighted}>
+        {steps.map((step, index) => (
+          <Row key={step} gap="md">
+            <View style={styles.number}>
+              <Text variant="label" color="primary">
+                {index + 1}
+              </Text>
+            </View>
+            <Text style={styles.step}>{step}</Text>
+          </Row>
+        ))}
+      </Panel>
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  number: {
+    minWidth: spacing.xl,
+    minHeight: spacing.xl,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.primaryContainer,
+  },
+  step: { flex: 1 },
+}));

@@ -1,0 +1,4 @@
+import type { Dictation } from '../dictation';
+import NativeDictation from '../specs/NativeDictation';
+
+export const phoneDictation: Dictation | null = NativeDictation ?? null;
