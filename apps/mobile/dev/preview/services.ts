@@ -10,6 +10,7 @@ import {
   previewPermissions,
   previewSharing,
 } from './device';
+import { previewDictation } from './dictation';
 import { previewKeepAwake } from './keepAwake';
 import { previewMicrophone } from './microphone';
 import { previewSpeechOutput } from './speechOutput';
@@ -22,6 +23,7 @@ export function createPreviewServices(apiUrl: string): AppServices {
     billing: new FakeBilling(),
     tatoebaUrl: `${window.location.origin}/tatoeba`,
     clipboard: previewClipboard,
+    dictation: previewDictation,
     haptics: previewHaptics,
     keepAwake: previewKeepAwake,
     keyValueStorage: createPreviewStorage('storage:'),

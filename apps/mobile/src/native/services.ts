@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 
 import type { Billing } from './billing';
 import type { Clipboard } from './clipboard';
+import type { Dictation } from './dictation';
 import type { Haptics } from './haptics';
 import type { KeepAwake } from './keepAwake';
 import type { KeyValueStorage } from './keyValueStorage';
@@ -30,6 +31,8 @@ export interface AppServices {
   billing: Billing;
   tatoebaUrl: string;
   clipboard: Clipboard;
+  /** Null on iOS. */
+  dictation: Dictation | null;
   haptics: Haptics;
   keepAwake: KeepAwake;
   keyValueStorage: KeyValueStorage;

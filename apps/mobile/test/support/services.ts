@@ -45,6 +45,7 @@ export function createTestServices(overrides: Partial<AppServices> = {}): AppSer
     tatoebaUrl: 'http://127.0.0.1:0',
     billing: new FakeBilling(),
     clipboard: createFakeClipboard(),
+    dictation: null,
     haptics: { trigger: jest.fn() },
     keepAwake: { setEnabled: jest.fn() },
     keyValueStorage: createMemoryStorage(),

@@ -3,6 +3,7 @@ import 'react-native-get-random-values';
 import { serverBilling } from '../../api/serverBilling';
 import type { AppServices } from '../services';
 import { phoneClipboard } from './clipboard';
+import { phoneDictation } from './dictation';
 import { phoneHaptics } from './haptics';
 import { phoneKeepAwake } from './keepAwake';
 import { phoneKeyValueStorage } from './keyValueStorage';
@@ -22,6 +23,7 @@ export function createPhoneServices(apiUrl: string): AppServices {
     billing: serverBilling,
     tatoebaUrl: 'https://tatoeba.org',
     clipboard: phoneClipboard,
+    dictation: phoneDictation,
     haptics: phoneHaptics,
     keepAwake: phoneKeepAwake,
     keyValueStorage: phoneKeyValueStorage,
