@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { refreshMe, useMe } from '../api/useMe';
 import { usePackOffer } from '../billing/packOffer';
 import { Chip, IconButton, Screen } from '../design';
+import { DictationCard } from '../dictation/DictationCard';
 import { refreshSessions } from '../history/refreshSessions';
 import { ModeGrid } from '../home/ModeGrid';
 import { RecentSessions } from '../home/RecentSessions';
@@ -61,6 +62,7 @@ export function HomeScreen() {
       <LanguagePairBar />
       <TranslatePrompt />
       <ModeGrid />
+      <DictationCard />
       <RecentSessions />
     </Screen>
   );
