@@ -43,3 +43,14 @@ test('a sign-in revoked elsewhere returns to Sign-in', async ({ page, signIn }) 
 
   await expect(page.getByLabel('Email address')).toBeVisible();
 });
+
+test('signing out one device leaves another signed in', async ({ signIn, openDevice }) => {
+  const { api, email } = await signIn({ tokenBalance: 42 });
+  const secondDevice = await openDevice({ email });
+
+  await api.post('/auth/sign-out');
+
+  await secondDevice.page.reload();
+  await expect(secondDevice.page.getByLabel('Balance: 42 tokens')).toBeVisible();
+  await expect(await secondDevice.account.api.get('/me')).toBeOK();
+});

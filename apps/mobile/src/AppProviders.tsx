@@ -3,7 +3,6 @@ import { useCallback, useLayoutEffect, useState } from 'react';
 import type { PropsWithChildren } from 'react';
 import { I18nextProvider, useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ErrorBoundary } from './components/ErrorBoundary';
@@ -26,13 +25,11 @@ export function AppProviders({ services, children }: PropsWithChildren<{ service
       <I18nextProvider i18n={i18n}>
         <GestureHandlerRootView>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <KeyboardProvider>
-              <ErrorBoundary>
-                <RuntimeProvider>
-                  <InterfaceProvider>{children}</InterfaceProvider>
-                </RuntimeProvider>
-              </ErrorBoundary>
-            </KeyboardProvider>
+            <ErrorBoundary>
+              <RuntimeProvider>
+                <InterfaceProvider>{children}</InterfaceProvider>
+              </RuntimeProvider>
+            </ErrorBoundary>
           </SafeAreaProvider>
         </GestureHandlerRootView>
       </I18nextProvider>
