@@ -10,11 +10,11 @@ from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
 import pytest
 from typer.testing import CliRunner
 
+from dev.translation_models import get_firefox_test_directory
 from tests.fixtures.translation import (
     EN_PT,
     MARIAN_OUTPUT_WORD,
     create_marian_archive,
-    get_firefox_test_directory,
 )
 from tolka.core.settings.translation import TranslationSettings
 from tolka.engines.downloads.firefox_records import ATTACHMENTS_URL, RECORDS_URL

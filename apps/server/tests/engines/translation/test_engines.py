@@ -6,7 +6,8 @@ import re
 
 import pytest
 
-from tests.fixtures.translation import EN_ES, EN_PT, link_firefox_test_models
+from dev.translation_models import link_firefox_test_models
+from tests.fixtures.translation import EN_ES, EN_PT
 from tolka.core.settings.translation import TranslationSettings
 from tolka.engines.translation.factory import create_translator
 from tolka.engines.translation.firefox import get_firefox_directory
