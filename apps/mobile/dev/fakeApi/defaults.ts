@@ -85,6 +85,7 @@ export const defaultRoutes: Record<string, RouteHandler> = {
   'GET /sessions': { body: { items: [], nextCursor: null } },
   'GET /phrasebook': { body: { items: [] } },
   'GET /languages': { body: { items: languages } },
+  'GET /glossary': { body: { items: [] } },
   'GET /billing/catalog': { body: catalog },
   'GET /contacts': {
     body: { contacts: [], receivedInvitations: [], sentInvitations: [], blocked: [] },

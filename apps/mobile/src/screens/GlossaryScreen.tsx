@@ -32,7 +32,9 @@ export function GlossaryScreen({ navigation }: ScreenProps<'Glossary'>) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function addEntry() {
-    setDraft(draft.id === undefined ? { ...draft, sourceLang: spokenLang, targetLang } : emptyDraft);
+    setDraft(
+      draft.id === undefined ? { ...draft, sourceLang: spokenLang, targetLang } : emptyDraft
+    );
     setIsSheetOpen(true);
   }
 

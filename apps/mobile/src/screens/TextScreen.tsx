@@ -1,17 +1,33 @@
 import { usePreventRemove } from '@react-navigation/native';
+import BookA from 'lucide-react-native/icons/book-a';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { useErrorMessage } from '../api/errors';
-import { Banner, Button, createStyles, Panel, Screen, spacing, Text, useConfirm } from '../design';
+import {
+  Banner,
+  Button,
+  createStyles,
+  IconButton,
+  Panel,
+  Screen,
+  spacing,
+  Text,
+  useConfirm,
+} from '../design';
 import type { ScreenProps } from '../navigation/types';
+import { BackTranslation } from '../translation/BackTranslation';
 import { ExamplesPanel } from '../translation/ExamplesPanel';
 import { LanguagePairBar } from '../translation/LanguagePairBar';
 import { SourceTextEditor } from '../translation/SourceTextEditor';
 import { estimateTextCost } from '../translation/textLimits';
 import { TranslationResult, TranslationSkeleton } from '../translation/TranslationResult';
+import {
+  getCandidateLanguages,
+  UncertainLanguageSheet,
+} from '../translation/UncertainLanguageSheet';
 import { useLanguagePair } from '../translation/useLanguagePair';
 import { useTextProblem } from '../translation/useTextProblem';
 import { useTextTranslation } from '../translation/useTextTranslation';
@@ -24,9 +40,11 @@ export function TextScreen({ navigation, route }: ScreenProps<'Text'>) {
   const { sourceLang, targetLang, setPair, swap } = useLanguagePair();
   const [text, setText] = useState(route.params?.text ?? '');
   const request = { text, sourceLang, targetLang };
-  const { result, isPending, error, isTextSaved, translate } = useTextTranslation(request);
+  const { result, isPending, error, isTextSaved, translate, dismissError } =
+    useTextTranslation(request);
   const problem = useTextProblem(request);
-  const notice = problem ?? (error && getErrorMessage(error));
+  const candidateLanguages = getCandidateLanguages(error);
+  const notice = problem ?? (error && !candidateLanguages ? getErrorMessage(error) : null);
   const hasText = text.trim() !== '';
 
   usePreventRemove(hasText && !isTextSaved, async ({ data }) => {
@@ -60,11 +78,18 @@ export function TextScreen({ navigation, route }: ScreenProps<'Text'>) {
       title={t('translation.title')}
       onBack={navigation.goBack}
       actions={
-        hasText && (
-          <Text variant="meta" color="textTertiary" style={styles.cost}>
-            {t('common.tokens', { count: result?.tokensUsed ?? estimateTextCost(text) })}
-          </Text>
-        )
+        <>
+          {hasText && (
+            <Text variant="meta" color="textTertiary" style={styles.cost}>
+              {t('common.tokens', { count: result?.tokensUsed ?? estimateTextCost(text) })}
+            </Text>
+          )}
+          <IconButton
+            icon={BookA}
+            label={t('glossary.title')}
+            onPress={() => navigation.navigate('Glossary')}
+          />
+        </>
       }
       footer={
         <>
@@ -91,8 +116,16 @@ export function TextScreen({ navigation, route }: ScreenProps<'Text'>) {
         {result && <TranslationResult sourceText={text} translation={result} />}
         {!result && isPending && <TranslationSkeleton />}
       </Panel>
+      {result && <BackTranslation key={result.sessionId} translation={result} />}
       {result && (
         <ExamplesPanel text={text} sourceLang={result.sourceLang} targetLang={result.targetLang} />
+      )}
+      {candidateLanguages && (
+        <UncertainLanguageSheet
+          candidates={candidateLanguages}
+          onSelect={translate}
+          onClose={dismissError}
+        />
       )}
     </Screen>
   );

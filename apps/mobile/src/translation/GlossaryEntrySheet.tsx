@@ -77,7 +77,9 @@ export function GlossaryEntrySheet({
         onChangeText={translation => onChange({ ...draft, translation })}
         onSubmitEditing={saveEntry}
       />
-      {saveMutation.isError && <Banner tone="error" message={getErrorMessage(saveMutation.error)} />}
+      {saveMutation.isError && (
+        <Banner tone="error" message={getErrorMessage(saveMutation.error)} />
+      )}
     </Sheet>
   );
 }

@@ -58,7 +58,7 @@ export function LanguagePicker({ visible, title, onClose, ...props }: LanguagePi
   );
 }
 
-function LanguageChoices({
+export function LanguageChoices({
   selected,
   side = 'target',
   preferredCapability,

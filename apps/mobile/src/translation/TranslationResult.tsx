@@ -5,6 +5,7 @@ import { createStyles, Skeleton, spacing, Text } from '../design';
 import type { TranslationView } from '../protocol/types.gen';
 import { getTextVariant } from './textVariant';
 import { TranslationActions } from './TranslationActions';
+import { TranslationNotes } from './TranslationNotes';
 import { useLanguages } from './useLanguages';
 
 interface TranslationResultProps {
@@ -32,6 +33,7 @@ export function TranslationResult({ sourceText, translation }: TranslationResult
         >
           {translatedText}
         </Text>
+        <TranslationNotes translation={translation} />
       </View>
       <TranslationActions
         sessionId={sessionId}

@@ -3,8 +3,29 @@ import { useState } from 'react';
 
 import { refreshMe } from '../api/useMe';
 import { refreshSessions } from '../history/refreshSessions';
-import { createTranslationMutation } from '../protocol/@tanstack/react-query.gen';
-import type { TranslationRequest, TranslationView } from '../protocol/types.gen';
+import { createTranslation } from '../protocol/sdk.gen';
+import type { GlossaryView, TranslationRequest, TranslationView } from '../protocol/types.gen';
+import { useGlossary } from './useGlossary';
+
+interface SavedResult {
+  body: TranslationRequest;
+  translation: TranslationView;
+  glossary: GlossaryView | undefined;
+}
+
+interface Submission {
+  body: TranslationRequest;
+  /** The user's answer when detection was unsure. It leaves the pair on Detect. */
+  chosenSourceLang?: string;
+}
+
+async function requestTranslation({ body, chosenSourceLang = body.sourceLang }: Submission) {
+  const response = await createTranslation({
+    body: { ...body, sourceLang: chosenSourceLang },
+    throwOnError: true,
+  });
+  return response.data;
+}
 
 function isSameRequest(first: TranslationRequest, second: TranslationRequest): boolean {
   return (
@@ -20,11 +41,13 @@ function isSameRequest(first: TranslationRequest, second: TranslationRequest): b
  */
 export function useTextTranslation(request: TranslationRequest) {
   const queryClient = useQueryClient();
-  const [results, setResults] = useState<[TranslationRequest, TranslationView][]>([]);
+  const [results, setResults] = useState<SavedResult[]>([]);
+  // A glossary edit makes earlier translations stale. The Glossary screen refreshes this query.
+  const glossary = useGlossary().data;
   const mutation = useMutation({
-    ...createTranslationMutation(),
+    mutationFn: requestTranslation,
     onSuccess(translation, { body }) {
-      setResults(previous => [...previous, [body, translation]]);
+      setResults(previous => [...previous, { body, translation, glossary }]);
       refreshMe(queryClient);
       refreshSessions(queryClient);
     },
@@ -33,11 +56,14 @@ export function useTextTranslation(request: TranslationRequest) {
     mutation.variables !== undefined && isSameRequest(mutation.variables.body, request);
 
   return {
-    result: results.find(([body]) => isSameRequest(body, request))?.[1],
+    result: results.find(
+      saved => isSameRequest(saved.body, request) && (saved.glossary ?? glossary) === glossary
+    )?.translation,
     isPending: isSubmitted && mutation.isPending,
     error: isSubmitted ? mutation.error : null,
     /** Whether the text has been translated, into any language. */
-    isTextSaved: results.some(([body]) => body.text === request.text),
-    translate: () => mutation.mutate({ body: request }),
+    isTextSaved: results.some(({ body }) => body.text === request.text),
+    translate: (chosenSourceLang?: string) => mutation.mutate({ body: request, chosenSourceLang }),
+    dismissError: mutation.reset,
   };
 }

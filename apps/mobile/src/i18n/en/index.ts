@@ -6,6 +6,7 @@ import { common } from './common';
 import { components } from './components';
 import { dictation } from './dictation';
 import { files } from './files';
+import { glossary } from './glossary';
 import { healthcare } from './healthcare';
 import { history } from './history';
 import { home } from './home';
@@ -26,6 +27,7 @@ export const en = {
   components,
   dictation,
   files,
+  glossary,
   healthcare,
   history,
   home,

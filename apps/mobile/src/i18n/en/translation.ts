@@ -18,6 +18,18 @@ export const translation = {
   discardMessage: 'It hasn’t been translated, so it isn’t in your history.',
   discard: 'Discard',
   keepEditing: 'Keep editing',
+  valuesDiffer: 'The numbers don’t match the original. Check them before you act on this.',
+  experimental: '{{language}} is experimental. Check anything important with a fluent speaker.',
+  check: {
+    action: 'Check translation',
+    title: 'Translated back to {{language}}',
+    hint: 'If this isn’t what you meant, try simpler words.',
+  },
+  uncertain: {
+    title: 'Which language is this?',
+    message: 'Your text could be in more than one. You haven’t been charged.',
+    other: 'Another language',
+  },
   examples: { title: 'Examples', source: 'Tatoeba' },
   errors: {
     empty_text: 'Type or paste something to translate.',

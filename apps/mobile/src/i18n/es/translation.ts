@@ -20,6 +20,18 @@ export const translation: typeof english = {
   discardMessage: 'No se ha traducido, así que no está en tu historial.',
   discard: 'Descartar',
   keepEditing: 'Seguir editando',
+  valuesDiffer: 'Los números no coinciden con el original. Compruébalos antes de usarlos.',
+  experimental: '{{language}} es experimental. Confirma lo importante con alguien que lo hable.',
+  check: {
+    action: 'Comprobar traducción',
+    title: 'Traducido de vuelta: {{language}}',
+    hint: 'Si no es lo que querías decir, prueba con palabras más sencillas.',
+  },
+  uncertain: {
+    title: '¿Qué idioma es?',
+    message: 'Tu texto podría estar en más de uno. No se te ha cobrado.',
+    other: 'Otro idioma',
+  },
   examples: { title: 'Ejemplos', source: 'Tatoeba' },
   errors: {
     empty_text: 'Escribe o pega algo para traducir.',
