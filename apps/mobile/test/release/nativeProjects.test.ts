@@ -129,7 +129,7 @@ describe('the Android project', () => {
   });
 
   test('defines every resource that it refers to', () => {
-    const resourceFiles = findFiles(`${ANDROID_MAIN}/res/*/*.xml`);
+    const resourceFiles = findFiles('android/app/src/*/res/*/*.xml');
     const sources = findFiles(`${ANDROID_MAIN}/**/*.{kt,xml}`).map(readText).join('\n');
     const definedNames = [
       ...resourceFiles.map(file => path.parse(file).name),
