@@ -14,7 +14,7 @@ def ocr():
 @pytest.fixture
 def read_paragraphs(ocr):
     def read(content, language="en"):
-        with closing(open_document(content, detect_mime(content), "es")) as document:
+        with closing(open_document(content, detect_mime(content), language, "es")) as document:
             return document.read_page(0, ocr, language).paragraphs
 
     return read
@@ -25,7 +25,9 @@ def rewrite(ocr):
     """Writes a one-page file with `translate` applied to each text, and returns the output."""
 
     def rewrite_file(content, translate, target_language="es"):
-        with closing(open_document(content, detect_mime(content), target_language)) as document:
+        with closing(
+            open_document(content, detect_mime(content), None, target_language)
+        ) as document:
             page = document.read_page(0, ocr, "en")
             texts = page.paragraphs + page.fragments
             document.write_page(0, {text: translate(text) for text in texts})

@@ -173,7 +173,8 @@ def create_structured_docx():
       <w:r><w:rPr><w:vertAlign w:val="superscript"/></w:rPr><w:footnoteReference w:id="1"/></w:r>
       <w:r><w:t xml:space="preserve"> The teacher is ill.</w:t></w:r>
       <w:r><w:pict><v:shape
-        type="#_x0000_t202" style="position:absolute;margin-left:330pt;margin-top:-30pt;width:130pt;height:30pt"><v:textbox>
+        type="#_x0000_t202" style="position:absolute;margin-left:330pt;width:99pt;height:30pt">
+        <v:textbox>
         <w:txbxContent><w:p><w:r><w:t>The small box</w:t></w:r></w:p></w:txbxContent>
       </v:textbox></v:shape></w:pict></w:r>
     </w:p>"""

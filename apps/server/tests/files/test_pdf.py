@@ -121,7 +121,7 @@ def test_rendered_script_is_read_back_by_ocr(rewrite, ocr, language, title):
     output = rewrite(create_two_column_pdf(), replace_title(title), language)
 
     title_area = render_pdf(output, 2).crop((200, 0, 1000, 400))
-    assert [line.text for line in ocr.read_photo(np.asarray(title_area), language)] == [title]
+    assert [line.text for line in ocr.read_scan(np.asarray(title_area), language)] == [title]
 
 
 def test_devanagari_conjunct_is_shaped_into_one_narrow_glyph(rewrite):

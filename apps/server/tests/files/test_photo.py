@@ -2,7 +2,7 @@ import io
 
 import numpy as np
 import pytest
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, ImageDraw
 
 from tests.files.samples import (
     MENU_ITEMS,
@@ -11,6 +11,7 @@ from tests.files.samples import (
     draw_menu,
     draw_street_scene,
     encode_image,
+    load_font,
     tilt,
 )
 
@@ -86,3 +87,11 @@ def test_prices_are_left_untouched(rewrite):
     output = rewrite(encode_image(draw_menu(), "PNG"), lambda text: f"{text} {text}")
 
     assert decode_image(output).crop(PRICE_AREA).tobytes() == draw_menu().crop(PRICE_AREA).tobytes()
+
+
+def test_words_detected_separately_form_one_line(read_paragraphs):
+    image = Image.new("RGB", (900, 300), "white")
+    for left, word in ((100, "Keep"), (305, "door"), (500, "closed")):
+        ImageDraw.Draw(image).text((left, 100), word, "black", load_font(70))
+
+    assert read_paragraphs(encode_image(image)) == ["Keep door closed"]

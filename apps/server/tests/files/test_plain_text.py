@@ -40,3 +40,11 @@ def test_hard_wrapped_sentence_keeps_its_line_count(rewrite):
     text = "Visit your doctor at least six weeks before the long\njourney starts in May.\n"
 
     assert rewrite(text.encode(), str.upper).decode() == text.upper()
+
+
+@pytest.mark.parametrize(
+    ("language", "text", "encoding"),
+    [("pl", "Zażółć gęślą jaźń, proszę pana.", "cp1250"), ("el", "Καλημέρα σας, φίλοι.", "cp1253")],
+)
+def test_source_language_selects_the_code_page(read_paragraphs, language, text, encoding):
+    assert read_paragraphs(text.encode(encoding), language) == [text]

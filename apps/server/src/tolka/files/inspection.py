@@ -28,7 +28,7 @@ class InspectedFile:
     problem: FileProcessingError | None = None
 
 
-def inspect_file(content: bytes, target_lang: str) -> InspectedFile:
+def inspect_file(content: bytes, source_lang: str, target_lang: str) -> InspectedFile:
     mime = detect_mime(content)
     if mime is None:
         raise UnsupportedFileError
@@ -36,7 +36,7 @@ def inspect_file(content: bytes, target_lang: str) -> InspectedFile:
         if mime in PHOTO_TYPES:
             estimate = SizeEstimate(ESTIMATED_CHARACTER_COUNT, is_exact=False)
             return InspectedFile(encode_photo(load_photo(content), mime), mime, 1, estimate)
-        with closing(open_document(content, mime, target_lang)) as document:
+        with closing(open_document(content, mime, source_lang, target_lang)) as document:
             estimate = document.estimate_size()
         count = estimate.character_count
         check_limit(FailureCode.TOO_MUCH_CONTENT, "character count", count, MAX_CHARACTER_COUNT)

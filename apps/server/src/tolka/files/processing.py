@@ -3,7 +3,7 @@
 import asyncio
 import time
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager, closing
+from contextlib import asynccontextmanager
 from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -24,7 +24,8 @@ from tolka.sessions.schemas import SegmentView
 from tolka.sessions.service import append_segments, finish_session
 from tolka.storage import service as storage
 from tolka.translation.schemas import AUTO_DETECT
-from tolka.translation.service import get_user_translator
+from tolka.translation.service import UserTranslator, get_user_translator
+from tolka.translation.text import list_recent_languages
 
 PROGRESS_INTERVAL_SECONDS = 0.25
 
@@ -61,25 +62,42 @@ class JobAttempt:
             source = await storage.get_owned_file(db_session, context, user, job.source_file_id)
             translator = await get_user_translator(db_session, context, user)
         content = await storage.read_file(context, user, source)
-        document = await asyncio.to_thread(open_document, content, job.mime, job.target_lang)
+        source_lang = job.source_lang
+        ocr_language: str | None = source_lang
+        if source_lang == AUTO_DETECT:
+            source_lang = await self._detect_language(content, translator)
+            ocr_language = source_lang if source_lang in context.providers.ocr.languages else None
 
-        with closing(document):
-            ocr = context.providers.ocr
-            pipeline = DocumentPipeline(document, ocr, translator, self._report_progress)
-            source_lang = job.source_lang
-            ocr_language: str | None = source_lang
-            if source_lang == AUTO_DETECT:
-                source_lang = await pipeline.detect_language(preferred=[])
-                if source_lang == job.target_lang:
-                    message = f"The file is already in {source_lang}."
-                    raise FileProcessingError(FailureCode.ALREADY_IN_TARGET_LANGUAGE, message)
-                translator.ensure_supported(source_lang, job.target_lang)
-                ocr_language = source_lang if source_lang in ocr.languages else None
+        async with self._open_pipeline(content, source_lang, translator) as pipeline:
             pages = await pipeline.read_pages(ocr_language)
             cost = compute_text_cost(sum(len(text) for page in pages for text in page.paragraphs))
             await self._reserve_up_to(cost)
             translated = await pipeline.translate_pages(pages, source_lang, job.target_lang)
         await self._complete(translated, pages, source_lang, cost)
+
+    @asynccontextmanager
+    async def _open_pipeline(
+        self, content: bytes, source_lang: str | None, translator: UserTranslator
+    ) -> AsyncIterator[DocumentPipeline]:
+        mime, target_lang = self._job.mime, self._job.target_lang
+        document = await asyncio.to_thread(open_document, content, mime, source_lang, target_lang)
+        try:
+            ocr = self._context.providers.ocr
+            yield DocumentPipeline(document, ocr, translator, self._report_progress)
+        finally:
+            await asyncio.to_thread(document.close)
+
+    async def _detect_language(self, content: bytes, translator: UserTranslator) -> str:
+        target_lang = self._job.target_lang
+        recent_languages = await list_recent_languages(self._context, self._user)
+        preferred = [code for code in recent_languages if code not in (AUTO_DETECT, target_lang)]
+        async with self._open_pipeline(content, None, translator) as pipeline:
+            language = await pipeline.detect_language(preferred)
+        if language == target_lang:
+            message = f"The file is already in {language}."
+            raise FileProcessingError(FailureCode.ALREADY_IN_TARGET_LANGUAGE, message)
+        translator.ensure_supported(language, target_lang)
+        return language
 
     async def _report_progress(self, stage: FileJobStage, completed_page_count: int) -> None:
         if time.monotonic() - self._last_report_time < PROGRESS_INTERVAL_SECONDS:

@@ -54,7 +54,9 @@ async def create_job(context: AppContext, user: User, upload: Upload) -> FileJob
     from tolka.files.inspection import inspect_file
 
     options = upload.options
-    inspected = await asyncio.to_thread(inspect_file, upload.content, options.target_lang)
+    inspected = await asyncio.to_thread(
+        inspect_file, upload.content, options.source_lang, options.target_lang
+    )
     if inspected.problem and (options.estimate_only or inspected.problem.code in LIMIT_CODES):
         raise FileRefusedError(inspected.problem)
 

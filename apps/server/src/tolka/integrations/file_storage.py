@@ -17,7 +17,8 @@ class FileStorage:
         await asyncio.to_thread(self._filesystem.pipe_file, path, content)
 
     async def read(self, key: str) -> bytes:
-        return await asyncio.to_thread(self._filesystem.cat_file, posixpath.join(self._root, key))
+        path = posixpath.join(self._root, key)
+        return bytes(await asyncio.to_thread(self._filesystem.cat_file, path))
 
     async def delete(self, key: str) -> None:
         with suppress(FileNotFoundError):

@@ -50,6 +50,8 @@ def normalize_line(crop: Pixels) -> Pixels:
     if np.mean(deviation**3) > 0:
         gray = 255 - gray
     flat = remove_shadows(gray, max(gray.shape[0] // 2, 3))
+    # Most pixels are background, which must be as white as the padding around the line.
+    flat = np.minimum(flat, np.uint8(np.percentile(flat, 60)))
     return np.asarray(cv2.normalize(flat, flat, 0, 255, cv2.NORM_MINMAX))
 
 

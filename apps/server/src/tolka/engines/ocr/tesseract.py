@@ -138,8 +138,13 @@ class TesseractEngine:
                 return OcrLine("", corners, 0)
             return OcrLine(result.txts[0].strip(), corners, result.scores[0] * 100)
         reader = self._get_reader(language)
+        gray = prepare_line(crop)
         reader.SetPageSegMode(tesserocr.PSM.SINGLE_LINE)
-        set_image(reader, prepare_line(crop))
+        set_image(reader, gray)
+        if not reader.GetUTF8Text().strip():
+            # Line analysis rejects some short lines of joined letters, which raw mode reads.
+            reader.SetPageSegMode(tesserocr.PSM.RAW_LINE)
+            set_image(reader, gray)
         return OcrLine(clean_text(reader.GetUTF8Text(), language), corners, reader.MeanTextConf())
 
     def _read_whole_page(self, pixels: Pixels, language: str) -> list[OcrLine]:

@@ -1,5 +1,6 @@
 """Identifies a file by its content. Its name and declared type are never trusted."""
 
+import charset_normalizer
 import filetype
 
 from tolka.files.file_types import DOCX, EXTENSIONS, PDF, PHOTO_TYPES, TXT
@@ -7,7 +8,7 @@ from tolka.files.formats.base import Document
 from tolka.files.formats.docx import OLE_SIGNATURE, DocxDocument
 from tolka.files.formats.pdf import PdfDocument
 from tolka.files.formats.photo import PhotoDocument
-from tolka.files.formats.plain_text import PlainTextDocument, decode_text
+from tolka.files.formats.plain_text import PlainTextDocument
 
 
 def detect_mime(content: bytes) -> str | None:
@@ -22,14 +23,16 @@ def detect_mime(content: bytes) -> str | None:
         return str(guessed_mime)
     # Other signatures are too short to rule text out: "BMW" starts like a bitmap.
     is_markup = guessed_mime in ("application/rtf", "application/postscript")
-    return None if is_markup or decode_text(content) is None else TXT
+    return None if is_markup or charset_normalizer.is_binary(content) else TXT
 
 
-def open_document(content: bytes, mime: str, target_language: str) -> Document:
+def open_document(
+    content: bytes, mime: str, source_language: str | None, target_language: str
+) -> Document:
     if mime == PDF:
         return PdfDocument(content, target_language)
     if mime == DOCX:
         return DocxDocument(content, target_language)
     if mime in PHOTO_TYPES:
         return PhotoDocument(content, mime, target_language)
-    return PlainTextDocument(content)
+    return PlainTextDocument(content, source_language)

@@ -124,7 +124,7 @@ def erase_line(pixels: Pixels, line: TextLine) -> None:
     weight_sums = cv2.blur(weights, window)[..., None]
     averages = cv2.blur(region * weights[..., None], window) / np.maximum(weight_sums, 1e-6)
     line_area = cv2.fillConvexPoly(np.zeros_like(ink), corners - origin, (1,))
-    should_erase = ((ink & line_area) == 1)[..., None] & (weight_sums > 1e-3)
+    should_erase = (ink * line_area == 1)[..., None] & (weight_sums > 1e-3)
     np.copyto(region, np.rint(averages).clip(0, 255).astype(np.uint8), where=should_erase)
 
 

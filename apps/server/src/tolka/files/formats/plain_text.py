@@ -12,12 +12,16 @@ from tolka.files.scripts import has_letters, split_proportionally
 # Groups: indentation, content, trailing whitespace with the line ending.
 LINE = regex.compile(r"([^\S\r\n]*)((?:[^\r\n]*\S)?)([^\S\r\n]*(?:\r\n|\r|\n|\Z))")
 MIN_WRAPPED_LINE_LENGTH = 50
-# What Notepad, TextEdit and Word save. Rarer candidates make the detector misread short files.
-ENCODINGS = [
-    *("ascii", "utf_8", "utf_16", "utf_16_le", "utf_16_be", "utf_32"),
-    *("cp1252", "cp1251", "cp1250", "cp1253", "cp1254", "cp1255", "cp1256"),
-    *("cp932", "gb18030", "big5", "cp949"),
-]
+UNICODE_ENCODINGS = ("ascii", "utf_8", "utf_16", "utf_16_le", "utf_16_be", "utf_32")
+# Western and Central European code pages look alike, so the language narrows the candidates.
+DEFAULT_CODE_PAGES = ("cp1252", "cp1251", "cp1256", "cp932", "gb18030", "big5", "cp949")
+CODE_PAGE_BY_LANGUAGE = {
+    **dict.fromkeys(("ca", "da", "de", "en", "es", "eu", "fi", "fr", "gl", "is"), "cp1252"),
+    **dict.fromkeys(("it", "nb", "nl", "pt", "sv"), "cp1252"),
+    **dict.fromkeys(("bs", "cs", "hr", "hu", "pl", "ro", "sk", "sl", "sr-Latn"), "cp1250"),
+    **dict.fromkeys(("et", "lt", "lv"), "cp1257"),
+    **{"el": "cp1253", "tr": "cp1254", "he": "cp1255", "th": "cp874", "ja": "cp932"},
+}
 
 
 @dataclass
@@ -27,9 +31,11 @@ class Line:
     ending: str
 
 
-def decode_text(content: bytes) -> str | None:
+def decode_text(content: bytes, language: str | None) -> str | None:
     """Return the text, or None if `content` is not text."""
-    match = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS).best()
+    code_page = CODE_PAGE_BY_LANGUAGE.get(language or "")
+    encodings = [*UNICODE_ENCODINGS, *([code_page] if code_page else DEFAULT_CODE_PAGES)]
+    match = charset_normalizer.from_bytes(content, cp_isolation=encodings).best()
     return None if match is None else str(match)
 
 
@@ -55,10 +61,11 @@ def join_lines(paragraph: list[Line]) -> str:
 class PlainTextDocument:
     """Keeps indentation, blank lines and line endings. The output is always UTF-8."""
 
-    def __init__(self, content: bytes) -> None:
-        text = decode_text(content)
+    def __init__(self, content: bytes, language: str | None) -> None:
+        text = decode_text(content, language)
         if text is None:
-            raise FileProcessingError(FailureCode.DAMAGED_FILE, "The file is not text.")
+            message = f"The file is not in an encoding of the language {language}."
+            raise FileProcessingError(FailureCode.NOT_TRANSLATED, message)
         check_limit(FailureCode.TOO_MUCH_CONTENT, "character count", len(text), MAX_CHARACTER_COUNT)
         self._lines = [Line(*match.groups()) for match in LINE.finditer(text)]
         paragraphs = group_wrapped_lines(self._lines)

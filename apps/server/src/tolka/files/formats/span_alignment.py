@@ -91,7 +91,8 @@ def find_phrase(text: str, phrase: str, start: int, expected_start: int) -> tupl
         rf"(?<![^\W{UNSPACED}](?=\w)){regex.escape(phrase)}(?!(?<=\w)[^\W{UNSPACED}])",
         regex.IGNORECASE,
     )
-    if exact_matches := [match.span() for match in literal.finditer(text, start)]:
+    exact_matches: list[tuple[int, int]] = [match.span() for match in literal.finditer(text, start)]
+    if exact_matches:
         return min(exact_matches, key=lambda match: abs(match[0] - expected_start))
 
     words = [match.span() for match in WORD.finditer(text, start)]

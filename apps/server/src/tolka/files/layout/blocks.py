@@ -2,6 +2,7 @@
 
 import math
 from collections.abc import Callable
+from dataclasses import replace
 from statistics import median
 
 import regex
@@ -15,6 +16,7 @@ MAX_ANGLE_DIFFERENCE = math.radians(4)
 MAX_FONT_SIZE_RATIO = 1.18
 # Distances in font sizes. Shorter lines are more often menu items or addresses than prose.
 MIN_PROSE_WIDTH = 18
+MAX_WORD_GAP = 0.7
 MAX_LINE_PITCH = 1.7
 MAX_DOUBLE_SPACED_PITCH = 2.5
 
@@ -26,7 +28,9 @@ def group_lines(lines: list[TextLine]) -> list[TextBlock]:
         return []
     page_frame = Frame(0, 0, median(line.frame.angle for line in lines))
     groups: list[list[TextLine]] = []
-    for line in sorted(lines, key=lambda line: line.get_box(page_frame).top):
+    for line in sorted(
+        merge_split_lines(lines, page_frame), key=lambda line: line.get_box(page_frame).top
+    ):
         group_above = next((group for group in reversed(groups) if is_below(group[-1], line)), None)
         if group_above and is_continuation(group_above, line):
             group_above.append(line)
@@ -40,6 +44,36 @@ def group_lines(lines: list[TextLine]) -> list[TextBlock]:
         for group in groups
     ]
     return sort_in_reading_order(placed_blocks)
+
+
+def merge_split_lines(lines: list[TextLine], page_frame: Frame) -> list[TextLine]:
+    """Join the parts of one line, which the text detector can report word by word."""
+    merged: list[TextLine] = []
+    for line in sorted(lines, key=lambda line: line.get_box(page_frame).left):
+        index = next((i for i, left in enumerate(merged) if is_next_word(left, line)), None)
+        if index is None:
+            merged.append(line)
+            continue
+        left = merged[index]
+        texts = [left.text, line.text]
+        end = left.frame.to_local(*line.frame.to_page(line.width, 0))
+        merged[index] = replace(
+            max(left, line, key=lambda part: part.width),
+            text=join_wrapped_lines(texts[::-1] if is_right_to_left("".join(texts)) else texts),
+            frame=replace(left.frame, angle=left.frame.angle + math.atan2(end[1], end[0])),
+            width=math.hypot(*end),
+        )
+    return merged
+
+
+def is_next_word(left: TextLine, line: TextLine) -> bool:
+    x, y = left.frame.to_local(line.frame.x, line.frame.y)
+    size = min(left.font_size, line.font_size)
+    return (
+        -size < x - left.width < MAX_WORD_GAP * size
+        and abs(y) < size / 2
+        and max(left.font_size, line.font_size) < 1.5 * size
+    )
 
 
 def is_below(previous: TextLine, line: TextLine) -> bool:
