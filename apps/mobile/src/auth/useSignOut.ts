@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm } from '../design';
+import { useConfirm, useToast } from '../design';
 import { signOut } from '../protocol/sdk.gen';
 import { useAccount } from '../state/account';
 
@@ -10,6 +10,7 @@ const SIGN_OUT_TIMEOUT_MS = 3_000;
 export function useSignOut(): () => Promise<void> {
   const { t } = useTranslation();
   const confirm = useConfirm();
+  const showToast = useToast();
   const account = useAccount();
 
   return async () => {
@@ -22,7 +23,7 @@ export function useSignOut(): () => Promise<void> {
     if (isConfirmed) {
       // The phone is wiped even when the server is unreachable.
       await signOut({ timeout: SIGN_OUT_TIMEOUT_MS, throwOnError: false });
-      await account.wipe();
+      await account.wipe().catch(() => showToast(t('common.errors.unknown'), 'error'));
     }
   };
 }

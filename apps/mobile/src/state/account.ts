@@ -59,6 +59,8 @@ export async function openAccount(
     queryClient,
     realtime,
     async wipe() {
+      // The dictation bubble keeps its own credential outside the account's storage.
+      await services.dictation?.disableService();
       await storage.wipe();
       await runtime.auth.signOut();
     },
