@@ -50,7 +50,14 @@ async def grant_product(
     now = context.get_time()
     subscription = await lock_subscription(db_session, user.id, now)
     if isinstance(product, PlanProduct):
-        start_period(db_session, subscription or Subscription(user_id=user.id), product, now)
+        subscription = subscription or Subscription(
+            user_id=user.id,
+            plan=Plan(product.plan),
+            status=SubscriptionStatus.EXPIRED,
+            period_end=now,
+            storage_quota_mb=0,
+        )
+        start_period(db_session, subscription, product, now)
     elif subscription is None:
         raise PlanRequiredError
     elif isinstance(product, PackProduct):
