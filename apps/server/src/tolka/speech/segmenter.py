@@ -13,7 +13,8 @@ _SPEECH_START_PROBABILITY = 0.5
 _SPEECH_END_PROBABILITY = 0.35
 # The detector fires late on soft onsets and stops early on final consonants.
 _LEADING_FRAMES = 320 // FRAME_MS
-_TRAILING_FRAMES = 96 // FRAME_MS
+TRAILING_MS = 96
+_TRAILING_FRAMES = TRAILING_MS // FRAME_MS
 # Shorter bursts are clicks and breaths.
 _MIN_SPEECH_FRAMES = 128 // FRAME_MS
 # (utterance duration below, pause that ends it), in ms. A short utterance survives a hesitation,
