@@ -52,7 +52,7 @@ def test_audio_past_the_buffer_limit_is_refused():
         pipeline.feed_audio(create_silence(0.1))
 
 
-async def test_60_minutes_with_long_pauses_give_every_utterance_with_a_scripted_recognizer():
+async def test_60_minutes_with_long_pauses_lose_no_utterance_with_a_scripted_recognizer():
     minute = pad_to_seconds(speak_sentences(STATION), 60)
     pipeline = create_pipeline()
     pipeline.feed_audio(minute)

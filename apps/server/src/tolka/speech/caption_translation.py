@@ -1,17 +1,15 @@
 import asyncio
+from collections import defaultdict
 from collections.abc import Callable, Collection
 
 import structlog
 
 from tolka.core.errors import ApiError
 from tolka.engines.translation.translator import TranslationResult
-from tolka.speech.stabilizer import CaptionStabilizer, CaptionText
+from tolka.speech.stabilizer import CaptionText, TranslationStabilizer
 from tolka.translation.service import UserTranslator
 
 logger = structlog.get_logger()
-
-# The end of a translated prefix is reordered as the sentence goes on ("red car", "coche rojo").
-_HOLDBACK_WORD_COUNT = 2
 
 
 class CaptionTranslator:
@@ -26,19 +24,15 @@ class CaptionTranslator:
         self._translator = translator
         self._source_lang = source_lang
         self._get_target_langs = get_target_langs
-        self._stabilizers: dict[str, CaptionStabilizer] = {}
+        self._stabilizers = defaultdict[str, TranslationStabilizer](TranslationStabilizer)
 
-    async def translate_partial(self, source: CaptionText) -> dict[str, CaptionText]:
-        captions = {}
-        for language, result in (await self.translate_final(source.text)).items():
-            stabilizer = self._stabilizers.setdefault(
-                language, CaptionStabilizer(_HOLDBACK_WORD_COUNT)
-            )
-            # Provisional translated words are left out, because most of them would be erased.
-            captions[language] = CaptionText(stabilizer.update_caption(result.text).stable)
-        return captions
+    async def translate_partial(self, text: str, audio_end_ms: int) -> dict[str, CaptionText]:
+        return {
+            language: self._stabilizers[language].update_caption(result.text, audio_end_ms)
+            for language, result in (await self.translate_text(text)).items()
+        }
 
-    async def translate_final(self, text: str) -> dict[str, TranslationResult]:
+    async def translate_text(self, text: str) -> dict[str, TranslationResult]:
         """A language whose translation fails is absent from the result."""
         languages = list(self._get_target_langs())
         results = await asyncio.gather(*(self._translate(text, lang) for lang in languages))

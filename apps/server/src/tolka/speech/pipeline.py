@@ -75,9 +75,11 @@ class SpeechPipeline:
         self._get_update_interval = get_update_interval
         self._start_ms = start_ms
         self._buffer = bytearray()
-        self._input_changed = asyncio.Event()
+        self._has_work = asyncio.Event()
         self._is_input_closed = False
-        self._stabilizer = CaptionStabilizer(holdback_word_count=1)
+        self._stabilizer = CaptionStabilizer()
+        # Runs beside voice activity detection, so that a final never waits for a stale partial.
+        self._partial_decode: asyncio.Task[str] | None = None
         self._last_partial: PartialCaption | None = None
         self._last_partial_time = 0.0
         self._last_partial_end_ms = 0
@@ -87,11 +89,11 @@ class SpeechPipeline:
             raise AudioOverflowError(f"More than {MAX_BUFFERED_MS} ms of audio is waiting")
         if not self._is_input_closed:
             self._buffer += pcm
-            self._input_changed.set()
+            self._has_work.set()
 
     def close_input(self) -> None:
         self._is_input_closed = True
-        self._input_changed.set()
+        self._has_work.set()
 
     def discard_input(self) -> None:
         """Close the input and drop unprocessed audio. The open utterance is still completed."""
@@ -103,50 +105,70 @@ class SpeechPipeline:
         segmenter = await asyncio.to_thread(UtteranceSegmenter, self._start_ms)
         await self._route.load()
         processed_bytes = self._start_ms * PCM_BYTES_PER_MS
-        while True:
-            pcm = await self._read_batch()
-            processed_bytes += len(pcm)
-            if pcm:
-                utterances = await asyncio.to_thread(segmenter.append_audio, decode_pcm(pcm))
-            else:
-                utterances = segmenter.flush()
-            for utterance in utterances:
+        try:
+            while self._buffer or not self._is_input_closed:
+                await self._wait_for_work()
+                pcm = bytes(self._buffer[:_BATCH_BYTES])
+                del self._buffer[:_BATCH_BYTES]
+                if pcm:
+                    processed_bytes += len(pcm)
+                    utterances = await asyncio.to_thread(segmenter.append_audio, decode_pcm(pcm))
+                    for utterance in utterances:
+                        if caption := await self._finalize_utterance(utterance):
+                            yield caption
+                    yield AudioProgress(processed_bytes // PCM_BYTES_PER_MS, segmenter.committed_ms)
+                hypothesis, end_ms = self._take_partial_hypothesis(), self._last_partial_end_ms
+                self._start_partial_decode(segmenter)
+                if hypothesis and (partial := await self._build_partial(hypothesis, end_ms)):
+                    yield partial
+            for utterance in segmenter.flush():
                 if caption := await self._finalize_utterance(utterance):
                     yield caption
-            yield AudioProgress(processed_bytes // PCM_BYTES_PER_MS, segmenter.committed_ms)
-            if not pcm:
-                return
-            if partial := await self._update_partial(segmenter):
-                yield partial
+        finally:
+            self._cancel_partial_decode()
 
-    async def _read_batch(self) -> bytes:
-        """Wait for audio. An empty result is the end of the input."""
-        while not self._buffer and not self._is_input_closed:
-            self._input_changed.clear()
-            await self._input_changed.wait()
-        batch = bytes(self._buffer[:_BATCH_BYTES])
-        del self._buffer[:_BATCH_BYTES]
-        return batch
+    async def _wait_for_work(self) -> None:
+        """Wait for audio, the end of the input, or the result of a partial decode."""
+        if not self._buffer:
+            await self._has_work.wait()
+        self._has_work.clear()
 
-    def _is_partial_due(self) -> bool:
+    def _start_partial_decode(self, segmenter: UtteranceSegmenter) -> None:
         # Partials give way to finals: this stream's backlog, and other streams' decodes.
         has_backlog = len(self._buffer) >= _BATCH_BYTES or self._is_input_closed
         if self._get_update_interval is None or has_backlog or self._route.is_saturated:
-            return False
-        return time.monotonic() - self._last_partial_time >= self._get_update_interval()
-
-    async def _update_partial(self, segmenter: UtteranceSegmenter) -> PartialCaption | None:
-        utterance = segmenter.get_open_utterance() if self._is_partial_due() else None
+            return
+        is_due = time.monotonic() - self._last_partial_time >= self._get_update_interval()
+        # A decode that starts at a pause is a head start on the final.
+        if not segmenter.is_paused and (self._partial_decode or not is_due):
+            return
+        utterance = segmenter.get_open_utterance()
         if utterance is None or utterance.end_ms == self._last_partial_end_ms:
-            return None
+            return
         if utterance.end_ms - utterance.start_ms < _MIN_PARTIAL_MS:
-            return None
-        self._last_partial_time = time.monotonic()
-        self._last_partial_end_ms = utterance.end_ms
+            return
+        self._cancel_partial_decode()
+        self._last_partial_time, self._last_partial_end_ms = time.monotonic(), utterance.end_ms
+        decode = self._route.decode(utterance.audio, is_final=False)
+        self._partial_decode = asyncio.create_task(decode)
+        self._partial_decode.add_done_callback(lambda _: self._has_work.set())
 
-        hypothesis = await self._route.decode(utterance.audio, is_final=False)
+    def _take_partial_hypothesis(self) -> str | None:
+        if self._partial_decode is None or not self._partial_decode.done():
+            return None
+        decode, self._partial_decode = self._partial_decode, None
+        return decode.result()
+
+    def _cancel_partial_decode(self) -> None:
+        if self._partial_decode is not None:
+            self._partial_decode.cancel()
+            self._partial_decode = None
+
+    async def _build_partial(self, hypothesis: str, end_ms: int) -> PartialCaption | None:
+        """Return None if the caption is unchanged."""
         source = self._stabilizer.update_caption(hypothesis)
-        translations = await self._translator.translate_partial(source) if self._translator else {}
+        translator = self._translator
+        translations = await translator.translate_partial(hypothesis, end_ms) if translator else {}
         partial = PartialCaption(source, translations)
         if partial == self._last_partial:
             return None
@@ -156,9 +178,10 @@ class SpeechPipeline:
     async def _finalize_utterance(
         self, utterance: Utterance
     ) -> FinalCaption | PartialCaption | None:
+        self._cancel_partial_decode()
         had_partial = self._last_partial is not None
         self._last_partial = None
-        self._stabilizer = CaptionStabilizer(holdback_word_count=1)
+        self._stabilizer = CaptionStabilizer()
 
         text = await self._route.decode(utterance.audio, is_final=True)
         if self._translator:
@@ -166,7 +189,7 @@ class SpeechPipeline:
         if not any(character.isalnum() for character in text):
             return PartialCaption(CaptionText(), {}) if had_partial else None
 
-        translations = await self._translator.translate_final(text) if self._translator else {}
+        translations = await self._translator.translate_text(text) if self._translator else {}
         labeler = self._speaker_labeler
         speaker_label = await labeler.label_utterance(utterance.audio) if labeler else None
         return FinalCaption(text, translations, speaker_label, utterance.start_ms, utterance.end_ms)

@@ -60,6 +60,11 @@ class UtteranceSegmenter:
         self.committed_ms = start_ms
         """Audio before this offset is silence or belongs to an utterance already returned."""
 
+    @property
+    def is_paused(self) -> bool:
+        """Whether the open utterance is complete, unless the speaker goes on."""
+        return self._is_open and self._pause_frame_count >= _TRAILING_FRAMES
+
     def append_audio(self, samples: Samples) -> list[Utterance]:
         """Return the utterances that `samples` completes."""
         audio = np.concatenate([self._remainder, samples])

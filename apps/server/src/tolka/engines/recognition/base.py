@@ -20,7 +20,7 @@ class RecognitionEngineError(RecognitionError):
 
 
 class UtteranceDecoder(Protocol):
-    """Decodes one utterance while it grows. Calls on one decoder must not overlap."""
+    """Decodes one utterance while it grows. A call must end or be cancelled before the next."""
 
     async def decode(self, audio: Samples, *, is_final: bool) -> str:
         """Return the text of `audio`, which is the utterance from its first sample.

@@ -1,7 +1,7 @@
 """Parts that the recognisers share."""
 
 import asyncio
-from collections.abc import Awaitable, Callable
+from collections.abc import Callable, Coroutine
 from concurrent.futures import ThreadPoolExecutor
 from typing import TypeVar
 
@@ -42,14 +42,14 @@ class DecoderThreadPool:
 class WholeUtteranceDecoder:
     """Adapts an engine without incremental decoding: each update decodes from the start."""
 
-    def __init__(self, transcribe: Callable[[Samples], Awaitable[str]]) -> None:
+    def __init__(self, transcribe: Callable[[Samples], Coroutine[None, None, str]]) -> None:
         self._transcribe = transcribe
-        self._decoded_sample_count = 0
-        self._text = ""
+        self._sample_count = 0
+        self._task: asyncio.Task[str] | None = None
 
     async def decode(self, audio: Samples, *, is_final: bool) -> str:
-        # The last partial usually covers all of the speech, which makes the final free.
-        if len(audio) != self._decoded_sample_count:
-            self._text = await self._transcribe(audio)
-            self._decoded_sample_count = len(audio)
-        return self._text
+        # The last partial usually covers all of the speech, and then its result is the final.
+        if self._task is None or len(audio) != self._sample_count:
+            self._sample_count = len(audio)
+            self._task = asyncio.create_task(self._transcribe(audio))
+        return await asyncio.shield(self._task)

@@ -81,9 +81,15 @@ class _IncrementalDecoder:
         self._recognizer: KaldiRecognizer | None = None
         self._accepted_sample_count = 0
         self._completed_words: list[str] = []
+        # The thread of a cancelled call may still be running.
+        self._lock = threading.Lock()
 
     async def decode(self, audio: Samples, *, is_final: bool) -> str:
-        return await self._thread_pool.run(lambda: self._decode_in_thread(audio, is_final))
+        def decode_exclusively() -> str:
+            with self._lock:
+                return self._decode_in_thread(audio, is_final)
+
+        return await self._thread_pool.run(decode_exclusively)
 
     def _decode_in_thread(self, audio: Samples, is_final: bool) -> str:
         # An over-long utterance is cut at an earlier pause, so `audio` can shrink.
