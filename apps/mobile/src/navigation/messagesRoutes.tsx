@@ -1,7 +1,39 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+
+import { useContacts } from '../contacts/useContacts';
+import { MessengerProvider, useUnreadCount } from '../messages/MessengerProvider';
+import { ContactsScreen } from '../screens/ContactsScreen';
+import { ConversationDetailsScreen } from '../screens/ConversationDetailsScreen';
+import { MessagesScreen } from '../screens/MessagesScreen';
+import { SafetyNumberScreen } from '../screens/SafetyNumberScreen';
+import { ThreadScreen } from '../screens/ThreadScreen';
 import type { FeatureRoutes } from './types';
 
-export type MessagesParamList = Record<never, undefined>;
+export type MessagesParamList = {
+  Contacts: undefined;
+  Thread: { conversationId: string };
+  ConversationDetails: { conversationId: string };
+  SafetyNumber: { conversationId: string };
+};
+
+function useBadgeCount(): number {
+  const invitationCount = useContacts().data?.receivedInvitations.length ?? 0;
+  return useUnreadCount() + invitationCount;
+}
 
 export const messagesRoutes: FeatureRoutes<MessagesParamList> = {
-  screens: {},
+  screens: {
+    Contacts: { component: ContactsScreen },
+    Thread: { component: ThreadScreen },
+    ConversationDetails: { component: ConversationDetailsScreen },
+    SafetyNumber: { component: SafetyNumberScreen },
+  },
+  tab: {
+    name: 'Messages',
+    component: MessagesScreen,
+    icon: MessageCircle,
+    labelKey: 'messages.title',
+    useBadgeCount,
+  },
+  Provider: MessengerProvider,
 };

@@ -4,6 +4,7 @@ import { billing } from './billing';
 import { calls } from './calls';
 import { common } from './common';
 import { components } from './components';
+import { contacts } from './contacts';
 import { dictation } from './dictation';
 import { files } from './files';
 import { glossary } from './glossary';
@@ -25,6 +26,7 @@ export const en = {
   calls,
   common,
   components,
+  contacts,
   dictation,
   files,
   glossary,

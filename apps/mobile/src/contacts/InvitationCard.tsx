@@ -1,0 +1,51 @@
+import Ban from 'lucide-react-native/icons/ban';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Avatar, Button, IconButton, ListRow, Panel, Row } from '../design';
+import type { ReceivedInvitation } from '../protocol/types.gen';
+import { useContactActions } from './useContactActions';
+
+export function InvitationCard({ invitation: { id, sender } }: { invitation: ReceivedInvitation }) {
+  const { t } = useTranslation();
+  const actions = useContactActions();
+  return (
+    <Panel>
+      <ListRow
+        leading={<Avatar name={sender.displayName} tone="secondary" />}
+        title={sender.displayName}
+        subtitle={sender.email}
+        trailing={
+          <IconButton
+            icon={Ban}
+            label={t('contacts.block.action', { name: sender.displayName })}
+            onPress={() => actions.blockPerson(sender)}
+          />
+        }
+        style={styles.sender}
+      />
+      <Row>
+        <Button
+          compact
+          variant="outline"
+          label={t('contacts.decline')}
+          disabled={actions.isPending}
+          onPress={() => actions.declineInvitation(id)}
+          style={styles.button}
+        />
+        <Button
+          compact
+          label={t('contacts.accept')}
+          disabled={actions.isPending}
+          onPress={() => actions.acceptInvitation(id)}
+          style={styles.button}
+        />
+      </Row>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  sender: { minHeight: 0, paddingVertical: 0 },
+  button: { flex: 1 },
+});

@@ -1,0 +1,53 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { useErrorMessage } from '../api/errors';
+import { useConfirm, useToast } from '../design';
+import * as api from '../protocol/sdk.gen';
+import type { Person } from '../protocol/types.gen';
+import { refreshContacts } from './useContacts';
+
+/** Each action refreshes the contact list and reports its own failure. */
+export function useContactActions() {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const { mutate, isPending } = useMutation({
+    mutationFn: (sendRequest: () => Promise<unknown>) => sendRequest(),
+    onError: error => showToast(getErrorMessage(error), 'error'),
+    onSettled: () => refreshContacts(queryClient),
+  });
+
+  function confirmAction(action: 'remove' | 'block', { displayName: name }: Person) {
+    return confirm({
+      title: t(`contacts.${action}.title`, { name }),
+      message: t(`contacts.${action}.message`),
+      confirmLabel: t(`contacts.${action}.confirm`),
+      destructive: true,
+    });
+  }
+
+  return {
+    isPending,
+    acceptInvitation: (id: string) =>
+      mutate(() => api.acceptContactInvitation({ path: { invitation_id: id } })),
+    declineInvitation: (id: string) =>
+      mutate(() => api.declineContactInvitation({ path: { invitation_id: id } })),
+    cancelInvitation: (id: string) =>
+      mutate(() => api.cancelContactInvitation({ path: { invitation_id: id } })),
+    unblockPerson: (person: Person) =>
+      mutate(() => api.unblockUser({ path: { user_id: person.id } })),
+    async removeContact(person: Person): Promise<void> {
+      if (await confirmAction('remove', person)) {
+        mutate(() => api.removeContact({ path: { user_id: person.id } }));
+      }
+    },
+    async blockPerson(person: Person): Promise<void> {
+      if (await confirmAction('block', person)) {
+        mutate(() => api.blockUser({ path: { user_id: person.id } }));
+      }
+    },
+  };
+}

@@ -1,0 +1,89 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorCode } from '../api/errors';
+import { refreshMe, useMe } from '../api/useMe';
+import { usePackOffer } from '../billing/packOffer';
+import { useConfirm } from '../design';
+import { translateMessage } from '../protocol/sdk.gen';
+import { getPackOfferReason } from '../state/packOfferStore';
+import { useMessenger } from './MessengerProvider';
+import { isIncoming, updateMessage, type Thread, type ThreadMessage } from './thread';
+
+const PAYMENT_CODES = ['insufficient_tokens', 'plan_required'];
+
+/** Returns a function that resolves to whether the server may see this thread's encrypted text. */
+export function useTranslationConsent(thread: Thread): () => Promise<boolean> {
+  const { t } = useTranslation();
+  const { store } = useMessenger();
+  const confirm = useConfirm();
+
+  return async function requestConsent() {
+    if (thread.hasTranslationConsent) {
+      return true;
+    }
+    const hasTranslationConsent = await confirm({
+      title: t('messages.consent.title'),
+      message: t('messages.consent.message', { name: thread.conversation.peer.displayName }),
+      confirmLabel: t('messages.consent.confirm'),
+    });
+    store.update(thread.conversation.id, current => ({ ...current, hasTranslationConsent }));
+    return hasTranslationConsent;
+  };
+}
+
+/** Translates an incoming message into the reader's language, by itself if the thread allows. */
+export function useMessageTranslation(thread: Thread, message: ThreadMessage) {
+  const { store } = useMessenger();
+  const queryClient = useQueryClient();
+  const offerPack = usePackOffer();
+  const requestConsent = useTranslationConsent(thread);
+  const targetLang = useMe().data?.language ?? thread.conversation.me.language;
+  const { content } = message;
+  const translation = message.translation?.targetLang === targetLang ? message.translation : null;
+  const isPermitted =
+    content.kind === 'plain' || (content.kind === 'decrypted' && thread.hasTranslationConsent);
+
+  async function fetchTranslation(): Promise<null> {
+    const decrypted =
+      content.kind === 'decrypted' ? { text: content.text, digestKey: content.digestKey } : null;
+    const { data } = await translateMessage({
+      path: { message_id: message.id },
+      body: { targetLang, decrypted },
+      meta: { skipPackOffer: true },
+    });
+    store.update(thread.conversation.id, current =>
+      updateMessage(current, message.sequence, { translation: data })
+    );
+    void refreshMe(queryClient);
+    return null;
+  }
+
+  // A query, because list cells are recycled: its key, not the component, owns the request.
+  const query = useQuery({
+    queryKey: ['messageTranslation', message.id, targetLang],
+    queryFn: fetchTranslation,
+    enabled: thread.autoTranslate && isPermitted && isIncoming(thread, message) && !translation,
+    gcTime: 0,
+  });
+
+  async function requestTranslation(): Promise<void> {
+    if (!isPermitted && !(await requestConsent())) {
+      return;
+    }
+    const { error } = await query.refetch({ cancelRefetch: false });
+    const code = getErrorCode(error);
+    if (PAYMENT_CODES.includes(code) && (await offerPack(getPackOfferReason(code)))) {
+      await query.refetch();
+    }
+  }
+
+  return {
+    /** Null while there is none, and for a message that is already in the reader's language. */
+    translation: translation?.sourceLang === targetLang ? null : translation,
+    isOffered: !translation && thread.conversation.peer.language !== targetLang,
+    isTranslating: query.isFetching,
+    error: query.error,
+    requestTranslation,
+  };
+}

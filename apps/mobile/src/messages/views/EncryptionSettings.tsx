@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import Lock from 'lucide-react-native/icons/lock';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useTranslation } from 'react-i18next';
+
+import { useErrorMessage } from '../../api/errors';
+import { ListGroup, ListRow, SwitchRow, useConfirm, useToast } from '../../design';
+import { enableConversationEncryptionMutation } from '../../protocol/@tanstack/react-query.gen';
+import { useMessenger } from '../MessengerProvider';
+import { isVerified } from '../pinning';
+import { isEncrypted, type Thread } from '../thread';
+
+export function EncryptionSettings({ thread }: { thread: Thread }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { store } = useMessenger();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const { id: conversationId, requiresEncryption } = thread.conversation;
+  const hasEncryption = isEncrypted(thread);
+  const enabledState = requiresEncryption ? 'required' : 'on';
+
+  const encryption = useMutation({
+    ...enableConversationEncryptionMutation(),
+    onSuccess: conversation => store.setConversation(conversation),
+    onError: error => showToast(getErrorMessage(error), 'error'),
+  });
+
+  async function enableEncryption(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('messages.encryption.confirmTitle'),
+      message: t('messages.encryption.confirmMessage'),
+      confirmLabel: t('messages.encryption.confirm'),
+    });
+    if (isConfirmed) {
+      encryption.mutate({ path: { conversation_id: conversationId } });
+    }
+  }
+
+  return (
+    <ListGroup>
+      <SwitchRow
+        icon={Lock}
+        title={t('messages.encryption.title')}
+        subtitle={t(`messages.encryption.${hasEncryption ? enabledState : 'off'}`)}
+        value={hasEncryption}
+        disabled={hasEncryption || encryption.isPending}
+        onValueChange={enableEncryption}
+      />
+      {hasEncryption && (
+        <ListRow
+          chevron
+          icon={ShieldCheck}
+          tone={isVerified(thread) ? 'success' : 'primary'}
+          title={t('messages.safety.title')}
+          subtitle={t(`messages.safety.${isVerified(thread) ? 'verified' : 'unverified'}`)}
+          onPress={() => navigation.navigate('SafetyNumber', { conversationId })}
+        />
+      )}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,82 @@
+import Languages from 'lucide-react-native/icons/languages';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useErrorMessage } from '../../api/errors';
+import { createStyles, Row, spacing, Text } from '../../design';
+import { formatTime } from '../../history/format';
+import { useLanguages } from '../../translation/useLanguages';
+import type { Thread, ThreadMessage } from '../thread';
+import { useMessageTranslation } from '../useMessageTranslation';
+import { Bubble } from './Bubble';
+import { InlineAction } from './InlineAction';
+
+interface IncomingMessageProps {
+  thread: Thread;
+  message: ThreadMessage;
+  text: string;
+}
+
+export function IncomingMessage({ thread, message, text }: IncomingMessageProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const getErrorMessage = useErrorMessage();
+  const { getLanguageName } = useLanguages();
+  const { translation, isOffered, isTranslating, error, requestTranslation } =
+    useMessageTranslation(thread, message);
+
+  function renderTranslationStatus() {
+    if (translation || (isOffered && isTranslating)) {
+      return (
+        <Text variant="meta" color="textTertiary" style={styles.status}>
+          {translation
+            ? t('messages.translatedFrom', { language: getLanguageName(translation.sourceLang) })
+            : t('messages.translating')}
+        </Text>
+      );
+    }
+    return isOffered ? (
+      <InlineAction icon={Languages} label={t('messages.translate')} onPress={requestTranslation} />
+    ) : (
+      <View />
+    );
+  }
+
+  return (
+    <Bubble isOutgoing={false} copyText={translation?.text ?? text}>
+      {translation ? (
+        <>
+          <Text language={translation.targetLang}>{translation.text}</Text>
+          <View style={styles.original}>
+            <Text variant="meta" color="textSecondary" language={translation.sourceLang}>
+              {text}
+            </Text>
+          </View>
+        </>
+      ) : (
+        <Text language={thread.conversation.peer.language}>{text}</Text>
+      )}
+      {isOffered && error && !isTranslating && (
+        <Text variant="meta" color="warning">
+          {getErrorMessage(error)}
+        </Text>
+      )}
+      <Row gap="lg" justify="space-between">
+        {renderTranslationStatus()}
+        <Text variant="meta" color="textTertiary">
+          {formatTime(message.sentAt)}
+        </Text>
+      </Row>
+    </Bubble>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  original: {
+    marginTop: spacing.xs,
+    paddingTop: 6,
+    borderTopWidth: 1,
+    borderTopColor: colors.outline,
+  },
+  status: { flexShrink: 1 },
+}));

@@ -1,0 +1,28 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet } from 'react-native';
+
+import { Icon, sizes, spacing, Text, Touchable } from '../../design';
+
+const HEIGHT = 24;
+
+interface InlineActionProps {
+  icon: LucideIcon;
+  label: string;
+  onPress: () => void;
+}
+
+/** A compact text button whose touch area extends to the full target size. */
+export function InlineAction({ icon, label, onPress }: InlineActionProps) {
+  return (
+    <Touchable hitSlop={(sizes.touchTarget - HEIGHT) / 2} onPress={onPress} style={styles.action}>
+      <Icon icon={icon} color="primary" size={sizes.smallIcon} />
+      <Text variant="metaStrong" color="primary">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { minHeight: HEIGHT, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});

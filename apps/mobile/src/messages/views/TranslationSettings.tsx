@@ -1,0 +1,73 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import Globe from 'lucide-react-native/icons/globe';
+import Languages from 'lucide-react-native/icons/languages';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useErrorMessage } from '../../api/errors';
+import { refreshMe, useMe } from '../../api/useMe';
+import { ListGroup, ListRow, SwitchRow, useToast } from '../../design';
+import { updateProfileMutation } from '../../protocol/@tanstack/react-query.gen';
+import { LanguagePicker } from '../../translation/LanguagePicker';
+import { useLanguages } from '../../translation/useLanguages';
+import { useMessenger } from '../MessengerProvider';
+import { isEncrypted, type Thread } from '../thread';
+import { useTranslationConsent } from '../useMessageTranslation';
+
+export function TranslationSettings({ thread }: { thread: Thread }) {
+  const { t } = useTranslation();
+  const { store } = useMessenger();
+  const queryClient = useQueryClient();
+  const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const requestConsent = useTranslationConsent(thread);
+  const { getLanguageName } = useLanguages();
+  const language = useMe().data?.language ?? thread.conversation.me.language;
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const hasEncryption = isEncrypted(thread);
+
+  const profile = useMutation({
+    ...updateProfileMutation(),
+    onSuccess: () => refreshMe(queryClient),
+    onError: error => showToast(getErrorMessage(error), 'error'),
+  });
+
+  async function setAutoTranslate(autoTranslate: boolean): Promise<void> {
+    if (autoTranslate && hasEncryption && !(await requestConsent())) {
+      return;
+    }
+    store.update(thread.conversation.id, current => ({
+      ...current,
+      autoTranslate,
+      hasTranslationConsent: autoTranslate && current.hasTranslationConsent,
+    }));
+  }
+
+  return (
+    <>
+      <ListGroup>
+        <SwitchRow
+          icon={Languages}
+          title={t('messages.autoTranslate.title')}
+          subtitle={t(`messages.autoTranslate.${hasEncryption ? 'encrypted' : 'plain'}`)}
+          value={thread.autoTranslate && (!hasEncryption || thread.hasTranslationConsent)}
+          onValueChange={setAutoTranslate}
+        />
+        <ListRow
+          chevron
+          icon={Globe}
+          title={t('messages.readingLanguage')}
+          subtitle={getLanguageName(language)}
+          onPress={() => setIsPickerOpen(true)}
+        />
+      </ListGroup>
+      <LanguagePicker
+        visible={isPickerOpen}
+        title={t('messages.readingLanguage')}
+        selected={language}
+        onSelect={code => profile.mutate({ body: { language: code } })}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Search from 'lucide-react-native/icons/search';
+import SquarePen from 'lucide-react-native/icons/square-pen';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useContacts } from '../contacts/useContacts';
+import {
+  Banner,
+  EmptyState,
+  ErrorState,
+  IconButton,
+  Screen,
+  SearchField,
+  SkeletonList,
+  spacing,
+} from '../design';
+import { listActiveThreads, matchesSearch } from '../messages/conversationList';
+import { useMessenger, useThreadsState } from '../messages/MessengerProvider';
+import { ConversationRow } from '../messages/views/ConversationRow';
+import { useIsOnline } from '../state/connectivity';
+
+function NoConversations() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const messenger = useMessenger();
+  const syncStatus = useThreadsState(state => state.syncStatus);
+  const isOnline = useIsOnline();
+
+  if (syncStatus === 'pending' && isOnline) {
+    return (
+      <View style={styles.gutter}>
+        <SkeletonList />
+      </View>
+    );
+  }
+  if (syncStatus === 'failed') {
+    return <ErrorState onRetry={() => messenger.requestSync()} />;
+  }
+  return (
+    <EmptyState
+      icon={MessageCircle}
+      title={t('messages.empty.title')}
+      message={t('messages.empty.message')}
+      action={{ label: t('messages.empty.action'), onPress: () => navigation.navigate('Contacts') }}
+    />
+  );
+}
+
+export function MessagesScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const threads = listActiveThreads(useThreadsState(state => state.threads));
+  const invitationCount = useContacts().data?.receivedInvitations.length ?? 0;
+  const [search, setSearch] = useState('');
+  const openContacts = () => navigation.navigate('Contacts');
+
+  return (
+    <Screen
+      scroll={false}
+      padded={false}
+      title={t('messages.title')}
+      actions={<IconButton icon={SquarePen} label={t('messages.new')} onPress={openContacts} />}
+    >
+      <View style={styles.gutter}>
+        {threads.length > 0 && (
+          <SearchField label={t('messages.search')} value={search} onChangeText={setSearch} />
+        )}
+        {invitationCount > 0 && (
+          <Banner
+            icon={UserPlus}
+            tone="primary"
+            message={t('contacts.invitationCount', { count: invitationCount })}
+            action={{ label: t('contacts.review'), onPress: openContacts }}
+          />
+        )}
+      </View>
+      {threads.length === 0 ? (
+        <NoConversations />
+      ) : (
+        <FlashList
+          data={threads.filter(thread => matchesSearch(thread, search))}
+          keyExtractor={thread => thread.conversation.id}
+          renderItem={({ item }) => (
+            <ConversationRow
+              thread={item}
+              onPress={() =>
+                navigation.navigate('Thread', { conversationId: item.conversation.id })
+              }
+            />
+          )}
+          ListEmptyComponent={<EmptyState icon={Search} title={t('messages.noMatches')} />}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  gutter: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+});

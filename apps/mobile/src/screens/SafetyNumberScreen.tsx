@@ -1,0 +1,104 @@
+import { useNavigation } from '@react-navigation/native';
+import Copy from 'lucide-react-native/icons/copy';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Button,
+  IconButton,
+  IconTile,
+  ListGroup,
+  ListRow,
+  Panel,
+  Screen,
+  spacing,
+  StatusPill,
+  Text,
+  useToast,
+} from '../design';
+import { useMessenger } from '../messages/MessengerProvider';
+import { getSafetyNumber, isVerified } from '../messages/pinning';
+import type { Thread } from '../messages/thread';
+import { ThreadLoader } from '../messages/views/ThreadLoader';
+import { useServices } from '../native/services';
+import type { ScreenProps } from '../navigation/types';
+
+function SafetyNumberContent({ thread }: { thread: Thread }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { store } = useMessenger();
+  const { clipboard } = useServices();
+  const showToast = useToast();
+  const { id: conversationId, me, peer } = thread.conversation;
+  const safetyNumber = getSafetyNumber(thread.conversation);
+  const hasVerified = isVerified(thread);
+
+  async function copySafetyNumber(): Promise<void> {
+    await clipboard.setText(safetyNumber);
+    showToast(t('common.copied'));
+  }
+
+  function toggleVerification(): void {
+    const verifiedSafetyNumber = hasVerified ? null : safetyNumber;
+    store.update(conversationId, current => ({ ...current, verifiedSafetyNumber }));
+  }
+
+  return (
+    <Screen
+      title={t('messages.safety.title')}
+      onBack={navigation.goBack}
+      actions={<IconButton icon={Copy} label={t('common.copy')} onPress={copySafetyNumber} />}
+      footer={
+        <Button
+          variant={hasVerified ? 'outline' : 'primary'}
+          label={hasVerified ? t('messages.safety.clear') : t('messages.safety.mark')}
+          onPress={toggleVerification}
+        />
+      }
+    >
+      <View style={styles.status}>
+        <IconTile icon={ShieldCheck} tone={hasVerified ? 'success' : 'primary'} size={64} />
+        <View>
+          <StatusPill
+            tone={hasVerified ? 'success' : 'neutral'}
+            label={t(`messages.safety.${hasVerified ? 'verified' : 'unverified'}`)}
+          />
+        </View>
+      </View>
+      <Panel accessible role="img" aria-label={safetyNumber} style={styles.number}>
+        {safetyNumber.split(' ').map((group, index) => (
+          <Text key={index} variant="header" align="center" style={styles.group}>
+            {group}
+          </Text>
+        ))}
+      </Panel>
+      <Text color="textSecondary">{t('messages.safety.help', { name: peer.displayName })}</Text>
+      <ListGroup>
+        {[me, peer].map(member => (
+          <ListRow
+            key={member.userId}
+            icon={Smartphone}
+            title={member === me ? t('messages.safety.you') : member.displayName}
+            value={t('messages.safety.devices', { count: member.devices.length })}
+          />
+        ))}
+      </ListGroup>
+    </Screen>
+  );
+}
+
+export function SafetyNumberScreen({ route }: ScreenProps<'SafetyNumber'>) {
+  return (
+    <ThreadLoader conversationId={route.params.conversationId}>
+      {thread => <SafetyNumberContent thread={thread} />}
+    </ThreadLoader>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
+  number: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 0, rowGap: spacing.md },
+  group: { minWidth: '33.3%', flexGrow: 1, fontVariant: ['tabular-nums'], letterSpacing: 1.5 },
+});
