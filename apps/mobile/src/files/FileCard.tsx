@@ -1,0 +1,40 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconTile, Panel, Row, Text } from '../design';
+import { formatFileSize } from './fileTypes';
+
+interface FileCardProps {
+  name: string;
+  sizeBytes: number | null;
+  pageCount?: number;
+  action?: ReactNode;
+}
+
+export function FileCard({ name, sizeBytes, pageCount, action }: FileCardProps) {
+  const { t } = useTranslation();
+  const details = [
+    pageCount !== undefined && t('files.pages', { count: pageCount }),
+    sizeBytes !== null && formatFileSize(t, sizeBytes),
+  ];
+  return (
+    <Panel>
+      <Row gap="md">
+        <IconTile icon={FileText} size={48} />
+        <View style={styles.text}>
+          <Text variant="bodyStrong" numberOfLines={2} ellipsizeMode="middle">
+            {name}
+          </Text>
+          <Text variant="meta" color="textTertiary">
+            {details.filter(Boolean).join(' · ')}
+          </Text>
+        </View>
+        {action}
+      </Row>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ text: { flex: 1 } });
