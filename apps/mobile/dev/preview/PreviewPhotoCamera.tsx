@@ -3,7 +3,12 @@ import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import type { PhotoCameraProps } from '../../src/native/photoCamera';
 import { createLocalFile } from './deviceFiles';
 
-const VIDEO_STYLE = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' } as const;
+const VIDEO_STYLE = {
+  position: 'absolute',
+  width: '100%',
+  height: '100%',
+  objectFit: 'cover',
+} as const;
 
 /** Shows the computer's camera. The torch button appears, and has no lamp to switch. */
 export function PreviewPhotoCamera({ ref, isActive, onReady, onError }: PhotoCameraProps) {
@@ -32,6 +37,12 @@ export function PreviewPhotoCamera({ ref, isActive, onReady, onError }: PhotoCam
   }));
 
   return (
-    <video ref={videoRef} autoPlay muted style={VIDEO_STYLE} onPlaying={() => onReady({ hasTorch: true })} />
+    <video
+      ref={videoRef}
+      autoPlay
+      muted
+      style={VIDEO_STYLE}
+      onPlaying={() => onReady({ hasTorch: true })}
+    />
   );
 }

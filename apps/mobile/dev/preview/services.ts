@@ -11,19 +11,23 @@ import {
   previewSharing,
 } from './device';
 import { previewDictation } from './dictation';
+import { previewDeviceFiles } from './deviceFiles';
 import { previewKeepAwake } from './keepAwake';
 import { previewMicrophone } from './microphone';
+import { PreviewPhotoCamera } from './PreviewPhotoCamera';
 import { previewSpeechOutput } from './speechOutput';
 import { createPreviewStorage } from './storage';
 
 export function createPreviewServices(apiUrl: string): AppServices {
   return {
     SignInAccessory: localStorage.getItem('hideDevPanel') ? undefined : DevSignInPanel,
+    PhotoCamera: PreviewPhotoCamera,
     apiUrl,
     billing: new FakeBilling(),
     tatoebaUrl: `${window.location.origin}/tatoeba`,
     clipboard: previewClipboard,
     dictation: previewDictation,
+    deviceFiles: previewDeviceFiles,
     haptics: previewHaptics,
     keepAwake: previewKeepAwake,
     keyValueStorage: createPreviewStorage('storage:'),

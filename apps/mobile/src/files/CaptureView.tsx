@@ -73,7 +73,9 @@ export function CaptureView({ onBack, onPhoto }: CaptureViewProps) {
         confirm: t('files.translate'),
         cancel: t('common.cancel'),
       };
-      const cropped = await deviceFiles.cropPhoto(photo, labels).finally(() => deviceFiles.discardFile(photo));
+      const cropped = await deviceFiles
+        .cropPhoto(photo, labels)
+        .finally(() => deviceFiles.discardFile(photo));
       if (cropped) {
         onPhoto(cropped);
       }
@@ -167,7 +169,11 @@ export function CaptureView({ onBack, onPhoto }: CaptureViewProps) {
     <Screen title={t('files.image.title')} onBack={onBack} scroll={false} footer={footer}>
       <MediaFrame>{renderViewfinder()}</MediaFrame>
       {isUnreadable && <Banner tone="warning" message={t('files.errors.ocr_unavailable')} />}
-      <Sheet visible={isGalleryDenied} title={t('files.image.gallery')} onClose={() => setIsGalleryDenied(false)}>
+      <Sheet
+        visible={isGalleryDenied}
+        title={t('files.image.gallery')}
+        onClose={() => setIsGalleryDenied(false)}
+      >
         <PermissionNotice permission="photos" onOpenSettings={permissions.openSettings} />
       </Sheet>
     </Screen>

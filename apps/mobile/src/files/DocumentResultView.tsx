@@ -55,7 +55,9 @@ export function DocumentResultView({ job, onBack, onRestart }: DocumentResultVie
     <Screen
       title={job.fileName}
       onBack={onBack}
-      actions={<IconButton icon={FilePlus} label={t('files.document.another')} onPress={onRestart} />}
+      actions={
+        <IconButton icon={FilePlus} label={t('files.document.another')} onPress={onRestart} />
+      }
       scroll={false}
       footer={footer}
     >
@@ -80,7 +82,9 @@ export function DocumentResultView({ job, onBack, onRestart }: DocumentResultVie
             disabled={pageIndex === 0}
             onPress={() => setPageIndex(pageIndex - 1)}
           />
-          <Text variant="metaStrong">{t('files.pageOf', { page: pageIndex + 1, pageCount: job.pageCount })}</Text>
+          <Text variant="metaStrong">
+            {t('files.pageOf', { page: pageIndex + 1, pageCount: job.pageCount })}
+          </Text>
           <IconButton
             icon={ChevronRight}
             label={t('files.document.nextPage')}
@@ -109,7 +113,11 @@ function PageText({ segment, version }: PageTextProps) {
         {t('files.document.textPreview')}
       </Text>
       {text.split('\n\n').map((paragraph, index) => (
-        <Text key={index} selectable language={isOriginal ? segment?.sourceLang : segment?.targetLang}>
+        <Text
+          key={index}
+          selectable
+          language={isOriginal ? segment?.sourceLang : segment?.targetLang}
+        >
           {paragraph}
         </Text>
       ))}

@@ -59,7 +59,9 @@ export function EstimateView({ job, onBack, onRemove, onStarted }: EstimateViewP
         <Text variant="label" color="primary">
           {t('files.document.cost')}
         </Text>
-        <Text variant="title">{job.isEstimateExact ? cost : t('files.document.aboutCost', { cost })}</Text>
+        <Text variant="title">
+          {job.isEstimateExact ? cost : t('files.document.aboutCost', { cost })}
+        </Text>
         {balance !== undefined && (
           <Text color={balance < job.estimatedTokens ? 'warning' : 'textSecondary'}>
             {t('files.document.balance', { balance: t('common.tokens', { count: balance }) })}

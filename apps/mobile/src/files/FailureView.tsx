@@ -52,7 +52,8 @@ interface FailureViewProps {
 }
 
 export function FailureView(props: FailureViewProps) {
-  const { title, code, isRefunded, sourceCapability, restartLabel, onBack, onRestart, onRetry } = props;
+  const { title, code, isRefunded, sourceCapability, restartLabel, onBack, onRestart, onRetry } =
+    props;
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const openPackOffer = usePackOffer();
@@ -68,10 +69,16 @@ export function FailureView(props: FailureViewProps) {
 
   const footer = (
     <>
-      {canRetry && LANGUAGE_CODES.has(code) && <LanguagePairBar sourceCapability={sourceCapability} />}
+      {canRetry && LANGUAGE_CODES.has(code) && (
+        <LanguagePairBar sourceCapability={sourceCapability} />
+      )}
       {offer && <Button label={t(`files.buy.${offer}`)} onPress={() => buyAndRetry(offer)} />}
       {canRetry && !offer && <Button label={t('common.retry')} onPress={onRetry} />}
-      <Button variant={canRetry || offer ? 'outline' : 'primary'} label={restartLabel} onPress={onRestart} />
+      <Button
+        variant={canRetry || offer ? 'outline' : 'primary'}
+        label={restartLabel}
+        onPress={onRestart}
+      />
     </>
   );
 

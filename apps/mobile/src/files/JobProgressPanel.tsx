@@ -31,7 +31,13 @@ function ProgressPanel({ title, detail, progress, isCancelling, onCancel }: Prog
         ) : null}
       </Row>
       <ProgressBar label={title} progress={progress} />
-      <Button compact variant="text" label={t('common.cancel')} loading={isCancelling} onPress={onCancel} />
+      <Button
+        compact
+        variant="text"
+        label={t('common.cancel')}
+        loading={isCancelling}
+        onPress={onCancel}
+      />
     </Panel>
   );
 }

@@ -8,8 +8,8 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryState } from '../components/QueryState';
 import { SegmentRow } from '../components/SegmentRow';
-import { Button, IconButton, Row, Screen, Sheet, useToast } from '../design';
-import { useServices } from '../native/services';
+import { useTextActions } from '../components/useTextActions';
+import { Button, IconButton, Row, Screen, Sheet } from '../design';
 import type { FileJobView, FileVersion } from '../protocol/types.gen';
 import { ListenButton } from '../voice/ListenButton';
 import { JobSummary } from './JobSummary';
@@ -26,8 +26,7 @@ interface PhotoResultViewProps {
 
 export function PhotoResultView({ job, onBack, onRestart }: PhotoResultViewProps) {
   const { t } = useTranslation();
-  const { clipboard } = useServices();
-  const showToast = useToast();
+  const { copyText } = useTextActions();
   const segmentsQuery = useJobSegments(job);
   const { save, share } = useOutputActions(job);
   const [version, setVersion] = useState<FileVersion>('translated');
@@ -38,19 +37,38 @@ export function PhotoResultView({ job, onBack, onRestart }: PhotoResultViewProps
     .map(segment => (isOriginal ? segment.sourceText : segment.translatedText))
     .join('\n');
 
-  async function copyText() {
-    await clipboard.setText(text);
-    showToast(t('common.copied'));
-  }
-
   const footer = (
     <>
       <Row justify="space-between">
-        <IconButton icon={TextIcon} label={t('files.image.showText')} onPress={() => setIsTextOpen(true)} />
-        <ListenButton id={job.id} text={text} lang={isOriginal ? job.sourceLang : job.targetLang} disabled={!text} />
-        <IconButton icon={Copy} label={t('common.copy')} disabled={!text} onPress={copyText} />
-        <IconButton icon={Download} label={t('files.download')} loading={save.isPending} onPress={save.mutate} />
-        <IconButton icon={Share} label={t('common.share')} loading={share.isPending} onPress={share.mutate} />
+        <IconButton
+          icon={TextIcon}
+          label={t('files.image.showText')}
+          onPress={() => setIsTextOpen(true)}
+        />
+        <ListenButton
+          id={job.id}
+          text={text}
+          lang={isOriginal ? job.sourceLang : job.targetLang}
+          disabled={!text}
+        />
+        <IconButton
+          icon={Copy}
+          label={t('common.copy')}
+          disabled={!text}
+          onPress={() => copyText(text)}
+        />
+        <IconButton
+          icon={Download}
+          label={t('files.download')}
+          loading={save.isPending}
+          onPress={save.mutate}
+        />
+        <IconButton
+          icon={Share}
+          label={t('common.share')}
+          loading={share.isPending}
+          onPress={share.mutate}
+        />
       </Row>
       <Button icon={Camera} label={t('files.image.newPhoto')} onPress={onRestart} />
     </>
@@ -62,7 +80,11 @@ export function PhotoResultView({ job, onBack, onRestart }: PhotoResultViewProps
       <PageImage job={job} pageIndex={0} version={version} />
       <ValuesWarning segments={segmentsQuery.data} />
       <JobSummary job={job} />
-      <Sheet visible={isTextOpen} title={t('files.image.textTitle')} onClose={() => setIsTextOpen(false)}>
+      <Sheet
+        visible={isTextOpen}
+        title={t('files.image.textTitle')}
+        onClose={() => setIsTextOpen(false)}
+      >
         <QueryState query={segmentsQuery}>
           {segments =>
             segments.map(({ index, sourceText, translatedText, sourceLang, targetLang }) => (
@@ -72,7 +94,9 @@ export function PhotoResultView({ job, onBack, onRestart }: PhotoResultViewProps
                 translatedText={translatedText}
                 sourceLang={sourceLang}
                 targetLang={targetLang}
-                actions={<ListenButton id={`${job.id}:${index}`} text={translatedText} lang={targetLang} />}
+                actions={
+                  <ListenButton id={`${job.id}:${index}`} text={translatedText} lang={targetLang} />
+                }
               />
             ))
           }

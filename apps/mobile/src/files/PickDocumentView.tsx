@@ -2,7 +2,17 @@ import FileText from 'lucide-react-native/icons/file-text';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Chip, EmptyState, ListGroup, ListRow, Row, Screen, SectionLabel, useToast } from '../design';
+import {
+  Button,
+  Chip,
+  EmptyState,
+  ListGroup,
+  ListRow,
+  Row,
+  Screen,
+  SectionLabel,
+  useToast,
+} from '../design';
 import type { LocalFile } from '../native/deviceFiles';
 import { useServices } from '../native/services';
 import { useIsOnline } from '../state/connectivity';
@@ -18,7 +28,12 @@ interface PickDocumentViewProps {
   onOpenJob: (jobId: string) => void;
 }
 
-export function PickDocumentView({ latestJobId, onBack, onPick, onOpenJob }: PickDocumentViewProps) {
+export function PickDocumentView({
+  latestJobId,
+  onBack,
+  onPick,
+  onOpenJob,
+}: PickDocumentViewProps) {
   const { t } = useTranslation();
   const { deviceFiles } = useServices();
   const showToast = useToast();
@@ -39,7 +54,12 @@ export function PickDocumentView({ latestJobId, onBack, onPick, onOpenJob }: Pic
   const footer = (
     <>
       <LanguagePairBar />
-      <Button icon={FileUp} label={t('files.document.choose')} disabled={!isOnline} onPress={pickDocument} />
+      <Button
+        icon={FileUp}
+        label={t('files.document.choose')}
+        disabled={!isOnline}
+        onPress={pickDocument}
+      />
     </>
   );
 
@@ -60,7 +80,11 @@ export function PickDocumentView({ latestJobId, onBack, onPick, onOpenJob }: Pic
           </ListGroup>
         </>
       )}
-      <EmptyState icon={FileText} title={t('files.document.emptyTitle')} message={t('files.document.emptyMessage')}>
+      <EmptyState
+        icon={FileText}
+        title={t('files.document.emptyTitle')}
+        message={t('files.document.emptyMessage')}
+      >
         <Row justify="center" wrap>
           {FORMAT_NAMES.map(name => (
             <Chip key={name} label={name} />

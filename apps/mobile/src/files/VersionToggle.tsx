@@ -35,7 +35,11 @@ export function VersionToggle({ version, onChange }: VersionToggleProps) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  track: { flexDirection: 'row', borderRadius: radius.control, backgroundColor: colors.surfaceVariant },
+  track: {
+    flexDirection: 'row',
+    borderRadius: radius.control,
+    backgroundColor: colors.surfaceVariant,
+  },
   option: {
     flex: 1,
     minHeight: sizes.touchTarget,

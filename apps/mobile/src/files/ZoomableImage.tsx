@@ -10,7 +10,12 @@ import {
   useSimultaneousGestures,
   useTapGesture,
 } from 'react-native-gesture-handler';
-import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { IconButton, motion, spacing } from '../design';
@@ -69,7 +74,11 @@ export function ZoomableImage({ uri, label }: ZoomableImageProps) {
   const gesture = useSimultaneousGestures(pinch, pan, doubleTap);
 
   const zoomStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: offsetX.get() }, { translateY: offsetY.get() }, { scale: scale.get() }],
+    transform: [
+      { translateX: offsetX.get() },
+      { translateY: offsetY.get() },
+      { scale: scale.get() },
+    ],
   }));
 
   return (
@@ -77,7 +86,15 @@ export function ZoomableImage({ uri, label }: ZoomableImageProps) {
       <GestureDetector gesture={gesture}>
         <View style={styles.fill}>
           <Animated.View style={[styles.fill, zoomStyle]}>
-            <Image accessible alt={label} aria-label={label} source={{ uri }} resizeMode="contain" fadeDuration={0} style={styles.fill} />
+            <Image
+              accessible
+              alt={label}
+              aria-label={label}
+              source={{ uri }}
+              resizeMode="contain"
+              fadeDuration={0}
+              style={styles.fill}
+            />
           </Animated.View>
         </View>
       </GestureDetector>

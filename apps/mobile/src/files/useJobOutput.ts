@@ -55,7 +55,11 @@ export function useOutputActions(job: FileJobView) {
 
   async function downloadOutput(): Promise<SharedFile> {
     const path = { job_id: job.id };
-    const response = await downloadFileOutput({ path, responseType: 'arraybuffer', timeout: 120_000 });
+    const response = await downloadFileOutput({
+      path,
+      responseType: 'arraybuffer',
+      timeout: 120_000,
+    });
     return { name: job.outputName ?? job.fileName, mimeType: job.mime, bytes: readBytes(response) };
   }
 

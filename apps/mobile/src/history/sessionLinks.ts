@@ -12,4 +12,13 @@ interface SessionLink {
 }
 
 /** The screen of its own, if any, that Session detail offers to open for each mode. */
-export const sessionLinks: Partial<Record<SessionMode, SessionLink>> = {};
+export const sessionLinks: Partial<Record<SessionMode, SessionLink>> = {
+  document: {
+    labelKey: 'history.detail.open.document',
+    open: (navigation, jobId) => navigation.navigate('Document', { jobId }),
+  },
+  image: {
+    labelKey: 'history.detail.open.image',
+    open: (navigation, jobId) => navigation.navigate('Image', { jobId }),
+  },
+};

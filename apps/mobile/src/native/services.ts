@@ -4,6 +4,7 @@ import type { ComponentType } from 'react';
 import type { Billing } from './billing';
 import type { Clipboard } from './clipboard';
 import type { Dictation } from './dictation';
+import type { DeviceFiles } from './deviceFiles';
 import type { Haptics } from './haptics';
 import type { KeepAwake } from './keepAwake';
 import type { KeyValueStorage } from './keyValueStorage';
@@ -12,6 +13,7 @@ import type { Locale } from './locale';
 import type { Microphone } from './microphone';
 import type { Network } from './network';
 import type { Permissions } from './permissions';
+import type { PhotoCamera } from './photoCamera';
 import type { SecureStorage } from './secureStorage';
 import type { Sharing } from './sharing';
 import type { SpeechOutput } from './speechOutput';
@@ -27,12 +29,14 @@ export interface SignInAccessoryProps {
 export interface AppServices {
   /** Extra content for both sign-in steps. */
   SignInAccessory?: ComponentType<SignInAccessoryProps>;
+  PhotoCamera: PhotoCamera;
   apiUrl: string;
   billing: Billing;
   tatoebaUrl: string;
   clipboard: Clipboard;
   /** Null on iOS. */
   dictation: Dictation | null;
+  deviceFiles: DeviceFiles;
   haptics: Haptics;
   keepAwake: KeepAwake;
   keyValueStorage: KeyValueStorage;

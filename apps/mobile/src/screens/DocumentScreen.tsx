@@ -41,7 +41,14 @@ export function DocumentScreen({ navigation, route }: ScreenProps<'Document'>) {
     return <DocumentResultView job={job} onBack={onBack} onRestart={upload.reset} />;
   }
   if (job?.status === 'estimated') {
-    return <EstimateView job={job} onBack={onBack} onRemove={upload.reset} onStarted={() => setLatestJobId(job.id)} />;
+    return (
+      <EstimateView
+        job={job}
+        onBack={onBack}
+        onRemove={upload.reset}
+        onStarted={() => setLatestJobId(job.id)}
+      />
+    );
   }
   if (upload.jobId !== null) {
     return (
@@ -49,7 +56,11 @@ export function DocumentScreen({ navigation, route }: ScreenProps<'Document'>) {
         <QueryState query={jobQuery}>
           {runningJob => (
             <>
-              <FileCard name={runningJob.fileName} sizeBytes={runningJob.sizeBytes} pageCount={runningJob.pageCount} />
+              <FileCard
+                name={runningJob.fileName}
+                sizeBytes={runningJob.sizeBytes}
+                pageCount={runningJob.pageCount}
+              />
               <JobProgressPanel job={runningJob} />
               <Text variant="meta" color="textTertiary" align="center">
                 {t('files.document.leaveNote')}
@@ -68,5 +79,12 @@ export function DocumentScreen({ navigation, route }: ScreenProps<'Document'>) {
       </Screen>
     );
   }
-  return <PickDocumentView latestJobId={latestJobId} onBack={onBack} onPick={upload.upload} onOpenJob={upload.openJob} />;
+  return (
+    <PickDocumentView
+      latestJobId={latestJobId}
+      onBack={onBack}
+      onPick={upload.upload}
+      onOpenJob={upload.openJob}
+    />
+  );
 }

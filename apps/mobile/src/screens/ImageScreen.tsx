@@ -41,7 +41,12 @@ export function ImageScreen({ navigation, route }: ScreenProps<'Image'>) {
     return (
       <Screen title={title} onBack={onBack} scroll={false} footer={footer}>
         <MediaFrame>
-          <Image aria-label={t('files.picture.original')} source={{ uri: upload.file.uri }} resizeMode="contain" style={styles.photo} />
+          <Image
+            aria-label={t('files.picture.original')}
+            source={{ uri: upload.file.uri }}
+            resizeMode="contain"
+            style={styles.photo}
+          />
         </MediaFrame>
       </Screen>
     );
@@ -49,7 +54,9 @@ export function ImageScreen({ navigation, route }: ScreenProps<'Image'>) {
   if (upload.jobId !== null) {
     return (
       <Screen title={title} onBack={onBack}>
-        <QueryState query={jobQuery}>{runningJob => <JobProgressPanel job={runningJob} />}</QueryState>
+        <QueryState query={jobQuery}>
+          {runningJob => <JobProgressPanel job={runningJob} />}
+        </QueryState>
       </Screen>
     );
   }

@@ -2,6 +2,7 @@ import { FakeBilling } from '../../dev/FakeBilling';
 import type { KeyValueStorage } from '../../src/native/keyValueStorage';
 import type { AppServices } from '../../src/native/services';
 import { createFakeMicrophone, createFakeSpeechOutput } from './audio';
+import { createFakeDeviceFiles, FakePhotoCamera } from './files';
 
 export function createMemoryStorage(): KeyValueStorage {
   const items = new Map<string, string>();
@@ -41,11 +42,13 @@ function createFakeClipboard() {
 
 export function createTestServices(overrides: Partial<AppServices> = {}): AppServices {
   return {
+    PhotoCamera: FakePhotoCamera,
     apiUrl: 'http://127.0.0.1',
     tatoebaUrl: 'http://127.0.0.1:0',
     billing: new FakeBilling(),
     clipboard: createFakeClipboard(),
     dictation: null,
+    deviceFiles: createFakeDeviceFiles(),
     haptics: { trigger: jest.fn() },
     keepAwake: { setEnabled: jest.fn() },
     keyValueStorage: createMemoryStorage(),

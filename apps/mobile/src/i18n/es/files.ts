@@ -47,7 +47,8 @@ export const files: typeof english = {
   document: {
     title: 'Documento',
     emptyTitle: 'El mismo documento, en otro idioma',
-    emptyMessage: 'El diseño, las tablas y las imágenes se conservan, también en escaneos. Hasta 20 MB.',
+    emptyMessage:
+      'El diseño, las tablas y las imágenes se conservan, también en escaneos. Hasta 20 MB.',
     choose: 'Elegir un archivo',
     another: 'Elegir otro archivo',
     remove: 'Quitar el archivo',
@@ -65,7 +66,8 @@ export const files: typeof english = {
   },
   errors: {
     file_too_large: 'Este archivo supera los 20 MB. Elige uno más pequeño o divídelo.',
-    unsupported_file: 'Tolka lee PDF, DOCX, TXT, PNG y JPG. Guarda el archivo en uno de esos formatos.',
+    unsupported_file:
+      'Tolka lee PDF, DOCX, TXT, PNG y JPG. Guarda el archivo en uno de esos formatos.',
     storage_full: 'Tu espacio está lleno. Elimina archivos del Historial o añade más espacio.',
     out_of_storage: 'No cabe el resultado. Elimina archivos del Historial o añade más espacio.',
     out_of_tokens: 'Hay más texto del que cubren tus tokens.',

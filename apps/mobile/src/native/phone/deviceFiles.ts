@@ -1,5 +1,16 @@
-import { CachesDirectoryPath, ExternalDirectoryPath, TemporaryDirectoryPath, unlink } from '@dr.pogodin/react-native-fs';
-import { errorCodes, isErrorWithCode, pick, saveDocuments, types } from '@react-native-documents/picker';
+import {
+  CachesDirectoryPath,
+  ExternalDirectoryPath,
+  TemporaryDirectoryPath,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
+import {
+  errorCodes,
+  isErrorWithCode,
+  pick,
+  saveDocuments,
+  types,
+} from '@react-native-documents/picker';
 import { Image } from 'react-native';
 import ImagePicker from 'react-native-image-crop-picker';
 
@@ -11,7 +22,11 @@ const MAX_PHOTO_SIDE = 2400;
 const JPEG_QUALITY = 0.9;
 const CANCELLATION_CODES: string[] = [errorCodes.OPERATION_CANCELED, 'E_PICKER_CANCELLED'];
 
-export function createLocalFile(location: string, name: string, sizeBytes: number | null): LocalFile {
+export function createLocalFile(
+  location: string,
+  name: string,
+  sizeBytes: number | null
+): LocalFile {
   const uri = location.startsWith('/') ? `file://${location}` : location;
   // React Native's FormData streams the file at `uri`. The server ignores the declared type.
   const formPart = { uri, name, type: 'application/octet-stream' } as unknown as Blob;

@@ -4,6 +4,7 @@ import { serverBilling } from '../../api/serverBilling';
 import type { AppServices } from '../services';
 import { phoneClipboard } from './clipboard';
 import { phoneDictation } from './dictation';
+import { phoneDeviceFiles } from './deviceFiles';
 import { phoneHaptics } from './haptics';
 import { phoneKeepAwake } from './keepAwake';
 import { phoneKeyValueStorage } from './keyValueStorage';
@@ -12,6 +13,7 @@ import { phoneLocale } from './locale';
 import { phoneMicrophone } from './microphone';
 import { phoneNetwork } from './network';
 import { phonePermissions } from './permissions';
+import { PhonePhotoCamera } from './PhonePhotoCamera';
 import { phoneSecureStorage } from './secureStorage';
 import { deleteSharedFiles, phoneSharing } from './sharing';
 import { phoneSpeechOutput } from './speechOutput';
@@ -19,11 +21,13 @@ import { phoneSpeechOutput } from './speechOutput';
 export function createPhoneServices(apiUrl: string): AppServices {
   deleteSharedFiles();
   return {
+    PhotoCamera: PhonePhotoCamera,
     apiUrl,
     billing: serverBilling,
     tatoebaUrl: 'https://tatoeba.org',
     clipboard: phoneClipboard,
     dictation: phoneDictation,
+    deviceFiles: phoneDeviceFiles,
     haptics: phoneHaptics,
     keepAwake: phoneKeepAwake,
     keyValueStorage: phoneKeyValueStorage,

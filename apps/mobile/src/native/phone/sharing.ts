@@ -2,7 +2,7 @@ import { CachesDirectoryPath, exists, mkdir, unlink, writeFile } from '@dr.pogod
 import { base64 } from '@scure/base';
 import Share from 'react-native-share';
 
-import type { Sharing } from '../sharing';
+import type { SharedFile, Sharing } from '../sharing';
 
 const SHARE_DIRECTORY = `${CachesDirectoryPath}/share`;
 
@@ -16,15 +16,21 @@ export async function deleteSharedFiles(): Promise<void> {
   }
 }
 
+/** Returns the path of a temporary copy that other apps can be given. */
+export async function writeSharedFile({ name, bytes }: SharedFile): Promise<string> {
+  await deleteSharedFiles();
+  await mkdir(SHARE_DIRECTORY);
+  const path = `${SHARE_DIRECTORY}/${name.replace(/[/\\#?%]/g, '_')}`;
+  await writeFile(path, base64.encode(bytes), 'base64');
+  return path;
+}
+
 export const phoneSharing: Sharing = {
   async shareText(text) {
     await Share.open({ message: text, failOnCancel: false });
   },
-  async shareFile({ name, mimeType, bytes }) {
-    await deleteSharedFiles();
-    await mkdir(SHARE_DIRECTORY);
-    const path = `${SHARE_DIRECTORY}/${name.replace(/[/\\#?%]/g, '_')}`;
-    await writeFile(path, base64.encode(bytes), 'base64');
-    await Share.open({ url: `file://${path}`, type: mimeType, failOnCancel: false });
+  async shareFile(file) {
+    const path = await writeSharedFile(file);
+    await Share.open({ url: `file://${path}`, type: file.mimeType, failOnCancel: false });
   },
 };
