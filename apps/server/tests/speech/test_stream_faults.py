@@ -65,6 +65,17 @@ async def test_resume_on_another_server_loses_and_doubles_no_segment(
     assert await get_transcript(account, ended["sessionId"]) == [CHEST_PAIN, STATION, DINNER]
 
 
+async def test_stream_survives_the_shutdown_of_its_server(account, socket, connect_socket, settings):
+    async with serve_app(create_app(settings, create_dev_providers(settings))) as url:
+        stream = await start_stream(await connect_socket(account, url))
+        await stream.send_audio(speak_sentences(CHEST_PAIN, STATION, DINNER))
+
+    await stream.resume(socket)
+    await stream.stop()
+
+    assert await get_transcript(account, stream.session_id) == [CHEST_PAIN, STATION, DINNER]
+
+
 async def test_previous_server_cannot_write_after_a_resume(
     account, socket, interrupted_stream, connect_socket, second_server_url
 ):
@@ -148,6 +159,14 @@ async def test_worker_leaves_a_running_stream_alone(interrupted_stream, context)
     await end_expired_streams(context)
 
     assert (await interrupted_stream.stop())["reason"] == "stopped"
+
+
+async def test_deleting_the_session_ends_its_stream(account, socket, interrupted_stream):
+    await account.client.delete(f"/sessions/{interrupted_stream.session_id}")
+
+    ended = await interrupted_stream.stop()
+
+    assert (ended["sessionId"], await account.get_balance()) == (None, 35_000 - 1)
 
 
 async def test_voiceprints_are_erased_when_the_stream_ends(interrupted_stream, context):

@@ -32,7 +32,7 @@ def _normalize_words(words: list[str]) -> list[str]:
     return ["".join(filter(str.isalnum, word)).casefold() for word in words]
 
 
-def _count_agreed_words(*hypotheses: list[str]) -> int:
+def count_agreed_words(*hypotheses: list[str]) -> int:
     """Return the length of the common prefix, ignoring case and punctuation."""
     columns = list(zip(*map(_normalize_words, hypotheses), strict=False))
     return next((i for i, column in enumerate(columns) if len(set(column)) > 1), len(columns))
@@ -50,7 +50,7 @@ class CaptionStabilizer:
 
     def update_caption(self, hypothesis: str) -> CaptionText:
         tail = self._remove_stable_prefix(_split_words(hypothesis))
-        agreed_count = _count_agreed_words(tail[:-1], self._provisional_words)
+        agreed_count = count_agreed_words(tail[:-1], self._provisional_words)
         self._stable_words += tail[:agreed_count]
         self._provisional_words = tail[agreed_count:]
 
@@ -86,7 +86,7 @@ class TranslationStabilizer:
 
         stable_count = len(self._stable_words)
         covers_window = self._hypotheses[0][0] <= window_start_ms
-        if covers_window and _count_agreed_words(self._stable_words, words) == stable_count:
-            agreed_count = _count_agreed_words(words[:-1], *(old for _, old in self._hypotheses))
+        if covers_window and count_agreed_words(self._stable_words, words) == stable_count:
+            agreed_count = count_agreed_words(words[:-1], *(old for _, old in self._hypotheses))
             self._stable_words += words[stable_count:agreed_count]
         return CaptionText("".join(self._stable_words).rstrip())

@@ -1,5 +1,6 @@
 """Starts and resumes the streams of Voice, Live captions and Transcribe."""
 
+import asyncio
 from collections.abc import Iterator
 from contextlib import contextmanager
 from uuid import UUID
@@ -90,6 +91,14 @@ async def resume_stream(connection: Connection, request: StreamResume) -> Stream
         _detach_local_stream(connection, stream.id)
         _register_stream(LiveStream(connection, pipeline, writer, slot))
     return resumed
+
+
+async def detach_streams(context: AppContext) -> None:
+    """Call before the engines close, so that clients resume on another process."""
+    live_streams = [live for live in _live_streams if live.connection.context is context]
+    for live_stream in live_streams:
+        live_stream.detach()
+    await asyncio.gather(*(live.task for live in live_streams), return_exceptions=True)
 
 
 @contextmanager
