@@ -34,6 +34,7 @@ from tolka.sessions.phrasebook_router import router as phrasebook_router
 from tolka.sessions.router import router as sessions_router
 from tolka.speech.events import events as speech_events
 from tolka.speech.router import router as speech_router
+from tolka.speech.streams import detach_streams
 from tolka.storage.router import router as storage_router
 from tolka.translation.router import router as translation_router
 
@@ -65,6 +66,7 @@ async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
     yield
     await context.sockets.server.shutdown()
+    await detach_streams(context)
     await context.close()
 
 

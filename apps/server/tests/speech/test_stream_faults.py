@@ -65,7 +65,9 @@ async def test_resume_on_another_server_loses_and_doubles_no_segment(
     assert await get_transcript(account, ended["sessionId"]) == [CHEST_PAIN, STATION, DINNER]
 
 
-async def test_stream_survives_the_shutdown_of_its_server(account, socket, connect_socket, settings):
+async def test_stream_survives_the_shutdown_of_its_server(
+    account, socket, connect_socket, settings
+):
     async with serve_app(create_app(settings, create_dev_providers(settings))) as url:
         stream = await start_stream(await connect_socket(account, url))
         await stream.send_audio(speak_sentences(CHEST_PAIN, STATION, DINNER))
