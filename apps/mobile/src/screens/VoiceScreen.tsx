@@ -17,6 +17,7 @@ import { useLanguagePair } from '../translation/useLanguagePair';
 import { useLanguages } from '../translation/useLanguages';
 import { ConversationIntroduction } from '../voice/ConversationIntroduction';
 import { FaceToFaceHalf } from '../voice/FaceToFaceHalf';
+import { stopPlayback } from '../voice/playbackQueue';
 import { SideButton } from '../voice/SideButton';
 import { StreamBanner } from '../voice/StreamBanner';
 import { TurnList } from '../voice/TurnList';
@@ -49,6 +50,11 @@ export function VoiceScreen({ navigation }: ScreenProps<'Voice'>) {
     <SideButton tone="secondary" sourceLang={secondLang} targetLang={firstLang} {...buttonProps} />
   );
 
+  function toggleReadsAloud() {
+    stopPlayback();
+    setReadsAloud(!readsAloud);
+  }
+
   function renderPlaceholder() {
     if (stream.isPermissionDenied) {
       return <PermissionNotice permission="microphone" onOpenSettings={permissions.openSettings} />;
@@ -69,7 +75,7 @@ export function VoiceScreen({ navigation }: ScreenProps<'Voice'>) {
           <IconButton
             icon={readsAloud ? Volume2 : VolumeOff}
             label={t(readsAloud ? 'voice.conversation.mute' : 'voice.conversation.unmute')}
-            onPress={() => setReadsAloud(!readsAloud)}
+            onPress={toggleReadsAloud}
           />
           <IconButton
             icon={FlipVertical2}

@@ -1,5 +1,5 @@
 import { ApiError } from '../api/errors';
-import type { StreamEnded, StreamStart, StreamUsage } from '../protocol/types.gen';
+import type { StreamEnded, StreamPartial, StreamStart, StreamUsage } from '../protocol/types.gen';
 import {
   zStreamAudioAck,
   zStreamEnded,
@@ -28,6 +28,8 @@ export interface StreamResult {
   /** Null when the server saved nothing. */
   sessionId: string | null;
   segments: FinalSegment[];
+  /** The caption that was still provisional when a failure ended the stream. */
+  openPartial: StreamPartial | null;
   /** Null when the stream ended because `stop` was called. */
   error: unknown;
 }
@@ -51,6 +53,7 @@ export class SpeechStream {
   private streamId: string | null = null;
   private sessionId: string | null = null;
   private nextIndex = 0;
+  private latestPartial: StreamPartial | null = null;
   private attachment: Attachment | null = null;
   private isResuming = false;
   private isInputClosed = false;
@@ -105,7 +108,7 @@ export class SpeechStream {
       realtime.subscribe(
         'stream:partial',
         zStreamPartial,
-        ifOwn(partial => this.onEvent({ type: 'partial', partial }))
+        ifOwn(partial => this.addPartial(partial))
       ),
       realtime.subscribe(
         'stream:final',
@@ -126,6 +129,11 @@ export class SpeechStream {
         isConnected ? void this.resume() : this.detach(this.attachment)
       ),
     ];
+  }
+
+  private addPartial(partial: StreamPartial): void {
+    this.latestPartial = partial;
+    this.onEvent({ type: 'partial', partial });
   }
 
   private addSegment(segment: FinalSegment): void {
@@ -230,7 +238,9 @@ export class SpeechStream {
     clearTimeout(this.reconnectTimer);
     clearTimeout(this.resumeTimer);
     this.unsubscribers.forEach(unsubscribe => unsubscribe());
-    this.resolveResult({ sessionId, segments: this.segments, error });
+    const { segments, latestPartial } = this;
+    const isPartialOpen = error && latestPartial?.text && latestPartial.index >= this.nextIndex;
+    this.resolveResult({ sessionId, segments, openPartial: isPartialOpen ? latestPartial : null, error });
   }
 }
 

@@ -3,11 +3,12 @@ import { useId, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
+import { getErrorCode } from '../api/errors';
 import { refreshMe } from '../api/useMe';
 import { useToast } from '../design';
 import { refreshSessions } from '../history/refreshSessions';
 import { createSpeechTurnMutation } from '../protocol/@tanstack/react-query.gen';
-import { createFinalCaption, joinCaptions, type Caption, type FinalSegment } from './captions';
+import { joinCaptions, type Caption, type CaptionText, type FinalSegment } from './captions';
 import { useSpeechPlayback } from './useSpeechPlayback';
 import { useSpeechStream } from './useSpeechStream';
 
@@ -19,6 +20,12 @@ export interface Direction {
 export interface Turn extends Direction, Pick<Caption, 'source' | 'translation'> {
   id: string;
   status: 'listening' | 'translating' | 'done';
+}
+
+type TurnPart = Pick<FinalSegment, 'sourceText' | 'translatedText'>;
+
+function joinFinalTexts(texts: string[]): CaptionText {
+  return { stable: texts.filter(Boolean).join(' '), provisional: '' };
 }
 
 /** Both directions of one language pair share a session. */
@@ -40,16 +47,30 @@ export function useConversation({ readsAloud }: { readsAloud: boolean }) {
   const [open, setOpen] = useState<(Direction & { typedText?: string }) | null>(null);
   const nextTurnId = `${conversationId}:${finishedTurns.length}`;
 
-  function finishTurn(direction: Direction, segments: FinalSegment[]) {
-    const { source, translation } = joinCaptions(segments.map(createFinalCaption));
-    const turn: Turn = { id: nextTurnId, status: 'done', ...direction, source, translation };
+  function addTurn(direction: Direction, parts: TurnPart[]): Turn {
+    const turn: Turn = {
+      id: nextTurnId,
+      status: 'done',
+      ...direction,
+      source: joinFinalTexts(parts.map(({ sourceText }) => sourceText)),
+      translation: joinFinalTexts(parts.map(({ translatedText }) => translatedText)),
+    };
     setFinishedTurns(turns => [...turns, turn]);
+    return turn;
+  }
+
+  function announceTurn({ id, translation, targetLang }: Turn) {
     if (!translation.stable) return;
     if (readsAloud) {
-      playback.play({ id: turn.id, text: translation.stable, lang: direction.targetLang });
+      playback.play({ id, text: translation.stable, lang: targetLang });
     } else {
       AccessibilityInfo.announceForAccessibility(translation.stable);
     }
+  }
+
+  /** A session that was deleted on another device cannot be continued; the next turn starts one. */
+  function forgetDeletedSession(pairKey: string, error: unknown) {
+    if (getErrorCode(error) === 'not_found') sessionIds.current.delete(pairKey);
   }
 
   async function speak(direction: Direction): Promise<void> {
@@ -60,9 +81,15 @@ export function useConversation({ readsAloud }: { readsAloud: boolean }) {
     setOpen(null);
     if (!result) return;
     sessionIds.current.set(pairKey, result.sessionId);
-    if (result.segments.length > 0) {
-      finishTurn(direction, result.segments);
-    } else if (!result.error) {
+    const { segments, openPartial, error } = result;
+    if (error) {
+      forgetDeletedSession(pairKey, error);
+      // The user keeps what was on screen, but an unfinished sentence is not read aloud.
+      const parts = openPartial ? [...segments, { ...openPartial, sourceText: openPartial.text }] : segments;
+      if (parts.length > 0) addTurn(direction, parts);
+    } else if (segments.length > 0) {
+      announceTurn(addTurn(direction, segments));
+    } else {
       showToast(t('voice.noSpeech'), 'error');
     }
   }
@@ -75,9 +102,12 @@ export function useConversation({ readsAloud }: { readsAloud: boolean }) {
     try {
       const { sessionId, segment } = await typedTurn.mutateAsync({ body });
       sessionIds.current.set(pairKey, sessionId);
-      finishTurn(direction, [segment]);
+      announceTurn(addTurn(direction, [segment]));
       void refreshMe(queryClient);
       void refreshSessions(queryClient);
+    } catch (error) {
+      forgetDeletedSession(pairKey, error);
+      throw error;
     } finally {
       setOpen(null);
     }
@@ -90,7 +120,7 @@ export function useConversation({ readsAloud }: { readsAloud: boolean }) {
     const texts =
       typedText === undefined
         ? joinCaptions(stream.captions)
-        : { ...joinCaptions([]), source: { stable: typedText, provisional: '' } };
+        : { source: joinFinalTexts([typedText]), translation: joinFinalTexts([]) };
     return {
       id: nextTurnId,
       status: isListening ? 'listening' : 'translating',

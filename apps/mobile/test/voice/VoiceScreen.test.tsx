@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../dev/fakeApi/server';
-import { createAudio, createSegment, SESSION_ID } from './fixtures';
+import { createAudio, createEnded, createPartial, createSegment, SESSION_ID } from './fixtures';
 import { endOpenStream, renderSpeechScreen } from './renderSpeechScreen';
 
 const SPANISH_VOICE = { id: 'es', language: 'es-ES', requiresNetwork: false, isEnhanced: false };
@@ -65,6 +65,18 @@ describe('a spoken turn', () => {
     await act(() => microphone.interrupt());
 
     expect(await screen.findByText('Buenos días.')).toBeOnTheScreen();
+  });
+
+  it('keeps its partial caption when the stream fails', async () => {
+    const { api, emitAudio } = await renderSpeechScreen('Voice');
+    await activateButton('Speak English');
+    await emitAudio(createAudio(900));
+    api.emit('stream:partial', createPartial({ translatedText: 'Buenos' }));
+
+    api.emit('stream:ended', createEnded({ reason: 'engine_failed' }));
+
+    await screen.findByText(/Recording stopped/);
+    expect(await screen.findByText('Buenos')).toBeOnTheScreen();
   });
 
   it('closes the microphone when the server refuses the stream', async () => {

@@ -1,0 +1,104 @@
+import { expect, test } from '../fixtures';
+import { getButton, interceptSocket, synthesizeSpeechFile, type SpokenLine } from '../speech';
+import { captureScreen } from './capture';
+
+const MEETING: SpokenLine[] = [
+  { voice: 'rms', text: 'Thank you for coming. We will start with the delivery dates.' },
+  { voice: 'slt', text: 'The first order leaves the factory on Monday morning.' },
+  { voice: 'rms', text: 'Good, and the second order should arrive before the end of the month.' },
+  { voice: 'slt', text: 'Yes, our customers are very happy with the new product.' },
+  { voice: 'rms', text: 'Then we can sign the contract tomorrow.' },
+];
+
+test('voice', async ({ openDevice }) => {
+  const microphoneFile = synthesizeSpeechFile([{ text: 'Where is the train station?' }]);
+  const { page } = await openDevice({ microphoneFile });
+  await getButton(page, 'Voice').click();
+  await expect(page.getByText('Talk it through')).toBeVisible();
+  await captureScreen(page, 'voice-empty');
+
+  await getButton(page, 'Speak English').click();
+  await expect(page.getByText(/train station/)).toBeVisible();
+  await getButton(page, 'Finish speaking English').click();
+  await getButton(page, 'Type in Spanish').click();
+  await page.getByLabel('What do you want to say?').fill('Está muy cerca, a la izquierda.');
+  await captureScreen(page, 'voice-typing');
+
+  await getButton(page, 'Translate').click();
+  await expect(getButton(page, 'Show full screen')).toHaveCount(2);
+  await getButton(page, 'Speak English').click();
+  await expect(page.getByText(/train station/)).toHaveCount(2);
+  await captureScreen(page, 'voice-listening');
+
+  await getButton(page, 'Finish speaking English').click();
+  await getButton(page, 'Face-to-face layout').click();
+  await captureScreen(page, 'voice-face-to-face');
+
+  await getButton(page, 'List layout').click();
+  await getButton(page, 'Show full screen').last().click();
+  await captureScreen(page, 'voice-full-screen');
+
+  await getButton(page, 'Close').click();
+  await page.context().setOffline(true);
+  await expect(getButton(page, 'Speak English')).toBeDisabled();
+  await captureScreen(page, 'voice-offline');
+});
+
+test('voice without the microphone permission', async ({ page, signIn }) => {
+  await page.addInitScript(() => {
+    navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('NotAllowedError'));
+  });
+  await signIn();
+  await getButton(page, 'Voice').click();
+  await getButton(page, 'Speak English').click();
+  await expect(getButton(page, 'Open settings')).toBeVisible();
+  await captureScreen(page, 'voice-permission');
+});
+
+test('live captions', async ({ openDevice }) => {
+  const { page } = await openDevice({ microphoneFile: synthesizeSpeechFile(MEETING) });
+  const link = await interceptSocket(page);
+  await getButton(page, 'Live captions').click();
+  await expect(page.getByText('Follow every word')).toBeVisible();
+  await captureScreen(page, 'captions-empty');
+
+  await getButton(page, 'Swap languages').click();
+  await expect(page.getByText('Tolka can’t listen to Spanish')).toBeVisible();
+  await captureScreen(page, 'captions-unavailable');
+
+  await getButton(page, 'Swap languages').click();
+  await getButton(page, 'Start captions').click();
+  await expect(page.getByText(/second order/)).toBeVisible();
+  await captureScreen(page, 'captions-live');
+
+  await link.disconnect();
+  await expect(page.getByText(/^Reconnecting/)).toBeVisible();
+  await captureScreen(page, 'captions-reconnecting');
+
+  link.restore();
+  await expect(page.getByText(/contract tomorrow/)).toBeVisible();
+  await page.getByTestId('captions').hover();
+  await page.mouse.wheel(0, -400);
+  await captureScreen(page, 'captions-scrolled-back');
+
+  await getButton(page, 'Stop').click();
+  await expect(getButton(page, 'Open session')).toBeVisible();
+  await captureScreen(page, 'captions-saved');
+});
+
+test('transcribe', async ({ openDevice }) => {
+  const { page } = await openDevice({
+    microphoneFile: synthesizeSpeechFile(MEETING),
+    tokenBalance: 3,
+  });
+  await getButton(page, 'Transcribe').click();
+  await expect(page.getByText('Turn speech into text')).toBeVisible();
+  await captureScreen(page, 'transcribe-empty');
+
+  await getButton(page, 'Start transcribing').click();
+  await expect(page.getByText(/first order/)).toBeVisible();
+  await captureScreen(page, 'transcribe-low-balance');
+
+  await expect(page.getByText(/your tokens ran out/)).toBeVisible();
+  await captureScreen(page, 'transcribe-no-tokens');
+});

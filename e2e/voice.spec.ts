@@ -1,0 +1,121 @@
+import type { Page } from '@playwright/test';
+
+import { expect, test, type TestAccount } from './fixtures';
+import { getButton, holdButton, interceptSocket, synthesizeSpeechFile } from './speech';
+
+async function getOnlySession({ api }: TestAccount) {
+  const { items } = await (await api.get('/sessions')).json();
+  expect(items).toHaveLength(1);
+  return (await api.get(`/sessions/${items[0].id}`)).json();
+}
+
+async function startCaptions(page: Page): Promise<void> {
+  await getButton(page, 'Live captions').click();
+  await getButton(page, 'Start captions').click();
+}
+
+test('English speech held on the talk button comes back as Spanish text and audio', async ({
+  openDevice,
+}) => {
+  const microphoneFile = synthesizeSpeechFile([{ text: 'Where is the train station?' }]);
+  const { page } = await openDevice({ microphoneFile });
+  await getButton(page, 'Voice').click();
+  const synthesis = page.waitForResponse('**/speech/synthesis', { timeout: 90_000 });
+
+  await holdButton(page, 'Speak English');
+  await expect(page.getByText(/train station/)).toBeVisible();
+  await page.mouse.up();
+
+  await expect(page.getByText(/estación de tren/)).toBeVisible();
+  const response = await synthesis;
+  expect(response.request().postDataJSON()).toEqual({
+    text: expect.stringContaining('estación de tren'),
+    lang: 'es',
+  });
+  expect((await response.body()).toString('ascii', 0, 4)).toBe('RIFF');
+  await expect(getButton(page, 'Play again')).toBeVisible();
+  await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
+test('a tap records until the next tap', async ({ openDevice }) => {
+  const microphoneFile = synthesizeSpeechFile([{ text: 'The house is very small.' }]);
+  const { page } = await openDevice({ microphoneFile });
+  await getButton(page, 'Voice').click();
+
+  await getButton(page, 'Speak English').click();
+  await expect(page.getByText(/very small/)).toBeVisible();
+  await getButton(page, 'Finish speaking English').click();
+
+  await expect(page.getByText(/casa es muy pequeña/)).toBeVisible();
+});
+
+test('captions resume after a disconnect with no lost or doubled segment', async ({
+  openDevice,
+}) => {
+  const microphoneFile = synthesizeSpeechFile([
+    { text: 'The house is very small.' },
+    { text: 'My brother works in the city.' },
+    { text: 'We want to eat dinner together.' },
+  ]);
+  const { page, account } = await openDevice({ microphoneFile });
+  const link = await interceptSocket(page);
+  await startCaptions(page);
+  await expect(page.getByText(/very small/)).toBeVisible();
+
+  await link.disconnect();
+  await expect(page.getByText(/^Reconnecting/)).toBeVisible();
+  // By the tenth second of the recording, the file has played its second sentence.
+  await expect(page.getByText(/^00:[1-5]\d$/)).toBeVisible();
+  link.restore();
+  await expect(page.getByText(/dinner together/)).toBeVisible();
+  await getButton(page, 'Stop').click();
+
+  await expect(page.getByText(/^Saved to History/)).toBeVisible();
+  expect((await getOnlySession(account)).segments).toMatchObject([
+    { sourceText: expect.stringMatching(/house is very small/) },
+    { sourceText: expect.stringMatching(/brother works in the city/) },
+    { sourceText: expect.stringMatching(/eat dinner together/) },
+  ]);
+  await expect(page.getByTestId('captions').getByText(/brother works/)).toHaveCount(1);
+});
+
+test('Transcribe saves the speech without a translation', async ({ openDevice }) => {
+  const microphoneFile = synthesizeSpeechFile([{ text: 'The house is very small.' }]);
+  const { page, account } = await openDevice({ microphoneFile });
+  await getButton(page, 'Transcribe').click();
+  await getButton(page, 'Start transcribing').click();
+  await expect(page.getByText(/very small/)).toBeVisible();
+
+  await getButton(page, 'Stop').click();
+
+  await expect(page.getByText(/^Saved to History/)).toBeVisible();
+  expect(await getOnlySession(account)).toMatchObject({
+    mode: 'transcription',
+    segments: [{ sourceText: expect.stringMatching(/house is very small/), translatedText: '' }],
+  });
+});
+
+test('acceptance check 7: a two-speaker Pro session shows speakers, sentiment and key phrases', async ({
+  openDevice,
+}) => {
+  const microphoneFile = synthesizeSpeechFile([
+    { voice: 'rms', text: 'Thank you for coming, I am very happy with the new delivery schedule.' },
+    { voice: 'slt', text: 'That is wonderful news, and our customers love the new product.' },
+    { voice: 'rms', text: 'Great, then we can sign the contract tomorrow morning.' },
+  ]);
+  const { page } = await openDevice({ plan: 'pro', microphoneFile });
+  await startCaptions(page);
+  await expect(page.getByText(/tomorrow morning/)).toBeVisible({ timeout: 60_000 });
+  await getButton(page, 'Stop').click();
+
+  await getButton(page, 'Open session').click();
+
+  const getVisibleText = (text: RegExp) => page.getByText(text).filter({ visible: true });
+  await expect(getVisibleText(/^Positive$/)).toBeVisible();
+  await expect(getVisibleText(/^(new )?delivery schedule$/i)).toBeVisible();
+  await expect(getVisibleText(/^Speaker \d · /)).toHaveText([
+    /^Speaker 1/,
+    /^Speaker 2/,
+    /^Speaker 1/,
+  ]);
+});
