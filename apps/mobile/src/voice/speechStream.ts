@@ -240,7 +240,12 @@ export class SpeechStream {
     this.unsubscribers.forEach(unsubscribe => unsubscribe());
     const { segments, latestPartial } = this;
     const isPartialOpen = error && latestPartial?.text && latestPartial.index >= this.nextIndex;
-    this.resolveResult({ sessionId, segments, openPartial: isPartialOpen ? latestPartial : null, error });
+    this.resolveResult({
+      sessionId,
+      segments,
+      openPartial: isPartialOpen ? latestPartial : null,
+      error,
+    });
   }
 }
 

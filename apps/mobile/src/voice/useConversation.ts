@@ -85,7 +85,9 @@ export function useConversation({ readsAloud }: { readsAloud: boolean }) {
     if (error) {
       forgetDeletedSession(pairKey, error);
       // The user keeps what was on screen, but an unfinished sentence is not read aloud.
-      const parts = openPartial ? [...segments, { ...openPartial, sourceText: openPartial.text }] : segments;
+      const parts = openPartial
+        ? [...segments, { ...openPartial, sourceText: openPartial.text }]
+        : segments;
       if (parts.length > 0) addTurn(direction, parts);
     } else if (segments.length > 0) {
       announceTurn(addTurn(direction, segments));
