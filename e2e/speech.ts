@@ -38,6 +38,11 @@ export function getButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true });
 }
 
+/** Ignores the screens that stay mounted beneath the open one. */
+export function getVisibleText(page: Page, text: string | RegExp) {
+  return page.getByText(text).filter({ visible: true });
+}
+
 /** Presses the button and leaves the pointer down. */
 export async function holdButton(page: Page, name: string): Promise<void> {
   await page.getByRole('button', { name, disabled: false }).hover();

@@ -1,7 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test, type TestAccount } from './fixtures';
-import { getButton, holdButton, interceptSocket, synthesizeSpeechFile } from './speech';
+import {
+  getButton,
+  getVisibleText,
+  holdButton,
+  interceptSocket,
+  synthesizeSpeechFile,
+} from './speech';
 
 async function getOnlySession({ api }: TestAccount) {
   const { items } = await (await api.get('/sessions')).json();
@@ -17,19 +23,19 @@ async function startCaptions(page: Page): Promise<void> {
 test('English speech held on the talk button comes back as Spanish text and audio', async ({
   openDevice,
 }) => {
-  const microphoneFile = synthesizeSpeechFile([{ text: 'Where is the train station?' }]);
+  const microphoneFile = synthesizeSpeechFile([{ text: 'I would like a glass of water.' }]);
   const { page } = await openDevice({ microphoneFile });
   await getButton(page, 'Voice').click();
   const synthesis = page.waitForResponse('**/speech/synthesis', { timeout: 90_000 });
 
   await holdButton(page, 'Speak English');
-  await expect(page.getByText(/train station/)).toBeVisible();
+  await expect(getVisibleText(page, /glass of water/)).toBeVisible();
   await page.mouse.up();
 
-  await expect(page.getByText(/estación de tren/)).toBeVisible();
+  await expect(getVisibleText(page, /vaso de agua/)).toBeVisible();
   const response = await synthesis;
   expect(response.request().postDataJSON()).toEqual({
-    text: expect.stringContaining('estación de tren'),
+    text: expect.stringContaining('vaso de agua'),
     lang: 'es',
   });
   expect((await response.body()).toString('ascii', 0, 4)).toBe('RIFF');
@@ -43,10 +49,10 @@ test('a tap records until the next tap', async ({ openDevice }) => {
   await getButton(page, 'Voice').click();
 
   await getButton(page, 'Speak English').click();
-  await expect(page.getByText(/very small/)).toBeVisible();
+  await expect(getVisibleText(page, /very small/)).toBeVisible();
   await getButton(page, 'Finish speaking English').click();
 
-  await expect(page.getByText(/casa es muy pequeña/)).toBeVisible();
+  await expect(getVisibleText(page, /casa es muy pequeña/)).toBeVisible();
 });
 
 test('captions resume after a disconnect with no lost or doubled segment', async ({
@@ -60,17 +66,17 @@ test('captions resume after a disconnect with no lost or doubled segment', async
   const { page, account } = await openDevice({ microphoneFile });
   const link = await interceptSocket(page);
   await startCaptions(page);
-  await expect(page.getByText(/very small/)).toBeVisible();
+  await expect(getVisibleText(page, /very small/)).toBeVisible();
 
   await link.disconnect();
-  await expect(page.getByText(/^Reconnecting/)).toBeVisible();
+  await expect(getVisibleText(page, /^Reconnecting/)).toBeVisible();
   // By the tenth second of the recording, the file has played its second sentence.
-  await expect(page.getByText(/^00:[1-5]\d$/)).toBeVisible();
+  await expect(getVisibleText(page, /^00:[1-5]\d$/)).toBeVisible();
   link.restore();
-  await expect(page.getByText(/dinner together/)).toBeVisible();
+  await expect(getVisibleText(page, /dinner together/)).toBeVisible();
   await getButton(page, 'Stop').click();
 
-  await expect(page.getByText(/^Saved to History/)).toBeVisible();
+  await expect(getVisibleText(page, /^Saved to History/)).toBeVisible();
   expect((await getOnlySession(account)).segments).toMatchObject([
     { sourceText: expect.stringMatching(/house is very small/) },
     { sourceText: expect.stringMatching(/brother works in the city/) },
@@ -84,11 +90,11 @@ test('Transcribe saves the speech without a translation', async ({ openDevice })
   const { page, account } = await openDevice({ microphoneFile });
   await getButton(page, 'Transcribe').click();
   await getButton(page, 'Start transcribing').click();
-  await expect(page.getByText(/very small/)).toBeVisible();
+  await expect(getVisibleText(page, /very small/)).toBeVisible();
 
   await getButton(page, 'Stop').click();
 
-  await expect(page.getByText(/^Saved to History/)).toBeVisible();
+  await expect(getVisibleText(page, /^Saved to History/)).toBeVisible();
   expect(await getOnlySession(account)).toMatchObject({
     mode: 'transcription',
     segments: [{ sourceText: expect.stringMatching(/house is very small/), translatedText: '' }],
@@ -101,19 +107,18 @@ test('acceptance check 7: a two-speaker Pro session shows speakers, sentiment an
   const microphoneFile = synthesizeSpeechFile([
     { voice: 'rms', text: 'Thank you for coming, I am very happy with the new delivery schedule.' },
     { voice: 'slt', text: 'That is wonderful news, and our customers love the new product.' },
-    { voice: 'rms', text: 'Great, then we can sign the contract tomorrow morning.' },
+    { voice: 'rms', text: 'Great, we will sign the contract on Monday morning.' },
   ]);
   const { page } = await openDevice({ plan: 'pro', microphoneFile });
   await startCaptions(page);
-  await expect(page.getByText(/tomorrow morning/)).toBeVisible({ timeout: 60_000 });
+  await expect(getVisibleText(page, /Monday morning/)).toBeVisible({ timeout: 60_000 });
   await getButton(page, 'Stop').click();
 
   await getButton(page, 'Open session').click();
 
-  const getVisibleText = (text: RegExp) => page.getByText(text).filter({ visible: true });
-  await expect(getVisibleText(/^Positive$/)).toBeVisible();
-  await expect(getVisibleText(/^(new )?delivery schedule$/i)).toBeVisible();
-  await expect(getVisibleText(/^Speaker \d · /)).toHaveText([
+  await expect(getVisibleText(page, /^Positive$/)).toBeVisible();
+  await expect(getVisibleText(page, /^(new )?delivery schedule$/i)).toBeVisible();
+  await expect(getVisibleText(page, /^Speaker \d · \d+:\d\d$/)).toHaveText([
     /^Speaker 1/,
     /^Speaker 2/,
     /^Speaker 1/,

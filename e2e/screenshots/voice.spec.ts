@@ -1,5 +1,11 @@
 import { expect, test } from '../fixtures';
-import { getButton, interceptSocket, synthesizeSpeechFile, type SpokenLine } from '../speech';
+import {
+  getButton,
+  getVisibleText,
+  interceptSocket,
+  synthesizeSpeechFile,
+  type SpokenLine,
+} from '../speech';
 import { captureScreen } from './capture';
 
 const MEETING: SpokenLine[] = [
@@ -11,23 +17,23 @@ const MEETING: SpokenLine[] = [
 ];
 
 test('voice', async ({ openDevice }) => {
-  const microphoneFile = synthesizeSpeechFile([{ text: 'Where is the train station?' }]);
+  const microphoneFile = synthesizeSpeechFile([{ text: 'I would like a glass of water.' }]);
   const { page } = await openDevice({ microphoneFile });
   await getButton(page, 'Voice').click();
-  await expect(page.getByText('Talk it through')).toBeVisible();
+  await expect(getVisibleText(page, 'Talk it through')).toBeVisible();
   await captureScreen(page, 'voice-empty');
 
   await getButton(page, 'Speak English').click();
-  await expect(page.getByText(/train station/)).toBeVisible();
+  await expect(getVisibleText(page, /glass of water/)).toBeVisible();
   await getButton(page, 'Finish speaking English').click();
   await getButton(page, 'Type in Spanish').click();
-  await page.getByLabel('What do you want to say?').fill('Está muy cerca, a la izquierda.');
+  await page.getByLabel('What do you want to say?').fill('Aquí tiene un vaso de agua fría.');
   await captureScreen(page, 'voice-typing');
 
   await getButton(page, 'Translate').click();
   await expect(getButton(page, 'Show full screen')).toHaveCount(2);
   await getButton(page, 'Speak English').click();
-  await expect(page.getByText(/train station/)).toHaveCount(2);
+  await expect(getVisibleText(page, /glass of water/)).toHaveCount(2);
   await captureScreen(page, 'voice-listening');
 
   await getButton(page, 'Finish speaking English').click();
@@ -59,24 +65,24 @@ test('live captions', async ({ openDevice }) => {
   const { page } = await openDevice({ microphoneFile: synthesizeSpeechFile(MEETING) });
   const link = await interceptSocket(page);
   await getButton(page, 'Live captions').click();
-  await expect(page.getByText('Follow every word')).toBeVisible();
+  await expect(getVisibleText(page, 'Follow every word')).toBeVisible();
   await captureScreen(page, 'captions-empty');
 
   await getButton(page, 'Swap languages').click();
-  await expect(page.getByText('Tolka can’t listen to Spanish')).toBeVisible();
+  await expect(getVisibleText(page, 'Tolka can’t listen to Spanish')).toBeVisible();
   await captureScreen(page, 'captions-unavailable');
 
   await getButton(page, 'Swap languages').click();
   await getButton(page, 'Start captions').click();
-  await expect(page.getByText(/second order/)).toBeVisible();
+  await expect(getVisibleText(page, /second order/)).toBeVisible();
   await captureScreen(page, 'captions-live');
 
   await link.disconnect();
-  await expect(page.getByText(/^Reconnecting/)).toBeVisible();
+  await expect(getVisibleText(page, /^Reconnecting/)).toBeVisible();
   await captureScreen(page, 'captions-reconnecting');
 
   link.restore();
-  await expect(page.getByText(/contract tomorrow/)).toBeVisible();
+  await expect(getVisibleText(page, /sign the contract/)).toBeVisible();
   await page.getByTestId('captions').hover();
   await page.mouse.wheel(0, -400);
   await captureScreen(page, 'captions-scrolled-back');
@@ -92,13 +98,13 @@ test('transcribe', async ({ openDevice }) => {
     tokenBalance: 3,
   });
   await getButton(page, 'Transcribe').click();
-  await expect(page.getByText('Turn speech into text')).toBeVisible();
+  await expect(getVisibleText(page, 'Turn speech into text')).toBeVisible();
   await captureScreen(page, 'transcribe-empty');
 
   await getButton(page, 'Start transcribing').click();
-  await expect(page.getByText(/first order/)).toBeVisible();
+  await expect(getVisibleText(page, /first order/)).toBeVisible();
   await captureScreen(page, 'transcribe-low-balance');
 
-  await expect(page.getByText(/your tokens ran out/)).toBeVisible();
+  await expect(getVisibleText(page, /your tokens ran out/)).toBeVisible();
   await captureScreen(page, 'transcribe-no-tokens');
 });

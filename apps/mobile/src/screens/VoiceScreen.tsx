@@ -3,7 +3,7 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeOff from 'lucide-react-native/icons/volume-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { z } from 'zod';
 
 import { PermissionNotice } from '../components/PermissionNotice';
@@ -25,11 +25,17 @@ import { useConversation } from '../voice/useConversation';
 import { useLanguageSupport } from '../voice/useLanguageSupport';
 
 const booleanSchema = z.boolean();
-const ORB_SIZES = { list: 84, faceToFace: 60 };
+/** Below this window height, in points, smaller orbs leave room for the text. */
+const COMPACT_WINDOW_HEIGHT = 700;
+const ORB_SIZES = {
+  regular: { list: 88, faceToFace: 68 },
+  compact: { list: 60, faceToFace: 48 },
+};
 
 export function VoiceScreen({ navigation }: ScreenProps<'Voice'>) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { height: windowHeight } = useWindowDimensions();
   const { permissions } = useServices();
   const { query: languagesQuery } = useLanguages();
   const { spokenLang: firstLang, targetLang: secondLang } = useLanguagePair();
@@ -42,7 +48,8 @@ export function VoiceScreen({ navigation }: ScreenProps<'Voice'>) {
   const isReady =
     languagesQuery.data !== undefined && !translationNotice && !stream.isPermissionDenied;
   const isFaceToFace = prefersFaceToFace && isReady;
-  const buttonProps = { conversation, orbSize: ORB_SIZES[isFaceToFace ? 'faceToFace' : 'list'] };
+  const orbSizes = ORB_SIZES[windowHeight < COMPACT_WINDOW_HEIGHT ? 'compact' : 'regular'];
+  const buttonProps = { conversation, orbSize: orbSizes[isFaceToFace ? 'faceToFace' : 'list'] };
   const firstButton = (
     <SideButton tone="primary" sourceLang={firstLang} targetLang={secondLang} {...buttonProps} />
   );

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SegmentRow } from '../components/SegmentRow';
-import { Button, createStyles, spacing } from '../design';
+import { ValuesWarning } from '../components/ValuesWarning';
+import { IconButton, createStyles, spacing } from '../design';
 import { getSpeakerName } from '../history/speakers';
 import type { Caption } from './captions';
 import { useFollowNewest } from './useFollowNewest';
@@ -17,27 +18,30 @@ interface Languages {
 }
 
 const CaptionRow = memo(function CaptionRow({
-  caption: { source, translation, speakerLabel, isFinal },
+  caption: { source, translation, speakerLabel, valuesPreserved, isFinal },
   sourceLang,
   targetLang,
 }: Languages & { caption: Caption }) {
   const { t } = useTranslation();
   const hasTranslationFailed = isFinal && translation.stable === '';
   return (
-    <SegmentRow
-      speaker={speakerLabel ? getSpeakerName(t, speakerLabel) : undefined}
-      speakerIndex={Number(speakerLabel ?? 1) - 1}
-      sourceText={source.stable}
-      provisionalSourceText={source.provisional.trimStart()}
-      sourceLang={sourceLang}
-      {...(targetLang && {
-        targetLang,
-        translatedText: translation.stable,
-        provisionalTranslatedText: hasTranslationFailed
-          ? t('voice.notTranslated')
-          : translation.provisional.trimStart(),
-      })}
-    />
+    <>
+      <SegmentRow
+        speaker={speakerLabel ? getSpeakerName(t, speakerLabel) : undefined}
+        speakerIndex={Number(speakerLabel ?? 1) - 1}
+        sourceText={source.stable}
+        provisionalSourceText={source.provisional.trimStart()}
+        sourceLang={sourceLang}
+        {...(targetLang && {
+          targetLang,
+          translatedText: translation.stable,
+          provisionalTranslatedText: hasTranslationFailed
+            ? t('voice.notTranslated')
+            : translation.provisional.trimStart(),
+        })}
+      />
+      {!valuesPreserved && <ValuesWarning />}
+    </>
   );
 });
 
@@ -75,9 +79,8 @@ export function CaptionList({
         {...scrollProps}
       />
       {!isFollowing && (
-        <Button
-          compact
-          variant="tonal"
+        <IconButton
+          variant="primary"
           icon={ArrowDown}
           label={t('voice.jumpToLatest')}
           onPress={follow}
@@ -91,5 +94,5 @@ export function CaptionList({
 const useStyles = createStyles(() => ({
   container: { flex: 1 },
   content: { paddingHorizontal: spacing.gutter },
-  jumpButton: { position: 'absolute', bottom: spacing.sm, alignSelf: 'center' },
+  jumpButton: { position: 'absolute', bottom: spacing.sm, end: spacing.gutter },
 }));

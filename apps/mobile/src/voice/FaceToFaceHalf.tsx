@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { ValuesWarning } from '../components/ValuesWarning';
 import { createStyles, radius, spacing } from '../design';
 import { ListenButton } from './ListenButton';
 import { LiveText } from './LiveText';
@@ -56,6 +57,7 @@ export function FaceToFaceHalf({
             }
           />
         )}
+        {latestTurn?.valuesPreserved === false && <ValuesWarning />}
       </ScrollView>
       <View style={styles.button}>{button}</View>
       {incomingTurn?.status === 'done' && !hasFailed && (
@@ -86,6 +88,7 @@ const useStyles = createStyles(({ colors }) => ({
   text: {
     flexGrow: 1,
     justifyContent: 'center',
+    gap: spacing.sm,
     paddingTop: spacing.md,
     paddingHorizontal: spacing.lg,
   },

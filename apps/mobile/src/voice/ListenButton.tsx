@@ -20,6 +20,7 @@ export function ListenButton({ id, text, lang, color, label, disabled }: ListenB
     <IconButton
       icon={isPlaying ? Square : Volume2}
       label={isPlaying ? t('voice.stopPlayback') : (label ?? t('voice.listen'))}
+      filled={isPlaying}
       color={color}
       disabled={disabled}
       onPress={() => (isPlaying ? stop() : play({ id, text, lang }))}

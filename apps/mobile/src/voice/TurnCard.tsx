@@ -2,6 +2,7 @@ import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ValuesWarning } from '../components/ValuesWarning';
 import { createStyles, IconButton, Panel, Row, spacing, Text, useTheme } from '../design';
 import { getFullText } from './captions';
 import { ListenButton } from './ListenButton';
@@ -59,6 +60,7 @@ export const TurnCard = memo(function TurnCard({
           <Text selectable variant="translation" color={tone} language={turn.targetLang}>
             {translation.stable}
           </Text>
+          {!turn.valuesPreserved && <ValuesWarning />}
           <Row gap="xs" justify="flex-end" style={styles.actions}>
             <IconButton
               icon={Maximize2}

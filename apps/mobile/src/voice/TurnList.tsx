@@ -19,13 +19,15 @@ export function TurnList({ turns, secondLang, canReplay }: TurnListProps) {
   const { getLanguageName } = useLanguages();
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
   const [shownTurn, setShownTurn] = useState<Turn | null>(null);
+  const scrollToEnd = () => scrollView.current?.scrollToEnd({ animated: false });
 
   return (
     <>
       <ScrollView
         ref={scrollView}
         contentContainerStyle={styles.content}
-        onContentSizeChange={() => scrollView.current?.scrollToEnd()}
+        onContentSizeChange={scrollToEnd}
+        onLayout={scrollToEnd}
       >
         {turns.map(turn => (
           <TurnCard

@@ -13,6 +13,8 @@ export interface Caption {
   source: CaptionText;
   translation: CaptionText;
   speakerLabel: string | null;
+  /** False when the translation's numbers or units differ from the source's. */
+  valuesPreserved: boolean;
   isFinal: boolean;
 }
 
@@ -33,6 +35,7 @@ export function createFinalCaption(segment: FinalSegment): Caption {
     source: { stable: segment.sourceText, provisional: '' },
     translation: { stable: segment.translatedText, provisional: '' },
     speakerLabel: segment.speakerLabel ?? null,
+    valuesPreserved: segment.valuesPreserved ?? true,
     isFinal: true,
   };
 }
@@ -43,6 +46,7 @@ function createPartialCaption(partial: StreamPartial): Caption {
     source: splitText(partial.text, partial.stableText),
     translation: splitText(partial.translatedText, partial.stableTranslatedText),
     speakerLabel: null,
+    valuesPreserved: true,
     isFinal: false,
   };
 }

@@ -17,6 +17,8 @@ import { ResendBuffer, type AudioChunk } from './resendBuffer';
 export const RECONNECT_TIMEOUT_MS = 25_000;
 export const MAX_UNACKNOWLEDGED_CHUNK_COUNT = 50;
 const RESUME_DELAY_MS = 500;
+/** The socket's own backoff grows too long for a recording that is waiting on it. */
+export const CONNECT_INTERVAL_MS = 4000;
 
 export type StreamEvent =
   | CaptionEvent
@@ -58,7 +60,8 @@ export class SpeechStream {
   private isResuming = false;
   private isInputClosed = false;
   private isEnded = false;
-  private reconnectTimer?: ReturnType<typeof setTimeout>;
+  private abandonTimer?: ReturnType<typeof setTimeout>;
+  private connectTimer?: ReturnType<typeof setInterval>;
   private resumeTimer?: ReturnType<typeof setTimeout>;
 
   constructor(
@@ -182,7 +185,7 @@ export class SpeechStream {
 
   private attach(streamId: string): void {
     if (this.isEnded) return;
-    clearTimeout(this.reconnectTimer);
+    this.clearTimers();
     this.attachment = { streamId, unacknowledgedCount: 0, isStopSent: false };
     this.onEvent({ type: 'attached' });
     this.flush();
@@ -191,7 +194,8 @@ export class SpeechStream {
   private detach(attachment: Attachment | null): void {
     if (!attachment || attachment !== this.attachment) return;
     this.attachment = null;
-    this.reconnectTimer = setTimeout(() => this.abandon(), RECONNECT_TIMEOUT_MS);
+    this.abandonTimer = setTimeout(() => this.abandon(), RECONNECT_TIMEOUT_MS);
+    this.connectTimer = setInterval(() => this.realtime.reconnect(), CONNECT_INTERVAL_MS);
     this.onEvent({ type: 'detached' });
     this.scheduleResume();
   }
@@ -232,11 +236,16 @@ export class SpeechStream {
     this.end(sessionId, createStreamError('disconnected'));
   }
 
+  private clearTimers(): void {
+    clearTimeout(this.abandonTimer);
+    clearInterval(this.connectTimer);
+    clearTimeout(this.resumeTimer);
+  }
+
   private end(sessionId: string | null, error: unknown): void {
     this.isEnded = true;
     this.attachment = null;
-    clearTimeout(this.reconnectTimer);
-    clearTimeout(this.resumeTimer);
+    this.clearTimers();
     this.unsubscribers.forEach(unsubscribe => unsubscribe());
     const { segments, latestPartial } = this;
     const isPartialOpen = error && latestPartial?.text && latestPartial.index >= this.nextIndex;

@@ -17,12 +17,13 @@ export interface Direction {
   targetLang: string;
 }
 
-export interface Turn extends Direction, Pick<Caption, 'source' | 'translation'> {
+export interface Turn
+  extends Direction, Pick<Caption, 'source' | 'translation' | 'valuesPreserved'> {
   id: string;
   status: 'listening' | 'translating' | 'done';
 }
 
-type TurnPart = Pick<FinalSegment, 'sourceText' | 'translatedText'>;
+type TurnPart = Pick<FinalSegment, 'sourceText' | 'translatedText' | 'valuesPreserved'>;
 
 function joinFinalTexts(texts: string[]): CaptionText {
   return { stable: texts.filter(Boolean).join(' '), provisional: '' };
@@ -54,6 +55,7 @@ export function useConversation({ readsAloud }: { readsAloud: boolean }) {
       ...direction,
       source: joinFinalTexts(parts.map(({ sourceText }) => sourceText)),
       translation: joinFinalTexts(parts.map(({ translatedText }) => translatedText)),
+      valuesPreserved: parts.every(({ valuesPreserved }) => valuesPreserved !== false),
     };
     setFinishedTurns(turns => [...turns, turn]);
     return turn;
@@ -128,6 +130,7 @@ export function useConversation({ readsAloud }: { readsAloud: boolean }) {
       status: isListening ? 'listening' : 'translating',
       ...direction,
       ...texts,
+      valuesPreserved: true,
     };
   }
 

@@ -1,5 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { en } from '../../src/i18n/en';
 import { enqueuePlayback } from '../../src/voice/playbackQueue';
 import { createAudio, createEnded, createPartial, createSegment, STREAM_ID } from './fixtures';
 import { endOpenStream, renderSpeechScreen } from './renderSpeechScreen';
@@ -24,6 +25,17 @@ describe('a recording', () => {
     api.emit('stream:partial', createPartial({ translatedText: 'Buenos' }));
 
     expect(await screen.findByText('Buenos')).toBeOnTheScreen();
+  });
+
+  it('warns when the numbers of a caption changed', async () => {
+    const { api } = await startCaptions();
+
+    api.emit('stream:final', {
+      streamId: STREAM_ID,
+      segment: createSegment({ valuesPreserved: false }),
+    });
+
+    expect(await screen.findByText(en.translation.valuesDiffer)).toBeOnTheScreen();
   });
 
   it('shows the tokens used', async () => {

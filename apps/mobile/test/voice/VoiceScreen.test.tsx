@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../dev/fakeApi/server';
+import { en } from '../../src/i18n/en';
 import { createAudio, createEnded, createPartial, createSegment, SESSION_ID } from './fixtures';
 import { endOpenStream, renderSpeechScreen } from './renderSpeechScreen';
 
@@ -49,6 +50,16 @@ describe('a spoken turn', () => {
       targetLang: 'en',
       sessionId: SESSION_ID,
     });
+  });
+
+  it('warns when the numbers of any segment changed', async () => {
+    const changedSegment = createSegment({ index: 1, valuesPreserved: false });
+
+    await speakEnglish(
+      await renderSpeechScreen('Voice', { segments: [...segments, changedSegment] })
+    );
+
+    expect(await screen.findByText(en.translation.valuesDiffer)).toBeOnTheScreen();
   });
 
   it('reports silence', async () => {

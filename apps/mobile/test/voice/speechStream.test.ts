@@ -2,6 +2,7 @@ import { ApiError } from '../../src/api/errors';
 import type { Realtime } from '../../src/realtime/realtime';
 import { MAX_BUFFERED_SECONDS } from '../../src/voice/resendBuffer';
 import {
+  CONNECT_INTERVAL_MS,
   MAX_UNACKNOWLEDGED_CHUNK_COUNT,
   RECONNECT_TIMEOUT_MS,
   SpeechStream,
@@ -159,6 +160,15 @@ it('resumes when the server refuses a chunk', async () => {
   await jest.advanceTimersToNextTimerAsync();
 
   expect(socket.getPending('stream:resume')).toEqual([{ streamId: STREAM_ID, nextIndex: 0 }]);
+});
+
+it('retries the connection at a fixed interval while it is down', async () => {
+  const { socket } = await createStartedStream();
+
+  await socket.setConnected(false);
+  await jest.advanceTimersByTimeAsync(CONNECT_INTERVAL_MS * 3);
+
+  expect(socket.realtime.reconnect).toHaveBeenCalledTimes(3);
 });
 
 it('ends with its segments when the connection stays down', async () => {

@@ -13,8 +13,7 @@ export const voice = {
   conversation: {
     title: 'Voice',
     emptyTitle: 'Talk it through',
-    emptyMessage:
-      'Hold your language’s button and speak, or tap it to start and stop. Tolka says it in the other language.',
+    emptyMessage: 'Hold your button and speak, or tap to start and stop. Tolka does the rest.',
     faceToFace: 'Face-to-face layout',
     listLayout: 'List layout',
     mute: 'Don’t read translations aloud',
@@ -29,7 +28,7 @@ export const voice = {
     speakLabel: 'Speak {{language}}',
     finishLabel: 'Finish speaking {{language}}',
     typeLabel: 'Type in {{language}}',
-    typeInstead: 'Tolka can’t listen to {{language}} here, so that side types.',
+    typeInstead: 'Tolka can’t listen to {{language}}, so that side types.',
     translate: 'Translate',
     message: 'What do you want to say?',
     replay: 'Play again',

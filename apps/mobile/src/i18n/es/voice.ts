@@ -15,8 +15,7 @@ export const voice: typeof english = {
   conversation: {
     title: 'Voz',
     emptyTitle: 'Hablando se entiende la gente',
-    emptyMessage:
-      'Mantén pulsado el botón de tu idioma y habla, o tócalo para empezar y terminar. Tolka lo dice en el otro idioma.',
+    emptyMessage: 'Mantén tu botón y habla, o tócalo para empezar y terminar. Tolka hace el resto.',
     faceToFace: 'Vista cara a cara',
     listLayout: 'Vista de lista',
     mute: 'No leer las traducciones en voz alta',
@@ -31,7 +30,7 @@ export const voice: typeof english = {
     speakLabel: 'Hablar en {{language}}',
     finishLabel: 'Terminar de hablar en {{language}}',
     typeLabel: 'Escribir en {{language}}',
-    typeInstead: 'Tolka no puede escuchar {{language}} aquí, así que ese lado escribe.',
+    typeInstead: 'Tolka no puede escuchar {{language}}, así que ese lado escribe.',
     translate: 'Traducir',
     message: '¿Qué quieres decir?',
     replay: 'Volver a escuchar',
