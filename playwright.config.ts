@@ -1,7 +1,13 @@
 import { execFileSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
 
-import { API_URL, CHROMIUM_ARGUMENTS, PHONE_VIEWPORT, PREVIEW_URL } from './e2e/environment';
+import {
+  API_URL,
+  CHROMIUM_ARGUMENTS,
+  DATABASE_URL,
+  PHONE_VIEWPORT,
+  PREVIEW_URL,
+} from './e2e/environment';
 
 const SERVER_TIMEOUT_MS = 300_000;
 
@@ -33,7 +39,7 @@ export default defineConfig({
     {
       command: 'poetry run python -m dev',
       cwd: 'apps/server',
-      env: { DATABASE_URL: process.env.DATABASE_URL ?? 'postgresql://localhost/tolka_e2e' },
+      env: { DATABASE_URL },
       url: `${API_URL}/dev/logins`,
       reuseExistingServer: true,
       timeout: SERVER_TIMEOUT_MS,

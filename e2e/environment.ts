@@ -1,5 +1,6 @@
 export const API_URL = `http://127.0.0.1:${process.env.API_PORT ?? 8000}`;
 export const PREVIEW_URL = `http://127.0.0.1:${process.env.PREVIEW_PORT ?? 5173}`;
+export const DATABASE_URL = process.env.DATABASE_URL ?? 'postgresql://localhost/tolka_e2e';
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 

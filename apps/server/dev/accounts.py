@@ -1,6 +1,7 @@
 """Test logins, and disposable accounts for tests and benchmarks."""
 
 from datetime import timedelta
+from itertools import combinations
 from uuid import UUID, uuid4
 
 from pydantic import Field
@@ -9,6 +10,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from tolka.auth.service import get_or_create_user, start_sign_in
 from tolka.billing.ledger import change_balance
 from tolka.billing.subscriptions import start_trial
+from tolka.contacts.service import link_users
 from tolka.context import AppContext
 from tolka.core.email_address import EmailAddress
 from tolka.core.schemas import ApiModel
@@ -98,5 +100,6 @@ async def create_signed_in_account(context: AppContext, options: AccountOptions)
 
 async def seed_test_logins(context: AppContext) -> None:
     async with context.database.begin() as db_session:
-        for options in TEST_LOGINS:
-            await create_user(db_session, context, options)
+        users = [await create_user(db_session, context, options) for options in TEST_LOGINS]
+        for first, second in combinations(users, 2):
+            await link_users(db_session, context, first, second)

@@ -58,6 +58,9 @@ export class ThreadStore {
   }
 
   setConversation(conversation: ConversationView): void {
+    if (!this.state.getState().isLoaded) {
+      throw new Error('setConversation before load would overwrite the cached thread');
+    }
     const thread = this.findThread(conversation.id);
     this.setThread(thread ? applyConversation(thread, conversation) : createThread(conversation));
   }

@@ -1,18 +1,10 @@
 import { FakeBilling } from '../../dev/FakeBilling';
-import type { KeyValueStorage } from '../../src/native/keyValueStorage';
 import type { AppServices } from '../../src/native/services';
 import { createFakeMicrophone, createFakeSpeechOutput } from './audio';
 import { createFakeDeviceFiles, FakePhotoCamera } from './files';
+import { createMemoryStorage } from './memoryStorage';
 
-export function createMemoryStorage(): KeyValueStorage {
-  const items = new Map<string, string>();
-  return {
-    getItem: async key => items.get(key) ?? null,
-    setItem: async (key, value) => void items.set(key, value),
-    removeItem: async key => void items.delete(key),
-    getAllKeys: async () => [...items.keys()],
-  };
-}
+export { createMemoryStorage };
 
 export function createFakeNetwork() {
   const listeners = new Set<(isConnected: boolean) => void>();

@@ -83,7 +83,7 @@ export const messages = {
   },
   encryption: {
     title: 'End-to-end encryption',
-    off: 'Only your devices and theirs can read new messages.',
+    off: 'Turn on so that only your devices and theirs can read new messages.',
     on: 'On for good in this conversation.',
     required: 'Always on with a healthcare account.',
     confirmTitle: 'Turn on encryption?',

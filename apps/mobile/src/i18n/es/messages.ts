@@ -86,7 +86,7 @@ export const messages: typeof english = {
   },
   encryption: {
     title: 'Cifrado de extremo a extremo',
-    off: 'Solo tus dispositivos y los suyos podrán leer los mensajes nuevos.',
+    off: 'Actívalo para que solo tus dispositivos y los suyos puedan leer los mensajes nuevos.',
     on: 'Activado de forma permanente en esta conversación.',
     required: 'Siempre activado con una cuenta sanitaria.',
     confirmTitle: '¿Activar el cifrado?',
