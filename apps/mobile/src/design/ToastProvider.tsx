@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { createStyles } from './theme';
-import { radius, spacing } from './tokens';
+import { radius, sizes, spacing } from './tokens';
 
 type ToastTone = 'success' | 'error';
 type ShowToast = (message: string, tone?: ToastTone) => void;
@@ -49,7 +49,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
       {children}
       {toast && (
         <Portal>
-          <View style={[styles.container, { marginTop: insets.top + spacing.sm }]}>
+          <View style={[styles.container, { marginTop: insets.top + spacing.xs }]}>
             <View style={styles.toast}>
               <Icon
                 icon={toast.tone === 'error' ? CircleAlert : CircleCheck}
@@ -68,9 +68,9 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  container: { alignItems: 'center', paddingHorizontal: spacing.gutter, pointerEvents: 'none' },
+  container: { paddingHorizontal: spacing.md, pointerEvents: 'none' },
   toast: {
-    maxWidth: '100%',
+    minHeight: sizes.control,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -71,7 +71,7 @@ export function SourceTextEditor({
         language={language}
         value={text}
         onChangeText={onChangeText}
-        style={[styles.input, length > 40 && styles.tallInput]}
+        style={[styles.input, detectedLang === undefined && styles.untranslatedInput]}
       />
       <Row justify="space-between" style={styles.footer}>
         <View style={text === '' && styles.paste}>
@@ -100,7 +100,7 @@ const useStyles = createStyles(() => ({
   header: { minHeight: sizes.touchTarget, paddingStart: spacing.lg },
   label: { flex: 1 },
   input: { maxHeight: 220, marginHorizontal: spacing.lg },
-  tallInput: { minHeight: 120 },
+  untranslatedInput: { minHeight: 112 },
   footer: { minHeight: 52, paddingStart: spacing.xs, paddingEnd: spacing.lg },
   paste: { paddingStart: spacing.md },
 }));

@@ -32,9 +32,8 @@ async def get_row(context, session):
 @pytest.mark.parametrize("plan", ["trial", "pro", "enterprise"])
 async def test_worker_analyses_a_finished_session(sign_in, finish, plan):
     account = await sign_in(plan=plan)
-    analytics = (await get_analytics(account, await finish(account, build_segment(TEXT))))[
-        "analytics"
-    ]
+    session = await finish(account, build_segment(TEXT))
+    analytics = (await get_analytics(account, session))["analytics"]
     assert analytics["sentiment"] == "positive"
     assert "first shipment" in analytics["keyPhrases"]
     assert {"text": "Spain", "type": "place"} in analytics["entities"]
@@ -51,6 +50,12 @@ async def test_english_translation_is_analysed(account, finish):
     segment = build_segment("Es horrible.", "It is horrible.", source_lang="es", target_lang="en")
     response = await get_analytics(account, await finish(account, segment))
     assert response["analytics"]["sentiment"] == "negative"
+
+
+async def test_session_without_an_english_side_is_translated_for_analysis(account, finish):
+    segment = build_segment("La comida es excelente.", source_lang="es", target_lang="es")
+    response = await get_analytics(account, await finish(account, segment))
+    assert response["analytics"]["sentiment"] == "positive"
 
 
 async def test_reading_missing_analytics_computes_them(context, account, run_queued_jobs):

@@ -1,4 +1,5 @@
 import asyncio
+from collections import defaultdict
 from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -12,6 +13,7 @@ from tolka.models.session import SessionStatus, TranslationSession
 from tolka.models.user import User
 from tolka.sessions.queries import list_segments
 from tolka.sessions.schemas import SegmentView
+from tolka.translation.service import UserTranslator, get_user_translator
 
 ENGLISH = "en"
 # An hour of speech is about 50,000 characters.
@@ -55,11 +57,12 @@ async def compute_analytics(context: AppContext, session_id: UUID) -> None:
             return
         cipher = context.get_cipher(user)
         segments = await list_segments(db_session, cipher, session_id)
+        translator = await get_user_translator(db_session, context, user)
 
     row = SessionAnalytics(
         session_id=session_id, segment_count=session.segment_count, encrypted_content=None
     )
-    if passages := await _collect_english_passages(context, user, segments):
+    if passages := await _collect_english_passages(translator, segments):
         analyzer = context.providers.text_analyzer
         analysis = await asyncio.to_thread(analyzer.analyze_passages, passages)
         row.encrypted_content = cipher.encrypt_text(
@@ -80,23 +83,23 @@ async def _get_current_row(
 
 
 async def _collect_english_passages(
-    context: AppContext, user: User, segments: list[SegmentView]
+    translator: UserTranslator, segments: list[SegmentView]
 ) -> list[str]:
-    passages: list[str] = []
+    """Uses each segment's English side; without one, translates its source free of charge."""
+    texts_by_language: defaultdict[str, list[str]] = defaultdict(list)
     remaining_length = MAX_ANALYZED_CHARACTERS
     for segment in segments:
-        passage = (await _get_english_text(context, user, segment))[:remaining_length]
-        remaining_length -= len(passage)
-        if passage.strip():
-            passages.append(passage)
-        if remaining_length == 0:
-            break
+        language, text = segment.source_lang, segment.source_text
+        if language != ENGLISH and segment.target_lang == ENGLISH and segment.translated_text:
+            language, text = ENGLISH, segment.translated_text
+        text = text[:remaining_length]
+        remaining_length -= len(text)
+        if text.strip():
+            texts_by_language[language].append(text)
+
+    passages = texts_by_language.pop(ENGLISH, [])
+    for language, texts in texts_by_language.items():
+        if translator.supports(language, ENGLISH):
+            results = await translator.translate_batch(texts, language, ENGLISH)
+            passages += [result.text for result in results]
     return passages
-
-
-async def _get_english_text(context: AppContext, user: User, segment: SegmentView) -> str:
-    if segment.source_lang == ENGLISH:
-        return segment.source_text
-    if segment.target_lang == ENGLISH:
-        return segment.translated_text
-    return ""
