@@ -21,6 +21,8 @@ from tolka.sessions.search_terms import extract_index_terms, extract_query_terms
 TOKEN_SIZE = 8
 # Bounds the work of one search request when the worker is behind.
 MAX_PENDING_SESSIONS = 100
+# Terms in more sessions than this count as equally common.
+MAX_COUNTED_ENTRIES = 500
 
 
 def compute_token(cipher: ContentCipher, term: str) -> int:
@@ -72,6 +74,23 @@ async def index_pending_sessions(context: AppContext, user: User) -> None:
         await update_index(context, session_id)
 
 
+async def sort_tokens_by_rarity(db_session: AsyncSession, tokens: list[int]) -> list[int]:
+    if len(tokens) == 1:
+        return tokens
+    candidates = (
+        func.unnest(literal(tokens, ARRAY(BigInteger))).table_valued("token").render_derived()
+    )
+    entries = (
+        select(SearchToken.token)
+        .where(SearchToken.token == candidates.c.token)
+        .correlate(candidates)
+        .limit(MAX_COUNTED_ENTRIES)
+        .subquery()
+    )
+    entry_count = select(func.count()).select_from(entries).scalar_subquery()
+    return list(await db_session.exec(select(candidates.c.token).order_by(entry_count)))
+
+
 async def find_sessions(
     db_session: AsyncSession,
     cipher: ContentCipher,
@@ -84,7 +103,8 @@ async def find_sessions(
     tokens = [compute_token(cipher, term) for term in extract_query_terms(search.query)]
     if not tokens:
         return [], None
-    # Scalar subqueries cannot be reordered into joins, so PostgreSQL walks the first token's
+    tokens = await sort_tokens_by_rarity(db_session, tokens)
+    # Scalar subqueries cannot be reordered into joins, so PostgreSQL walks the rarest token's
     # entries by date and stops at `limit`, whatever the size of the history.
     is_visible = select(queries.build_history_filter(user, search.mode)).where(
         TranslationSession.id == SearchToken.session_id

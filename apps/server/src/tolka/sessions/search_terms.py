@@ -30,8 +30,8 @@ def extract_index_terms(text: str) -> set[str]:
     return terms
 
 
-def extract_query_terms(query: str) -> list[str]:
-    """Return the terms that a match must contain, longest (usually the rarest) first."""
+def extract_query_terms(query: str) -> set[str]:
+    """Return the terms that a match must contain."""
     terms: set[str] = set()
     for match in _RUN.finditer(_fold_text(query)):
         run = match.group()
@@ -39,7 +39,7 @@ def extract_query_terms(query: str) -> list[str]:
             terms.update(_split_bigrams(run) or [run])
         else:
             terms.add(run[:MAX_PREFIX_LENGTH])
-    return sorted(terms, key=lambda term: (-len(term), term))
+    return terms
 
 
 def _fold_text(text: str) -> str:
