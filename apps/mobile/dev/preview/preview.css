@@ -16,6 +16,11 @@ textarea:focus {
   outline: none;
 }
 
+/* A multiline field on a phone grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 #root:has(> .phone) {
   align-items: center;
   justify-content: center;
