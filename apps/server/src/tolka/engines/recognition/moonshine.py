@@ -1,4 +1,5 @@
 import os
+import threading
 from queue import Empty, LifoQueue
 
 import numpy as np
@@ -10,6 +11,9 @@ from tolka.engines.audio import SAMPLE_RATE, Samples
 from tolka.engines.recognition.base import UtteranceDecoder
 from tolka.engines.recognition.decoding import DecoderThreadPool, WholeUtteranceDecoder
 
+# The package initialises its native library on first use, and that step is not thread-safe.
+_load_lock = threading.Lock()
+
 
 def load_transcriber() -> Transcriber:
     # Multi-threaded inference triples the CPU time without decoding faster.
@@ -17,7 +21,8 @@ def load_transcriber() -> Transcriber:
     # The built-in voice detector keeps state between calls, which would carry one user's words
     # into the next user's utterance. A threshold of 0 disables it.
     options = {"vad_threshold": 0, "return_audio_data": "false"}
-    return Transcriber(get_assets_path() / "tiny-en", ModelArch.TINY, options=options)
+    with _load_lock:
+        return Transcriber(get_assets_path() / "tiny-en", ModelArch.TINY, options=options)
 
 
 def transcribe_audio(transcriber: Transcriber, audio: Samples) -> str:
