@@ -1,6 +1,7 @@
 """Text mode: one translation, its charge and its Session."""
 
 import asyncio
+from collections.abc import Awaitable
 from uuid import uuid4
 
 from sqlmodel import col, select
@@ -10,6 +11,7 @@ from tolka.billing.metering import hold_tokens, settle_reservation
 from tolka.context import AppContext
 from tolka.core.errors import NotFoundError
 from tolka.engines.translation.romanization import ROMANIZED_LANGUAGES, romanize_text
+from tolka.engines.translation.translator import TranslationResult
 from tolka.models.billing import UsageMode
 from tolka.models.session import SessionMode, SessionStatus, TranslationSession
 from tolka.models.user import User
@@ -43,10 +45,45 @@ async def translate_text(
         raise SameLanguageError
     translator.ensure_supported(source_lang, target_lang)
 
+    # The engine works while the tokens are reserved, which hides the database's latency. A refused
+    # reservation cancels it after at most one batch.
+    translation = asyncio.create_task(translator.translate(text, source_lang, target_lang))
+    try:
+        return await _charge_and_save(context, user, text, source_lang, target_lang, translation)
+    finally:
+        translation.cancel()
+
+
+async def back_translate_segment(
+    context: AppContext, user: User, request: BackTranslationRequest
+) -> BackTranslationView:
+    """Free of charge, since it takes only a translation that the user has already paid for."""
+    async with context.database.begin() as db_session:
+        await get_owned_session(db_session, user, request.session_id)
+        segments = await list_segments(db_session, context.get_cipher(user), request.session_id)
+    segment = next((item for item in segments if item.index == request.segment_index), None)
+    if segment is None:
+        raise NotFoundError(f"The session has no segment {request.segment_index}.")
+    # Without the glossary, which would turn a wrong term back into the expected one.
+    translator = UserTranslator(context.providers.translator, user.is_healthcare)
+    result = await translator.translate(
+        segment.translated_text, segment.target_lang, segment.source_lang
+    )
+    return BackTranslationView(text=result.text, language=segment.source_lang)
+
+
+async def _charge_and_save(
+    context: AppContext,
+    user: User,
+    text: str,
+    source_lang: str,
+    target_lang: str,
+    translation: Awaitable[TranslationResult],
+) -> TranslationView:
     session_id = uuid4()
     cost = compute_text_cost(len(text))
     async with hold_tokens(context, user, cost, UsageMode.TEXT, session_id) as reservation:
-        result = await translator.translate(text, source_lang, target_lang)
+        result = await translation
         romanization = await _romanize_translation(result.text, target_lang)
         segment = SegmentView(
             index=0,
@@ -81,24 +118,6 @@ async def translate_text(
         values_preserved=result.values_preserved,
         romanization=romanization,
     )
-
-
-async def back_translate_segment(
-    context: AppContext, user: User, request: BackTranslationRequest
-) -> BackTranslationView:
-    """Free of charge, since it takes only a translation that the user has already paid for."""
-    async with context.database.begin() as db_session:
-        await get_owned_session(db_session, user, request.session_id)
-        segments = await list_segments(db_session, context.get_cipher(user), request.session_id)
-    segment = next((item for item in segments if item.index == request.segment_index), None)
-    if segment is None:
-        raise NotFoundError(f"The session has no segment {request.segment_index}.")
-    # Without the glossary, which would turn a wrong term back into the expected one.
-    translator = UserTranslator(context.providers.translator, user.is_healthcare)
-    result = await translator.translate(
-        segment.translated_text, segment.target_lang, segment.source_lang
-    )
-    return BackTranslationView(text=result.text, language=segment.source_lang)
 
 
 async def _detect_source_language(

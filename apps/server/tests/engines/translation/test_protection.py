@@ -95,6 +95,14 @@ async def test_latin_run_in_arabic_keeps_its_order():
         ("twelve days", "12 días", EN_ES, True),
         ("twelve days", "20 días", EN_ES, False),
         ("5 March", "3月5日", LanguagePair("en", "ja"), True),
+        ("at 3 p.m.", "a las 15:00", EN_ES, True),
+        ("at 3 p.m.", "a las 3 de la tarde", EN_ES, True),
+        ("at 3 a.m.", "a las 15:00", EN_ES, False),
+        ("at 4.40 am", "a las 4:40", EN_ES, True),
+        ("every 24h", "cada 12h", EN_ES, False),
+        ("the 19th century", "el siglo XIX", EN_ES, True),
+        ("the 1st floor", "el primer piso", EN_ES, True),
+        ("take 1 with a meal", "tome con una comida", EN_ES, False),
         ("costs $5", "cuesta 5 dólares", EN_ES, True),
     ],
 )
@@ -111,3 +119,8 @@ def test_segmentation_loses_no_character(text, language):
 def test_url_longer_than_a_sentence_is_not_split():
     url = "https://example.org/" + "a" * MAX_SENTENCE_LENGTH
     assert url in [span.text for span in segment_text(f"See {url} today", "en")]
+
+
+def test_ordinal_with_a_full_stop_does_not_end_the_sentence():
+    spans = segment_text("Marcou no 25.º minuto. Ganhou.", "pt")
+    assert [span.text for span in spans if span.is_sentence] == ["Marcou no 25.º minuto.", "Ganhou."]

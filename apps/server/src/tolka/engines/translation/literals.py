@@ -17,6 +17,7 @@ ADDRESS = (
     rf"(?i:(?:https?://|ftp://|www\.){_URL_TAIL})"
     rf"|(?<!{_ADDRESS_CHARACTER}){_ADDRESS_CHARACTER}++@[\p{{Latin}}\d-]+(?:\.[\p{{Latin}}\d-]+)+"
     rf"|(?<![\w.-])(?:[a-zA-Z\d-]++\.)+(?:com|org|net|edu|gov|io|app|info)\b(?:/{_URL_TAIL})?"
+    r"|(?<![\w@])@[a-zA-Z\d_]+\b"
 )
 # \X takes the whole grapheme cluster: skin tones, flags and joined sequences.
 EMOJI = r"(?=[\p{Extended_Pictographic}\p{Regional_Indicator}]|[\d#*]\ufe0f?\u20e3)\X"
@@ -24,7 +25,9 @@ EMOJI = r"(?=[\p{Extended_Pictographic}\p{Regional_Indicator}]|[\d#*]\ufe0f?\u20
 PLACEHOLDER_PATTERN = regex.compile(r"(?i)X(\d{1,4})X")
 
 _LITERAL = rf"{ADDRESS}|(?:{EMOJI})+|[xX]\d{{1,4}}[xX]"
-_VALUE = rf"(?:{MINUS})?[$€£¥]?{NUMBER}(?:[:/–-]{NUMBER})*(?:\s?{UNIT})?|(?:{SYMBOL})+"
+# Attached letters stay with their number: 19th, 2.8bn, 89.º.
+_SUFFIX = rf"\s?{UNIT}|\.?[ºª]|[a-zA-Z]{{1,3}}\b"
+_VALUE = rf"(?:{MINUS})?[$€£¥]?{NUMBER}(?:[:/h–-]{NUMBER})*(?:{_SUFFIX})?|(?:{SYMBOL})+"
 # Scripts that attach words or particles without a space have no word boundary to test.
 _WORD_CHARACTER = (
     r"[\w--[\p{Han}\p{Hiragana}\p{Katakana}\p{Hangul}\p{Thai}\p{Lao}\p{Khmer}\p{Myanmar}ー]]"

@@ -1,16 +1,14 @@
 """Reads numbers by value, each in its own locale: `1,250` is 1250 in English, 1.25 in Spanish."""
 
 from decimal import Decimal
-from functools import cache, lru_cache
+from functools import cache
 
-import icu
 import regex
 from babel import Locale, UnknownLocaleError
 from babel.numbers import get_decimal_symbol
 
 NUMBER = r"(?:\d{1,3}(?:[ \u00a0\u202f]\d{3}(?!\d))+|\d+)(?:[.,٫٬]\d+)*"
 NUMBER_PATTERN = regex.compile(NUMBER)
-MAX_SPELLED_VALUE = 10**9
 
 _NORMALIZED_SEPARATORS = str.maketrans(
     {"٫": ".", "٬": None, " ": None, "\u00a0": None, "\u202f": None}
@@ -57,27 +55,6 @@ def localize_numbers(text: str, source_lang: str, target_lang: str) -> str:
         return f"{values[0]:f}".replace(".", get_decimal_separator(target_lang))
 
     return str(NUMBER_PATTERN.sub(localize_match, text))
-
-
-def is_spelled_out(value: Decimal, text: str, language: str) -> bool:
-    """Whether `text` has `value` as a cardinal, an ordinal or the name of a month."""
-    if value != value.to_integral_value() or not 0 <= value <= MAX_SPELLED_VALUE:
-        return False
-    return _compile_spellings(int(value), language).search(text) is not None
-
-
-@lru_cache(maxsize=1024)
-def _compile_spellings(value: int, language: str) -> regex.Pattern[str]:
-    locale = icu.Locale(language)
-    formatter = icu.RuleBasedNumberFormat(icu.URBNFRuleSetTag.SPELLOUT, locale)
-    spellings = set()
-    for index in range(formatter.getNumberOfRuleSetNames()):
-        formatter.setDefaultRuleSet(formatter.getRuleSetName(index))
-        spellings.add(formatter.format(value).replace("\N{SOFT HYPHEN}", ""))
-    if 1 <= value <= 12:
-        spellings.add(icu.DateFormatSymbols(locale).getMonths()[value - 1])
-    pattern = r"(?i)(?<!\p{Cased_Letter})\L<spellings>(?!\p{Cased_Letter})"
-    return regex.compile(pattern, spellings=spellings)
 
 
 def _parse_grouped_number(digits: str, decimal_separator: str) -> Decimal:

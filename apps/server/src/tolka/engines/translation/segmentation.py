@@ -43,6 +43,8 @@ def _split_sentences(line: str, language: str) -> Iterator[str]:
         return
     boundaries = sentencex.get_sentence_boundaries(language.partition("-")[0], line)
     offsets = {boundary["end_index"] for boundary in boundaries}
+    # A full stop with no space after it belongs to its word, as in the Portuguese ordinal 25.º.
+    offsets = {offset for offset in offsets if line[offset - 1 : offset] != "."}
     for address in _ADDRESS_PATTERN.finditer(line):
         offsets.difference_update(range(address.start() + 1, address.end()))
     for start, end in pairwise(sorted({0, *offsets, len(line)})):
