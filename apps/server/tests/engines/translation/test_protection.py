@@ -123,4 +123,7 @@ def test_url_longer_than_a_sentence_is_not_split():
 
 def test_ordinal_with_a_full_stop_does_not_end_the_sentence():
     spans = segment_text("Marcou no 25.º minuto. Ganhou.", "pt")
-    assert [span.text for span in spans if span.is_sentence] == ["Marcou no 25.º minuto.", "Ganhou."]
+    assert [span.text for span in spans if span.is_sentence] == [
+        "Marcou no 25.º minuto.",
+        "Ganhou.",
+    ]
