@@ -1,8 +1,8 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { useTranslation } from 'react-i18next';
 
+import { ValuesWarning } from '../components/ValuesWarning';
 import { Banner, Text } from '../design';
-import { ValuesNotice } from '../history/ValuesNotice';
 import type { TranslationView } from '../protocol/types.gen';
 import { useLanguages } from './useLanguages';
 
@@ -14,7 +14,7 @@ interface TranslationNotesProps {
 export function TranslationNotes({ translation }: TranslationNotesProps) {
   const { t } = useTranslation();
   const { getLanguage, getLanguageName } = useLanguages();
-  const { romanization, sourceLang, targetLang } = translation;
+  const { romanization, valuesPreserved, sourceLang, targetLang } = translation;
   const experimentalLang = [targetLang, sourceLang].find(code => getLanguage(code)?.experimental);
 
   return (
@@ -24,7 +24,7 @@ export function TranslationNotes({ translation }: TranslationNotesProps) {
           {romanization}
         </Text>
       ) : null}
-      <ValuesNotice segment={translation} />
+      {!valuesPreserved && <ValuesWarning />}
       {experimentalLang ? (
         <Banner
           icon={FlaskConical}

@@ -35,7 +35,7 @@ async function submitText(response: RouteHandler) {
 test('differing values are marked', async () => {
   await submitText({ body: { ...translation, valuesPreserved: false } });
 
-  expect(await screen.findByText(/^Numbers or units may differ/)).toBeVisible();
+  expect(await screen.findByText(/^The numbers don’t match/)).toBeVisible();
 });
 
 test('the romanization is shown under the translation', async () => {

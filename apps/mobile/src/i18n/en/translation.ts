@@ -18,6 +18,7 @@ export const translation = {
   discardMessage: 'It hasn’t been translated, so it isn’t in your history.',
   discard: 'Discard',
   keepEditing: 'Keep editing',
+  valuesDiffer: 'The numbers don’t match the original. Check them before you act on this.',
   experimental: '{{language}} is experimental. Check anything important with a fluent speaker.',
   check: {
     action: 'Check translation',

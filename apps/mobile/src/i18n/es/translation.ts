@@ -20,6 +20,7 @@ export const translation: typeof english = {
   discardMessage: 'No se ha traducido, así que no está en tu historial.',
   discard: 'Descartar',
   keepEditing: 'Seguir editando',
+  valuesDiffer: 'Los números no coinciden con el original. Compruébalos antes de usarlos.',
   experimental: '{{language}} es experimental. Confirma lo importante con alguien que lo hable.',
   check: {
     action: 'Comprobar traducción',

@@ -1,0 +1,10 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../design';
+
+/** Accompanies a translation whose `valuesPreserved` is false, in every mode. */
+export function ValuesWarning() {
+  const { t } = useTranslation();
+  return <Banner tone="warning" icon={TriangleAlert} message={t('translation.valuesDiffer')} />;
+}
