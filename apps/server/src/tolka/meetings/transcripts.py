@@ -1,0 +1,103 @@
+"""Turns a participant's share of the caption log into their Session."""
+
+from collections import Counter
+from collections.abc import Sequence
+from datetime import timedelta
+from uuid import UUID
+
+from sqlmodel import col, update
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from tolka.context import AppContext
+from tolka.meetings.captions import Caption, read_captions
+from tolka.models.meeting import Meeting, MeetingParticipant
+from tolka.models.session import SessionStatus, TranslationSession
+from tolka.models.user import User
+from tolka.sessions.schemas import SegmentView
+from tolka.sessions.service import create_session, finish_session
+
+
+async def record_usage(
+    db_session: AsyncSession, participant: MeetingParticipant, tokens: int, billable_ms: int = 0
+) -> None:
+    """A stream can settle after the transcript was saved, so the Session is updated too."""
+    await db_session.exec(
+        update(MeetingParticipant)
+        .where(col(MeetingParticipant.id) == participant.id)
+        .values(
+            tokens_used=MeetingParticipant.tokens_used + tokens,
+            billable_ms=MeetingParticipant.billable_ms + billable_ms,
+        )
+    )
+    await db_session.exec(
+        update(TranslationSession)
+        .where(col(TranslationSession.id) == participant.session_id)
+        .values(tokens_used=TranslationSession.tokens_used + tokens)
+    )
+
+
+async def save_transcript(context: AppContext, participant_id: UUID) -> None:
+    """Does nothing before the participant has left, or when called again."""
+    async with context.database.read() as db_session:
+        participant = await db_session.get(MeetingParticipant, participant_id)
+        if participant is None or participant.left_at is None or participant.is_transcript_saved:
+            return
+        meeting = await db_session.get_one(Meeting, participant.meeting_id)
+        user = await db_session.get_one(User, participant.user_id)
+    language = participant.language
+    captions = await read_captions(context, meeting, language, 0, participant.final_caption_count)
+
+    async with context.database.begin() as db_session:
+        participant = await db_session.get_one(
+            MeetingParticipant, participant_id, with_for_update=True
+        )
+        was_saved, participant.is_transcript_saved = participant.is_transcript_saved, True
+        if was_saved or not captions:
+            return
+        session = await create_session(
+            db_session,
+            context,
+            user,
+            session_id=participant.session_id,
+            mode=meeting.mode,
+            source_lang=_find_main_foreign_language(captions, language),
+            target_lang=language,
+            status=SessionStatus.PROCESSING,
+            title=context.get_cipher(user).decrypt_text(participant.encrypted_title, meeting.id),
+            segments=_build_segments(meeting, captions, language),
+        )
+        session.phi = meeting.phi
+        session.created_at = participant.joined_at
+        await finish_session(db_session, context, session, tokens_used=participant.tokens_used)
+
+
+def _find_main_foreign_language(captions: Sequence[Caption], language: str) -> str:
+    counts = Counter(caption.content.source_lang for caption in captions)
+    return next((code for code, _ in counts.most_common() if code != language), language)
+
+
+def _build_segments(
+    meeting: Meeting, captions: Sequence[Caption], language: str
+) -> list[SegmentView]:
+    segments = []
+    for index, caption in enumerate(captions):
+        content = caption.content
+        # The reader's own words are paired with what another participant read.
+        is_own_language = content.source_lang == language
+        target_lang = min(content.translations, default=language) if is_own_language else language
+        translation = content.translations.get(target_lang)
+        end_ms = (content.created_at - meeting.created_at) // timedelta(milliseconds=1)
+        segments.append(
+            SegmentView(
+                index=index,
+                speaker_label=content.speaker_name,
+                source_lang=content.source_lang,
+                target_lang=target_lang,
+                source_text=content.source_text,
+                translated_text=translation.text if translation else "",
+                values_preserved=translation.values_preserved if translation else True,
+                start_ms=max(0, end_ms - content.duration_ms),
+                end_ms=end_ms,
+            )
+        )
+    return segments
