@@ -9,6 +9,8 @@ from tolka.accounts.router import router as accounts_router
 from tolka.analytics.router import router as analytics_router
 from tolka.auth.router import router as auth_router
 from tolka.billing.router import router as billing_router
+from tolka.calls.events import events as calls_events
+from tolka.calls.router import router as calls_router
 from tolka.contacts.events import events as contacts_events
 from tolka.contacts.router import router as contacts_router
 from tolka.context import AppContext
@@ -24,12 +26,15 @@ from tolka.core.metrics import RequestMetricsMiddleware
 from tolka.core.settings import Settings
 from tolka.dictation.router import router as dictation_router
 from tolka.files.router import router as files_router
+from tolka.meetings.router import router as meetings_router
 from tolka.messages.events import events as messages_events
 from tolka.messages.router import router as messages_router
 from tolka.operations.router import router as operations_router
 from tolka.providers import Providers
 from tolka.realtime.event_table import EventTable
 from tolka.realtime.gateway import SocketGateway
+from tolka.rooms.events import events as rooms_events
+from tolka.rooms.router import router as rooms_router
 from tolka.sessions.phrasebook_router import router as phrasebook_router
 from tolka.sessions.router import router as sessions_router
 from tolka.speech.events import events as speech_events
@@ -43,20 +48,25 @@ ROUTERS = [
     analytics_router,
     auth_router,
     billing_router,
+    calls_router,
     dictation_router,
     contacts_router,
+    meetings_router,
     messages_router,
     phrasebook_router,
     files_router,
     operations_router,
+    rooms_router,
     sessions_router,
     speech_router,
     storage_router,
     translation_router,
 ]
 EVENT_TABLES: list[EventTable] = [
+    calls_events,
     contacts_events,
     messages_events,
+    rooms_events,
     speech_events,
 ]
 

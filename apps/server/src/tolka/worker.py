@@ -7,10 +7,13 @@ from arq import Worker
 from tolka.analytics.jobs import jobs as analytics_jobs
 from tolka.auth.jobs import jobs as auth_jobs
 from tolka.billing.jobs import jobs as billing_jobs
+from tolka.calls.jobs import jobs as calls_jobs
 from tolka.contacts.jobs import jobs as contacts_jobs
 from tolka.context import AppContext
 from tolka.core.jobs import serialize_job
 from tolka.files.jobs import jobs as file_jobs
+from tolka.meetings.jobs import jobs as meetings_jobs
+from tolka.rooms.jobs import jobs as rooms_jobs
 from tolka.sessions.jobs import jobs as sessions_jobs
 from tolka.speech.jobs import jobs as speech_jobs
 from tolka.storage.jobs import jobs as storage_jobs
@@ -19,7 +22,10 @@ JOB_TABLES = [
     analytics_jobs,
     auth_jobs,
     billing_jobs,
+    calls_jobs,
     contacts_jobs,
+    meetings_jobs,
+    rooms_jobs,
     sessions_jobs,
     speech_jobs,
     file_jobs,

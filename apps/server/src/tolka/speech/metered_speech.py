@@ -3,6 +3,7 @@
 import time
 from collections.abc import AsyncIterator, Callable, Collection
 from contextlib import ExitStack, asynccontextmanager
+from dataclasses import replace
 from uuid import UUID
 
 from tolka.billing.errors import InsufficientTokensError
@@ -76,12 +77,14 @@ async def open_metered_speech(
     session_id: UUID | None = None,
     prior_ms: int = 0,
     has_partials: bool = True,
+    approved_only: bool = False,
 ) -> AsyncIterator[MeteredSpeech]:
     """Reserves on entry and settles on exit. Raises API errors.
 
     `prior_ms` is the `billable_ms` of the user's earlier streams in the same Session.
+    `approved_only` applies the healthcare restriction on engines to a standard account too.
     """
-    route = select_recognition_route(context, user, source_lang)
+    route = select_recognition_route(context, user, source_lang, approved_only=approved_only)
     capacity = context.providers.stream_capacity
     with ExitStack() as cleanup:
         cleanup.callback(acquire_stream_slot(context, user).release)
@@ -90,6 +93,8 @@ async def open_metered_speech(
             translator = None
             if get_target_langs is not None:
                 user_translator = await get_user_translator(db_session, context, user)
+                if approved_only:
+                    user_translator = replace(user_translator, approved_only=True)
                 translator = CaptionTranslator(user_translator, source_lang, get_target_langs)
         pipeline = SpeechPipeline(
             route,

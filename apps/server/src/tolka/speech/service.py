@@ -23,10 +23,12 @@ def ensure_translatable(translator: UserTranslator, source_lang: str, target_lan
     translator.ensure_supported(source_lang, target_lang)
 
 
-def select_recognition_route(context: AppContext, user: User, language: str) -> RecognitionRoute:
+def select_recognition_route(
+    context: AppContext, user: User, language: str, *, approved_only: bool = False
+) -> RecognitionRoute:
     try:
         return context.providers.recognition.select_route(
-            language, approved_only=user.is_healthcare
+            language, approved_only=approved_only or user.is_healthcare
         )
     except UnsupportedSpeechLanguageError:
         raise RecognitionUnavailableError from None

@@ -8,6 +8,7 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 from tolka.core.settings.analytics import AnalyticsSettings
 from tolka.core.settings.auth import AuthSettings
 from tolka.core.settings.billing import BillingSettings
+from tolka.core.settings.calls import CallSettings
 from tolka.core.settings.mail import MailSettings
 from tolka.core.settings.speech import SpeechSettings
 from tolka.core.settings.storage import StorageSettings
@@ -41,6 +42,7 @@ class Settings(BaseSettings):
     analytics: AnalyticsSettings = AnalyticsSettings()
     auth: AuthSettings = AuthSettings()
     billing: BillingSettings = BillingSettings()
+    calls: CallSettings = CallSettings()
     mail: MailSettings
     speech: SpeechSettings = SpeechSettings()
     storage: StorageSettings
