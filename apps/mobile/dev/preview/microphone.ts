@@ -28,7 +28,8 @@ const PROCESSOR_URL = URL.createObjectURL(
 
 export const previewMicrophone: Microphone = {
   async start({ onAudio, onInterrupted }) {
-    const context = new AudioContext({ sampleRate: SAMPLE_RATE_HZ });
+    // Larger buffers drop fewer samples on a busy computer.
+    const context = new AudioContext({ sampleRate: SAMPLE_RATE_HZ, latencyHint: 'playback' });
     await context.audioWorklet.addModule(PROCESSOR_URL);
     const encoder = new AudioWorkletNode(context, PROCESSOR_NAME, {
       numberOfOutputs: 0,

@@ -5,7 +5,7 @@ export const voice = {
   microphoneUnavailable:
     'The microphone couldn’t start. Close other apps that use it and try again.',
   noSpeech: 'Tolka didn’t hear any speech. No tokens were used.',
-  reconnecting: 'Reconnecting. Keep talking, nothing is lost.',
+  reconnecting: 'Reconnecting. You can keep talking.',
   lowBalance_one: 'Your tokens run out in about {{count}} second.',
   lowBalance_other: 'Your tokens run out in about {{count}} seconds.',
   jumpToLatest: 'Jump to latest',

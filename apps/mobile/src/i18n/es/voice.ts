@@ -7,7 +7,7 @@ export const voice: typeof english = {
   microphoneUnavailable:
     'No se pudo activar el micrófono. Cierra otras apps que lo usen e inténtalo de nuevo.',
   noSpeech: 'Tolka no oyó a nadie. No se han usado tokens.',
-  reconnecting: 'Reconectando. Sigue hablando, no se pierde nada.',
+  reconnecting: 'Reconectando. Puedes seguir hablando.',
   lowBalance_one: 'Tus tokens se agotan en {{count}} segundo.',
   lowBalance_other: 'Tus tokens se agotan en unos {{count}} segundos.',
   jumpToLatest: 'Ir a lo último',
