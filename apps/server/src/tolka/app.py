@@ -2,11 +2,13 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 import socketio
-from fastapi import FastAPI
+from fastapi import Depends, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from tolka.accounts.router import router as accounts_router
 from tolka.analytics.router import router as analytics_router
+from tolka.audit.access import audit_request
+from tolka.auth.limits import IdleLockedError
 from tolka.auth.router import router as auth_router
 from tolka.billing.router import router as billing_router
 from tolka.calls.events import events as calls_events
@@ -86,11 +88,16 @@ def create_api() -> FastAPI:
         title="Tolka",
         version="1",
         lifespan=manage_lifespan,
+        dependencies=[Depends(audit_request, scope="function")],
         # The interactive pages load their scripts from a third party.
         docs=None,
         generate_unique_id_function=lambda route: route.name,
         responses=declare_errors(
-            UnauthorizedError, InvalidRequestError, RateLimitedError, UnavailableError
+            UnauthorizedError,
+            IdleLockedError,
+            InvalidRequestError,
+            RateLimitedError,
+            UnavailableError,
         ),
     )
     add_error_handlers(api)

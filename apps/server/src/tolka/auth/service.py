@@ -1,24 +1,31 @@
 from dataclasses import dataclass
+from datetime import timedelta
 from functools import partial
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam
+from sqlalchemy import bindparam, func, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from tolka.audit.access import set_audited_user
+from tolka.audit.service import is_audited, record_event
+from tolka.auth.limits import enforce_limits
 from tolka.auth.schemas import TokenPair
 from tolka.auth.tokens import decode_token, issue_tokens
 from tolka.context import AppContext
 from tolka.core.database import run_after_commit
 from tolka.core.errors import UnauthorizedError
+from tolka.models.audit import AuditAction
 from tolka.models.auth import SignIn
+from tolka.models.billing import Subscription
 from tolka.models.user import User
 
 # Built once, because every request runs it.
 SELECT_PRINCIPAL = (
-    select(User, SignIn)
-    .join(SignIn)
+    select(User, SignIn, Subscription.plan)
+    .join(SignIn, col(SignIn.user_id) == User.id)
+    .outerjoin(Subscription, col(Subscription.user_id) == User.id)
     .where(SignIn.id == bindparam("sign_in_id"), col(SignIn.revoked_at).is_(None))
 )
 
@@ -29,6 +36,7 @@ class Principal:
 
     user: User
     sign_in: SignIn
+    is_audited: bool
 
 
 async def get_or_create_user(
@@ -51,22 +59,47 @@ async def start_sign_in(
     db_session: AsyncSession, context: AppContext, user: User, device_name: str | None = None
 ) -> TokenPair:
     now = context.get_time()
-    sign_in = SignIn(user_id=user.id, device_name=device_name, created_at=now, refreshed_at=now)
+    sign_in = SignIn(
+        user_id=user.id, device_name=device_name, created_at=now, refreshed_at=now, active_at=now
+    )
     db_session.add(sign_in)
+    await record_event(db_session, context, user, AuditAction.SIGN_IN, "start_sign_in", sign_in.id)
     return issue_tokens(context, sign_in)
 
 
-async def load_principal(context: AppContext, sign_in_id: UUID) -> Principal:
+async def load_principal(
+    context: AppContext, sign_in_id: UUID, *, allow_idle: bool = False
+) -> Principal:
     """Reads the database on every call, so that a revocation takes effect at once."""
     async with context.database.read() as db_session:
         row = (await db_session.exec(SELECT_PRINCIPAL, params={"sign_in_id": sign_in_id})).first()
     if row is None:
         raise UnauthorizedError
-    return Principal(*row)
+    user, sign_in, plan = row
+    enforce_limits(user, sign_in, context.get_time(), allow_idle=allow_idle)
+    principal = Principal(user, sign_in, is_audited(user, plan))
+    if principal.is_audited:
+        set_audited_user(user)
+    return principal
 
 
 async def authenticate_token(context: AppContext, access_token: str) -> Principal:
     return await load_principal(context, decode_token(context, access_token, "access").sid)
+
+
+async def record_activity(
+    context: AppContext, principal: Principal, idle_duration: timedelta = timedelta()
+) -> None:
+    """Restarts the idle timeout of a healthcare sign-in, as of `idle_duration` ago."""
+    if not principal.user.is_healthcare:
+        return
+    active_at = context.get_time() - idle_duration
+    async with context.database.begin() as db_session:
+        await db_session.exec(
+            update(SignIn)
+            .where(col(SignIn.id) == principal.sign_in.id)
+            .values(active_at=func.greatest(SignIn.active_at, active_at))
+        )
 
 
 async def rotate_tokens(context: AppContext, refresh_token: str) -> TokenPair:
@@ -76,6 +109,8 @@ async def rotate_tokens(context: AppContext, refresh_token: str) -> TokenPair:
         if sign_in is None or sign_in.revoked_at is not None:
             raise UnauthorizedError
         if claims.generation == sign_in.refresh_generation:
+            user = await db_session.get_one(User, sign_in.user_id)
+            enforce_limits(user, sign_in, context.get_time())
             sign_in.refresh_generation += 1
             sign_in.refreshed_at = context.get_time()
             return issue_tokens(context, sign_in)

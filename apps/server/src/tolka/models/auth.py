@@ -27,4 +27,6 @@ class SignIn(Table, table=True):
     refresh_generation: int = 0
     created_at: datetime
     refreshed_at: datetime
+    # The last touch or recognised speech. Only healthcare accounts keep it current.
+    active_at: datetime
     revoked_at: datetime | None = None

@@ -36,6 +36,7 @@ class TranslationSession(Table, table=True):
         Index(None, "user_id", "created_at", "id"),
         Index(None, "user_id", "mode", "created_at", "id"),
         Index("ix_translation_sessions_unindexed", "user_id", postgresql_where=IS_UNINDEXED),
+        Index(None, "purge_at", postgresql_where=text("purge_at IS NOT NULL")),
     )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
@@ -59,6 +60,8 @@ class TranslationSession(Table, table=True):
     indexed_segment_count: int | None = None
     duration_ms: int = 0
     created_at: datetime
+    # Set when a healthcare account deletes the session, which is then hidden until it is purged.
+    purge_at: datetime | None = None
 
 
 class Segment(Table, table=True):

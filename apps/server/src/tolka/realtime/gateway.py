@@ -2,6 +2,7 @@
 
 import asyncio
 from collections.abc import Sequence
+from datetime import timedelta
 from functools import partial
 from typing import Any
 
@@ -9,6 +10,8 @@ import socketio
 import structlog
 from pydantic import ValidationError
 
+from tolka.audit.access import audit_access, find_first_uuid, set_audit_target, set_audited_user
+from tolka.auth.limits import get_next_deadline
 from tolka.auth.service import authenticate_token, load_principal
 from tolka.context import AppContext
 from tolka.core.error_handlers import convert_exception
@@ -19,6 +22,8 @@ from tolka.realtime.connection import Connection
 from tolka.realtime.event_table import ClientEvent, EventTable
 
 logger = structlog.get_logger()
+
+MIN_CHECK_DELAY = timedelta(seconds=1)
 
 
 class SocketGateway:
@@ -54,7 +59,7 @@ class SocketGateway:
     async def _monitor_sign_in(self, connection: Connection) -> None:
         """Keeps the principal current, and closes the socket when its sign-in has ended."""
         while True:
-            await asyncio.sleep(self._context.settings.auth.socket_check_interval.total_seconds())
+            await asyncio.sleep(self._get_check_delay(connection).total_seconds())
             try:
                 connection.principal = await load_principal(
                     self._context, connection.principal.sign_in.id
@@ -68,6 +73,13 @@ class SocketGateway:
                 return
             except Exception:
                 logger.exception("sign_in_check_failed")
+
+    def _get_check_delay(self, connection: Connection) -> timedelta:
+        interval = self._context.settings.auth.socket_check_interval
+        if not connection.user.is_healthcare:
+            return interval
+        time_left = get_next_deadline(connection.principal.sign_in) - self._context.get_time()
+        return max(MIN_CHECK_DELAY, min(interval, time_left))
 
     async def _release_socket(self, socket_id: str, _reason: object = None) -> None:
         connection = self._connections.pop(socket_id, None)
@@ -95,13 +107,31 @@ class SocketGateway:
             connection = self._connections.get(socket_id)
             if connection is None:
                 raise UnauthorizedError
-            reply = await event.handler(connection, parse_payload(event, arguments))
+            await self._enforce_limits(connection)
+            reply = await self._run_handler(name, event, connection, arguments)
         except Exception as exception:
             error = convert_exception(exception)
             SOCKET_EVENTS.labels(name, error.code).inc()
             return {"error": error.to_body().model_dump()}
         SOCKET_EVENTS.labels(name, "ok").inc()
         return {"data": reply.model_dump(mode="json") if reply else None}
+
+    async def _enforce_limits(self, connection: Connection) -> None:
+        """Awaits only once the cached deadline has passed, so events keep their order."""
+        sign_in = connection.principal.sign_in
+        if connection.user.is_healthcare and get_next_deadline(sign_in) <= self._context.get_time():
+            connection.principal = await load_principal(self._context, sign_in.id)
+
+    async def _run_handler(
+        self, name: str, event: ClientEvent, connection: Connection, arguments: Sequence[object]
+    ) -> ApiModel | None:
+        if not connection.principal.is_audited:
+            return await event.handler(connection, parse_payload(event, arguments))
+        async with audit_access(self._context, name):
+            set_audited_user(connection.user)
+            payload = parse_payload(event, arguments)
+            set_audit_target(find_first_uuid(dict(payload).values()))
+            return await event.handler(connection, payload)
 
 
 def parse_payload(event: ClientEvent, arguments: Sequence[object]) -> ApiModel:

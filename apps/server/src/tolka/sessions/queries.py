@@ -16,7 +16,8 @@ from tolka.sessions.service import get_preview_record_id, get_segment_record_id,
 
 def build_history_filter(user: User, mode: SessionMode | None = None) -> ColumnElement[bool]:
     """Selects the sessions that `user` may read. Every read of History goes through it."""
-    condition = col(TranslationSession.user_id) == user.id
+    is_visible = col(TranslationSession.purge_at).is_(None)
+    condition = (col(TranslationSession.user_id) == user.id) & is_visible
     return condition if mode is None else condition & (col(TranslationSession.mode) == mode)
 
 

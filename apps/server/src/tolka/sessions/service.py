@@ -6,6 +6,7 @@ from uuid import UUID, uuid4
 from pydantic import TypeAdapter
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from tolka.audit.access import set_audit_target
 from tolka.context import AppContext
 from tolka.core.database import run_after_commit
 from tolka.core.encryption import ContentCipher
@@ -58,6 +59,7 @@ async def create_session(
     engine: str | None = None,
     segments: Sequence[SegmentView] = (),
     tokens_used: int = 0,
+    has_healthcare_peer: bool = False,
 ) -> TranslationSession:
     """Enqueues no job, to keep a translation fast; `enqueue_unindexed_sessions` finds it."""
     session = TranslationSession(
@@ -67,11 +69,12 @@ async def create_session(
         source_lang=source_lang,
         target_lang=target_lang,
         status=status,
-        phi=user.is_healthcare,
+        phi=user.is_healthcare or has_healthcare_peer,
         engine=engine,
         tokens_used=tokens_used,
         created_at=context.get_time(),
     )
+    set_audit_target(session.id)
     if title:
         set_title(context, user, session, title)
     # Updating the summary first lets a complete session be stored by one INSERT.

@@ -1,0 +1,36 @@
+"""The action under which each route and socket event is audited. The default is to audit."""
+
+from tolka.models.audit import AuditAction
+
+# By route function name or socket event name.
+UNAUDITED_OPERATIONS = frozenset(
+    {
+        # These touch no content, and the app calls them in the background.
+        "get_account",
+        "get_catalog",
+        "get_overlay_preference",
+        "get_storage_usage",
+        "list_languages",
+        "report_activity",
+        # Sent many times a second within a stream or call, whose start and end are audited.
+        "stream:audio",
+        "call:signal",
+        # Writes one event for each reported access.
+        "report_device_accesses",
+    }
+)
+ACTIONS_BY_OPERATION = {
+    "download_file_output": AuditAction.EXPORT,
+    "estimate_tokens": AuditAction.READ,
+    "search_sessions": AuditAction.READ,
+    "sign_out": AuditAction.SIGN_OUT,
+}
+ACTIONS_BY_METHOD = {"GET": AuditAction.READ, "DELETE": AuditAction.DELETE}
+
+
+def get_action(operation: str, method: str | None = None) -> AuditAction | None:
+    """Returns None for an unaudited operation. A socket event has no `method`."""
+    if operation in UNAUDITED_OPERATIONS:
+        return None
+    default_action = ACTIONS_BY_METHOD.get(method or "", AuditAction.WRITE)
+    return ACTIONS_BY_OPERATION.get(operation, default_action)
