@@ -1,10 +1,14 @@
+import type { ZodType } from 'zod';
+
 import { ApiError } from '../api/errors';
 import { getSession } from '../protocol/sdk.gen';
 import type { PageSessionSummary, SessionDetail, SessionSummary } from '../protocol/types.gen';
-import { zSessionDetail } from '../protocol/zod.gen';
+import { zSessionDetail, zSessionSummary } from '../protocol/zod.gen';
 import type { Cache } from '../state/storage';
 
-const KEY_PREFIX = 'session:';
+const DETAIL_PREFIX = 'session:';
+/** Summaries are stored apart, so that a sync does not decrypt every transcript. */
+const SUMMARY_PREFIX = 'sessionSummary:';
 const MAX_CACHED_SESSIONS = 200;
 /** 100 minutes of speech or 100,000 characters. A longer session is cached once it is opened. */
 const MAX_PREFETCHED_TOKENS = 1000;
@@ -14,24 +18,36 @@ export function sortNewestFirst<Session extends SessionSummary>(sessions: Sessio
 }
 
 /** An entry that an older version of the app wrote in another shape counts as missing. */
+function loadEntry<Value>(cache: Cache, key: string, schema: ZodType<Value>) {
+  return cache.get(key, schema).catch(() => null);
+}
+
+async function loadEntries<Session extends SessionSummary>(
+  cache: Cache,
+  prefix: string,
+  schema: ZodType<Session>
+): Promise<Session[]> {
+  const keys = await cache.getKeys(prefix);
+  const entries = await Promise.all(keys.map(key => loadEntry(cache, key, schema)));
+  return sortNewestFirst(entries.filter(entry => entry !== null));
+}
+
 export function loadSession(cache: Cache, sessionId: string): Promise<SessionDetail | null> {
-  return cache.get(KEY_PREFIX + sessionId, zSessionDetail).catch(() => null);
+  return loadEntry(cache, DETAIL_PREFIX + sessionId, zSessionDetail);
 }
 
-export function saveSession(cache: Cache, session: SessionDetail): Promise<void> {
-  return cache.set(KEY_PREFIX + session.id, session);
+export function loadSessions(cache: Cache): Promise<SessionDetail[]> {
+  return loadEntries(cache, DETAIL_PREFIX, zSessionDetail);
 }
 
-export function removeSession(cache: Cache, sessionId: string): Promise<void> {
-  return cache.remove(KEY_PREFIX + sessionId);
+export async function saveSession(cache: Cache, session: SessionDetail): Promise<void> {
+  await cache.set(DETAIL_PREFIX + session.id, session);
+  await cache.set(SUMMARY_PREFIX + session.id, zSessionSummary.parse(session));
 }
 
-export async function loadSessions(cache: Cache): Promise<SessionDetail[]> {
-  const keys = await cache.getKeys(KEY_PREFIX);
-  const sessions = await Promise.all(
-    keys.map(key => loadSession(cache, key.slice(KEY_PREFIX.length)))
-  );
-  return sortNewestFirst(sessions.filter(session => session !== null));
+export async function removeSession(cache: Cache, sessionId: string): Promise<void> {
+  await cache.remove(DETAIL_PREFIX + sessionId);
+  await cache.remove(SUMMARY_PREFIX + sessionId);
 }
 
 /** Fetches a session and mirrors the answer in `cache`. Resolves to null once it is deleted. */
@@ -58,7 +74,7 @@ export async function syncSessions(
   page: PageSessionSummary,
   signal: AbortSignal
 ): Promise<void> {
-  const cachedSessions = await loadSessions(cache);
+  const cachedSessions = await loadEntries(cache, SUMMARY_PREFIX, zSessionSummary);
   const listedIds = new Set(page.items.map(session => session.id));
   const oldest = page.nextCursor ? page.items.at(-1) : undefined;
 
