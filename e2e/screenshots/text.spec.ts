@@ -23,6 +23,11 @@ test('text', async ({ page, signIn }) => {
   await input.fill('The train to the airport leaves every hour. '.repeat(115));
   await captureScreen(page, 'text-too-long');
 
+  await input.fill('The train to the airport leaves every hour. Tickets are sold on the platform.');
+  await page.getByRole('button', { name: 'Translate', exact: true }).click();
+  await expect(page.getByRole('button', { name: 'Copy' })).toBeVisible();
+  await captureScreen(page, 'text-sentences');
+
   await input.fill('good morning');
   await page.getByRole('button', { name: 'Translate', exact: true }).click();
   await expect(page.getByRole('heading', { name: 'Examples' })).toBeVisible();

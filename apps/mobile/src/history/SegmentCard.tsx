@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 
+import { ValuesWarning } from '../components/ValuesWarning';
 import { createStyles, Panel, spacing, Text } from '../design';
 import type { SegmentView } from '../protocol/types.gen';
 import { getTextVariant } from '../translation/textVariant';
 import { TranslationActions } from '../translation/TranslationActions';
 import { useLanguages } from '../translation/useLanguages';
-import { ValuesNotice } from './ValuesNotice';
 
 /** One saved translation with all its actions: a phrase, or the whole of a Text session. */
 export function SegmentCard({ sessionId, segment }: { sessionId: string; segment: SegmentView }) {
@@ -29,7 +29,7 @@ export function SegmentCard({ sessionId, segment }: { sessionId: string; segment
         <Text selectable variant={getTextVariant(text)} color="primary" language={language}>
           {text}
         </Text>
-        <ValuesNotice segment={segment} />
+        {segment.valuesPreserved === false && <ValuesWarning />}
       </View>
       <TranslationActions
         sessionId={sessionId}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SegmentRow } from '../components/SegmentRow';
+import { ValuesWarning } from '../components/ValuesWarning';
 import { Button, createStyles, EmptyState, SectionLabel, spacing, Text } from '../design';
 import type { SegmentView, SessionDetail } from '../protocol/types.gen';
 import { formatDay, formatOffset, formatTime } from './format';
@@ -16,7 +17,6 @@ import { computeSpeakerShares, getSpeakerName } from './speakers';
 import { SpeakerShares } from './SpeakerShares';
 import { StarButton } from './StarButton';
 import { useSessionFacts } from './useSessionFacts';
-import { ValuesNotice } from './ValuesNotice';
 
 export function SessionTranscript({ session }: { session: SessionDetail }) {
   const { t } = useTranslation();
@@ -55,7 +55,7 @@ export function SessionTranscript({ session }: { session: SessionDetail }) {
             <StarButton sessionId={session.id} segmentIndex={segment.index} color="textTertiary" />
           }
         />
-        <ValuesNotice segment={segment} />
+        {segment.valuesPreserved === false && <ValuesWarning />}
       </>
     );
   }

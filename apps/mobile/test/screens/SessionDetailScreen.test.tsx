@@ -58,7 +58,7 @@ test('the transcript is shared as a subtitle file', async () => {
 
 test('a translation whose values differ stays marked', async () => {
   await openSession();
-  expect(await screen.findByRole('alert')).toHaveTextContent(/Numbers or units/);
+  expect(await screen.findByRole('alert')).toHaveTextContent(/numbers don’t match/);
 });
 
 test('a failed deletion is reported and keeps the session open', async () => {
