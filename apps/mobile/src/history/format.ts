@@ -13,7 +13,7 @@ export function formatShortDate(timestamp: string): string {
     : date.toLocaleString({ month: 'short', day: 'numeric' });
 }
 
-export function formatDay(t: TFunction, timestamp: string, now = DateTime.now()): string {
+export function formatDay(t: TFunction, timestamp: string, now: DateTime = DateTime.now()): string {
   const date = DateTime.fromISO(timestamp);
   if (date.hasSame(now, 'day')) {
     return t('history.today');

@@ -26,7 +26,6 @@ export const history = {
   noMatchTitle: 'No matches',
   noMatchMessage: 'Try other words or another filter.',
   loadMoreFailed: 'Older items didn’t load.',
-  valuesDiffer: 'Numbers or units may differ from the original. Check them before you act.',
   detail: {
     transcript: 'Transcript',
     noText: 'No text was saved',

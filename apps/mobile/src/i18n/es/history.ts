@@ -28,7 +28,6 @@ export const history: typeof english = {
   noMatchTitle: 'Sin resultados',
   noMatchMessage: 'Prueba con otras palabras u otro filtro.',
   loadMoreFailed: 'No se cargaron los elementos anteriores.',
-  valuesDiffer: 'Las cifras o unidades pueden diferir del original. Compruébalas antes de actuar.',
   detail: {
     transcript: 'Transcripción',
     noText: 'No se guardó texto',
