@@ -118,6 +118,10 @@ async def test_symbols_survive(translate):
     assert re.sub(r"[\w\s]", "", text) == r"[]^$<>{}\/@~"
 
 
+async def test_exponent_does_not_become_a_digit(translate):
+    assert "10²" in await translate("The result is 10² today.")
+
+
 async def test_nul_does_not_affect_the_next_request(translate):
     expected = await translate("The cat sleeps.")
     assert (await translate("The dog\0the house")).count("\0") == 1

@@ -14,7 +14,7 @@ UNIT = (
     r"(?:/(?:kg|[md]?[lL]|h|min))?(?![\p{Latin}\d'’])|°[CF]|%)"
 )
 # A currency sign beside a number is left out, because translating it to a word is correct.
-SYMBOL = r"[\[\]^<>{}\\@~|#*_=±≤≥×½¼¾]|(?<!\d ?)\$(?! ?\d)|(?<!\S)/(?!\S)"
+SYMBOL = r"[\[\]^<>{}\\@~|#*_=±≤≥×½¼¾²³]|(?<!\d ?)\$(?! ?\d)|(?<!\S)/(?!\S)"
 # The sign of a negative number, as opposed to the hyphen of a range or a compound word.
 MINUS = r"(?<![^\s(])[-−](?=\d)"
 
