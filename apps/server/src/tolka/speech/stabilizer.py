@@ -11,7 +11,7 @@ _WORD = regex.compile(rf"(?:(?=[{_UNSPACED_SCRIPTS}])\X|[^\s{_UNSPACED_SCRIPTS}]
 # A revised hypothesis can spell the stable prefix with a few more words.
 _ALIGNMENT_SLACK_WORDS = 2
 # A longer time erases fewer translated words, and delays all of them.
-_TRANSLATION_AGREEMENT_MS = 550
+_TRANSLATION_AGREEMENT_MS = 480
 
 
 @dataclass(frozen=True)
@@ -67,7 +67,7 @@ class CaptionStabilizer:
 
 
 class TranslationStabilizer:
-    """Shows a translated word once every hypothesis of the last 550 ms of audio agrees on it.
+    """Shows a translated word once every hypothesis of the last 480 ms of audio agrees on it.
 
     Translations are reordered as a sentence grows, so most provisional words would be erased.
     If the hypotheses come to contradict the caption, it stops growing until the final.
