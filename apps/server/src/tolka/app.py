@@ -28,6 +28,7 @@ from tolka.core.metrics import RequestMetricsMiddleware
 from tolka.core.settings import Settings
 from tolka.dictation.router import router as dictation_router
 from tolka.files.router import router as files_router
+from tolka.healthcare.router import router as healthcare_router
 from tolka.meetings.router import router as meetings_router
 from tolka.messages.events import events as messages_events
 from tolka.messages.router import router as messages_router
@@ -57,6 +58,7 @@ ROUTERS = [
     messages_router,
     phrasebook_router,
     files_router,
+    healthcare_router,
     operations_router,
     rooms_router,
     sessions_router,

@@ -13,6 +13,7 @@ from tolka.context import AppContext
 from tolka.core.jobs import serialize_job
 from tolka.files.jobs import jobs as file_jobs
 from tolka.meetings.jobs import jobs as meetings_jobs
+from tolka.retention.jobs import jobs as retention_jobs
 from tolka.rooms.jobs import jobs as rooms_jobs
 from tolka.sessions.jobs import jobs as sessions_jobs
 from tolka.speech.jobs import jobs as speech_jobs
@@ -26,6 +27,7 @@ JOB_TABLES = [
     contacts_jobs,
     meetings_jobs,
     rooms_jobs,
+    retention_jobs,
     sessions_jobs,
     speech_jobs,
     file_jobs,

@@ -24,6 +24,7 @@ ACTIONS_BY_OPERATION = {
     "estimate_tokens": AuditAction.READ,
     "search_sessions": AuditAction.READ,
     "sign_out": AuditAction.SIGN_OUT,
+    "unlock_sign_in": AuditAction.SIGN_IN,
 }
 ACTIONS_BY_METHOD = {"GET": AuditAction.READ, "DELETE": AuditAction.DELETE}
 

@@ -1,6 +1,7 @@
 from fastapi import APIRouter, Request
 
 from tolka.auth.dependencies import CurrentPrincipal, CurrentUser
+from tolka.auth.service import record_activity
 from tolka.billing.errors import InsufficientTokensError, PlanRequiredError
 from tolka.context import Context, DbSession
 from tolka.core.errors import declare_errors
@@ -69,4 +70,7 @@ async def transcribe_dictation(
     """Takes the token from POST /dictation/credential, and no access token."""
     await context.rate_limiter.enforce_limit(RATE_LIMIT, "dictation", principal.user.id)
     pcm = await read_recording(request.stream())
-    return await transcribe_recording(context, principal.user, pcm)
+    result = await transcribe_recording(context, principal.user, pcm)
+    if result.text:
+        await record_activity(context, principal)
+    return result

@@ -9,6 +9,7 @@ from tolka.core.errors import NotFoundError, declare_errors
 from tolka.core.pagination import DEFAULT_PAGE_LIMIT, PageCursor, PageLimit, fetch_page
 from tolka.core.schemas import Page
 from tolka.models.session import SessionMode, TranslationSession
+from tolka.retention.holds import delete_or_hold_session
 from tolka.sessions import queries, search, service
 from tolka.sessions.schemas import SessionDetail, SessionSearch, SessionSummary, SpeakerRename
 
@@ -84,5 +85,8 @@ async def rename_speaker(
 
 
 @router.delete("/{session_id}", status_code=204, responses=declare_errors(NotFoundError))
-async def delete_session(db_session: DbSession, user: CurrentUser, session_id: UUID) -> None:
-    await db_session.delete(await queries.get_owned_session(db_session, user, session_id))
+async def delete_session(
+    db_session: DbSession, context: Context, user: CurrentUser, session_id: UUID
+) -> None:
+    session = await queries.get_owned_session(db_session, user, session_id)
+    await delete_or_hold_session(db_session, context, user, session)

@@ -3,6 +3,7 @@ import time
 
 import structlog
 
+from tolka.auth.service import record_activity
 from tolka.engines.recognition.base import RecognitionEngineError
 from tolka.engines.recognition.capacity import StreamSlot
 from tolka.models.speech import StreamEndReason
@@ -135,6 +136,7 @@ class LiveStream:
             self._abort(StreamEndReason.DISCONNECTED)
             return
         await self.connection.emit("stream:final", StreamFinal(stream_id=self.id, segment=segment))
+        await record_activity(self.connection.context, self.connection.principal)
 
     async def _record_progress(self, progress: AudioProgress) -> None:
         self._progress = progress

@@ -40,7 +40,8 @@ async def lock_stream_session(
 ) -> TranslationSession | None:
     if stream.session_id is None:
         return None
-    return await db_session.get(TranslationSession, stream.session_id, with_for_update=True)
+    session = await db_session.get(TranslationSession, stream.session_id, with_for_update=True)
+    return session if session and session.purge_at is None else None
 
 
 async def lock_conversation(

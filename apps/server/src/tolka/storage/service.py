@@ -9,7 +9,7 @@ from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 from fastapi import Response
-from sqlalchemy import ColumnElement, and_, func, or_, update
+from sqlalchemy import ColumnElement, and_, exists, func, or_, update
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -17,11 +17,17 @@ from tolka.billing.subscriptions import get_subscription, require_balance
 from tolka.context import AppContext
 from tolka.core.errors import NotFoundError
 from tolka.models.files import StoredFile
+from tolka.models.session import TranslationSession
 from tolka.models.user import User
 from tolka.storage.errors import StorageFullError
 
 MEGABYTE = 1024 * 1024
 DEFAULT_LIFETIME = timedelta(hours=1)
+# A held Session's files are retained, but their owner can neither list nor remove them.
+IS_HELD = exists().where(
+    col(TranslationSession.id) == StoredFile.session_id,
+    col(TranslationSession.purge_at).is_not(None),
+)
 
 
 def is_retained(now: datetime) -> ColumnElement[bool]:
@@ -105,7 +111,7 @@ async def list_session_files(db_session: AsyncSession, user: User) -> Sequence[S
     """Returns the files that are attached to any of the user's Sessions, oldest first."""
     statement = (
         select(StoredFile)
-        .where(StoredFile.owner_id == user.id, col(StoredFile.session_id).is_not(None))
+        .where(StoredFile.owner_id == user.id, col(StoredFile.session_id).is_not(None), ~IS_HELD)
         .order_by(col(StoredFile.created_at))
     )
     return (await db_session.exec(statement)).all()
@@ -135,6 +141,7 @@ async def get_used_bytes(db_session: AsyncSession, context: AppContext, user: Us
     statement = select(func.coalesce(func.sum(StoredFile.size_bytes), 0)).where(
         StoredFile.owner_id == user.id,
         col(StoredFile.counts_toward_quota),
+        ~IS_HELD,
         is_retained(context.get_time()),
     )
     return int((await db_session.exec(statement)).one())

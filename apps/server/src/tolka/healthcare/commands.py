@@ -1,0 +1,118 @@
+"""`tolka healthcare`. Each command is audited with its operator and reference."""
+
+import asyncio
+import os
+from collections.abc import Awaitable, Callable
+from functools import partial
+from pathlib import Path
+from typing import Annotated
+
+import typer
+from email_validator import EmailNotValidError
+from sqlmodel import select
+
+from tolka.audit.service import Authorization
+from tolka.command_context import create_command_context
+from tolka.context import AppContext
+from tolka.core.email_address import normalize_email_address
+from tolka.core.errors import ApiError, NotFoundError
+from tolka.healthcare.agreements import enable_healthcare, record_agreement
+from tolka.healthcare.emergency_access import find_healthcare_accounts, write_emergency_archive
+from tolka.healthcare.key_rotation import rotate_master_key
+from tolka.models.user import User
+
+app = typer.Typer(no_args_is_help=True, help="Turn on healthcare mode and manage its records.")
+
+
+def parse_text(value: str) -> str:
+    if not value.strip() or not value.isprintable():
+        raise typer.BadParameter("must be one line and not blank")
+    return value.strip()
+
+
+def parse_email(value: str) -> str:
+    try:
+        return normalize_email_address(value)
+    except EmailNotValidError as error:
+        raise typer.BadParameter(str(error)) from None
+
+
+Email = Annotated[str, typer.Argument(callback=parse_email, help="The account's address.")]
+Operator = Annotated[str, typer.Option(callback=parse_text, help="Who runs the command.")]
+Reference = Annotated[
+    str,
+    typer.Option(
+        callback=parse_text,
+        help="The ID of the signed agreement, incident or change request. No health information.",
+    ),
+]
+
+
+def run_command(command: Callable[[AppContext], Awaitable[str]]) -> None:
+    """Prints the command's result, or its error with exit status 1."""
+
+    async def run_with_context() -> str:
+        context = create_command_context()
+        try:
+            return await command(context)
+        finally:
+            await context.close()
+
+    try:
+        typer.echo(asyncio.run(run_with_context()))
+    except (ApiError, OSError) as error:
+        typer.echo(error, err=True)
+        raise typer.Exit(1) from None
+
+
+async def get_user(context: AppContext, email: str) -> User:
+    async with context.database.read() as db_session:
+        user = (await db_session.exec(select(User).where(User.email == email))).first()
+    if user is None:
+        raise NotFoundError(f"{email} has no account. Its owner must sign in once first.")
+    return user
+
+
+@app.command("enable")
+def enable_account(email: Email, operator: Operator, reference: Reference) -> None:
+    """Make an account a healthcare account and record its signed agreement."""
+
+    async def enable(context: AppContext) -> str:
+        user = await get_user(context, email)
+        async with context.database.begin() as db_session:
+            authorization = Authorization(operator, reference)
+            agreement = record_agreement(db_session, context, user.id, authorization)
+            await enable_healthcare(db_session, context, user, agreement)
+        return f"{email} is a healthcare account under agreement {reference}."
+
+    run_command(enable)
+
+
+@app.command("emergency-access")
+def export_records(
+    email: Email,
+    operator: Operator,
+    reference: Reference,
+    output: Annotated[Path, typer.Option(help="The ZIP file to create. It is not encrypted.")],
+) -> None:
+    """Decrypt a healthcare account's sessions and files, including deleted ones."""
+
+    async def export(context: AppContext) -> str:
+        users = await find_healthcare_accounts(context, email)
+        with open(output, "xb", opener=partial(os.open, mode=0o600)) as file:  # noqa: ASYNC230
+            await write_emergency_archive(context, users, Authorization(operator, reference), file)
+        return f"Wrote {output}. The access is in the audit log."
+
+    run_command(export)
+
+
+@app.command("rotate-key")
+def rotate_key(operator: Operator, reference: Reference) -> None:
+    """Wrap every account's data key under the highest version in MASTER_KEYS."""
+
+    async def rotate(context: AppContext) -> str:
+        key_count = await rotate_master_key(context, Authorization(operator, reference))
+        version = context.keyring.current_version
+        return f"Rewrapped {key_count} data keys. Every account now uses master key {version}."
+
+    run_command(rotate)
