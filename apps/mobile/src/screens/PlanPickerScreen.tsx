@@ -1,5 +1,6 @@
 import Gift from 'lucide-react-native/icons/gift';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Settings from 'lucide-react-native/icons/settings';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -69,7 +70,16 @@ export function PlanPickerScreen({ navigation, route }: ScreenProps<'FirstPlan' 
       title={t('billing.plans.title')}
       onBack={goBack}
       actions={
-        !goBack && <IconButton icon={LogOut} label={t('auth.signOut.action')} onPress={signOut} />
+        !goBack && (
+          <>
+            <IconButton
+              icon={Settings}
+              label={t('settings.title')}
+              onPress={() => navigation.navigate('Settings')}
+            />
+            <IconButton icon={LogOut} label={t('auth.signOut.action')} onPress={signOut} />
+          </>
+        )
       }
       footer={footer}
     >

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import Download from 'lucide-react-native/icons/download';
+import LogOut from 'lucide-react-native/icons/log-out';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+
+import { useSignOut } from '../auth/useSignOut';
+import { ListGroup, ListRow } from '../design';
+
+export function AccountRows() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const signOut = useSignOut();
+  return (
+    <>
+      <ListGroup>
+        <ListRow
+          icon={MonitorSmartphone}
+          title={t('settings.devices.title')}
+          chevron
+          onPress={() => navigation.navigate('Devices')}
+        />
+        <ListRow
+          icon={Download}
+          title={t('settings.export.title')}
+          chevron
+          onPress={() => navigation.navigate('Export')}
+        />
+      </ListGroup>
+      <ListGroup>
+        <ListRow icon={LogOut} tone="neutral" title={t('auth.signOut.action')} onPress={signOut} />
+        <ListRow
+          icon={Trash}
+          tone="error"
+          title={t('settings.deletion.title')}
+          chevron
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </ListGroup>
+    </>
+  );
+}
