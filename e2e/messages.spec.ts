@@ -1,4 +1,6 @@
+import { API_URL } from './environment';
 import { expect, test } from './fixtures';
+import { startHeadlessDevice } from './support/headlessDevice';
 import {
   getVisibleText,
   goBack,
@@ -117,4 +119,36 @@ test('a reinstall with a message in flight tells both sides', async ({
 
   await page.getByRole('button', { name: 'Send again' }).click();
   await expect(getVisibleText(reinstalled.page, 'Your results are ready')).toBeVisible();
+});
+
+test('a long thread opens at its end and pages back to its start', async ({
+  page,
+  signIn,
+  createAccount,
+}) => {
+  const ana = await signIn(ANA);
+  const luis = await createAccount({ displayName: 'Luis' });
+  await linkContacts(ana, luis);
+  const { id } = await (await luis.api.post('/conversations', { data: { peerId: ana.id } })).json();
+  const device = startHeadlessDevice(API_URL, luis);
+  const { store } = device.getMessenger();
+  await expect.poll(() => store.findThread(id)).toBeDefined();
+  for (let number = 1; number <= 160; number += 1) {
+    await device.getMessenger().sendText(id, `Line ${number}`);
+  }
+  await openThread(page, 'Luis');
+  await expect.poll(() => store.getThread(id).conversation.peer.readSequence).toBe(160);
+  device.stopApp();
+
+  await page.reload();
+  await openThread(page, 'Luis');
+  await expect(getVisibleText(page, 'Line 160')).toBeInViewport();
+  await getVisibleText(page, 'Line 160').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, -2000);
+    await expect(getVisibleText(page, 'Line 1')).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+
+  await page.getByRole('button', { name: 'Go to newest message' }).click();
+  await expect(getVisibleText(page, 'Line 160')).toBeInViewport();
 });

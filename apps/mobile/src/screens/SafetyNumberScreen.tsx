@@ -100,5 +100,11 @@ export function SafetyNumberScreen({ route }: ScreenProps<'SafetyNumber'>) {
 const styles = StyleSheet.create({
   status: { alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
   number: { flexDirection: 'row', flexWrap: 'wrap', gap: 0 },
-  group: { minWidth: '33%', paddingVertical: spacing.sm, flexGrow: 1, fontVariant: ['tabular-nums'], letterSpacing: 1.5 },
+  group: {
+    minWidth: '33%',
+    paddingVertical: spacing.sm,
+    flexGrow: 1,
+    fontVariant: ['tabular-nums'],
+    letterSpacing: 1.5,
+  },
 });

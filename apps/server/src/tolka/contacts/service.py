@@ -71,6 +71,10 @@ async def list_contacts(db_session: AsyncSession, user: User) -> ContactList:
     )
 
 
+async def has_blocked(db_session: AsyncSession, blocker: User, other: User) -> bool:
+    return await db_session.get(ContactBlock, (blocker.id, other.id)) is not None
+
+
 async def invite_contact(
     db_session: AsyncSession, context: AppContext, user: User, email: str
 ) -> None:
@@ -81,7 +85,7 @@ async def invite_contact(
     recipient = (await db_session.exec(select(User).where(User.email == email))).first()
     if recipient and await can_reach(db_session, user.id, recipient.id):
         raise AlreadyContactError
-    if recipient and await db_session.get(ContactBlock, (user.id, recipient.id)):
+    if recipient and await has_blocked(db_session, user, recipient):
         raise BlockedAddressError
 
     invitation = ContactInvitation(sender_id=user.id, email=email, created_at=context.get_time())
@@ -89,7 +93,7 @@ async def invite_contact(
         insert(ContactInvitation).values(invitation.model_dump()).on_conflict_do_nothing()
     )
     announce_contacts_change(db_session, context, user.id)
-    is_blocked = recipient and await db_session.get(ContactBlock, (recipient.id, user.id))
+    is_blocked = recipient and await has_blocked(db_session, recipient, user)
     if result.rowcount == 0 or is_blocked:
         return
     run_after_commit(

@@ -10,6 +10,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import aliased
 from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import Select
 
 from tolka.contacts.reachability import build_reach_condition, require_reachable
 from tolka.context import AppContext
@@ -28,17 +29,23 @@ from tolka.models.user import User
 
 OwnMember = aliased(ConversationMember, name="own_member")
 PeerMember = aliased(ConversationMember, name="peer_member")
+IS_REACHABLE = build_reach_condition(col(OwnMember.user_id), col(PeerMember.user_id))
 
 # A conversation whose other member has deleted their account has no row here.
 SELECT_MEMBERSHIPS = (
-    select(Conversation, OwnMember, PeerMember, User)
+    Select[Conversation, ConversationMember, ConversationMember, User, bool](
+        Conversation, OwnMember, PeerMember, User, IS_REACHABLE
+    )
     .join(OwnMember, col(OwnMember.conversation_id) == Conversation.id)
     .join(PeerMember, col(PeerMember.conversation_id) == Conversation.id)
     .join(User, col(User.id) == PeerMember.user_id)
     .where(OwnMember.user_id == bindparam("user_id"), PeerMember.user_id != OwnMember.user_id)
-    .add_columns(build_reach_condition(col(OwnMember.user_id), col(PeerMember.user_id)))
 )
 SELECT_MEMBERSHIP = SELECT_MEMBERSHIPS.where(col(Conversation.id) == bindparam("conversation_id"))
+
+
+class ConversationNotFoundError(NotFoundError):
+    default_message = "The caller is a member of no conversation with this ID."
 
 
 @dataclass(frozen=True)
@@ -70,7 +77,7 @@ async def get_membership(db_session: AsyncSession, user: User, conversation_id: 
     parameters = {"user_id": user.id, "conversation_id": conversation_id}
     row = (await db_session.exec(SELECT_MEMBERSHIP, params=parameters)).first()
     if row is None:
-        raise NotFoundError("The caller is a member of no conversation with this ID.")
+        raise ConversationNotFoundError
     return Membership(user, *row)
 
 

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from cryptography.exceptions import InvalidSignature
 from cryptography.hazmat.primitives.asymmetric.ed25519 import Ed25519PublicKey
-from sqlalchemy import bindparam
+from sqlalchemy import and_, bindparam, exists
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -18,24 +18,21 @@ from tolka.models.auth import SignIn
 from tolka.models.message import DeviceKey
 from tolka.models.user import User
 
-# Built once, because every encrypted send runs it.
-SELECT_ACTIVE_KEYS = (
-    select(DeviceKey)
-    .join(SignIn)
-    .where(
-        col(DeviceKey.user_id).in_(bindparam("user_ids", expanding=True)),
-        col(DeviceKey.expires_at) > bindparam("now"),
-        col(SignIn.revoked_at).is_(None),
-    )
-    .order_by(col(DeviceKey.published_at).desc())
+IS_ACTIVE_KEY = and_(
+    col(DeviceKey.expires_at) > bindparam("now"),
+    exists().where(col(SignIn.id) == DeviceKey.sign_in_id, col(SignIn.revoked_at).is_(None)),
 )
 
 
 async def list_active_keys(
     db_session: AsyncSession, context: AppContext, user_ids: Collection[UUID]
 ) -> Sequence[DeviceKey]:
-    parameters = {"user_ids": list(user_ids), "now": context.get_time()}
-    return (await db_session.exec(SELECT_ACTIVE_KEYS, params=parameters)).all()
+    statement = (
+        select(DeviceKey)
+        .where(col(DeviceKey.user_id).in_(user_ids), IS_ACTIVE_KEY)
+        .order_by(col(DeviceKey.published_at).desc())
+    )
+    return (await db_session.exec(statement, params={"now": context.get_time()})).all()
 
 
 def encode_bundle(user_id: UUID, bundle: DeviceKeyBundle) -> bytes:

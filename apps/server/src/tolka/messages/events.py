@@ -1,5 +1,6 @@
+from tolka.core.sockets import get_user_room
 from tolka.messages.conversations import get_membership
-from tolka.messages.delivery import record_receipt, store_message
+from tolka.messages.delivery import record_receipt
 from tolka.messages.schemas import (
     ConversationsChanged,
     MessageView,
@@ -7,6 +8,7 @@ from tolka.messages.schemas import (
     ReceiptRequest,
     SendMessageRequest,
 )
+from tolka.messages.sending import store_message
 from tolka.realtime.connection import Connection
 from tolka.realtime.event_table import EventTable
 
@@ -22,13 +24,11 @@ async def send_message(connection: Connection, payload: SendMessageRequest) -> M
     context, user = connection.context, connection.user
     await context.rate_limiter.enforce_limit(SEND_RATE_LIMIT, "messages", user.id)
     async with context.database.read() as db_session:
-        membership = await get_membership(db_session, user, payload.conversation_id)
-        message = await store_message(db_session, context, membership, payload)
-    # A resend is announced again, since the first attempt may have stopped before this line.
-    if membership.is_reachable:
-        await context.sockets.emit_to_room(
-            membership.rooms, "msg:new", message, skip_socket_id=connection.socket_id
-        )
+        message, user_ids = await store_message(db_session, context, user, payload)
+    rooms = [get_user_room(user_id) for user_id in user_ids]
+    await context.sockets.emit_to_room(
+        rooms, "msg:new", message, skip_socket_id=connection.socket_id
+    )
     return message
 
 
