@@ -1,0 +1,76 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import type { RouteHandler } from '../../dev/fakeApi/server';
+import type { PermissionName } from '../../src/native/permissions';
+import { createFakeDeviceFiles } from '../support/files';
+import { renderScreen } from '../support/render';
+import { createJob, JOB_ID, JOB_PATH } from './fixtures';
+
+const doneJob = { body: createJob({ status: 'done', mime: 'image/jpeg', pageCount: 1 }) };
+const routes: Record<string, RouteHandler> = {
+  'POST /files': doneJob,
+  [`GET ${JOB_PATH}`]: doneJob,
+  [`GET ${JOB_PATH}/pages/0`]: ({ query }) => ({ body: new TextEncoder().encode(query.version) }),
+};
+
+async function press(name: string) {
+  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+function denyPermission(deniedName: PermissionName) {
+  const request = async (name: PermissionName) => (name === deniedName ? 'denied' : 'granted');
+  return { permissions: { request, openSettings: jest.fn() } };
+}
+
+test('uploads the cropped photo', async () => {
+  const { api } = await renderScreen('Image', { routes });
+
+  await press('Take photo');
+
+  await screen.findByLabelText('Picture of the translation');
+  expect(api.getRequests('POST /files')[0]?.body).toContain('content of cropped-camera.jpg');
+});
+
+test('cancelling the crop deletes the photo and uploads nothing', async () => {
+  const deviceFiles = createFakeDeviceFiles({ cropPhoto: async () => null });
+  const { api } = await renderScreen('Image', { routes, services: { deviceFiles } });
+
+  await press('Take photo');
+
+  await waitFor(() => expect(deviceFiles.discardFile).toHaveBeenCalledTimes(1));
+  expect(api.getRequests('POST /files')).toHaveLength(0);
+});
+
+test('the toggle shows the original photo', async () => {
+  await renderScreen('Image', { routes, params: { jobId: JOB_ID } });
+
+  await userEvent.press(await screen.findByRole('tab', { name: 'Original' }));
+
+  expect(await screen.findByLabelText('Picture of the original')).toHaveProp('source', {
+    uri: `data:image/jpeg;base64,${btoa('original')}`,
+  });
+});
+
+test('a refused camera permission links to settings', async () => {
+  const { services } = await renderScreen('Image', { services: denyPermission('camera') });
+
+  await press('Open settings');
+
+  expect(services.permissions.openSettings).toHaveBeenCalled();
+});
+
+test('the gallery works without the camera permission', async () => {
+  await renderScreen('Image', { routes, services: denyPermission('camera') });
+
+  await press('Choose from gallery');
+
+  expect(await screen.findByLabelText('Picture of the translation')).toBeOnTheScreen();
+});
+
+test('a refused photo permission is explained', async () => {
+  await renderScreen('Image', { services: denyPermission('photos') });
+
+  await press('Choose from gallery');
+
+  expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+});
