@@ -10,8 +10,8 @@ import { downloadFileOutput, getFilePageImage, getSession } from '../protocol/sd
 import type { FileJobView, FileVersion } from '../protocol/types.gen';
 import { isPdf } from './fileTypes';
 
-// A finished job never changes. Its content is large, so it leaves memory soon after the screen.
-const OUTPUT_QUERY_OPTIONS = { staleTime: Infinity, gcTime: 30_000 };
+// A finished job never changes. Its content is large, so it leaves memory with the screen.
+const OUTPUT_QUERY_OPTIONS = { staleTime: Infinity, gcTime: 0 };
 
 /** The generated types call a binary response a Blob, whatever `responseType` asks for. */
 function readBytes(response: { data: unknown }): Uint8Array {

@@ -1,11 +1,10 @@
 """Limits on one file. docs/files.md states the same values."""
 
 from tolka.files.failures import FailureCode, FileProcessingError
-from tolka.storage.service import MEGABYTE
 
-MAX_FILE_BYTES = 20 * MEGABYTE
-MAX_UNZIPPED_BYTES = 200 * MEGABYTE
-MAX_XML_BYTES = 60 * MEGABYTE
+MAX_FILE_BYTES = 20 * 2**20
+MAX_UNZIPPED_BYTES = 200 * 2**20
+MAX_XML_BYTES = 60 * 2**20
 MAX_PAGE_COUNT = 1_000
 MAX_CHARACTER_COUNT = 3_000_000
 MAX_PIXEL_COUNT = 120_000_000

@@ -31,4 +31,6 @@ NON_LATIN_LANGUAGES = frozenset({
     "kn", "ky", "lo", "mk", "ml", "mn", "mr", "my", "ne", "or", "pa", "ps", "sd", "si", "sr", "te",
     "tg", "ti", "tt", "ug", "uk", "ur", "yi", "zh-Hant",
 })
+
+RIGHT_TO_LEFT_LANGUAGES = frozenset({"ar", "dv", "fa", "he", "ps", "sd", "ug", "ur", "yi"})
 # fmt: on

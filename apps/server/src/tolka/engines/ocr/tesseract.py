@@ -17,9 +17,11 @@ from tolka.engines.ocr.base import Corners, OcrLine, Pixels
 from tolka.engines.ocr.language_packs import (
     NON_LATIN_LANGUAGES,
     PACK_BY_LANGUAGE,
+    RIGHT_TO_LEFT_LANGUAGES,
     SCRIPT_SAMPLE_LANGUAGES,
 )
 from tolka.engines.ocr.preprocessing import (
+    LINE_PADDING,
     crop_upright,
     measure_corners,
     prepare_line,
@@ -68,6 +70,9 @@ class TesseractEngine:
 
     def read_scan(self, pixels: Pixels, language: str | None) -> list[OcrLine]:
         language = language or self._choose_language(pixels, self._detect_lines(pixels))
+        if language in RIGHT_TO_LEFT_LANGUAGES:
+            # Page mode drops whole lines of these scripts, and reports their words reversed.
+            return self.read_photo(pixels, language)
         lines = self._executor.submit(self._read_whole_page, pixels, language).result()
         return [line for line in lines if is_legible(line)]
 
@@ -144,7 +149,7 @@ class TesseractEngine:
         if not reader.GetUTF8Text().strip():
             # Line analysis rejects some short lines of joined letters, which raw mode reads.
             reader.SetPageSegMode(tesserocr.PSM.RAW_LINE)
-            set_image(reader, gray)
+            set_image(reader, gray[LINE_PADDING:-LINE_PADDING, LINE_PADDING:-LINE_PADDING])
         return OcrLine(clean_text(reader.GetUTF8Text(), language), corners, reader.MeanTextConf())
 
     def _read_whole_page(self, pixels: Pixels, language: str) -> list[OcrLine]:
@@ -198,7 +203,7 @@ def set_image(reader: tesserocr.PyTessBaseAPI, gray: Pixels) -> None:
 
 
 def clean_text(text: str, language: str) -> str:
-    text = " ".join(regex.sub("[\u200e\u200f]", "", text).split())
+    text = " ".join(regex.sub("[\u200e\u200f]", "", text).split()).strip("| ")
     # Tesseract has no bullet character, and reads one as "e" where that is not a word.
     if language not in ("gl", "it", "pt"):
         text = regex.sub(r"^[e¢°] (?=\p{Lu})", "• ", text)

@@ -1,6 +1,5 @@
 from collections.abc import Iterator
 from contextlib import closing, contextmanager
-from dataclasses import dataclass
 
 import pypdfium2
 
@@ -9,6 +8,7 @@ from tolka.engines.ocr.preprocessing import convert_to_gray
 from tolka.files.failures import FailureCode, FileProcessingError
 from tolka.files.formats.base import PageText, SizeEstimate, Translations, check_ocr_language
 from tolka.files.formats.pdf_reading import (
+    MAX_SCAN_CHARACTER_COUNT,
     PDFIUM_LOCK,
     get_view_frame,
     open_pdf,
@@ -19,7 +19,7 @@ from tolka.files.formats.pdf_writing import Overlay
 from tolka.files.layout.blocks import group_lines
 from tolka.files.layout.free_space import measure_free_space
 from tolka.files.layout.geometry import TextBlock, TextLine
-from tolka.files.layout.ink import InkedLine, measure_lines
+from tolka.files.layout.ink import measure_lines
 from tolka.files.layout.typesetting import Typesetter
 from tolka.files.limits import MAX_PAGE_COUNT, check_limit
 from tolka.files.scripts import has_letters
@@ -28,13 +28,6 @@ POINTS_PER_INCH = 72
 OCR_SCALE = 300 / POINTS_PER_INCH
 LAYOUT_SCALE = 1.5
 ESTIMATED_CHARACTERS_PER_SCAN = 1_500
-
-
-@dataclass(frozen=True)
-class PageLayout:
-    blocks: list[TextBlock]
-    scanned_lines: list[InkedLine]
-    """Lines that are part of a picture, and so are covered instead of removed."""
 
 
 class PdfDocument:
@@ -49,7 +42,7 @@ class PdfDocument:
             if self.page_count > MAX_PAGE_COUNT:
                 self._pdf.close()
         check_limit(FailureCode.TOO_MANY_PAGES, "page count", self.page_count, MAX_PAGE_COUNT)
-        self._layouts: dict[int, PageLayout] = {}
+        self._blocks_by_page: dict[int, list[TextBlock]] = {}
         self._typesetter = Typesetter(target_language)
         self._overlay = Overlay()
 
@@ -73,40 +66,40 @@ class PdfDocument:
     def read_page(self, index: int, ocr: OcrEngine, language: str | None) -> PageText:
         with self._open_page(index) as page:
             content = read_page_content(page)
-        scanned_lines = []
-        if content.needs_ocr:
-            scanned_lines = [
-                inked
-                for inked in self._recognize_page(index, ocr, language)
-                if not overlaps_any(inked.line, content.lines)
-            ]
-        blocks = group_lines(content.lines + [inked.line for inked in scanned_lines])
-        self._layouts[index] = PageLayout(blocks, scanned_lines)
+        scanned_lines = self._recognize_page(index, ocr, language) if content.needs_ocr else []
+        new_lines = [line for line in scanned_lines if not overlaps_any(line, content.lines)]
+        blocks = self._blocks_by_page[index] = group_lines(content.lines + new_lines)
         return PageText([block.text for block in blocks if has_letters(block.text)])
 
-    def _recognize_page(self, index: int, ocr: OcrEngine, language: str | None) -> list[InkedLine]:
-        check_ocr_language(ocr, language)
+    def _recognize_page(self, index: int, ocr: OcrEngine, language: str | None) -> list[TextLine]:
+        check_ocr_language(ocr, None)
+        model_language = language if language in ocr.languages else None
         with self._open_page(index) as page:
             pixels, scale = render_page(page, OCR_SCALE)
         # Layout analysis finds no text in pictures and signs, which the line detector handles.
-        ocr_lines = ocr.read_scan(pixels, language) or ocr.read_photo(pixels, language)
+        ocr_lines = ocr.read_scan(pixels, model_language) or ocr.read_photo(pixels, model_language)
+        # A cover picture or a logo can do without the language's own model; a page of text cannot.
+        if sum(len(line.text) for line in ocr_lines) > MAX_SCAN_CHARACTER_COUNT:
+            check_ocr_language(ocr, language)
         return measure_lines(pixels, ocr_lines, language or "en", units_per_pixel=1 / scale)
 
     def write_page(self, index: int, translations: Translations) -> None:
-        layout = self._layouts.pop(index)
         with self._open_page(index) as page:
             pixels, scale = render_page(page, LAYOUT_SCALE)
             self._overlay.add_page(index, page.get_size(), get_view_frame(page))
-        for inked in layout.scanned_lines:
-            line = inked.line
-            box = line.get_box(line.frame).inflate(0.12 * line.font_size)
-            self._overlay.fill_box(line.frame, box, inked.background_colors)
         gray = convert_to_gray(pixels)
-        for block in layout.blocks:
+        runs = []
+        for block in self._blocks_by_page.pop(index):
             text = translations.get(block.text, block.text)
-            space = measure_free_space(block, gray, scale)
-            for run in self._typesetter.typeset(block, text, space):
-                self._overlay.draw_run(run)
+            # Scanned figures and names stay as they are, since OCR may have misread them.
+            if text == block.text and all(line.background_colors for line in block.lines):
+                continue
+            runs += self._typesetter.typeset(block, text, measure_free_space(block, gray, scale))
+            for line in block.lines:
+                box = line.get_box(line.frame).inflate(0.12 * line.font_size)
+                self._overlay.fill_box(line.frame, box, line.background_colors)
+        for run in runs:
+            self._overlay.draw_run(run)
 
     def save(self) -> bytes:
         return self._overlay.apply(self._content, self._target_language)

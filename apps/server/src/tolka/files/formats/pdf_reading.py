@@ -4,6 +4,7 @@ import ctypes
 import math
 import threading
 from collections import Counter
+from collections.abc import Iterator
 from dataclasses import dataclass, field
 
 import numpy as np
@@ -33,7 +34,7 @@ MAX_SCAN_CHARACTER_COUNT = 100
 MAX_UNMAPPED_RATIO = 0.3
 # A wider gap, in font sizes, separates table cells or columns.
 MAX_WORD_GAP = 1.0
-LINE_END_HYPHEN = "\x02"
+LINE_END_HYPHENS = "\x02\xad\ufffe"
 
 
 def open_pdf(content: bytes) -> pypdfium2.PdfDocument:
@@ -73,18 +74,42 @@ class TextStyle:
 
 
 @dataclass
+class Word:
+    first_index: int
+    object_address: int | None
+    follows_space: bool
+    last_index: int = 0
+    text: str = ""
+    unmapped_count: int = 0
+
+
+@dataclass
 class LineBuilder:
     frame: Frame
     font_size: float
-    left: float
-    right: float
-    characters: list[str] = field(default_factory=list)
+    left: float = 0
+    right: float = 0
+    text: str = ""
     styles: Counter[TextStyle] = field(default_factory=Counter)
+
+    def is_continued_by(self, style: TextStyle, origin: Point, corners: list[Point]) -> bool:
+        positions = [self.frame.to_local(*corner)[0] for corner in corners]
+        size = max(self.font_size, style.font_size)
+        gap = max(min(positions) - self.right, self.left - max(positions))
+        is_on_baseline = abs(self.frame.to_local(*origin)[1]) < 0.55 * size
+        is_parallel = abs(style.angle - self.frame.angle) < 0.05
+        return is_on_baseline and is_parallel and gap < MAX_WORD_GAP * size
+
+    def add_word(self, word: Word, style: TextStyle, corners: list[Point]) -> None:
+        positions = [self.frame.to_local(*corner)[0] for corner in corners]
+        self.left, self.right = min(self.left, *positions), max(self.right, *positions)
+        self.text += f" {word.text}" if word.follows_space else word.text
+        self.styles[style] += len(word.text)
 
     def build(self) -> TextLine:
         style = self.styles.most_common(1)[0][0]
         # PDFium reports characters outside the Basic Multilingual Plane as surrogate pairs.
-        encoded = "".join(self.characters).encode("utf-16", "surrogatepass")
+        encoded = self.text.encode("utf-16", "surrogatepass")
         return TextLine(
             text=" ".join(encoded.decode("utf-16", "ignore").split()),
             frame=Frame(*self.frame.to_page(self.left, 0), self.frame.angle),
@@ -132,64 +157,63 @@ def read_page_content(page: pypdfium2.PdfPage) -> PageContent:
     return PageContent(lines, needs_ocr=is_scan or (not lines and bool(graphic_count or texts)))
 
 
+def split_words(text_page: pypdfium2.PdfTextPage) -> Iterator[Word]:
+    """Yield each run of characters that are in one text object and have no space between them."""
+    word, follows_space = None, False
+    for index in range(text_page.count_chars()):
+        character = chr(pdfium.FPDFText_GetUnicode(text_page.raw, index))
+        if character.isspace():
+            follows_space = True
+            continue
+        address = get_address(pdfium.FPDFText_GetTextObject(text_page.raw, index))
+        if word is None or follows_space or address != word.object_address:
+            if word is not None:
+                yield word
+            word, follows_space = Word(index, address, follows_space), False
+        word.last_index = index
+        if character in LINE_END_HYPHENS:
+            word.text += "-"
+        elif character < " " or pdfium.FPDFText_HasUnicodeMapError(text_page.raw, index) == 1:
+            word.unmapped_count += 1
+        else:
+            word.text += character
+    if word is not None:
+        yield word
+
+
 def read_lines(
     text_page: pypdfium2.PdfTextPage, view: Frame, covered_texts: set[int | None]
 ) -> list[TextLine]:
     """Return no lines if the fonts lack a mapping to Unicode, so that the page goes to OCR."""
-    styles: dict[int | None, TextStyle | None] = dict.fromkeys(covered_texts)
+    styles: dict[int | None, TextStyle | None] = dict.fromkeys([None, *covered_texts])
     builders: list[LineBuilder] = []
-    character_count, unmapped_count = text_page.count_chars(), 0
-    for index in range(character_count):
-        character = chr(pdfium.FPDFText_GetUnicode(text_page.raw, index))
-        if character.isspace():
-            if builders:
-                builders[-1].characters.append(" ")
+    unmapped_count = 0
+    for word in split_words(text_page):
+        if word.object_address not in styles:
+            styles[word.object_address] = read_style(text_page, word.first_index, view)
+        if (style := styles[word.object_address]) is None:
             continue
-        address = get_address(pdfium.FPDFText_GetTextObject(text_page.raw, index))
-        if address not in styles:
-            styles[address] = read_style(text_page, index, view) if address else None
-        if (style := styles[address]) is None:
-            continue
-        character = "-" if character in (LINE_END_HYPHEN, "\xad", "\ufffe") else character
-        if character < " " or pdfium.FPDFText_HasUnicodeMapError(text_page.raw, index) == 1:
-            unmapped_count += 1
-            continue
-        add_character(builders, character, style, *read_position(text_page, index, view))
-    if unmapped_count > MAX_UNMAPPED_RATIO * character_count:
+        unmapped_count += word.unmapped_count
+        origin, corners = read_position(text_page, word, view)
+        if not builders or not builders[-1].is_continued_by(style, origin, corners):
+            builders.append(LineBuilder(Frame(*origin, style.angle), style.font_size))
+        builders[-1].add_word(word, style, corners)
+    if unmapped_count > MAX_UNMAPPED_RATIO * text_page.count_chars():
         return []
     return [line for builder in builders if (line := builder.build()).text]
 
 
 def read_position(
-    text_page: pypdfium2.PdfTextPage, index: int, view: Frame
+    text_page: pypdfium2.PdfTextPage, word: Word, view: Frame
 ) -> tuple[Point, list[Point]]:
-    """Return the character's origin and two opposite corners of its box."""
+    """Return the word's origin, and opposite corners of its first and last characters."""
     x, y, box = ctypes.c_double(), ctypes.c_double(), pdfium.FS_RECTF()
-    pdfium.FPDFText_GetCharOrigin(text_page.raw, index, x, y)
-    pdfium.FPDFText_GetLooseCharBox(text_page.raw, index, box)
-    corners = [view.to_local(box.left, -box.top), view.to_local(box.right, -box.bottom)]
+    pdfium.FPDFText_GetCharOrigin(text_page.raw, word.first_index, x, y)
+    corners = []
+    for index in (word.first_index, word.last_index):
+        pdfium.FPDFText_GetLooseCharBox(text_page.raw, index, box)
+        corners += [view.to_local(box.left, -box.top), view.to_local(box.right, -box.bottom)]
     return view.to_local(x.value, -y.value), corners
-
-
-def add_character(
-    builders: list[LineBuilder], character: str, style: TextStyle, origin: Point, box: list[Point]
-) -> None:
-    line = builders[-1] if builders else None
-    if line is not None:
-        left, right = sorted(line.frame.to_local(*corner)[0] for corner in box)
-        size = max(line.font_size, style.font_size)
-        is_on_baseline = abs(line.frame.to_local(*origin)[1]) < 0.55 * size
-        is_adjacent = max(left - line.right, line.left - right) < MAX_WORD_GAP * size
-        if is_on_baseline and is_adjacent and abs(style.angle - line.frame.angle) < 0.05:
-            line.left, line.right = min(line.left, left), max(line.right, right)
-        else:
-            line = None
-    if line is None:
-        frame = Frame(*origin, style.angle)
-        line = LineBuilder(frame, style.font_size, 0, max(frame.to_local(*c)[0] for c in box))
-        builders.append(line)
-    line.characters.append(character)
-    line.styles[style] += 1
 
 
 def read_style(text_page: pypdfium2.PdfTextPage, index: int, view: Frame) -> TextStyle | None:

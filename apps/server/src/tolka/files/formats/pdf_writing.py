@@ -36,7 +36,7 @@ class Overlay:
         self._pdf.add_page(format=size)
         self._views[source_index] = view
 
-    def fill_box(self, frame: Frame, box: Box, colors: list[Color]) -> None:
+    def fill_box(self, frame: Frame, box: Box, colors: tuple[Color, ...]) -> None:
         """Fill equal slices from left to right. Each covers the rest, which leaves no seams."""
         previous_color = None
         for index, color in enumerate(colors):

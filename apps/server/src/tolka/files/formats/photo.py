@@ -73,9 +73,8 @@ class PhotoDocument:
     def read_page(self, index: int, ocr: OcrEngine, language: str | None) -> PageText:
         check_ocr_language(ocr, language)
         pixels = np.asarray(self._image)
-        inked_lines = measure_lines(pixels, ocr.read_photo(pixels, language), language or "en")
-        blocks = group_lines([inked.line for inked in inked_lines])
-        self._blocks = [block for block in blocks if has_letters(block.text)]
+        lines = measure_lines(pixels, ocr.read_photo(pixels, language), language or "en")
+        self._blocks = [block for block in group_lines(lines) if has_letters(block.text)]
         return PageText([block.text for block in self._blocks])
 
     def write_page(self, index: int, translations: Translations) -> None:

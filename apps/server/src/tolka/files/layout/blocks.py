@@ -16,7 +16,7 @@ MAX_ANGLE_DIFFERENCE = math.radians(4)
 MAX_FONT_SIZE_RATIO = 1.18
 # Distances in font sizes. Shorter lines are more often menu items or addresses than prose.
 MIN_PROSE_WIDTH = 18
-MAX_WORD_GAP = 0.7
+MAX_WORD_GAP = 0.85
 MAX_LINE_PITCH = 1.7
 MAX_DOUBLE_SPACED_PITCH = 2.5
 
@@ -62,6 +62,7 @@ def merge_split_lines(lines: list[TextLine], page_frame: Frame) -> list[TextLine
             text=join_wrapped_lines(texts[::-1] if is_right_to_left("".join(texts)) else texts),
             frame=replace(left.frame, angle=left.frame.angle + math.atan2(end[1], end[0])),
             width=math.hypot(*end),
+            background_colors=left.background_colors + line.background_colors,
         )
     return merged
 

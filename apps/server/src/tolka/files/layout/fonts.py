@@ -10,6 +10,8 @@ from tolka.files.failures import FailureCode, FileProcessingError
 from tolka.files.layout.geometry import Typeface
 
 FAMILY_NAMES = {"sans": "Noto Sans", "serif": "Noto Serif", "monospace": "Noto Sans Mono"}
+# fontconfig ranks DejaVu above these for their scripts.
+FALLBACK_FAMILY_NAMES = "Noto Sans Arabic,Noto Sans Hebrew"
 FONTCONFIG_LANGUAGES = {"zh-Hans": "zh-cn", "zh-Hant": "zh-tw"}
 
 
@@ -52,7 +54,7 @@ def match_font(typeface: Typeface, language: str, character: str) -> Font | None
     """Return the installed font closest to `typeface` that has `character`."""
     pattern = ":".join(
         [
-            f"{FAMILY_NAMES[typeface.family]},{typeface.family}",
+            f"{FAMILY_NAMES[typeface.family]},{FALLBACK_FAMILY_NAMES},{typeface.family}",
             "bold" if typeface.is_bold else "regular",
             "italic" if typeface.is_italic else "roman",
             f"lang={FONTCONFIG_LANGUAGES.get(language, language)}",

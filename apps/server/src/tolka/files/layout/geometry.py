@@ -90,6 +90,8 @@ class TextLine:
     font_size: float
     typeface: Typeface = Typeface()
     color: Color = (0, 0, 0)
+    background_colors: tuple[Color, ...] = ()
+    """For text that is part of a picture: the colours behind equal slices, from the left."""
 
     def get_box(self, frame: Frame) -> Box:
         """Return the line's extent in `frame`, which has about the same angle."""

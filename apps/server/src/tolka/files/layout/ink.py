@@ -1,7 +1,7 @@
 """Recovers the size, weight and colours of recognised text from its pixels."""
 
 import math
-from dataclasses import dataclass, replace
+from dataclasses import replace
 from statistics import median
 
 import cv2
@@ -18,21 +18,13 @@ SAME_SIZE_RATIO = 1.12
 MAX_BASELINE_JITTER = 0.4
 
 
-@dataclass(frozen=True)
-class InkedLine:
-    line: TextLine
-    background_colors: list[Color]
-    """Of equal slices from left to right, since a shadow can cross the line."""
-
-
 def measure_lines(
     pixels: Pixels, ocr_lines: list[OcrLine], language: str, units_per_pixel: float = 1
-) -> list[InkedLine]:
+) -> list[TextLine]:
     fonts = FontStack(Typeface(), language)
     measured = [measure_line(pixels, line, fonts, units_per_pixel) for line in ocr_lines]
-    inked_lines = [inked for inked in measured if inked is not None]
-    lines = [inked.line for inked in inked_lines]
-    return [replace(inked, line=remove_jitter(inked.line, lines)) for inked in inked_lines]
+    lines = [line for line in measured if line is not None]
+    return [remove_jitter(line, lines) for line in lines]
 
 
 def remove_jitter(line: TextLine, lines: list[TextLine]) -> TextLine:
@@ -70,9 +62,19 @@ def get_median_color(samples: Pixels) -> Color:
     return int(red), int(green), int(blue)
 
 
+def measure_background(crop: Pixels, mask: Pixels) -> tuple[Color, ...]:
+    """Return one colour for each narrow slice, since a shadow can cross the line."""
+    height, width = mask.shape
+    is_background = mask == 0
+    # The margins of a crop are background, so every slice has some.
+    is_background[[0, -1]] = True
+    slices = np.array_split(np.arange(width), min(math.ceil(2 * width / height), width))
+    return tuple(get_median_color(crop[:, part][is_background[:, part]]) for part in slices)
+
+
 def measure_line(
     pixels: Pixels, ocr_line: OcrLine, fonts: FontStack, units_per_pixel: float
-) -> InkedLine | None:
+) -> TextLine | None:
     crop = crop_upright(pixels, ocr_line.corners)
     mask = find_ink(crop)
     extents = [
@@ -98,16 +100,14 @@ def measure_line(
     (x, y), (end_x, end_y) = ocr_line.corners[:2].tolist()
     crop_frame = Frame(x, y, math.atan2(end_y - y, end_x - x))
     origin_x, origin_y = crop_frame.to_page(left, top + ascent * size_by_height)
-    line = TextLine(
+    return TextLine(
         text=ocr_line.text,
         frame=Frame(origin_x * units_per_pixel, origin_y * units_per_pixel, crop_frame.angle),
         width=width * units_per_pixel,
         font_size=font_size * units_per_pixel,
         typeface=Typeface(is_bold=stroke_width > MIN_BOLD_STROKE * size_by_height),
         color=get_median_color(crop[is_stroke_center]),
+        background_colors=measure_background(
+            crop[:, left : left + width], mask[:, left : left + width]
+        ),
     )
-    # The margins of a crop are background, so every slice has some.
-    mask[[0, -1]] = 0
-    slices = np.array_split(np.arange(left, left + width), math.ceil(width / crop.shape[0] * 2))
-    colors = [get_median_color(crop[:, part][mask[:, part] == 0]) for part in slices]
-    return InkedLine(line, colors)
