@@ -51,7 +51,12 @@ function createStorageState(items: Record<string, string> = {}) {
 }
 
 async function openSignedInApp(page: Page, { id, accessToken, refreshToken }: TestAccount) {
-  const credentials = JSON.stringify({ userId: id, accessToken, refreshToken });
+  const credentials = JSON.stringify({
+    userId: id,
+    accessToken,
+    refreshToken,
+    signedInAt: Date.now(),
+  });
   await page.context().setStorageState(createStorageState({ 'keychain:credentials': credentials }));
   await page.goto(PREVIEW_URL);
 }

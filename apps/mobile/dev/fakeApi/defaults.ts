@@ -91,6 +91,11 @@ export const defaultRoutes: Record<string, RouteHandler> = {
     body: { contacts: [], receivedInvitations: [], sentInvitations: [], blocked: [] },
   },
   'GET /conversations': { body: { items: [] } },
+  'POST /healthcare/activity': { status: 204 },
+  'POST /healthcare/device-accesses': { status: 204 },
+  'POST /healthcare/replace-sign-in': { status: 204 },
+  'POST /healthcare/unlock': { status: 204 },
+  'POST /healthcare/unlock-key': { body: { unlockKey: 'unlock-key' } },
   'PUT /device-key': { status: 204 },
   'POST /dev/purchases': { status: 204 },
 };

@@ -1,6 +1,7 @@
 import type { AppServices } from '../../src/native/services';
 import { DevSignInPanel } from '../DevSignInPanel';
 import { FakeBilling } from '../FakeBilling';
+import { createFakeBiometrics } from '../fakeBiometrics';
 import {
   previewClipboard,
   previewHaptics,
@@ -25,6 +26,7 @@ export function createPreviewServices(apiUrl: string): AppServices {
     apiUrl,
     billing: new FakeBilling(),
     tatoebaUrl: `${window.location.origin}/tatoeba`,
+    biometrics: createFakeBiometrics(createPreviewStorage('biometrics:')),
     clipboard: previewClipboard,
     dictation: previewDictation,
     deviceFiles: previewDeviceFiles,
@@ -36,6 +38,7 @@ export function createPreviewServices(apiUrl: string): AppServices {
     microphone: previewMicrophone,
     network: previewNetwork,
     permissions: previewPermissions,
+    screenPrivacy: { setEnabled: () => undefined },
     secureStorage: createPreviewStorage('keychain:'),
     sharing: previewSharing,
     speechOutput: previewSpeechOutput,

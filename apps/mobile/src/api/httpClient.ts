@@ -2,6 +2,7 @@ import axios, { isCancel } from 'axios';
 import type { AxiosInstance, InternalAxiosRequestConfig } from 'axios';
 
 import type { AuthStore } from '../state/authStore';
+import type { ServerLockStore } from '../state/serverLockStore';
 import { toApiError } from './errors';
 import type { ApiError } from './errors';
 
@@ -23,6 +24,7 @@ declare module 'axios' {
 export interface HttpClientOptions {
   apiUrl: string;
   auth: AuthStore;
+  serverLock: ServerLockStore;
   refreshTokens(): Promise<void>;
   /** Resolves to true when the user has bought something, so that the request can be repeated. */
   offerPack(error: ApiError): Promise<boolean>;
@@ -31,7 +33,7 @@ export interface HttpClientOptions {
 }
 
 export function createHttpClient(options: HttpClientOptions): AxiosInstance {
-  const { apiUrl, auth, timeoutMs = REQUEST_TIMEOUT_MS } = options;
+  const { apiUrl, auth, serverLock, timeoutMs = REQUEST_TIMEOUT_MS } = options;
   const http = axios.create({ baseURL: apiUrl, timeout: timeoutMs });
 
   function authorizeRequest(config: InternalAxiosRequestConfig): InternalAxiosRequestConfig {
@@ -47,9 +49,25 @@ export function createHttpClient(options: HttpClientOptions): AxiosInstance {
     return config.userId !== undefined && config.userId === auth.getCredentials()?.userId;
   }
 
-  async function shouldRetry(error: ApiError, config: InternalAxiosRequestConfig) {
+  function hasCurrentToken(config: InternalAxiosRequestConfig): boolean {
+    return config.headers.Authorization === `Bearer ${auth.getCredentials()?.accessToken}`;
+  }
+
+  async function shouldRetry(
+    error: ApiError,
+    config: InternalAxiosRequestConfig
+  ): Promise<boolean> {
     if (error.status === 402) {
       return !config.meta?.skipPackOffer && options.offerPack(error);
+    }
+    if (error.status === 423) {
+      if (hasCurrentToken(config)) {
+        serverLock.lock();
+      }
+      await serverLock.waitForUnlock();
+      // The token may expire during the lock, which takes another refresh.
+      config.isRetryAfterRefresh = false;
+      return true;
     }
     if (error.status !== 401) {
       return false;
@@ -60,10 +78,18 @@ export function createHttpClient(options: HttpClientOptions): AxiosInstance {
     }
     config.isRetryAfterRefresh = true;
     // Another request may have refreshed the token while this one was in flight.
-    if (config.headers.Authorization === `Bearer ${auth.getCredentials()?.accessToken}`) {
-      await options.refreshTokens();
+    try {
+      if (hasCurrentToken(config)) {
+        await options.refreshTokens();
+      }
+      return true;
+    } catch (cause) {
+      const refreshError = toApiError(cause);
+      if (refreshError.status !== 423) {
+        throw refreshError;
+      }
+      return shouldRetry(refreshError, config);
     }
-    return true;
   }
 
   http.interceptors.request.use(authorizeRequest);

@@ -2,6 +2,7 @@ import axios from 'axios';
 
 import { credentialsSchema } from '../state/authStore';
 import type { AuthStore } from '../state/authStore';
+import type { ServerLockStore } from '../state/serverLockStore';
 import { toApiError } from './errors';
 import { REQUEST_TIMEOUT_MS } from './httpClient';
 
@@ -9,7 +10,11 @@ import { REQUEST_TIMEOUT_MS } from './httpClient';
  * Returns a function whose concurrent callers share one refresh: the server treats a second use of
  * a refresh token as theft. Only a 401 ends the sign-in; an outage leaves the tokens in place.
  */
-export function createTokenRefresher(apiUrl: string, auth: AuthStore): () => Promise<void> {
+export function createTokenRefresher(
+  apiUrl: string,
+  auth: AuthStore,
+  serverLock: ServerLockStore
+): () => Promise<void> {
   let pendingRefresh: Promise<void> | null = null;
 
   async function refreshTokens(): Promise<void> {
@@ -25,12 +30,15 @@ export function createTokenRefresher(apiUrl: string, auth: AuthStore): () => Pro
         { timeout: REQUEST_TIMEOUT_MS }
       );
       if (isCurrent()) {
-        await auth.signIn(credentialsSchema.parse(data));
+        await auth.updateTokens(credentialsSchema.parse(data));
       }
     } catch (cause) {
       const error = toApiError(cause);
       if (error.status === 401 && isCurrent()) {
         await auth.expire();
+      }
+      if (error.status === 423 && isCurrent()) {
+        serverLock.lock();
       }
       throw error;
     }

@@ -17,10 +17,11 @@ const RESEND_DELAY_SECONDS = 30;
 interface EmailCodeFormProps {
   /** The address that a code has been sent to. */
   email: string;
+  submitLabel?: string;
   onSignedIn?: () => void;
 }
 
-export function EmailCodeForm({ email, onSignedIn }: EmailCodeFormProps) {
+export function EmailCodeForm({ email, submitLabel, onSignedIn }: EmailCodeFormProps) {
   const { t } = useTranslation();
   const { haptics, locale, SignInAccessory } = useServices();
   const { auth } = useRuntime();
@@ -73,7 +74,7 @@ export function EmailCodeForm({ email, onSignedIn }: EmailCodeFormProps) {
         onChange={changeCode}
       />
       <Button
-        label={t('auth.code.submit')}
+        label={submitLabel ?? t('auth.code.submit')}
         disabled={code.length < CODE_LENGTH}
         loading={verification.isPending}
         onPress={() => verifyCode(code)}

@@ -1,11 +1,19 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles, IconButton, Row, spacing, Text } from '../design';
+import {
+  createStyles,
+  IconButton,
+  Modal,
+  Row,
+  ScreenNoticeContext,
+  spacing,
+  Text,
+} from '../design';
 
 interface ShowSomeoneViewProps {
   visible: boolean;
@@ -34,6 +42,7 @@ export function ShowSomeoneView({
 }: ShowSomeoneViewProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const notice = use(ScreenNoticeContext);
   const insets = useSafeAreaInsets();
   const [isFlipped, setIsFlipped] = useState(false);
   const fontSize = getFontSize(text.length);
@@ -60,6 +69,7 @@ export function ShowSomeoneView({
           </Text>
           {sourceText ? <Text color="textSecondary">{sourceText}</Text> : null}
         </ScrollView>
+        {notice}
         <Row justify="space-between" style={styles.controls}>
           <IconButton
             icon={RotateCw}

@@ -4,6 +4,7 @@ import { Keyboard, ScrollView } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { Button } from './Button';
+import { useIsScreenLocked } from './screenLock';
 import { Text } from './Text';
 import { createStyles } from './theme';
 import { radius, spacing } from './tokens';
@@ -38,6 +39,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const [requests, setRequests] = useState<ConfirmRequest[]>([]);
   const request = requests[0];
+  const isScreenLocked = useIsScreenLocked();
 
   const confirm = useCallback<Confirm>(options => {
     Keyboard.dismiss();
@@ -52,7 +54,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
   return (
     <ConfirmContext value={confirm}>
       {children}
-      {request && (
+      {request && !isScreenLocked && (
         <Portal>
           <Dialog visible onDismiss={() => resolveRequest(false)} style={styles.dialog}>
             <ScrollView

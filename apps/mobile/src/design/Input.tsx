@@ -1,6 +1,7 @@
-import type { Ref } from 'react';
+import { use, type Ref } from 'react';
 import { TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
 
+import { ActivityContext } from './screenLock';
 import { getDirectionStyle } from './textDirection';
 import { createStyles, useTheme } from './theme';
 import { typography, type TextVariant } from './tokens';
@@ -13,9 +14,10 @@ export interface InputProps extends TextInputProps {
 }
 
 /** A themed `TextInput` with no frame, for use inside a panel or a composer. */
-export function Input({ variant = 'body', language, style, ...props }: InputProps) {
+export function Input({ variant = 'body', language, style, onChangeText, ...props }: InputProps) {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
+  const recordActivity = use(ActivityContext);
   return (
     <TextInput
       placeholderTextColor={colors.textTertiary}
@@ -23,6 +25,10 @@ export function Input({ variant = 'body', language, style, ...props }: InputProp
       keyboardAppearance={isDark ? 'dark' : 'light'}
       textAlignVertical={props.multiline ? 'top' : 'center'}
       style={[typography[variant], styles.input, getDirectionStyle(language), style]}
+      onChangeText={text => {
+        recordActivity();
+        onChangeText?.(text);
+      }}
       {...props}
     />
   );

@@ -16,6 +16,9 @@ import { spacing } from './tokens';
 /** The app-wide banner, such as the offline notice, that every `Screen` shows under its header. */
 export const ScreenBannerContext = createContext<ReactNode>(null);
 
+/** A notice under the banner, which a screen cannot replace. */
+export const ScreenNoticeContext = createContext<ReactNode>(null);
+
 interface ScreenProps extends HeaderProps {
   /** Replaces the app-wide banner. */
   banner?: ReactNode;
@@ -43,6 +46,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const appBanner = useContext(ScreenBannerContext);
+  const notice = useContext(ScreenNoticeContext);
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   const safeArea = {
@@ -64,6 +68,7 @@ export function Screen({
           <Header title={title} onBack={onBack} actions={actions} />
         )}
         {banner ?? appBanner}
+        {notice}
         {scroll ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"

@@ -2,6 +2,7 @@ import { createContext, use } from 'react';
 import type { ComponentType } from 'react';
 
 import type { Billing } from './billing';
+import type { Biometrics } from './biometrics';
 import type { Clipboard } from './clipboard';
 import type { Dictation } from './dictation';
 import type { DeviceFiles } from './deviceFiles';
@@ -14,6 +15,7 @@ import type { Microphone } from './microphone';
 import type { Network } from './network';
 import type { Permissions } from './permissions';
 import type { PhotoCamera } from './photoCamera';
+import type { ScreenPrivacy } from './screenPrivacy';
 import type { SecureStorage } from './secureStorage';
 import type { Sharing } from './sharing';
 import type { SpeechOutput } from './speechOutput';
@@ -33,6 +35,7 @@ export interface AppServices {
   apiUrl: string;
   billing: Billing;
   tatoebaUrl: string;
+  biometrics: Biometrics;
   clipboard: Clipboard;
   /** Null on iOS. */
   dictation: Dictation | null;
@@ -45,6 +48,7 @@ export interface AppServices {
   microphone: Microphone;
   network: Network;
   permissions: Permissions;
+  screenPrivacy: ScreenPrivacy;
   secureStorage: SecureStorage;
   sharing: Sharing;
   speechOutput: SpeechOutput;

@@ -14,6 +14,8 @@ import { voiceRoutes } from './voiceRoutes';
 
 /** Tabs appear in this order. Providers nest in this order, the first outermost. */
 export const features = [
+  // Outermost, so that the Idle lock covers the overlays of the other providers.
+  healthcareRoutes,
   translationRoutes,
   callsRoutes,
   messagesRoutes,
@@ -21,7 +23,6 @@ export const features = [
   billingRoutes,
   dictationRoutes,
   filesRoutes,
-  healthcareRoutes,
   historyRoutes,
   organizationRoutes,
   roomsRoutes,

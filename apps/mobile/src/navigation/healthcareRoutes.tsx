@@ -1,7 +1,13 @@
+import { HealthcareProvider } from '../healthcare/HealthcareProvider';
+import { HealthcareScreen } from '../screens/HealthcareScreen';
 import type { FeatureRoutes } from './types';
 
-export type HealthcareParamList = Record<never, undefined>;
+/** Link to this only for a healthcare account. */
+export type HealthcareParamList = {
+  Healthcare: undefined;
+};
 
 export const healthcareRoutes: FeatureRoutes<HealthcareParamList> = {
-  screens: {},
+  screens: { Healthcare: { component: HealthcareScreen } },
+  Provider: HealthcareProvider,
 };

@@ -15,6 +15,8 @@ import {
   useConfirm,
   useToast,
 } from '../design';
+import { formatPurgeDate } from '../healthcare/retention';
+import { useIsHealthcare } from '../healthcare/useIsHealthcare';
 import { SessionTranscript } from '../history/SessionTranscript';
 import { ShareTranscriptButton } from '../history/ShareTranscriptButton';
 import { useDeleteSession, useSessionDetail } from '../history/useSessionDetail';
@@ -28,12 +30,15 @@ export function SessionDetailScreen({ navigation, route }: ScreenProps<'SessionD
   const getErrorMessage = useErrorMessage();
   const query = useSessionDetail(sessionId);
   const deletion = useDeleteSession();
+  const isHealthcare = useIsHealthcare();
   const session = query.data;
 
   async function deleteAfterConfirmation() {
     const isConfirmed = await confirm({
       title: t('history.detail.deleteTitle'),
-      message: t('history.detail.deleteMessage'),
+      message: isHealthcare
+        ? t('healthcare.holdMessage', { date: formatPurgeDate() })
+        : t('history.detail.deleteMessage'),
       confirmLabel: t('common.delete'),
       destructive: true,
     });

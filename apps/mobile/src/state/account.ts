@@ -61,6 +61,7 @@ export async function openAccount(
     async wipe() {
       // The dictation bubble keeps its own credential outside the account's storage.
       await services.dictation?.disableService();
+      await services.biometrics.removeSecret(userId);
       await storage.wipe();
       await runtime.auth.signOut();
     },
@@ -69,6 +70,7 @@ export async function openAccount(
       unsubscribeConnectivity();
       realtime.close();
       runtime.packOffer.close(false);
+      runtime.serverLock.unlock();
     },
   };
 }

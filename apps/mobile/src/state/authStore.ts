@@ -12,8 +12,12 @@ export const credentialsSchema = z.object({
 });
 export type Credentials = z.infer<typeof credentialsSchema>;
 
+const storedSignInSchema = credentialsSchema.extend({ signedInAt: z.number() });
+
 export interface AuthState {
   credentials: Credentials | null;
+  /** When the user last authenticated, by the phone's clock. A token refresh leaves it unchanged. */
+  signedInAt: number;
   /** True when the server, not the user, ended the last sign-in. */
   isExpired: boolean;
 }
@@ -21,11 +25,21 @@ export interface AuthState {
 export type AuthStore = ReturnType<typeof createAuthStore>;
 
 export function createAuthStore(secureStorage: SecureStorage) {
-  const store = createStore<AuthState>(() => ({ credentials: null, isExpired: false }));
+  const store = createStore<AuthState>(() => ({
+    credentials: null,
+    signedInAt: 0,
+    isExpired: false,
+  }));
 
   async function removeCredentials(isExpired: boolean): Promise<void> {
     store.setState({ credentials: null, isExpired });
     await secureStorage.removeItem(CREDENTIALS_KEY);
+  }
+
+  async function saveCredentials(tokens: Credentials, signedInAt: number): Promise<void> {
+    const credentials = credentialsSchema.parse(tokens);
+    store.setState({ credentials, signedInAt, isExpired: false });
+    await secureStorage.setItem(CREDENTIALS_KEY, JSON.stringify({ ...credentials, signedInAt }));
   }
 
   return {
@@ -33,13 +47,13 @@ export function createAuthStore(secureStorage: SecureStorage) {
     getCredentials: () => store.getState().credentials,
     async restore(): Promise<void> {
       const json = await secureStorage.getItem(CREDENTIALS_KEY);
-      store.setState({ credentials: json ? credentialsSchema.parse(JSON.parse(json)) : null });
+      if (json) {
+        const { signedInAt, ...credentials } = storedSignInSchema.parse(JSON.parse(json));
+        store.setState({ credentials, signedInAt });
+      }
     },
-    async signIn({ userId, accessToken, refreshToken }: Credentials): Promise<void> {
-      const credentials = { userId, accessToken, refreshToken };
-      store.setState({ credentials, isExpired: false });
-      await secureStorage.setItem(CREDENTIALS_KEY, JSON.stringify(credentials));
-    },
+    signIn: (tokens: Credentials) => saveCredentials(tokens, Date.now()),
+    updateTokens: (tokens: Credentials) => saveCredentials(tokens, store.getState().signedInAt),
     /** Locks the app. The account's keys and cache stay for its next sign-in. */
     expire: () => removeCredentials(true),
     signOut: () => removeCredentials(false),

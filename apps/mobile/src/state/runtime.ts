@@ -15,6 +15,8 @@ import { createPackOfferStore, getPackOfferReason } from './packOfferStore';
 import type { PackOfferStore } from './packOfferStore';
 import { loadPreferenceStore } from './preferenceStore';
 import type { PreferenceStore } from './preferenceStore';
+import { createServerLockStore } from './serverLockStore';
+import type { ServerLockStore } from './serverLockStore';
 import { createCache } from './storage';
 
 /** The objects that live as long as the app, whoever is signed in. */
@@ -25,6 +27,7 @@ export interface Runtime {
   /** The instance behind the generated SDK. */
   http: AxiosInstance;
   packOffer: PackOfferStore;
+  serverLock: ServerLockStore;
   refreshTokens(): Promise<void>;
   close(): void;
 }
@@ -39,10 +42,12 @@ export async function openRuntime(services: AppServices): Promise<Runtime> {
 
   const connectivity = createConnectivityStore();
   const packOffer = createPackOfferStore();
-  const refreshTokens = createTokenRefresher(apiUrl, auth);
+  const serverLock = createServerLockStore();
+  const refreshTokens = createTokenRefresher(apiUrl, auth, serverLock);
   const http = createHttpClient({
     apiUrl,
     auth,
+    serverLock,
     refreshTokens,
     offerPack: error => packOffer.open(getPackOfferReason(error.code)),
     setServerReachable: isServerReachable => connectivity.setState({ isServerReachable }),
@@ -62,6 +67,7 @@ export async function openRuntime(services: AppServices): Promise<Runtime> {
     devicePreferences,
     http,
     packOffer,
+    serverLock,
     refreshTokens,
     close() {
       stopMonitoring();

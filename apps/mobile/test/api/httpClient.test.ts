@@ -5,6 +5,7 @@ import { createHttpClient } from '../../src/api/httpClient';
 import type { HttpClientOptions } from '../../src/api/httpClient';
 import { createTokenRefresher } from '../../src/api/tokenRefresh';
 import { createAuthStore } from '../../src/state/authStore';
+import { createServerLockStore } from '../../src/state/serverLockStore';
 import { startTestApi } from '../support/api';
 import { createMemoryStorage } from '../support/services';
 
@@ -23,10 +24,12 @@ async function createClient(
   const api = await startTestApi({ 'POST /auth/refresh': { body: freshCredentials }, ...routes });
   const auth = createAuthStore(createMemoryStorage());
   await auth.signIn(credentials);
+  const serverLock = createServerLockStore();
   const http = createHttpClient({
+    serverLock,
     apiUrl: api.url,
     auth,
-    refreshTokens: createTokenRefresher(api.url, auth),
+    refreshTokens: createTokenRefresher(api.url, auth, serverLock),
     offerPack: async () => false,
     setServerReachable: () => {},
     ...overrides,

@@ -10,7 +10,7 @@ import { AppProviders } from '../../src/AppProviders';
 import type { AppServices } from '../../src/native/services';
 import type { RootStackParamList } from '../../src/navigation/types';
 import { AccountProvider } from '../../src/state/AccountProvider';
-import { CREDENTIALS_KEY } from '../../src/state/authStore';
+import { createAuthStore } from '../../src/state/authStore';
 import { startTestApi } from './api';
 import { createTestServices } from './services';
 
@@ -29,7 +29,7 @@ async function prepareEnvironment({ routes, events = {}, me, ...options }: Rende
   Object.entries(events).forEach(([name, handler]) => api.setEventHandler(name, handler));
   const services = createTestServices({ apiUrl: api.url, ...options.services });
   if (options.isSignedIn ?? true) {
-    await services.secureStorage.setItem(CREDENTIALS_KEY, JSON.stringify(credentials));
+    await createAuthStore(services.secureStorage).signIn(credentials);
   }
 
   async function waitForSocket(): Promise<void> {

@@ -1,4 +1,5 @@
 import { FakeBilling } from '../../dev/FakeBilling';
+import { createFakeBiometrics } from '../../dev/fakeBiometrics';
 import type { AppServices } from '../../src/native/services';
 import { createFakeMicrophone, createFakeSpeechOutput } from './audio';
 import { createFakeDeviceFiles, FakePhotoCamera } from './files';
@@ -38,6 +39,7 @@ export function createTestServices(overrides: Partial<AppServices> = {}): AppSer
     apiUrl: 'http://127.0.0.1',
     tatoebaUrl: 'http://127.0.0.1:0',
     billing: new FakeBilling(),
+    biometrics: createFakeBiometrics(createMemoryStorage()),
     clipboard: createFakeClipboard(),
     dictation: null,
     deviceFiles: createFakeDeviceFiles(),
@@ -53,6 +55,7 @@ export function createTestServices(overrides: Partial<AppServices> = {}): AppSer
     microphone: createFakeMicrophone(),
     network: createFakeNetwork(),
     permissions: { request: async () => 'granted', openSettings: jest.fn(async () => {}) },
+    screenPrivacy: { setEnabled: jest.fn() },
     secureStorage: createMemoryStorage(),
     sharing: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
     speechOutput: createFakeSpeechOutput(),

@@ -2,6 +2,8 @@ import 'react-native-get-random-values';
 
 import { serverBilling } from '../../api/serverBilling';
 import type { AppServices } from '../services';
+import NativeScreenPrivacy from '../specs/NativeScreenPrivacy';
+import { phoneBiometrics } from './biometrics';
 import { phoneClipboard } from './clipboard';
 import { phoneDictation } from './dictation';
 import { phoneDeviceFiles } from './deviceFiles';
@@ -25,6 +27,7 @@ export function createPhoneServices(apiUrl: string): AppServices {
     apiUrl,
     billing: serverBilling,
     tatoebaUrl: 'https://tatoeba.org',
+    biometrics: phoneBiometrics,
     clipboard: phoneClipboard,
     dictation: phoneDictation,
     deviceFiles: phoneDeviceFiles,
@@ -36,6 +39,7 @@ export function createPhoneServices(apiUrl: string): AppServices {
     microphone: phoneMicrophone,
     network: phoneNetwork,
     permissions: phonePermissions,
+    screenPrivacy: NativeScreenPrivacy,
     secureStorage: phoneSecureStorage,
     sharing: phoneSharing,
     speechOutput: phoneSpeechOutput,

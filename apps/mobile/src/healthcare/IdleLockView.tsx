@@ -1,0 +1,109 @@
+import { useMutation } from '@tanstack/react-query';
+import Lock from 'lucide-react-native/icons/lock';
+import Mail from 'lucide-react-native/icons/mail';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useErrorMessage } from '../api/errors';
+import { EmailCodeForm } from '../auth/EmailCodeForm';
+import { Banner, Button, createStyles, IconTile, Screen, spacing, Text } from '../design';
+import { requestCodeMutation } from '../protocol/@tanstack/react-query.gen';
+import { useIsOnline } from '../state/connectivity';
+import { useRuntime } from '../state/runtime';
+import { useBiometricUnlock } from './useBiometricUnlock';
+
+interface IdleLockViewProps {
+  email: string;
+  onUnlockKey: (unlockKey: string) => Promise<void>;
+}
+
+export function IdleLockView({ email, onUnlockKey }: IdleLockViewProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { auth } = useRuntime();
+  const isOnline = useIsOnline();
+  const getErrorMessage = useErrorMessage();
+  const biometrics = useBiometricUnlock();
+  const codeRequest = useMutation(requestCodeMutation());
+  const biometricUnlock = useMutation({
+    async mutationFn() {
+      const unlockKey = await biometrics?.readUnlockKey();
+      if (unlockKey) {
+        await onUnlockKey(unlockKey);
+      }
+    },
+  });
+
+  if (codeRequest.isSuccess) {
+    return (
+      <Screen onBack={codeRequest.reset}>
+        <IconTile icon={Mail} size={56} />
+        <View style={styles.introduction}>
+          <Text role="heading" variant="title">
+            {t('auth.code.title')}
+          </Text>
+          <View>
+            <Text color="textSecondary">{t('auth.code.sentTo')}</Text>
+            <Text variant="bodyStrong">{email}</Text>
+          </View>
+        </View>
+        <EmailCodeForm email={email} submitLabel={t('healthcare.lock.unlock')} />
+      </Screen>
+    );
+  }
+
+  const offlineMessage = t(
+    biometrics?.isEnabled ? 'healthcare.lock.offlineWithBiometrics' : 'healthcare.lock.offline'
+  );
+  return (
+    <Screen
+      banner={!isOnline && <Banner fullWidth icon={WifiOff} message={offlineMessage} />}
+      footer={
+        <>
+          {biometricUnlock.isError && (
+            <Banner tone="error" message={t('healthcare.biometrics.failed')} />
+          )}
+          {codeRequest.isError && (
+            <Banner tone="error" message={getErrorMessage(codeRequest.error)} />
+          )}
+          {biometrics?.isEnabled && (
+            <Button
+              icon={biometrics.icon}
+              label={t('healthcare.biometrics.unlockWith', { name: biometrics.name })}
+              loading={biometricUnlock.isPending}
+              onPress={() => biometricUnlock.mutate()}
+            />
+          )}
+          <Button
+            variant={biometrics?.isEnabled ? 'outline' : 'primary'}
+            icon={Mail}
+            label={t('healthcare.lock.sendCode')}
+            disabled={!isOnline}
+            loading={codeRequest.isPending}
+            onPress={() => codeRequest.mutate({ body: { email } })}
+          />
+          <Button variant="text" label={t('healthcare.lock.switchAccount')} onPress={auth.expire} />
+        </>
+      }
+    >
+      <View style={styles.hero}>
+        <IconTile icon={Lock} size={72} />
+        <Text role="heading" variant="title" align="center">
+          {t('healthcare.lock.title')}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {t('healthcare.lock.message')}
+        </Text>
+        <Text variant="bodyStrong" align="center">
+          {email}
+        </Text>
+      </View>
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
+  introduction: { gap: spacing.sm, marginTop: spacing.xs, marginBottom: spacing.md },
+}));
