@@ -3,6 +3,7 @@ import io
 import numpy as np
 import pikepdf
 import pytest
+from fpdf import FPDF
 
 from tests.files.samples import (
     LEFT_COLUMN,
@@ -40,6 +41,26 @@ def page_image():
 
 def test_two_columns_are_read_in_order_as_whole_paragraphs(read_paragraphs):
     assert read_paragraphs(create_two_column_pdf()) == PARAGRAPHS
+
+
+def test_table_rows_with_prices_stay_separate(read_paragraphs):
+    items = ["Grilled chicken with rice, beans and a green salad", "Fish of the day with bread"]
+    pdf = FPDF(unit="pt")
+    pdf.add_page()
+    pdf.set_font("helvetica", size=11)
+    for index, item in enumerate(items):
+        pdf.text(40, 100 + 14 * index, item)
+        pdf.text(400, 100 + 14 * index, "12.50")
+
+    assert read_paragraphs(bytes(pdf.output())) == items
+
+
+def test_exponent_stays_an_exponent(read_paragraphs):
+    pdf = FPDF(unit="pt")
+    pdf.add_page()
+    pdf.write_html("<p>About 10<sup>6</sup> cells</p>")
+
+    assert read_paragraphs(bytes(pdf.output())) == ["About 10⁶ cells"]
 
 
 def test_output_has_only_the_translation_as_selectable_text(rewrite):

@@ -3,6 +3,7 @@
 import ctypes
 import math
 import threading
+import unicodedata
 from collections import Counter
 from collections.abc import Iterator
 from dataclasses import dataclass, field
@@ -20,12 +21,12 @@ from tolka.files.layout.geometry import Color, Frame, Point, TextLine, Typeface
 PDFIUM_LOCK = threading.RLock()
 
 # Bullets, check boxes and icons. Text in these fonts is neither read nor removed.
-SYMBOL_FONT = regex.compile(r"dings|dingbats|symbol|awesome|icons|emoji", regex.IGNORECASE)
+SYMBOL_FONT = regex.compile(r"dings|dingbats|symbol|awesome|icons|emoji|cmex", regex.IGNORECASE)
 BOLD_FONT = regex.compile(r"bold|black|heavy|cmbx|-medi\b", regex.IGNORECASE)
-ITALIC_FONT = regex.compile(r"italic|oblique|cmti", regex.IGNORECASE)
-MONOSPACE_FONT = regex.compile(r"mono|courier|consol|cmtt", regex.IGNORECASE)
+ITALIC_FONT = regex.compile(r"ital|oblique|cmti", regex.IGNORECASE)
+MONOSPACE_FONT = regex.compile(r"mono|nimbusmon|courier|consol|cmtt", regex.IGNORECASE)
 SERIF_FONT = regex.compile(
-    r"(?<!sans.?)serif|times|roman|georgia|garamond|cambria|palatino|minion|cmr\d|cmbx|cmti",
+    r"(?<!sans.?)serif|times|nimbusrom|roman|georgia|garamond|cambria|palatino|minion|cmr\d|cmbx|cmti",
     regex.IGNORECASE,
 )
 MAX_RENDERED_PIXEL_COUNT = 9_000_000
@@ -34,6 +35,9 @@ MAX_SCAN_CHARACTER_COUNT = 100
 MAX_UNMAPPED_RATIO = 0.3
 # A wider gap, in font sizes, separates table cells or columns.
 MAX_WORD_GAP = 1.0
+SUPERSCRIPTS = str.maketrans("0123456789+-−", "⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻")
+PRESENTATION_FORM = regex.compile("[\ufb00-\ufdff\ufe70-\ufefc]")
+RIGHT_TO_LEFT_WORD = regex.compile(r"[\p{Bidi_Class=R}\p{Bidi_Class=AL}\p{M}]+")
 LINE_END_HYPHENS = "\x02\xad\ufffe"
 
 
@@ -82,6 +86,12 @@ class Word:
     text: str = ""
     unmapped_count: int = 0
 
+    def is_continued_by(self, object_address: int | None, character: str) -> bool:
+        # Browsers write each Arabic glyph as an object, and only a whole word shows its order.
+        return object_address == self.object_address or bool(
+            RIGHT_TO_LEFT_WORD.fullmatch(self.text + character)
+        )
+
 
 @dataclass
 class LineBuilder:
@@ -100,10 +110,20 @@ class LineBuilder:
         is_parallel = abs(style.angle - self.frame.angle) < 0.05
         return is_on_baseline and is_parallel and gap < MAX_WORD_GAP * size
 
-    def add_word(self, word: Word, style: TextStyle, corners: list[Point]) -> None:
+    def add_word(self, word: Word, style: TextStyle, origin: Point, corners: list[Point]) -> None:
         positions = [self.frame.to_local(*corner)[0] for corner in corners]
         self.left, self.right = min(self.left, *positions), max(self.right, *positions)
-        self.text += f" {word.text}" if word.follows_space else word.text
+        text = word.text
+        # PDFium leaves some right-to-left words in the order in which they are drawn.
+        if positions[0] < positions[2] and RIGHT_TO_LEFT_WORD.fullmatch(text):
+            text = text[::-1]
+        text = PRESENTATION_FORM.sub(lambda match: unicodedata.normalize("NFKC", match[0]), text)
+        # A line has one font size, in which a raised 6 would turn 10⁶ into 106.
+        is_raised = self.frame.to_local(*origin)[1] < -0.2 * self.font_size
+        if is_raised and style.font_size < self.font_size:
+            self.text += text.translate(SUPERSCRIPTS)
+        else:
+            self.text += f" {text}" if word.follows_space else text
         self.styles[style] += len(word.text)
 
     def build(self) -> TextLine:
@@ -158,7 +178,7 @@ def read_page_content(page: pypdfium2.PdfPage) -> PageContent:
 
 
 def split_words(text_page: pypdfium2.PdfTextPage) -> Iterator[Word]:
-    """Yield each run of characters that are in one text object and have no space between them."""
+    """Yield each run of characters in one style that have no space between them."""
     word, follows_space = None, False
     for index in range(text_page.count_chars()):
         character = chr(pdfium.FPDFText_GetUnicode(text_page.raw, index))
@@ -166,7 +186,7 @@ def split_words(text_page: pypdfium2.PdfTextPage) -> Iterator[Word]:
             follows_space = True
             continue
         address = get_address(pdfium.FPDFText_GetTextObject(text_page.raw, index))
-        if word is None or follows_space or address != word.object_address:
+        if word is None or follows_space or not word.is_continued_by(address, character):
             if word is not None:
                 yield word
             word, follows_space = Word(index, address, follows_space), False
@@ -197,7 +217,7 @@ def read_lines(
         origin, corners = read_position(text_page, word, view)
         if not builders or not builders[-1].is_continued_by(style, origin, corners):
             builders.append(LineBuilder(Frame(*origin, style.angle), style.font_size))
-        builders[-1].add_word(word, style, corners)
+        builders[-1].add_word(word, style, origin, corners)
     if unmapped_count > MAX_UNMAPPED_RATIO * text_page.count_chars():
         return []
     return [line for builder in builders if (line := builder.build()).text]

@@ -11,6 +11,8 @@ from tolka.files.layout.geometry import Box, Frame, TextBlock, TextLine, enclose
 from tolka.files.scripts import is_right_to_left, join_wrapped_lines, split_tokens
 
 LIST_MARKER = regex.compile(r"(?:[•◦▪‣*–-]|\(?(?:\d{1,2}|\p{Ll})[.)])\s")
+FIGURE = regex.compile(r"\P{L}*\d\P{L}*")
+DOT_LEADER = regex.compile(r"(?:\. ?){5}")
 SENTENCE_END = regex.compile(r"[.!?:。！？]$")
 MAX_ANGLE_DIFFERENCE = math.radians(4)
 MAX_FONT_SIZE_RATIO = 1.18
@@ -28,11 +30,11 @@ def group_lines(lines: list[TextLine]) -> list[TextBlock]:
         return []
     page_frame = Frame(0, 0, median(line.frame.angle for line in lines))
     groups: list[list[TextLine]] = []
-    for line in sorted(
-        merge_split_lines(lines, page_frame), key=lambda line: line.get_box(page_frame).top
-    ):
+    lines = merge_split_lines(lines, page_frame)
+    figures = [line for line in lines if FIGURE.fullmatch(line.text)]
+    for line in sorted(lines, key=lambda line: line.get_box(page_frame).top):
         group_above = next((group for group in reversed(groups) if is_below(group[-1], line)), None)
-        if group_above and is_continuation(group_above, line):
+        if group_above and is_continuation(group_above, line) and not starts_row(line, figures):
             group_above.append(line)
         else:
             groups.append([line])
@@ -86,12 +88,23 @@ def is_below(previous: TextLine, line: TextLine) -> bool:
     )
 
 
+def starts_row(line: TextLine, figures: list[TextLine]) -> bool:
+    """A line that has its own price or page number must stay beside it."""
+    offsets = (line.frame.to_local(figure.frame.x, figure.frame.y)[1] for figure in figures)
+    return not line.text[0].islower() and any(
+        abs(offset) < line.font_size / 3 for offset in offsets
+    )
+
+
 def is_continuation(group: list[TextLine], line: TextLine) -> bool:
     """Decide whether the group's last line wrapped onto `line`, the line directly below it."""
     previous = group[-1]
     font_size = previous.font_size
     size_ratio = max(line.font_size / font_size, font_size / line.font_size)
     if size_ratio > MAX_FONT_SIZE_RATIO or LIST_MARKER.match(line.text):
+        return False
+
+    if DOT_LEADER.search(previous.text):
         return False
 
     box = line.get_box(previous.frame)

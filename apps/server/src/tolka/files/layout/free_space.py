@@ -7,6 +7,7 @@ import cv2
 import numpy as np
 
 from tolka.engines.ocr.base import Pixels
+from tolka.files.layout.blocks import LIST_MARKER
 from tolka.files.layout.geometry import Alignment, Box, TextBlock, enclose_boxes
 
 SAMPLES_PER_FONT_SIZE = 10
@@ -16,6 +17,7 @@ EDGE_CONTRAST = 28
 SEARCH_WIDTH = 40
 SEARCH_HEIGHT = 3
 CLEARANCE = 0.3
+MAX_HEADING_WIDTH = 28
 RIGHT_MARGIN_WIDTH = 7
 
 
@@ -80,6 +82,9 @@ def infer_alignment(block: TextBlock, space: FreeSpace) -> Alignment:
         }
         best = min(spreads, key=spreads.__getitem__)
         return best if spreads[best] < size / 2 < spreads["left"] else "left"
+    # A list item or a line of prose is in the middle of the page only by chance.
+    if LIST_MARKER.match(block.text) or boxes[0].width > MAX_HEADING_WIDTH * size:
+        return "left"
     if space.right < RIGHT_MARGIN_WIDTH * size < space.left / 5:
         return "right"
     is_balanced = abs(space.left - space.right) < 0.4 * size + 0.03 * (space.left + space.right)
