@@ -24,15 +24,16 @@ async def find_open_call(db_session: AsyncSession, user_id: UUID) -> Call | None
 
 async def build_call_views(db_session: AsyncSession, calls: Sequence[Call]) -> list[CallView]:
     user_ids = {user_id for call in calls for user_id in (call.caller_id, call.callee_id)}
-    statement = select(User.id, User.display_name).where(col(User.id).in_(user_ids))
-    names = dict((await db_session.exec(statement)).all())
+    statement = select(User).where(col(User.id).in_(user_ids))
+    users = {user.id: user for user in await db_session.exec(statement)}
 
     def build_party(user_id: UUID, language: str) -> CallParty:
-        return CallParty(id=user_id, display_name=names[user_id], language=language)
+        return CallParty(id=user_id, display_name=users[user_id].display_name, language=language)
 
     return [
         CallView(
             **call.model_dump(),
+            phi=users[call.caller_id].is_healthcare or users[call.callee_id].is_healthcare,
             caller=build_party(call.caller_id, call.caller_language),
             callee=build_party(call.callee_id, call.callee_language),
         )

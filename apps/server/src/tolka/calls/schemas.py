@@ -24,6 +24,7 @@ class CallView(ApiModel):
     revision: int
     has_video: bool
     has_captions: bool
+    phi: bool
     created_at: datetime
     accepted_at: datetime | None
     ended_at: datetime | None

@@ -1,0 +1,60 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Panel, spacing, Text } from '../design';
+import type { CaptionFeed } from '../meetings/captionFeed';
+import { getLineKey, MeetingCaptionRow } from '../meetings/MeetingCaptionRow';
+import type { CallParty } from '../protocol/types.gen';
+import { useFollowNewest } from '../voice/useFollowNewest';
+
+const MAX_CAPTION_COUNT = 20;
+const MAX_WINDOW_SHARE = 0.28;
+
+interface CallCaptionsProps {
+  feed: CaptionFeed;
+  peer: CallParty;
+  language: string;
+}
+
+/** What the other person says, in the user's language. */
+export function CallCaptions({ feed, peer, language }: CallCaptionsProps) {
+  const { t } = useTranslation();
+  const { captions, partials } = useStore(feed.store);
+  const maxHeight = useWindowDimensions().height * MAX_WINDOW_SHARE;
+  const list = useRef<React.ComponentRef<typeof ScrollView>>(null);
+  const { scrollProps } = useFollowNewest(() => list.current?.scrollToEnd({ animated: false }));
+  const lines = [...captions, ...partials]
+    .filter(line => line.speaker.id === peer.id)
+    .slice(-MAX_CAPTION_COUNT);
+
+  return (
+    <Panel style={styles.panel}>
+      <ScrollView ref={list} style={{ maxHeight }} {...scrollProps}>
+        {lines.length === 0 && (
+          <Text color="textSecondary" style={styles.placeholder}>
+            {t('calls.captionsPlaceholder', { name: peer.displayName })}
+          </Text>
+        )}
+        {lines.map((line, index) => (
+          <MeetingCaptionRow
+            key={getLineKey(line)}
+            line={line}
+            speakerName={index === 0 ? peer.displayName : ''}
+            speakerIndex={1}
+            language={language}
+          />
+        ))}
+      </ScrollView>
+      <Text variant="meta" color="textTertiary">
+        {t('calls.serverHearsCall')}
+      </Text>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flexShrink: 1, gap: spacing.xs, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  placeholder: { paddingVertical: spacing.sm },
+});

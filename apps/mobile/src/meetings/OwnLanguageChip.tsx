@@ -1,0 +1,35 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Languages from 'lucide-react-native/icons/languages';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '../design';
+import { LanguagePicker } from '../translation/LanguagePicker';
+import { useLanguages } from '../translation/useLanguages';
+import { useOwnLanguage } from './useOwnLanguage';
+
+export function OwnLanguageChip() {
+  const { t } = useTranslation();
+  const { language, setLanguage } = useOwnLanguage();
+  const name = useLanguages().getLanguageName(language);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  return (
+    <>
+      <Chip
+        icon={Languages}
+        trailingIcon={ChevronDown}
+        label={name}
+        accessibilityLabel={`${t('calls.ownLanguage')}: ${name}`}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      <LanguagePicker
+        visible={isPickerOpen}
+        title={t('calls.ownLanguage')}
+        selected={language}
+        preferredCapability="speechIn"
+        onSelect={setLanguage}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </>
+  );
+}

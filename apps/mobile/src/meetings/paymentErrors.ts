@@ -1,0 +1,3 @@
+export function isPaymentError(errorCode: string): boolean {
+  return errorCode === 'insufficient_tokens' || errorCode === 'plan_required';
+}

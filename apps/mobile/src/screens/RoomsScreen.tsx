@@ -1,0 +1,80 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import Plus from 'lucide-react-native/icons/plus';
+import Users from 'lucide-react-native/icons/users';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useErrorMessage } from '../api/errors';
+import { Button, ListRow, Panel, Screen, SectionLabel, Text, TextField, useToast } from '../design';
+import { OwnLanguageChip } from '../meetings/OwnLanguageChip';
+import type { ScreenProps } from '../navigation/types';
+import { createRoomMutation, listRoomsOptions } from '../protocol/@tanstack/react-query.gen';
+import { formatRoomCode, normalizeRoomCode, ROOM_CODE_LENGTH } from '../rooms/roomCode';
+
+export function RoomsScreen({ navigation }: ScreenProps<'Rooms'>) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const [input, setInput] = useState('');
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const { data: rooms, refetch } = useQuery(listRoomsOptions());
+  const creation = useMutation({
+    ...createRoomMutation(),
+    onSuccess: room => navigation.navigate('Room', { code: room.code }),
+    onError: error => showToast(getErrorMessage(error), 'error'),
+  });
+  const code = normalizeRoomCode(input);
+  const isCodeComplete = code.length === ROOM_CODE_LENGTH;
+
+  useFocusEffect(useCallback(() => void refetch(), [refetch]));
+
+  function joinRoom() {
+    setIsSubmitted(true);
+    if (isCodeComplete) navigation.navigate('Room', { code });
+  }
+
+  return (
+    <Screen title={t('rooms.title')} onBack={navigation.goBack} actions={<OwnLanguageChip />}>
+      <Text color="textSecondary">{t('rooms.introduction')}</Text>
+      <Panel>
+        <TextField
+          label={t('rooms.code')}
+          placeholder={t('rooms.codePlaceholder')}
+          variant="translation"
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="go"
+          value={input}
+          error={isSubmitted && !isCodeComplete ? t('rooms.codeIncomplete') : null}
+          onChangeText={setInput}
+          onSubmitEditing={joinRoom}
+          style={styles.code}
+        />
+        <Button label={t('rooms.join')} onPress={joinRoom} />
+      </Panel>
+      <Button
+        variant="tonal"
+        icon={Plus}
+        label={t('rooms.create')}
+        loading={creation.isPending}
+        onPress={() => creation.mutate({})}
+      />
+      {Boolean(rooms?.items.length) && <SectionLabel>{t('rooms.yourRooms')}</SectionLabel>}
+      {rooms?.items.map(room => (
+        <ListRow
+          key={room.id}
+          chevron
+          icon={Users}
+          title={t('rooms.roomTitle', { code: formatRoomCode(room.code) })}
+          subtitle={t(`rooms.status.${room.isLocked ? 'locked' : room.state}`)}
+          onPress={() => navigation.navigate('Room', { code: room.code })}
+        />
+      ))}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ code: { letterSpacing: 3 } });
