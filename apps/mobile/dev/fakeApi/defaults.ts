@@ -85,6 +85,9 @@ export const defaultRoutes: Record<string, RouteHandler> = {
   'GET /sessions': { body: { items: [], nextCursor: null } },
   'GET /phrasebook': { body: { items: [] } },
   'GET /languages': { body: { items: languages } },
+  'GET /calls': { body: { items: [], nextCursor: null, unseenCount: 0 } },
+  'GET /calls/ice-configuration': { body: { iceServers: [], iceTransportPolicy: 'all' } },
+  'GET /rooms': { body: { items: [] } },
   'GET /glossary': { body: { items: [] } },
   'GET /billing/catalog': { body: catalog },
   'GET /contacts': {

@@ -18,6 +18,7 @@ import { previewMicrophone } from './microphone';
 import { PreviewPhotoCamera } from './PreviewPhotoCamera';
 import { previewSpeechOutput } from './speechOutput';
 import { createPreviewStorage } from './storage';
+import { previewCallAudio, previewWebRtc } from './webRtc';
 
 export function createPreviewServices(apiUrl: string): AppServices {
   return {
@@ -27,6 +28,7 @@ export function createPreviewServices(apiUrl: string): AppServices {
     billing: new FakeBilling(),
     tatoebaUrl: `${window.location.origin}/tatoeba`,
     biometrics: createFakeBiometrics(createPreviewStorage('biometrics:')),
+    callAudio: previewCallAudio,
     clipboard: previewClipboard,
     dictation: previewDictation,
     deviceFiles: previewDeviceFiles,
@@ -42,5 +44,6 @@ export function createPreviewServices(apiUrl: string): AppServices {
     secureStorage: createPreviewStorage('keychain:'),
     sharing: previewSharing,
     speechOutput: previewSpeechOutput,
+    webRtc: previewWebRtc,
   };
 }

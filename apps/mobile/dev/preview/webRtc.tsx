@@ -1,6 +1,7 @@
+import { useEffect, useRef } from 'react';
+
 import type { CallAudio } from '../../src/native/callAudio';
 import type { VideoViewProps, WebRtc } from '../../src/native/webRtc';
-import { useEffect, useRef } from 'react';
 
 const players = new WeakMap<MediaStreamTrack, HTMLAudioElement>();
 

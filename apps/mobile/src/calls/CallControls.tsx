@@ -90,8 +90,11 @@ export function CallControls({ session, state }: ControlsProps) {
 
   return (
     <Row justify="space-between" gap="xs">
-      {renderToggle(isMuted ? MicOff : Mic, t(isMuted ? 'calls.unmute' : 'calls.mute'), isMuted, () =>
-        session.setMuted(!isMuted)
+      {renderToggle(
+        isMuted ? MicOff : Mic,
+        t(isMuted ? 'calls.unmute' : 'calls.mute'),
+        isMuted,
+        () => session.setMuted(!isMuted)
       )}
       {renderToggle(
         localVideo ? Video : VideoOff,

@@ -64,7 +64,9 @@ export function CallIdentity({ state, isCompact }: { state: CallState; isCompact
         <Row>
           <StatusPill
             label={t(`calls.phase.${phase}`)}
-            tone={isCallOpen(state) ? (phase === 'reconnecting' ? 'warning' : 'primary') : 'neutral'}
+            tone={
+              isCallOpen(state) ? (phase === 'reconnecting' ? 'warning' : 'primary') : 'neutral'
+            }
           />
         </Row>
       )}

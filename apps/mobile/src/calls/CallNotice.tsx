@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { usePackOffer } from '../billing/packOffer';
 import { Banner } from '../design';
-import { isPaymentError } from '../meetings/paymentErrors';
+import { isPaymentError } from '../billing/paymentErrors';
 import { useServices } from '../native/services';
 import { getPackOfferReason } from '../state/packOfferStore';
 import type { CallSession } from './callSession';

@@ -1,5 +1,5 @@
-import { zCallDescription, zSpeechEnded } from '../protocol/zod.gen';
 import { getErrorCode } from '../api/errors';
+import { zCallDescription, zSpeechEnded } from '../protocol/zod.gen';
 import type { Realtime } from '../realtime/realtime';
 
 interface CaptionUplinkOptions {

@@ -3,7 +3,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useErrorMessage } from '../api/errors';
 import { useMe } from '../api/useMe';
 import { useToast } from '../design';
-import { getAccountQueryKey, updateAccountMutation } from '../protocol/@tanstack/react-query.gen';
+import { getAccountQueryKey, updateProfileMutation } from '../protocol/@tanstack/react-query.gen';
 
 /** The account's language, which the user speaks and reads in calls and rooms. */
 export function useOwnLanguage() {
@@ -12,7 +12,7 @@ export function useOwnLanguage() {
   const getErrorMessage = useErrorMessage();
   const language = useMe().data?.language ?? 'en';
   const update = useMutation({
-    ...updateAccountMutation(),
+    ...updateProfileMutation(),
     onSuccess: account => queryClient.setQueryData(getAccountQueryKey(), account),
     onError: error => showToast(getErrorMessage(error), 'error'),
   });

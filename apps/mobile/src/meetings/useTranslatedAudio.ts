@@ -27,7 +27,11 @@ export function useTranslatedAudio({ mode, feed, language, phi }: TranslatedAudi
       // In a call, speech in the listener's own language is already audible.
       const isAudible = mode === 'call' && caption.sourceLang === language;
       if (caption.speaker.id !== userId && caption.lang === language && !isAudible) {
-        enqueue({ id: `${caption.meetingId}:${caption.index}`, text: caption.text, lang: language });
+        enqueue({
+          id: `${caption.meetingId}:${caption.index}`,
+          text: caption.text,
+          lang: language,
+        });
       }
     });
     return () => {

@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 
 import type { Billing } from './billing';
 import type { Biometrics } from './biometrics';
+import type { CallAudio } from './callAudio';
 import type { Clipboard } from './clipboard';
 import type { Dictation } from './dictation';
 import type { DeviceFiles } from './deviceFiles';
@@ -19,6 +20,7 @@ import type { ScreenPrivacy } from './screenPrivacy';
 import type { SecureStorage } from './secureStorage';
 import type { Sharing } from './sharing';
 import type { SpeechOutput } from './speechOutput';
+import type { WebRtc } from './webRtc';
 
 export interface SignInAccessoryProps {
   /** The address that a code has been sent to, or null on the email step. */
@@ -36,6 +38,7 @@ export interface AppServices {
   billing: Billing;
   tatoebaUrl: string;
   biometrics: Biometrics;
+  callAudio: CallAudio;
   clipboard: Clipboard;
   /** Null on iOS. */
   dictation: Dictation | null;
@@ -52,6 +55,7 @@ export interface AppServices {
   secureStorage: SecureStorage;
   sharing: Sharing;
   speechOutput: SpeechOutput;
+  webRtc: WebRtc;
 }
 
 export const ServicesContext = createContext<AppServices | null>(null);

@@ -38,7 +38,13 @@ interface ParticipantsSheetProps {
   onClose: () => void;
 }
 
-export function ParticipantsSheet({ session, room, feed, visible, onClose }: ParticipantsSheetProps) {
+export function ParticipantsSheet({
+  session,
+  room,
+  feed,
+  visible,
+  onClose,
+}: ParticipantsSheetProps) {
   const { t } = useTranslation();
   const { userId } = useAccount();
   const { getLanguageName } = useLanguages();

@@ -20,7 +20,7 @@ import {
   Touchable,
   useToast,
 } from '../design';
-import { isPaymentError } from '../meetings/paymentErrors';
+import { isPaymentError } from '../billing/paymentErrors';
 import { useServices } from '../native/services';
 import { getPackOfferReason } from '../state/packOfferStore';
 import { useLanguages } from '../translation/useLanguages';
@@ -121,7 +121,11 @@ export function RoomComposer({ session, roomId, language, isAttached }: RoomComp
             onPress={microphone.isRecording ? microphone.stop : microphone.start}
             style={styles.orb}
           >
-            <TalkOrb active={microphone.isRecording} level={microphone.level} size={sizes.control} />
+            <TalkOrb
+              active={microphone.isRecording}
+              level={microphone.level}
+              size={sizes.control}
+            />
           </Touchable>
         )}
       </Row>

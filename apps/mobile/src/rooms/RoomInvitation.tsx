@@ -26,12 +26,7 @@ export function RoomInvitation({ code }: { code: string }) {
       <Text color="textSecondary" align="center">
         {t('rooms.invitationHint')}
       </Text>
-      <Button
-        variant="tonal"
-        icon={Share2}
-        label={t('rooms.shareCode')}
-        onPress={shareCode}
-      />
+      <Button variant="tonal" icon={Share2} label={t('rooms.shareCode')} onPress={shareCode} />
     </Panel>
   );
 }

@@ -66,7 +66,10 @@ function CallView({ session }: { session: CallSession }) {
     if (isDismissed) navigation.goBack();
   }, [isDismissed, navigation]);
 
-  const safeArea = { paddingTop: insets.top + spacing.lg, paddingBottom: insets.bottom + spacing.lg };
+  const safeArea = {
+    paddingTop: insets.top + spacing.lg,
+    paddingBottom: insets.bottom + spacing.lg,
+  };
   return (
     <View style={styles.screen}>
       {hasRemoteVideo ? (

@@ -5,6 +5,7 @@ import Languages from 'lucide-react-native/icons/languages';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 
+import { CallButtons } from '../calls/CallButtons';
 import { Banner, EmptyState, Screen } from '../design';
 import { findSendBlocker } from '../messages/outgoing';
 import { isEncrypted, type Thread } from '../messages/thread';
@@ -58,6 +59,13 @@ function ThreadContent({ thread }: { thread: Thread }) {
           thread={thread}
           onPress={() => navigation.navigate('ConversationDetails', { conversationId })}
         />
+      }
+      actions={
+        findSendBlocker(thread) !== 'unreachable' && (
+          <CallButtons
+            peer={{ id: peer.userId, displayName: peer.displayName, language: peer.language }}
+          />
+        )
       }
       footer={<ThreadFooter thread={thread} />}
     >

@@ -15,11 +15,11 @@ export interface Utterance {
 }
 
 /** Reads text aloud. Failures show a toast, and unmounting stops the caller's own playback. */
-export function useSpeechPlayback() {
+export function useSpeechPlayback({ phi = false } = {}) {
   const { speechOutput } = useServices();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
-  const offlineOnly = useMe().data?.accountType !== 'standard';
+  const offlineOnly = useMe().data?.accountType !== 'standard' || phi;
   const ownerId = useId();
   const playingId = usePlayingId();
 

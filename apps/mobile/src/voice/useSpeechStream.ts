@@ -7,6 +7,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { getErrorCode, useErrorMessage } from '../api/errors';
 import { refreshMe } from '../api/useMe';
 import { usePackOffer } from '../billing/packOffer';
+import { isPaymentError } from '../billing/paymentErrors';
 import { useToast } from '../design';
 import { refreshSessions } from '../history/refreshSessions';
 import { useServices } from '../native/services';
@@ -17,8 +18,6 @@ import { measureLevel, replaceWithSilence } from './pcm';
 import { isPlaybackAudible, stopPlayback } from './playbackQueue';
 import { SpeechStream, type StreamResult } from './speechStream';
 import { initialStreamState, reduceStreamState } from './streamState';
-
-const PAYMENT_ERROR_CODES = ['insufficient_tokens', 'stream_insufficient_tokens', 'plan_required'];
 
 /**
  * Records the microphone into the server's speech pipeline. It asks for permission, keeps the
@@ -68,7 +67,7 @@ export function useSpeechStream() {
   function showError(error: unknown) {
     showToast(getErrorMessage(error), 'error');
     const code = getErrorCode(error);
-    if (PAYMENT_ERROR_CODES.includes(code)) void offerPack(getPackOfferReason(code));
+    if (isPaymentError(code)) void offerPack(getPackOfferReason(code));
   }
 
   /** Resolves when the recording has ended, or to null if it never began. */

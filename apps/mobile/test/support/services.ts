@@ -2,6 +2,7 @@ import { FakeBilling } from '../../dev/FakeBilling';
 import { createFakeBiometrics } from '../../dev/fakeBiometrics';
 import type { AppServices } from '../../src/native/services';
 import { createFakeMicrophone, createFakeSpeechOutput } from './audio';
+import { createFakeCallAudio, createFakeWebRtc } from './webRtc';
 import { createFakeDeviceFiles, FakePhotoCamera } from './files';
 import { createMemoryStorage } from './memoryStorage';
 
@@ -40,6 +41,7 @@ export function createTestServices(overrides: Partial<AppServices> = {}): AppSer
     tatoebaUrl: 'http://127.0.0.1:0',
     billing: new FakeBilling(),
     biometrics: createFakeBiometrics(createMemoryStorage()),
+    callAudio: createFakeCallAudio(),
     clipboard: createFakeClipboard(),
     dictation: null,
     deviceFiles: createFakeDeviceFiles(),
@@ -59,6 +61,7 @@ export function createTestServices(overrides: Partial<AppServices> = {}): AppSer
     secureStorage: createMemoryStorage(),
     sharing: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
     speechOutput: createFakeSpeechOutput(),
+    webRtc: createFakeWebRtc(),
     ...overrides,
   };
 }

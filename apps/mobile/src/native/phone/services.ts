@@ -4,6 +4,7 @@ import { serverBilling } from '../../api/serverBilling';
 import type { AppServices } from '../services';
 import NativeScreenPrivacy from '../specs/NativeScreenPrivacy';
 import { phoneBiometrics } from './biometrics';
+import { phoneCallAudio } from './callAudio';
 import { phoneClipboard } from './clipboard';
 import { phoneDictation } from './dictation';
 import { phoneDeviceFiles } from './deviceFiles';
@@ -19,6 +20,7 @@ import { PhonePhotoCamera } from './PhonePhotoCamera';
 import { phoneSecureStorage } from './secureStorage';
 import { deleteSharedFiles, phoneSharing } from './sharing';
 import { phoneSpeechOutput } from './speechOutput';
+import { phoneWebRtc } from './webRtc';
 
 export function createPhoneServices(apiUrl: string): AppServices {
   deleteSharedFiles();
@@ -28,6 +30,7 @@ export function createPhoneServices(apiUrl: string): AppServices {
     billing: serverBilling,
     tatoebaUrl: 'https://tatoeba.org',
     biometrics: phoneBiometrics,
+    callAudio: phoneCallAudio,
     clipboard: phoneClipboard,
     dictation: phoneDictation,
     deviceFiles: phoneDeviceFiles,
@@ -43,5 +46,6 @@ export function createPhoneServices(apiUrl: string): AppServices {
     secureStorage: phoneSecureStorage,
     sharing: phoneSharing,
     speechOutput: phoneSpeechOutput,
+    webRtc: phoneWebRtc,
   };
 }

@@ -3,6 +3,7 @@ import time
 from contextlib import AsyncExitStack
 from uuid import uuid4
 
+from tolka.auth.service import record_activity
 from tolka.core.error_handlers import convert_exception
 from tolka.meetings.captions import append_caption, broadcast_caption, convert_translations
 from tolka.meetings.channels import get_language_channel
@@ -135,6 +136,7 @@ class SpeakerStream:
             )
         self._has_open_partial = False
         await broadcast_caption(context, self._mode, caption, audience)
+        await record_activity(context, self._connection.principal)
 
     async def _publish_partial(self, partial: PartialCaption) -> None:
         participant, user = self._participant, self._connection.user

@@ -65,8 +65,8 @@ async def save_transcript(context: AppContext, participant_id: UUID) -> None:
             status=SessionStatus.PROCESSING,
             title=context.get_cipher(user).decrypt_text(participant.encrypted_title, meeting.id),
             segments=_build_segments(meeting, captions, language),
+            has_healthcare_peer=meeting.phi,
         )
-        session.phi = meeting.phi
         session.created_at = participant.joined_at
         await finish_session(db_session, context, session, tokens_used=participant.tokens_used)
 
