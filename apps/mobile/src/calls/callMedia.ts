@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand';
 
 import type { AppServices } from '../native/services';
-import type { CameraFacing } from '../native/webRtc';
+import type { CameraFacing, PeerConfiguration } from '../native/webRtc';
 import { getIceConfiguration } from '../protocol/sdk.gen';
 import type { CallSignal } from '../protocol/types.gen';
 import type { Realtime } from '../realtime/realtime';
@@ -20,7 +20,7 @@ const TRANSIENT_CAPTION_ERRORS = [
   'speech_capacity_exceeded',
 ];
 
-export async function fetchRtcConfiguration(): Promise<RTCConfiguration> {
+export async function fetchRtcConfiguration(): Promise<PeerConfiguration> {
   const { data } = await getIceConfiguration({ throwOnError: true });
   return {
     iceTransportPolicy: data.iceTransportPolicy,
@@ -34,7 +34,7 @@ interface CallMediaOptions {
   services: AppServices;
   realtime: Realtime;
   store: StoreApi<CallState>;
-  configuration: RTCConfiguration;
+  configuration: PeerConfiguration;
   microphone: MediaStreamTrack;
 }
 

@@ -2,6 +2,8 @@ import type { ComponentType } from 'react';
 
 export type CameraFacing = 'user' | 'environment';
 
+export type PeerConfiguration = Pick<RTCConfiguration, 'iceServers' | 'iceTransportPolicy'>;
+
 export interface VideoViewProps {
   track: MediaStreamTrack;
   /** The local picture, which is drawn above the remote one. */
@@ -13,7 +15,7 @@ export interface VideoViewProps {
 export interface WebRtc {
   /** Fills its parent. */
   VideoView: ComponentType<VideoViewProps>;
-  createPeerConnection(configuration: RTCConfiguration): RTCPeerConnection;
+  createPeerConnection(configuration: PeerConfiguration): RTCPeerConnection;
   openMicrophone(): Promise<MediaStreamTrack>;
   openCamera(facing: CameraFacing): Promise<MediaStreamTrack>;
   /** Stops a local track and frees its device. */

@@ -1,0 +1,199 @@
+from uuid import UUID, uuid4
+
+import pytest
+from sqlmodel import select
+
+from dev.scripted_recognizer import SCRIPTS
+from tests.fixtures.waiting import wait_until
+from tests.speech.support import STATION, pad_to_seconds, speak_sentences
+from tolka.meetings.jobs import delete_saved_captions
+from tolka.models.meeting import MeetingCaption
+
+THANKS = "Thank you."
+
+
+@pytest.fixture
+def translated_langs(context, monkeypatch):
+    """The target language of each call to the translator."""
+    translator, target_langs = context.providers.translator, []
+    translate_batch = translator.translate_batch
+
+    async def record_call(texts, source_lang, target_lang, options):
+        target_langs.append(target_lang)
+        return await translate_batch(texts, source_lang, target_lang, options)
+
+    monkeypatch.setattr(translator, "translate_batch", record_call)
+    return target_langs
+
+
+async def fetch_captions(member, room, start_index=0):
+    url = f"/meetings/{room['id']}/captions"
+    return (await member.account.client.get(url, params={"startIndex": start_index})).json()
+
+
+async def test_each_participant_reads_a_message_in_their_own_language(room, host, join_room):
+    guest = await join_room(language="es")
+
+    await host.type_message(room, THANKS)
+
+    [caption] = await guest.socket.wait_for_events("room:caption")
+    assert (caption["speaker"]["name"], caption["lang"]) == ("Hana", "es")
+    assert "gracias" in caption["text"].lower()
+    assert await host.wait_for_texts("room:caption") == [THANKS]
+
+
+async def test_message_is_translated_once_per_language(room, host, join_room, translated_langs):
+    for language in ("es", "es", "en"):
+        await join_room(language=language)
+
+    await host.type_message(room, THANKS)
+
+    assert translated_langs == ["es"]
+
+
+async def test_sender_pays_once_for_all_languages(room, host, join_room):
+    guest = await join_room(language="es", token_balance=10)
+    await join_room(language="ca")
+
+    await guest.type_message(room, "Gracias.")
+
+    assert await guest.account.get_balance() == 9
+
+
+async def test_repeated_message_is_stored_once(room, host):
+    message = {"roomId": room["id"], "messageId": str(uuid4()), "text": THANKS}
+
+    await host.send("room:message", **message)
+    await host.send("room:message", **message)
+
+    assert len((await fetch_captions(host, room))["items"]) == 1
+
+
+async def test_speech_reaches_a_listener_on_another_api_instance(
+    room, host, join_room, second_server_url
+):
+    guest = await join_room(language="es", url=second_server_url)
+
+    await host.speak(room, speak_sentences(STATION))
+
+    [caption] = await guest.socket.wait_for_events("room:caption")
+    assert caption["sourceText"] == SCRIPTS["en"][0]
+    assert "estación" in caption["text"]
+    await guest.socket.disconnect()
+
+
+async def test_speech_stops_when_the_tokens_run_out(room, join_room):
+    guest = await join_room(token_balance=1)
+
+    await guest.speak(room, pad_to_seconds(speak_sentences(STATION), 10))
+
+    [ended] = await guest.socket.wait_for_events("room:speech-ended")
+    assert ended["errorCode"] == "insufficient_tokens"
+    assert await guest.account.get_balance() == 0
+
+
+async def test_late_joiners_share_one_translation_of_earlier_captions(
+    room, host, join_room, translated_langs
+):
+    await host.type_message(room, THANKS)
+
+    pages = [await fetch_captions(await join_room(language="es"), room) for _ in range(2)]
+
+    assert all("gracias" in page["items"][0]["text"].lower() for page in pages)
+    assert translated_langs == ["es"]
+
+
+async def test_catch_up_starts_at_the_given_index(room, host):
+    for text in ("One.", "Two."):
+        await host.type_message(room, text)
+
+    page = await fetch_captions(host, room, start_index=1)
+
+    assert [caption["text"] for caption in page["items"]] == ["Two."]
+
+
+async def test_outsider_cannot_fetch_captions(room, connect_member):
+    assert (await fetch_captions(await connect_member(), room))["code"] == "not_participant"
+
+
+async def test_removed_participant_on_another_instance_receives_no_caption(
+    context, room, host, join_room, second_server_url
+):
+    removed, remaining = [await join_room(url=second_server_url) for _ in range(2)]
+    await host.send("room:remove", roomId=room["id"], userId=removed.id)
+
+    await host.type_message(room, THANKS)
+
+    await remaining.socket.wait_for_events("room:caption")
+    # An ack follows every event that the server sent to this socket before it.
+    assert await removed.get_refusal("room:join", code=room["code"]) == "room_removed"
+    assert removed.socket.received["room:caption"] == []
+    await removed.socket.disconnect()
+    await remaining.socket.disconnect()
+
+
+async def test_session_names_the_speakers(room, host, join_room):
+    guest = await join_room(language="es", display_name="Gil")
+    await host.type_message(room, THANKS)
+    await guest.type_message(room, "Hola.")
+
+    await host.send("room:end", roomId=room["id"])
+
+    session = await guest.get_transcript(room)
+    assert [segment["speakerLabel"] for segment in session["segments"]] == ["Hana", "Gil"]
+    assert (session["mode"], session["targetLang"], session["tokensUsed"]) == ("room", "es", 1)
+
+
+async def test_session_stops_where_the_participant_left(room, host, join_room):
+    guest = await join_room()
+    await host.type_message(room, "Before.")
+    await guest.send("room:leave", roomId=room["id"])
+    await host.type_message(room, "After.")
+
+    session = await guest.get_transcript(room)
+
+    assert [segment["sourceText"] for segment in session["segments"]] == ["Before."]
+
+
+async def test_caption_log_is_deleted_once_every_session_is_saved(
+    context, room, host, run_queued_jobs
+):
+    await host.type_message(room, THANKS)
+    await host.send("room:end", roomId=room["id"])
+    await delete_saved_captions(context)
+    await run_queued_jobs()
+
+    await delete_saved_captions(context)
+
+    statement = select(MeetingCaption).where(MeetingCaption.meeting_id == UUID(room["id"]))
+    async with context.database.read() as db_session:
+        assert (await db_session.exec(statement)).all() == []
+    assert (await host.get_transcript(room))["segmentCount"] == 1
+
+
+async def test_healthcare_participant_flags_every_session(room, host, join_room):
+    await join_room(account_type="healthcare")
+    await host.type_message(room, THANKS)
+
+    await host.send("room:end", roomId=room["id"])
+
+    assert (await host.get_transcript(room))["phi"]
+
+
+async def test_healthcare_participant_restricts_every_speaker_to_approved_engines(
+    room, host, join_room
+):
+    await join_room(account_type="healthcare")
+
+    refusal = await host.get_refusal("room:start-speech", roomId=room["id"])
+
+    assert refusal == "recognition_not_approved"
+
+
+async def test_healthcare_participant_stops_a_running_stream(room, host, join_room):
+    await host.send("room:start-speech", roomId=room["id"])
+
+    await join_room(account_type="healthcare")
+
+    [ended] = await wait_until(lambda: host.socket.received["room:speech-ended"])
+    assert ended["errorCode"] == "healthcare_participant_joined"

@@ -1,0 +1,72 @@
+import { expect, test } from './fixtures';
+import { getButton, getVisibleText, interceptSocket, synthesizeSpeechFile } from './speech';
+import { acceptCall, openCallsTab, placeCall, waitForRemoteVideo } from './support/calls';
+
+const ADA = { displayName: 'Ada' };
+const BETO = { displayName: 'Beto', language: 'es' };
+// The microphone opens while the call still rings, so the caller keeps repeating the question.
+const QUESTIONS = Array.from({ length: 20 }, () => ({ text: 'Where is the train station?' }));
+
+test('the callee of a video call reads translated captions and keeps them', async ({
+  openDevice,
+}) => {
+  const caller = await openDevice({ ...ADA, microphoneFile: synthesizeSpeechFile(QUESTIONS) });
+  const callee = await openDevice(BETO);
+  await placeCall(caller, callee, 'Video call Beto');
+
+  await acceptCall(callee);
+
+  await waitForRemoteVideo(caller.page);
+  await waitForRemoteVideo(callee.page);
+  await expect(getVisibleText(callee.page, /estación/).nth(1)).toBeVisible();
+  await getButton(caller.page, 'End call').click();
+  await getButton(callee.page, 'View transcript').click();
+  await expect(getVisibleText(callee.page, /estación/).first()).toBeVisible();
+});
+
+test('the camera can be turned on during a voice call', async ({ openDevice }) => {
+  const [caller, callee] = await Promise.all([openDevice(ADA), openDevice(BETO)]);
+  await placeCall(caller, callee, 'Call Beto');
+  await acceptCall(callee);
+
+  await getButton(callee.page, 'Turn camera on').click();
+
+  await waitForRemoteVideo(caller.page);
+});
+
+test('a call without tokens continues without captions', async ({ openDevice }) => {
+  const [caller, callee] = await Promise.all([
+    openDevice({ ...ADA, tokenBalance: 0 }),
+    openDevice(BETO),
+  ]);
+  await placeCall(caller, callee, 'Call Beto');
+
+  await acceptCall(callee);
+
+  await expect(getVisibleText(caller.page, /You’re out of tokens/)).toBeVisible();
+  await expect(getVisibleText(callee.page, 'Captions from Ada have stopped.')).toBeVisible();
+});
+
+test('a call outlasts a lost socket', async ({ openDevice }) => {
+  const [caller, callee] = await Promise.all([openDevice(ADA), openDevice(BETO)]);
+  const socket = await interceptSocket(caller.page);
+  await placeCall(caller, callee, 'Call Beto');
+  await acceptCall(callee);
+
+  await socket.disconnect();
+  await getButton(caller.page, 'Mute').click();
+  socket.restore();
+
+  await expect(getVisibleText(callee.page, 'Their microphone is off')).toBeVisible();
+});
+
+test('a cancelled call is listed as missed', async ({ openDevice }) => {
+  const [caller, callee] = await Promise.all([openDevice(ADA), openDevice(BETO)]);
+  await placeCall(caller, callee, 'Call Beto');
+
+  await getButton(caller.page, 'End call').click();
+
+  await getButton(callee.page, 'Close').click();
+  await openCallsTab(callee.page);
+  await expect(getVisibleText(callee.page, 'Voice call · Missed')).toBeVisible();
+});

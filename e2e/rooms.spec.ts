@@ -1,0 +1,54 @@
+import { expect, test } from './fixtures';
+import { getButton, getVisibleText, interceptSocket, synthesizeSpeechFile } from './speech';
+import { createRoom, joinRoom } from './support/calls';
+import { sendMessage } from './support/messaging';
+
+test('three participants in three languages share a room', async ({ openDevice }) => {
+  const microphoneFile = synthesizeSpeechFile([{ text: 'Where is the train station?' }]);
+  const [host, spanish, catalan] = await Promise.all([
+    openDevice({ microphoneFile }),
+    openDevice({ language: 'es' }),
+    openDevice({ language: 'ca' }),
+  ]);
+  const code = await createRoom(host.page);
+  await joinRoom(spanish.page, code);
+  await joinRoom(catalan.page, code);
+  await expect(getButton(host.page, '3 participants')).toBeVisible();
+
+  await getButton(host.page, 'Speak').click();
+  await expect(getVisibleText(spanish.page, /estación/)).toBeVisible();
+  await expect(getVisibleText(catalan.page, /estació/)).toBeVisible();
+
+  await sendMessage(spanish.page, 'La casa es grande.');
+  await expect(getVisibleText(host.page, /The house is (big|large)/)).toBeVisible();
+  await expect(getVisibleText(catalan.page, /La casa és gran/)).toBeVisible();
+});
+
+test('a reconnecting participant gets the missed captions', async ({ openDevice }) => {
+  const [host, guest] = await Promise.all([openDevice(), openDevice({ language: 'es' })]);
+  const socket = await interceptSocket(guest.page);
+  await joinRoom(guest.page, await createRoom(host.page));
+  await expect(getVisibleText(guest.page, /^Live$/)).toBeVisible();
+  await socket.disconnect();
+  await sendMessage(host.page, 'The house is big.');
+  await expect(getVisibleText(host.page, /You · English/)).toBeVisible();
+
+  socket.restore();
+
+  await expect(getVisibleText(guest.page, /La casa es grande/)).toBeVisible();
+});
+
+test('ending the room leaves a guest with the transcript', async ({ openDevice }) => {
+  const [host, guest] = await Promise.all([openDevice(), openDevice({ language: 'es' })]);
+  const code = await createRoom(host.page);
+  await sendMessage(host.page, 'The house is big.');
+  await joinRoom(guest.page, code);
+  await expect(getVisibleText(guest.page, /La casa es grande/)).toBeVisible();
+
+  await getButton(host.page, '2 participants').click();
+  await getButton(host.page, 'End room for everyone').click();
+  await getButton(host.page, 'End room').click();
+
+  await getButton(guest.page, 'View transcript').click();
+  await expect(getVisibleText(guest.page, /La casa es grande/).first()).toBeVisible();
+});
