@@ -4,13 +4,13 @@ import { acceptCall, openCallsTab, placeCall, waitForRemoteVideo } from './suppo
 
 const ADA = { displayName: 'Ada' };
 const BETO = { displayName: 'Beto', language: 'es' };
-// The microphone opens while the call still rings, so the caller keeps repeating the question.
-const QUESTIONS = Array.from({ length: 20 }, () => ({ text: 'Where is the train station?' }));
+// The microphone opens while the call still rings, so the caller keeps repeating the sentence.
+const SENTENCES = Array.from({ length: 20 }, () => ({ text: 'I need a table for dinner.' }));
 
 test('the callee of a video call reads translated captions and keeps them', async ({
   openDevice,
 }) => {
-  const caller = await openDevice({ ...ADA, microphoneFile: synthesizeSpeechFile(QUESTIONS) });
+  const caller = await openDevice({ ...ADA, microphoneFile: synthesizeSpeechFile(SENTENCES) });
   const callee = await openDevice(BETO);
   await placeCall(caller, callee, 'Video call Beto');
 
@@ -18,10 +18,10 @@ test('the callee of a video call reads translated captions and keeps them', asyn
 
   await waitForRemoteVideo(caller.page);
   await waitForRemoteVideo(callee.page);
-  await expect(getVisibleText(callee.page, /estación/).nth(1)).toBeVisible();
+  await expect(getVisibleText(callee.page, /Necesito/).nth(1)).toBeVisible();
   await getButton(caller.page, 'End call').click();
   await getButton(callee.page, 'View transcript').click();
-  await expect(getVisibleText(callee.page, /estación/).first()).toBeVisible();
+  await expect(getVisibleText(callee.page, /Necesito/).first()).toBeVisible();
 });
 
 test('the camera can be turned on during a voice call', async ({ openDevice }) => {

@@ -4,7 +4,7 @@ import { createRoom, joinRoom } from './support/calls';
 import { sendMessage } from './support/messaging';
 
 test('three participants in three languages share a room', async ({ openDevice }) => {
-  const microphoneFile = synthesizeSpeechFile([{ text: 'Where is the train station?' }]);
+  const microphoneFile = synthesizeSpeechFile([{ text: 'I need a table for dinner.' }]);
   const [host, spanish, catalan] = await Promise.all([
     openDevice({ microphoneFile }),
     openDevice({ language: 'es' }),
@@ -16,8 +16,8 @@ test('three participants in three languages share a room', async ({ openDevice }
   await expect(getButton(host.page, '3 participants')).toBeVisible();
 
   await getButton(host.page, 'Speak').click();
-  await expect(getVisibleText(spanish.page, /estación/)).toBeVisible();
-  await expect(getVisibleText(catalan.page, /estació/)).toBeVisible();
+  await expect(getVisibleText(spanish.page, /Necesito/)).toBeVisible();
+  await expect(getVisibleText(catalan.page, /Necessito/)).toBeVisible();
 
   await sendMessage(spanish.page, 'La casa es grande.');
   await expect(getVisibleText(host.page, /The house is (big|large)/)).toBeVisible();

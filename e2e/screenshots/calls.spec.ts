@@ -13,7 +13,7 @@ import { captureScreen } from './capture';
 
 const ADA = { displayName: 'Ada Whitfield' };
 const MARIA = { displayName: 'María Ruiz', language: 'es' };
-const LINES = Array.from({ length: 30 }, () => ({ text: 'Where is the train station?' }));
+const LINES = Array.from({ length: 30 }, () => ({ text: 'I need a table for dinner.' }));
 
 test('calls', async ({ openDevice }) => {
   const caller = await openDevice({ ...ADA, microphoneFile: synthesizeSpeechFile(LINES) });
@@ -28,7 +28,7 @@ test('calls', async ({ openDevice }) => {
   await captureScreen(page, 'call-incoming');
 
   await acceptCall(callee);
-  await expect(getVisibleText(page, /estación/).first()).toBeVisible();
+  await expect(getVisibleText(page, /Necesito/).first()).toBeVisible();
   await captureScreen(page, 'call-voice');
 
   await getButton(caller.page, 'Turn camera on').click();
