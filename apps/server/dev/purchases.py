@@ -1,17 +1,16 @@
-"""Grants the products that the app's FakeBilling sells."""
+"""Grants the products that the app's FakeBilling sells, as if a store had confirmed them."""
 
-from datetime import datetime, timedelta
+from datetime import timedelta
+from uuid import uuid4
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from tolka.billing.errors import PlanRequiredError
-from tolka.billing.ledger import change_balance, expire_period_tokens
-from tolka.billing.subscriptions import lock_subscription
+from tolka.billing.purchases import apply_transaction, get_product
 from tolka.context import AppContext
-from tolka.core.errors import NotFoundError
 from tolka.core.schemas import ApiModel
-from tolka.core.settings.billing import PackProduct, PlanProduct, StorageProduct
-from tolka.models.billing import BalanceType, LedgerReason, Plan, Subscription, SubscriptionStatus
+from tolka.core.settings.billing import PlanProduct
+from tolka.integrations.stores.base import StoreTransaction
+from tolka.models.purchase import Store
 from tolka.models.user import User
 
 PERIOD_DURATION = timedelta(days=30)
@@ -19,52 +18,23 @@ PERIOD_DURATION = timedelta(days=30)
 
 class FakePurchase(ApiModel):
     product_id: str
-
-
-def start_period(
-    db_session: AsyncSession, subscription: Subscription, product: PlanProduct, now: datetime
-) -> None:
-    subscription.plan = Plan(product.plan)
-    subscription.status = SubscriptionStatus.ACTIVE
-    subscription.period_end = now + PERIOD_DURATION
-    subscription.monthly_tokens = product.monthly_tokens
-    subscription.storage_quota_mb = product.storage_quota_mb
-    db_session.add(subscription)
-    expire_period_tokens(db_session, subscription, now)
-    change_balance(
-        db_session,
-        subscription,
-        BalanceType.MONTHLY,
-        product.monthly_tokens,
-        LedgerReason.GRANT,
-        now,
-    )
+    # Sending the same ID again restores the purchase.
+    transaction_id: str | None = None
 
 
 async def grant_product(
-    db_session: AsyncSession, context: AppContext, user: User, product_id: str
+    db_session: AsyncSession, context: AppContext, user: User, purchase: FakePurchase
 ) -> None:
-    settings = context.settings.billing
-    products = (*settings.plans, *settings.packs, *settings.storage_add_ons)
-    product = next((product for product in products if product.product_id == product_id), None)
     now = context.get_time()
-    subscription = await lock_subscription(db_session, user.id, now)
-    if isinstance(product, PlanProduct):
-        subscription = subscription or Subscription(
-            user_id=user.id,
-            plan=Plan(product.plan),
-            status=SubscriptionStatus.EXPIRED,
-            period_end=now,
-            storage_quota_mb=0,
-        )
-        start_period(db_session, subscription, product, now)
-    elif subscription is None:
-        raise PlanRequiredError
-    elif isinstance(product, PackProduct):
-        change_balance(
-            db_session, subscription, BalanceType.PACK, product.tokens, LedgerReason.PACK, now
-        )
-    elif isinstance(product, StorageProduct):
-        subscription.storage_quota_mb += product.storage_mb
-    else:
-        raise NotFoundError("product_id is not in the catalog.")
+    transaction_id = purchase.transaction_id or uuid4().hex
+    is_plan = isinstance(get_product(context, purchase.product_id), PlanProduct)
+    transaction = StoreTransaction(
+        transaction_id=transaction_id,
+        series_id=f"plan:{user.id}" if is_plan else transaction_id,
+        product_id=purchase.product_id,
+        account_token=user.id,
+        purchased_at=now,
+        observed_at=now,
+        expires_at=now + PERIOD_DURATION if is_plan else None,
+    )
+    await apply_transaction(db_session, context, Store.APP_STORE, transaction, user)

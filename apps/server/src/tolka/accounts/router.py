@@ -25,3 +25,22 @@ async def update_profile(
     user.sqlmodel_update(body.model_dump(exclude_none=True, by_alias=False))
     db_session.add(user)
     return await get_account(db_session, context, user)
+
+
+@router.delete("/me", status_code=204)
+async def delete_account(context: Context, user: CurrentUser) -> None:
+    await deletion.delete_account(context, user)
+
+
+@router.get("/me/devices")
+async def list_devices(
+    db_session: DbSession, context: Context, principal: CurrentPrincipal
+) -> DeviceList:
+    return DeviceList(items=await devices.list_devices(db_session, context, principal))
+
+
+@router.delete("/me/devices/{device_id}", status_code=204, responses=declare_errors(NotFoundError))
+async def revoke_device(
+    db_session: DbSession, context: Context, user: CurrentUser, device_id: UUID
+) -> None:
+    await devices.revoke_device(db_session, context, user, device_id)

@@ -19,3 +19,16 @@ class Account(ApiModel):
 class ProfileUpdate(ApiModel):
     display_name: DisplayName | None = None
     language: LanguageTag | None = None
+
+
+class DeviceView(ApiModel):
+    id: UUID
+    name: str | None
+    signed_in_at: datetime
+    # Accurate to the lifetime of an access token.
+    last_active_at: datetime
+    is_current: bool
+
+
+class DeviceList(ApiModel):
+    items: list[DeviceView]

@@ -21,3 +21,14 @@ class TrialUsedError(ConflictError):
 class SessionRunningError(ConflictError):
     code = "session_running"
     default_message = "The session is still running, and is settled when it ends."
+
+
+class UnknownProductError(ApiError):
+    status_code = 400
+    code = "unknown_product"
+    default_message = "productId is not in the catalog."
+
+
+class ForeignPurchaseError(ConflictError):
+    code = "foreign_purchase"
+    default_message = "The purchase belongs to another account."

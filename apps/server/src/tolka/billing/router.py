@@ -96,3 +96,8 @@ async def list_ledger_entries(
     return Page(
         items=[LedgerEntryView.model_validate(entry) for entry in entries], next_cursor=next_cursor
     )
+
+
+@router.get("/tokens/usage")
+async def get_usage(db_session: DbSession, context: Context, user: CurrentUser) -> Usage:
+    return await summarize_usage(db_session, context, user)

@@ -110,3 +110,14 @@ class LedgerEntryView(ApiModel):
     mode: UsageMode | None
     session_id: UUID | None
     at: datetime
+
+
+class ModeUsage(ApiModel):
+    mode: UsageMode
+    tokens: int
+
+
+class Usage(ApiModel):
+    days: int
+    # Largest first.
+    modes: list[ModeUsage]

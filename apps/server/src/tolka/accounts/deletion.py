@@ -1,0 +1,47 @@
+"""Deleting the user's row destroys the data key, and cascades to every row that they own."""
+
+from sqlalchemy import exists
+from sqlmodel import col, delete, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from tolka.auth.apple import revoke_apple_tokens
+from tolka.auth.codes import hash_email
+from tolka.auth.service import revoke_sign_in
+from tolka.context import AppContext
+from tolka.messages.conversations import announce_conversations_change, list_memberships
+from tolka.models.auth import SignIn, SignInCode
+from tolka.models.contact import ContactInvitation
+from tolka.models.identity import LinkedIdentity
+from tolka.models.message import Conversation, ConversationMember
+from tolka.models.user import User
+from tolka.retention.holds import hold_account
+
+
+async def delete_account(context: AppContext, user: User) -> None:
+    # First, because the token cannot be decrypted afterwards. An outage deletes nothing.
+    await revoke_apple_tokens(context, user)
+    async with context.database.begin() as db_session:
+        announce_conversations_change(db_session, context, await list_memberships(db_session, user))
+        for statement in (
+            delete(LinkedIdentity).where(col(LinkedIdentity.user_id) == user.id),
+            delete(SignInCode).where(col(SignInCode.email_hash) == hash_email(context, user.email)),
+            delete(ContactInvitation).where(col(ContactInvitation.email) == user.email),
+        ):
+            await db_session.exec(statement)
+        if user.is_healthcare:
+            await hold_account(db_session, context, user)
+        else:
+            await _erase_user(db_session, context, user)
+
+
+async def _erase_user(db_session: AsyncSession, context: AppContext, user: User) -> None:
+    for sign_in in (await db_session.exec(select(SignIn).where(SignIn.user_id == user.id))).all():
+        revoke_sign_in(db_session, context, sign_in)
+    is_member = col(ConversationMember.conversation_id) == Conversation.id
+    await db_session.exec(
+        delete(Conversation).where(
+            exists().where(is_member, col(ConversationMember.user_id) == user.id),
+            ~exists().where(is_member, col(ConversationMember.user_id) != user.id),
+        )
+    )
+    await db_session.exec(delete(User).where(col(User.id) == user.id))

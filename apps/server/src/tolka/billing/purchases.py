@@ -1,0 +1,113 @@
+"""Records what a store has confirmed, and decides which account it belongs to."""
+
+from uuid import UUID
+
+from sqlalchemy import func
+from sqlmodel import col, select, update
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from tolka.billing.entitlements import update_entitlement
+from tolka.billing.errors import ForeignPurchaseError, UnknownProductError
+from tolka.context import AppContext
+from tolka.core.settings.billing import Product
+from tolka.integrations.stores.base import StoreTransaction
+from tolka.models.healthcare import AccountHold
+from tolka.models.purchase import Purchase, Store
+from tolka.models.user import User
+
+
+def get_product(context: AppContext, product_id: str) -> Product:
+    product = context.settings.billing.find_product(product_id)
+    if product is None:
+        raise UnknownProductError
+    return product
+
+
+async def apply_transaction(
+    db_session: AsyncSession,
+    context: AppContext,
+    store: Store,
+    transaction: StoreTransaction,
+    claimant: User | None = None,
+) -> Purchase:
+    """`claimant` is the user who sent the proof, or None for a notification from the store."""
+    product = get_product(context, transaction.product_id)
+    await _lock_series(db_session, transaction.series_id)
+    owner_id = await _find_owner_id(db_session, store, transaction)
+    if claimant is not None:
+        if owner_id not in (None, claimant.id):
+            raise ForeignPurchaseError
+        owner_id = claimant.id
+
+    purchase = await db_session.get(Purchase, (store, transaction.transaction_id)) or Purchase(
+        store=store,
+        transaction_id=transaction.transaction_id,
+        series_id=transaction.series_id,
+        product_id=transaction.product_id,
+        quantity=transaction.quantity,
+        ungranted_tokens=product.granted_tokens * transaction.quantity,
+        purchased_at=transaction.purchased_at,
+        observed_at=transaction.observed_at,
+    )
+    purchase.user_id = owner_id
+    if transaction.observed_at >= purchase.observed_at:
+        _copy_state(purchase, transaction)
+    db_session.add(purchase)
+    if transaction.replaced_series_id is not None:
+        await db_session.exec(
+            update(Purchase)
+            .where(col(Purchase.series_id) == transaction.replaced_series_id)
+            .values(is_replaced=True)
+        )
+    if owner_id is not None:
+        await update_entitlement(db_session, context, owner_id, purchase)
+    return purchase
+
+
+async def revoke_purchase(
+    db_session: AsyncSession, context: AppContext, store: Store, series_id: str, transaction_id: str
+) -> None:
+    await _lock_series(db_session, series_id)
+    purchase = await db_session.get(Purchase, (store, transaction_id))
+    if purchase is None or purchase.is_revoked:
+        return
+    purchase.is_revoked = True
+    if purchase.user_id is not None:
+        await update_entitlement(db_session, context, purchase.user_id, purchase)
+
+
+async def _lock_series(db_session: AsyncSession, series_id: str) -> None:
+    """The app's proof and the store's notification of one payment often arrive together."""
+    await db_session.exec(select(func.pg_advisory_xact_lock(func.hashtext(f"series:{series_id}"))))
+
+
+async def _find_owner_id(
+    db_session: AsyncSession, store: Store, transaction: StoreTransaction
+) -> UUID | None:
+    """Returns None if the buyer's account is deleted, or the purchase started outside the app."""
+    bound_user_ids = await db_session.exec(
+        select(Purchase.user_id).where(
+            Purchase.store == store,
+            col(Purchase.series_id).in_([transaction.series_id, transaction.replaced_series_id]),
+            col(Purchase.user_id).is_not(None),
+        )
+    )
+    for user_id in (*bound_user_ids, transaction.account_token):
+        if (
+            user_id is not None
+            and await db_session.get(User, user_id) is not None
+            and await db_session.get(AccountHold, user_id) is None
+        ):
+            return user_id
+    return None
+
+
+def _copy_state(purchase: Purchase, transaction: StoreTransaction) -> None:
+    purchase.observed_at = transaction.observed_at
+    if transaction.is_revoked is not None:
+        purchase.is_revoked = transaction.is_revoked
+    if transaction.will_renew is not None:
+        purchase.will_renew = transaction.will_renew
+    # A statement without the renewal state omits any grace period too.
+    if transaction.will_renew is not None or purchase.expires_at is None:
+        purchase.expires_at = transaction.expires_at
