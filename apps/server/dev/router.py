@@ -32,6 +32,6 @@ def create_dev_router(mail_sink: MailSink) -> APIRouter:
     async def grant_purchase(
         db_session: DbSession, context: Context, user: CurrentUser, purchase: FakePurchase
     ) -> None:
-        await grant_product(db_session, context, user, purchase.product_id)
+        await grant_product(db_session, context, user, purchase)
 
     return router

@@ -8,9 +8,11 @@ from fastapi.middleware.cors import CORSMiddleware
 from tolka.accounts.router import router as accounts_router
 from tolka.analytics.router import router as analytics_router
 from tolka.audit.access import audit_request
+from tolka.auth.identity_router import router as identity_router
 from tolka.auth.limits import IdleLockedError
 from tolka.auth.router import router as auth_router
 from tolka.billing.router import router as billing_router
+from tolka.billing.store_router import router as store_router
 from tolka.calls.events import events as calls_events
 from tolka.calls.router import router as calls_router
 from tolka.contacts.events import events as contacts_events
@@ -27,6 +29,7 @@ from tolka.core.errors import (
 from tolka.core.metrics import RequestMetricsMiddleware
 from tolka.core.settings import Settings
 from tolka.dictation.router import router as dictation_router
+from tolka.exports.router import router as exports_router
 from tolka.files.router import router as files_router
 from tolka.healthcare.router import router as healthcare_router
 from tolka.meetings.router import router as meetings_router
@@ -57,13 +60,16 @@ ROUTERS = [
     meetings_router,
     messages_router,
     phrasebook_router,
+    exports_router,
     files_router,
+    identity_router,
     healthcare_router,
     operations_router,
     rooms_router,
     sessions_router,
     speech_router,
     storage_router,
+    store_router,
     translation_router,
 ]
 EVENT_TABLES: list[EventTable] = [

@@ -21,7 +21,11 @@ from tolka.engines.synthesis.espeak import EspeakSynthesizer
 from tolka.engines.translation.factory import create_translator
 from tolka.engines.translation.translator import Translator
 from tolka.integrations.file_storage import FileStorage
+from tolka.integrations.identity.apple import AppleIdentityClient
+from tolka.integrations.identity.google import GoogleTokenVerifier
 from tolka.integrations.mail import Mailer
+from tolka.integrations.stores.app_store import AppStore
+from tolka.integrations.stores.play_store import PlayStore
 
 
 @dataclass(frozen=True)
@@ -36,6 +40,11 @@ class Providers:
     stream_capacity: StreamCapacity
     synthesizer: SpeechSynthesizer
     translator: Translator
+    # Each is None unless it is configured.
+    apple_identity: AppleIdentityClient | None
+    google_identity: GoogleTokenVerifier | None
+    app_store: AppStore | None
+    play_store: PlayStore | None
 
     async def close(self) -> None:
         """Stops the processes and connections that the providers own."""
@@ -44,10 +53,19 @@ class Providers:
 
 
 def create_providers(settings: Settings) -> Providers:
+    apple, google = settings.apple_sign_in, settings.google_sign_in
     return Providers(
         clock=get_system_time,
         file_storage=FileStorage(settings.storage.url),
         mailer=Mailer(settings.mail),
+        apple_identity=AppleIdentityClient(apple) if apple else None,
+        google_identity=(
+            GoogleTokenVerifier(google.client_ids, google.certificates_url) if google else None
+        ),
+        app_store=AppStore(settings.app_store) if settings.app_store else None,
+        play_store=(
+            PlayStore(settings.play_store, settings.public_url) if settings.play_store else None
+        ),
         text_analyzer=create_text_analyzer(settings.analytics.spacy_model_directory),
         ocr=TesseractEngine(),
         recognition=create_recognition_router(settings.speech, settings.models_directory),

@@ -11,6 +11,7 @@ from tolka.calls.jobs import jobs as calls_jobs
 from tolka.contacts.jobs import jobs as contacts_jobs
 from tolka.context import AppContext
 from tolka.core.jobs import serialize_job
+from tolka.exports.jobs import jobs as export_jobs
 from tolka.files.jobs import jobs as file_jobs
 from tolka.meetings.jobs import jobs as meetings_jobs
 from tolka.retention.jobs import jobs as retention_jobs
@@ -30,6 +31,7 @@ JOB_TABLES = [
     retention_jobs,
     sessions_jobs,
     speech_jobs,
+    export_jobs,
     file_jobs,
     storage_jobs,
 ]

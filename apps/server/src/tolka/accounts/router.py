@@ -1,10 +1,14 @@
+from uuid import UUID
+
 from fastapi import APIRouter
 
-from tolka.accounts.schemas import Account, ProfileUpdate
-from tolka.auth.dependencies import CurrentUser
+from tolka.accounts import deletion, devices
+from tolka.accounts.schemas import Account, DeviceList, ProfileUpdate
+from tolka.auth.dependencies import CurrentPrincipal, CurrentUser
 from tolka.billing.schemas import SubscriptionView
 from tolka.billing.subscriptions import get_subscription
 from tolka.context import Context, DbSession
+from tolka.core.errors import NotFoundError, declare_errors
 
 router = APIRouter(tags=["accounts"])
 

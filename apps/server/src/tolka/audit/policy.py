@@ -8,6 +8,7 @@ UNAUDITED_OPERATIONS = frozenset(
         # These touch no content, and the app calls them in the background.
         "get_account",
         "get_catalog",
+        "get_latest_export",
         "get_overlay_preference",
         "get_storage_usage",
         "list_languages",
@@ -21,8 +22,10 @@ UNAUDITED_OPERATIONS = frozenset(
     }
 )
 ACTIONS_BY_OPERATION = {
+    "download_export_part": AuditAction.EXPORT,
     "download_file_output": AuditAction.EXPORT,
     "estimate_tokens": AuditAction.READ,
+    "request_export": AuditAction.EXPORT,
     "search_sessions": AuditAction.READ,
     "sign_out": AuditAction.SIGN_OUT,
     "unlock_sign_in": AuditAction.SIGN_IN,

@@ -18,7 +18,9 @@ from tolka.billing.schemas import (
     SettlementRequest,
     SubscriptionView,
     TrialRequest,
+    Usage,
 )
+from tolka.billing.usage import summarize_usage
 from tolka.context import Context, DbSession
 from tolka.core.errors import NotFoundError, declare_errors
 from tolka.core.pagination import DEFAULT_PAGE_LIMIT, PageCursor, PageLimit, fetch_page

@@ -63,5 +63,7 @@ async def _generate_table_entries(context: AppContext, scope: ExportScope) -> As
             async for rows in result.partitions(ROWS_PER_ENTRY):
                 entry_number += 1
                 suffix = f"-{entry_number}" if entry_number > 1 else ""
-                records = await asyncio.to_thread(list, (serialize_row(scope, table, row) for row in rows))
+                records = await asyncio.to_thread(
+                    list, (serialize_row(scope, table, row) for row in rows)
+                )
                 yield f"data/{table.name}{suffix}.json", to_json(records, indent=2)

@@ -28,7 +28,8 @@ from tolka.models.room import Room
 from tolka.models.session import Segment, StarredSegment, TranslationSession
 from tolka.models.speech import SpeechStream
 from tolka.models.user import User
-from tolka.sessions.queries import get_preview_record_id, get_segment_record_id
+from tolka.sessions.queries import build_history_filter
+from tolka.sessions.service import get_preview_record_id, get_segment_record_id
 from tolka.translation.glossary import get_record_id as get_glossary_record_id
 
 # By table name, with the reason.
@@ -45,9 +46,7 @@ UNEXPORTED_TABLES = {
 def is_own_session(session_id: UUID | None, user: User) -> ColumnElement[bool]:
     """`session_id` is a column. A deleted Session that is held for retention does not match."""
     return col(session_id).in_(
-        select(TranslationSession.id)
-        .where(TranslationSession.user_id == user.id, col(TranslationSession.purge_at).is_(None))
-        .correlate(None)
+        select(TranslationSession.id).where(build_history_filter(user)).correlate(None)
     )
 
 
@@ -56,7 +55,9 @@ def is_exported_file(user: User) -> ColumnElement[bool]:
 
 
 def export_owned_rows(
-    model: type[RowT], owner_column: str = "user_id", **options: Any  # noqa: ANN401
+    model: type[RowT],
+    owner_column: str = "user_id",
+    **options: Any,  # noqa: ANN401
 ) -> TableExport[RowT]:
     return TableExport(model, lambda user: getattr(model, owner_column) == user.id, **options)
 
@@ -78,7 +79,7 @@ TABLE_EXPORTS: list[TableExport[Any]] = [
     # History
     TableExport(
         TranslationSession,
-        lambda user: is_own_session(TranslationSession.id, user),
+        build_history_filter,
         {
             "encrypted_title": EncryptedColumn(lambda row: row.id),
             "encrypted_preview": EncryptedColumn(lambda row: get_preview_record_id(row.id)),
@@ -118,7 +119,9 @@ TABLE_EXPORTS: list[TableExport[Any]] = [
     ),
     # Files
     TableExport(
-        StoredFile, is_exported_file, {"encrypted_name": EncryptedColumn(lambda row: f"{row.id}:name")}
+        StoredFile,
+        is_exported_file,
+        {"encrypted_name": EncryptedColumn(lambda row: f"{row.id}:name")},
     ),
     TableExport(
         FileJob,

@@ -37,6 +37,8 @@ class LedgerReason(StrEnum):
     USAGE = "usage"
     REFUND = "refund"
     EXPIRY = "expiry"
+    # The store refunded the purchase that granted the tokens.
+    REVERSAL = "reversal"
 
 
 class UsageMode(StrEnum):

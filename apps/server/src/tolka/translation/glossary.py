@@ -81,16 +81,16 @@ def _get_key(entry: GlossaryEntryInput) -> tuple[str, str, str]:
 
 def _encrypt_entries(context: AppContext, user: User, entries: list[GlossaryEntryView]) -> bytes:
     content = GlossaryView(items=sorted(entries, key=_get_key)).model_dump_json()
-    return context.get_cipher(user).encrypt_text(content, _get_record_id(user))
+    return context.get_cipher(user).encrypt_text(content, get_record_id(user.id))
 
 
 def _decrypt_entries(
     context: AppContext, user: User, glossary: Glossary
 ) -> list[GlossaryEntryView]:
     cipher = context.get_cipher(user)
-    content = cipher.decrypt_text(glossary.encrypted_entries, _get_record_id(user))
+    content = cipher.decrypt_text(glossary.encrypted_entries, get_record_id(user.id))
     return GlossaryView.model_validate_json(content).items
 
 
-def _get_record_id(user: User) -> str:
-    return f"glossary:{user.id}"
+def get_record_id(user_id: UUID) -> str:
+    return f"glossary:{user_id}"

@@ -9,9 +9,11 @@ from tolka.core.settings.analytics import AnalyticsSettings
 from tolka.core.settings.auth import AuthSettings
 from tolka.core.settings.billing import BillingSettings
 from tolka.core.settings.calls import CallSettings
+from tolka.core.settings.identity import AppleSignInSettings, GoogleSignInSettings
 from tolka.core.settings.mail import MailSettings
 from tolka.core.settings.speech import SpeechSettings
 from tolka.core.settings.storage import StorageSettings
+from tolka.core.settings.stores import AppStoreSettings, PlayStoreSettings
 from tolka.core.settings.translation import TranslationSettings
 
 DEFAULT_MODELS_DIRECTORY = Path("models")
@@ -40,10 +42,14 @@ class Settings(BaseSettings):
     metrics_token: SecretStr | None = None
 
     analytics: AnalyticsSettings = AnalyticsSettings()
+    app_store: AppStoreSettings | None = None
+    apple_sign_in: AppleSignInSettings | None = None
     auth: AuthSettings = AuthSettings()
     billing: BillingSettings = BillingSettings()
     calls: CallSettings = CallSettings()
+    google_sign_in: GoogleSignInSettings | None = None
     mail: MailSettings
+    play_store: PlayStoreSettings | None = None
     speech: SpeechSettings = SpeechSettings()
     storage: StorageSettings
     translation: TranslationSettings = TranslationSettings()

@@ -10,15 +10,27 @@ class Product(BaseModel):
     product_id: str
     price_usd_cents: int
 
+    @property
+    def granted_tokens(self) -> int:
+        return 0
+
 
 class PlanProduct(Product):
     plan: Literal["personal", "pro", "enterprise"]
     monthly_tokens: int
     storage_quota_mb: int
 
+    @property
+    def granted_tokens(self) -> int:
+        return self.monthly_tokens
+
 
 class PackProduct(Product):
     tokens: int
+
+    @property
+    def granted_tokens(self) -> int:
+        return self.tokens
 
 
 class StorageProduct(Product):
@@ -62,3 +74,7 @@ class BillingSettings(BaseModel):
         StorageProduct(product_id="storage.small", price_usd_cents=499, storage_mb=5_000),
         StorageProduct(product_id="storage.large", price_usd_cents=1_499, storage_mb=25_000),
     ]
+
+    def find_product(self, product_id: str) -> Product | None:
+        products = (*self.plans, *self.packs, *self.storage_add_ons)
+        return next((product for product in products if product.product_id == product_id), None)

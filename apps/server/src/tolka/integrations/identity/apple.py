@@ -58,7 +58,7 @@ class AppleIdentityClient:
         )
         # A retry cannot correct a client error, so it must not block the account's deletion.
         if response.is_error:
-            logger.error("apple_revocation_rejected", status=response.status_code)
+            logger.error("apple_revocation_rejected", status_code=response.status_code)
 
     async def _post_form(self, path: str, **fields: str) -> httpx.Response:
         credentials = {
