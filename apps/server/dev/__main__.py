@@ -1,6 +1,8 @@
 """The dev entry: the API, a worker and a mail sink, on a migrated database with test logins."""
 
 import asyncio
+import json
+import os
 import signal
 import sys
 from contextlib import suppress
@@ -12,20 +14,24 @@ import uvloop
 from dev.accounts import TEST_LOGINS, seed_test_logins
 from dev.logs import configure_dev_logging
 from dev.mail_sink import run_mail_sink
+from dev.model_server import create_model_app, describe_stand_in_models
 from dev.prerequisites import bind_api_socket, require_services
 from dev.providers import create_dev_providers
 from dev.router import create_dev_router
-from dev.settings import load_dev_settings
+from dev.settings import API_PORT, BIND_ADDRESS, load_dev_settings
 from tolka.app import create_app
 
 
 async def serve_api(with_worker: bool) -> None:
     await require_services()
     api_socket = bind_api_socket()
+    stand_in_models = describe_stand_in_models(f"http://{BIND_ADDRESS}:{API_PORT}/dev/models")
+    os.environ.setdefault("ASSISTANT__MODELS", json.dumps(stand_in_models))
     async with run_mail_sink() as mail_sink:
         settings = load_dev_settings(mail_sink.port)
         app = create_app(settings, create_dev_providers(settings))
         app.include_router(create_dev_router(mail_sink))
+        app.mount("/dev/models", create_model_app())
         await seed_test_logins(app.state.context)
         worker = (
             await asyncio.create_subprocess_exec(sys.executable, "-m", "dev.worker")

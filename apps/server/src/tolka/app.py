@@ -7,6 +7,9 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from tolka.accounts.router import router as accounts_router
 from tolka.analytics.router import router as analytics_router
+from tolka.assistant.events import events as assistant_events
+from tolka.assistant.generation import interrupt_generations
+from tolka.assistant.router import router as assistant_router
 from tolka.audit.access import audit_request
 from tolka.auth.identity_router import router as identity_router
 from tolka.auth.limits import IdleLockedError
@@ -39,6 +42,7 @@ from tolka.operations.router import router as operations_router
 from tolka.providers import Providers
 from tolka.realtime.event_table import EventTable
 from tolka.realtime.gateway import SocketGateway
+from tolka.reports.router import router as reports_router
 from tolka.rooms.events import events as rooms_events
 from tolka.rooms.router import router as rooms_router
 from tolka.sessions.phrasebook_router import router as phrasebook_router
@@ -52,6 +56,7 @@ from tolka.translation.router import router as translation_router
 ROUTERS = [
     accounts_router,
     analytics_router,
+    assistant_router,
     auth_router,
     billing_router,
     calls_router,
@@ -65,6 +70,7 @@ ROUTERS = [
     identity_router,
     healthcare_router,
     operations_router,
+    reports_router,
     rooms_router,
     sessions_router,
     speech_router,
@@ -73,6 +79,7 @@ ROUTERS = [
     translation_router,
 ]
 EVENT_TABLES: list[EventTable] = [
+    assistant_events,
     calls_events,
     contacts_events,
     messages_events,
@@ -85,6 +92,7 @@ EVENT_TABLES: list[EventTable] = [
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
     yield
+    await interrupt_generations(context)
     await context.sockets.server.shutdown()
     await detach_streams(context)
     await context.close()

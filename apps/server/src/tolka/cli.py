@@ -8,6 +8,7 @@ import typer
 from tolka.command_context import create_command_context
 from tolka.core.logging import configure_logging
 from tolka.healthcare.commands import app as healthcare_app
+from tolka.reports.commands import app as reports_app
 from tolka.translation.commands import app as models_app
 from tolka.worker import run_worker
 
@@ -15,6 +16,7 @@ from tolka.worker import run_worker
 app = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False)
 app.add_typer(healthcare_app, name="healthcare")
 app.add_typer(models_app, name="models")
+app.add_typer(reports_app, name="reports")
 
 
 @app.callback()

@@ -6,6 +6,8 @@ from tolka.core.clock import Clock, get_system_time
 from tolka.core.settings import Settings
 from tolka.engines.analytics.analyzer import TextAnalyzer
 from tolka.engines.analytics.factory import create_text_analyzer
+from tolka.engines.chat.base import ChatModel
+from tolka.engines.chat.openai_compatible import OpenAiCompatibleModel
 from tolka.engines.ocr.base import OcrEngine
 from tolka.engines.ocr.tesseract import TesseractEngine
 from tolka.engines.recognition.capacity import StreamCapacity
@@ -30,6 +32,7 @@ from tolka.integrations.stores.play_store import PlayStore
 
 @dataclass(frozen=True)
 class Providers:
+    chat_models: tuple[ChatModel, ...]
     clock: Clock
     file_storage: FileStorage
     mailer: Mailer
@@ -48,6 +51,8 @@ class Providers:
 
     async def close(self) -> None:
         """Stops the processes and connections that the providers own."""
+        for model in self.chat_models:
+            await model.close()
         await self.recognition.close()
         await self.translator.close()
 
@@ -55,6 +60,7 @@ class Providers:
 def create_providers(settings: Settings) -> Providers:
     apple, google = settings.apple_sign_in, settings.google_sign_in
     return Providers(
+        chat_models=tuple(OpenAiCompatibleModel(model) for model in settings.assistant.models),
         clock=get_system_time,
         file_storage=FileStorage(settings.storage.url),
         mailer=Mailer(settings.mail),

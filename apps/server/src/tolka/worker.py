@@ -5,6 +5,7 @@ from datetime import UTC
 from arq import Worker
 
 from tolka.analytics.jobs import jobs as analytics_jobs
+from tolka.assistant.jobs import jobs as assistant_jobs
 from tolka.auth.jobs import jobs as auth_jobs
 from tolka.billing.jobs import jobs as billing_jobs
 from tolka.calls.jobs import jobs as calls_jobs
@@ -22,6 +23,7 @@ from tolka.storage.jobs import jobs as storage_jobs
 
 JOB_TABLES = [
     analytics_jobs,
+    assistant_jobs,
     auth_jobs,
     billing_jobs,
     calls_jobs,

@@ -5,7 +5,6 @@ from tolka.billing.metering import hold_tokens, settle_reservation
 from tolka.context import AppContext
 from tolka.core.errors import InvalidRequestError
 from tolka.dictation.errors import RecordingTooLongError
-from tolka.dictation.preferences import get_preference
 from tolka.dictation.schemas import DictationResult
 from tolka.engines.audio import PCM_SAMPLE_BYTES, SAMPLE_RATE
 from tolka.engines.recognition.base import RecognitionEngineError
@@ -34,11 +33,11 @@ async def read_recording(chunks: AsyncIterable[bytes]) -> bytes:
     return bytes(pcm)
 
 
-async def transcribe_recording(context: AppContext, user: User, pcm: bytes) -> DictationResult:
+async def transcribe_recording(
+    context: AppContext, user: User, pcm: bytes, language: str
+) -> DictationResult:
     """Charges for the audio's duration, or nothing if it holds no speech."""
-    async with context.database.read() as db_session:
-        preference = await get_preference(db_session, user)
-    route = select_recognition_route(context, user, preference.language)
+    route = select_recognition_route(context, user, language)
     cost = compute_audio_cost(len(pcm) / BYTES_PER_SECOND)
 
     slot = acquire_stream_slot(context, user)

@@ -122,6 +122,12 @@ def set_title(context: AppContext, user: User, session: TranslationSession, titl
     session.indexed_segment_count = None
 
 
+def set_preview(context: AppContext, user: User, session: TranslationSession, text: str) -> None:
+    session.encrypted_preview = context.get_cipher(user).encrypt_text(
+        _shorten_to_line(text), get_preview_record_id(session.id)
+    )
+
+
 def _shorten_to_line(text: str) -> str:
     return " ".join(text.split())[:MAX_TITLE_LENGTH]
 
@@ -132,9 +138,7 @@ def _update_summary(
     if segments and session.encrypted_title is None:
         set_title(context, user, session, segments[0].source_text)
     if segments and session.encrypted_preview is None:
-        session.encrypted_preview = context.get_cipher(user).encrypt_text(
-            _shorten_to_line(segments[0].translated_text), get_preview_record_id(session.id)
-        )
+        set_preview(context, user, session, segments[0].translated_text)
     for segment in segments:
         session.segment_count = max(session.segment_count, segment.index + 1)
         session.duration_ms = max(session.duration_ms, segment.end_ms)

@@ -6,6 +6,7 @@ from pydantic import Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from tolka.core.settings.analytics import AnalyticsSettings
+from tolka.core.settings.assistant import AssistantSettings
 from tolka.core.settings.auth import AuthSettings
 from tolka.core.settings.billing import BillingSettings
 from tolka.core.settings.calls import CallSettings
@@ -44,6 +45,7 @@ class Settings(BaseSettings):
     analytics: AnalyticsSettings = AnalyticsSettings()
     app_store: AppStoreSettings | None = None
     apple_sign_in: AppleSignInSettings | None = None
+    assistant: AssistantSettings = AssistantSettings()
     auth: AuthSettings = AuthSettings()
     billing: BillingSettings = BillingSettings()
     calls: CallSettings = CallSettings()
