@@ -70,7 +70,9 @@ async def transcribe_dictation(
     """Takes the token from POST /dictation/credential, and no access token."""
     await context.rate_limiter.enforce_limit(RATE_LIMIT, "dictation", principal.user.id)
     pcm = await read_recording(request.stream())
-    result = await transcribe_recording(context, principal.user, pcm)
+    async with context.database.read() as db_session:
+        preference = await get_preference(db_session, principal.user)
+    result = await transcribe_recording(context, principal.user, pcm, preference.language)
     if result.text:
         await record_activity(context, principal)
     return result
