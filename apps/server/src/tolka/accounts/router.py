@@ -19,6 +19,7 @@ async def get_account(db_session: DbSession, context: Context, user: CurrentUser
     return Account(
         **user.model_dump(),
         subscription=SubscriptionView.from_subscription(subscription) if subscription else None,
+        uses_org_tokens=subscription is not None and subscription.user_id != user.id,
     )
 
 

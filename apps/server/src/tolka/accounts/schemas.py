@@ -3,7 +3,7 @@ from uuid import UUID
 
 from tolka.billing.schemas import SubscriptionView
 from tolka.core.schemas import ApiModel, DisplayName, LanguageTag
-from tolka.models.user import AccountType
+from tolka.models.user import AccountType, Role
 
 
 class Account(ApiModel):
@@ -12,8 +12,12 @@ class Account(ApiModel):
     display_name: str
     language: str
     account_type: AccountType
+    org_id: UUID | None
+    role: Role
     created_at: datetime
     subscription: SubscriptionView | None
+    # True if `subscription` is that of the organization's owner, who alone can add to it.
+    uses_org_tokens: bool
 
 
 class ProfileUpdate(ApiModel):

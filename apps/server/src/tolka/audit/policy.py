@@ -12,6 +12,7 @@ UNAUDITED_OPERATIONS = frozenset(
         "get_overlay_preference",
         "get_storage_usage",
         "list_languages",
+        "list_organization_invitations",
         "report_activity",
         # Sent many times a second within a stream or call, whose start and end are audited.
         "stream:audio",
@@ -29,6 +30,22 @@ ACTIONS_BY_OPERATION = {
     "search_sessions": AuditAction.READ,
     "sign_out": AuditAction.SIGN_OUT,
     "unlock_sign_in": AuditAction.SIGN_IN,
+    "export_audit_events": AuditAction.EXPORT,
+    "invite_member": AuditAction.INVITE,
+    "cancel_member_invitation": AuditAction.INVITE,
+    "accept_organization_invitation": AuditAction.INVITE,
+    "remove_member": AuditAction.REMOVE_MEMBER,
+    "leave_organization": AuditAction.REMOVE_MEMBER,
+    "grant_admin_role": AuditAction.CHANGE_ROLE,
+    "revoke_admin_role": AuditAction.CHANGE_ROLE,
+    "configure_sso": AuditAction.CHANGE_SSO,
+    "delete_sso": AuditAction.CHANGE_SSO,
+    "add_sso_domain": AuditAction.CHANGE_SSO,
+    "verify_sso_domain": AuditAction.CHANGE_SSO,
+    "delete_sso_domain": AuditAction.CHANGE_SSO,
+    "start_sso_test": AuditAction.CHANGE_SSO,
+    "enable_sso_requirement": AuditAction.CHANGE_SSO,
+    "disable_sso_requirement": AuditAction.CHANGE_SSO,
 }
 ACTIONS_BY_METHOD = {"GET": AuditAction.READ, "DELETE": AuditAction.DELETE}
 

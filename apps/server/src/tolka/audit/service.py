@@ -22,7 +22,7 @@ class Authorization:
 
 def is_audited(user: User, plan: Plan | None) -> bool:
     """`plan` is that of the user's own subscription."""
-    return user.is_healthcare or plan == Plan.ENTERPRISE
+    return user.is_healthcare or user.org_id is not None or plan == Plan.ENTERPRISE
 
 
 def build_event(
@@ -34,6 +34,7 @@ def build_event(
     authorization: Authorization | None = None,
 ) -> AuditEvent:
     return AuditEvent(
+        org_id=user.org_id,
         user_id=user.id,
         action=action,
         operation=operation,

@@ -73,7 +73,7 @@ async def renew_reservation(
         return reservation
     reservation.measured_tokens = max(reservation.measured_tokens, measured_tokens)
     reservation.expires_at = now + lease
-    if additional_tokens > 0:
+    if additional_tokens > 0 and await _has_same_payer(db_session, context, reservation):
         subscription = await lock_subscription(db_session, reservation.payer_id, now)
         if subscription is not None and subscription.status != SubscriptionStatus.EXPIRED:
             _withdraw_tokens(db_session, subscription, reservation, additional_tokens, now)
@@ -132,6 +132,14 @@ async def _lock_reservation(db_session: AsyncSession, reservation_id: UUID) -> T
     return await db_session.get_one(
         TokenReservation, reservation_id, with_for_update=True, populate_existing=True
     )
+
+
+async def _has_same_payer(
+    db_session: AsyncSession, context: AppContext, reservation: TokenReservation
+) -> bool:
+    """False once the user has joined or left an organization during the operation."""
+    user = await db_session.get_one(User, reservation.user_id)
+    return await get_payer_id(db_session, context, user) == reservation.payer_id
 
 
 def _withdraw_tokens(

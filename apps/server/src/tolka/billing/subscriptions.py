@@ -2,6 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tolka.auth.codes import hash_email
@@ -15,7 +16,9 @@ from tolka.models.billing import (
     Subscription,
     SubscriptionStatus,
     TrialClaim,
+    build_enterprise_condition,
 )
+from tolka.models.organization import Organization
 from tolka.models.user import User
 
 ANALYTICS_PLANS = frozenset({Plan.TRIAL, Plan.PRO, Plan.ENTERPRISE})
@@ -47,7 +50,19 @@ async def get_subscription(
 
 
 async def get_payer_id(db_session: AsyncSession, context: AppContext, user: User) -> UUID:
-    return user.id
+    """A member spends the pool of their organization for as long as its plan is active."""
+    if user.org_id is None:
+        return user.id
+    # Joins the user's row, because `user` may have been loaded before a removal.
+    owner_ids = await db_session.exec(
+        select(Organization.owner_id)
+        .join(User, col(User.org_id) == Organization.id)
+        .where(
+            User.id == user.id,
+            build_enterprise_condition(col(Organization.owner_id), context.get_time()),
+        )
+    )
+    return owner_ids.first() or user.id
 
 
 def require_balance(subscription: Subscription | None, token_count: int) -> Subscription:

@@ -2,12 +2,23 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists, or_
+from sqlalchemy import (
+    ColumnElement,
+    SQLColumnExpression,
+    Uuid,
+    and_,
+    exists,
+    or_,
+    type_coerce,
+    union_all,
+)
+from sqlalchemy.orm import aliased
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tolka.core.errors import ForbiddenError
 from tolka.models.contact import ContactBlock, ContactLink
+from tolka.models.user import User
 
 UserId = UUID | SQLColumnExpression[UUID]
 
@@ -18,9 +29,19 @@ class NotReachableError(ForbiddenError):
 
 
 def build_link_condition(user_id: UserId, other_id: UserId) -> ColumnElement[bool]:
-    return exists().where(
-        col(ContactLink.user_id) == user_id, col(ContactLink.contact_id) == other_id
+    """Holds for an accepted invitation, and for two members of one organization."""
+    member, colleague = aliased(User), aliased(User)
+    contact_ids = (
+        select(ContactLink.contact_id)
+        .where(ContactLink.user_id == user_id)
+        .correlate_except(ContactLink)
     )
+    colleague_ids = (
+        select(colleague.id)
+        .where(member.id == user_id, colleague.org_id == member.org_id, colleague.id != member.id)
+        .correlate_except(member, colleague)
+    )
+    return type_coerce(other_id, Uuid).in_(union_all(contact_ids, colleague_ids))
 
 
 def build_block_condition(user_id: UserId, other_id: UserId) -> ColumnElement[bool]:

@@ -14,6 +14,11 @@ class Contact(Person):
     language: str
 
 
+class ListedContact(Contact):
+    # A member of the caller's organization, who can be blocked but not removed.
+    is_colleague: bool = False
+
+
 class ReceivedInvitation(ApiModel):
     id: UUID
     sender: Person
@@ -25,7 +30,7 @@ class SentInvitation(ApiModel):
 
 
 class ContactList(ApiModel):
-    contacts: list[Contact]
+    contacts: list[ListedContact]
     received_invitations: list[ReceivedInvitation]
     sent_invitations: list[SentInvitation]
     blocked: list[Person]

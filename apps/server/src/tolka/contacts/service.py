@@ -9,7 +9,13 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from tolka.contacts.events import announce_contacts_change
 from tolka.contacts.jobs import mail_contact_invitation
 from tolka.contacts.reachability import build_block_condition, build_reach_condition, can_reach
-from tolka.contacts.schemas import Contact, ContactList, Person, ReceivedInvitation, SentInvitation
+from tolka.contacts.schemas import (
+    ContactList,
+    ListedContact,
+    Person,
+    ReceivedInvitation,
+    SentInvitation,
+)
 from tolka.context import AppContext
 from tolka.core.database import run_after_commit
 from tolka.core.errors import ConflictError, NotFoundError
@@ -61,7 +67,13 @@ async def list_contacts(db_session: AsyncSession, user: User) -> ContactList:
         .order_by(name_order)
     )
     return ContactList(
-        contacts=[Contact.model_validate(contact) for contact in contacts],
+        contacts=[
+            ListedContact(
+                **contact.model_dump(),
+                is_colleague=user.org_id is not None and contact.org_id == user.org_id,
+            )
+            for contact in contacts
+        ],
         received_invitations=[
             ReceivedInvitation(id=invitation.id, sender=Person.model_validate(sender))
             for invitation, sender in received

@@ -23,6 +23,7 @@ class SignIn(Table, table=True):
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", index=True)
     device_name: str | None = None
+    is_sso: bool = Field(default=False, sa_column_kwargs={"server_default": "false"})
     # Incremented by each refresh. A refresh token of an earlier generation has been reused.
     refresh_generation: int = 0
     created_at: datetime

@@ -2,8 +2,8 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, Index, text
-from sqlmodel import Field
+from sqlalchemy import CheckConstraint, ColumnElement, Index, SQLColumnExpression, exists, text
+from sqlmodel import Field, col
 
 from tolka.models.base import Table, create_enum_type
 
@@ -99,6 +99,18 @@ class Subscription(TokenAmounts, table=True):
     # The grant of each period; `period_tokens` is what remains of it.
     monthly_tokens: int = 0
     storage_quota_mb: int
+
+
+def build_enterprise_condition(
+    user_id: UUID | SQLColumnExpression[UUID], now: datetime
+) -> ColumnElement[bool]:
+    """Holds if the user's own subscription is an Enterprise plan that has not ended."""
+    return exists().where(
+        col(Subscription.user_id) == user_id,
+        col(Subscription.plan) == Plan.ENTERPRISE,
+        col(Subscription.status) != SubscriptionStatus.EXPIRED,
+        col(Subscription.period_end) > now,
+    )
 
 
 class TrialClaim(Table, table=True):

@@ -2,6 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
+from sqlalchemy import ForeignKey
 from sqlmodel import Field
 
 from tolka.models.base import Table, create_enum_type
@@ -10,6 +11,11 @@ from tolka.models.base import Table, create_enum_type
 class AccountType(StrEnum):
     STANDARD = "standard"
     HEALTHCARE = "healthcare"
+
+
+class Role(StrEnum):
+    MEMBER = "member"
+    ADMIN = "admin"
 
 
 class User(Table, table=True):
@@ -22,6 +28,17 @@ class User(Table, table=True):
     language: str = "en"
     account_type: AccountType = Field(
         default=AccountType.STANDARD, sa_type=create_enum_type(AccountType)
+    )
+    # use_alter breaks the cycle with `organizations.owner_id`.
+    org_id: UUID | None = Field(
+        default=None,
+        index=True,
+        sa_column_args=[ForeignKey("organizations.id", ondelete="SET NULL", use_alter=True)],
+    )
+    role: Role = Field(
+        default=Role.MEMBER,
+        sa_type=create_enum_type(Role),
+        sa_column_kwargs={"server_default": Role.MEMBER.value},
     )
     wrapped_data_key: bytes
     created_at: datetime
