@@ -12,9 +12,12 @@ import uvicorn
 import uvloop
 
 from dev.accounts import TEST_LOGINS, seed_test_logins
+from dev.identity_provider import PROVIDER_PATH, create_identity_provider, get_issuer
 from dev.logs import configure_dev_logging
 from dev.mail_sink import run_mail_sink
 from dev.model_server import create_model_app, describe_stand_in_models
+from dev.organizations import router as organizations_router
+from dev.organizations import seed_test_organization
 from dev.prerequisites import bind_api_socket, require_services
 from dev.providers import create_dev_providers
 from dev.router import create_dev_router
@@ -32,7 +35,10 @@ async def serve_api(with_worker: bool) -> None:
         app = create_app(settings, create_dev_providers(settings))
         app.include_router(create_dev_router(mail_sink))
         app.mount("/dev/models", create_model_app())
+        app.include_router(organizations_router)
+        app.mount(PROVIDER_PATH, create_identity_provider(get_issuer(settings)))
         await seed_test_logins(app.state.context)
+        await seed_test_organization(app.state.context)
         worker = (
             await asyncio.create_subprocess_exec(sys.executable, "-m", "dev.worker")
             if with_worker

@@ -20,7 +20,7 @@ from tolka.integrations.public_https import create_public_transport
 
 PROVIDER_PATH = "/dev/idp"
 CLIENT_ID = "tolka"
-CLIENT_SECRET = "development-only-client-secret"  # noqa: S105
+CLIENT_SECRET = "development-only-client-secret"
 ALGORITHM = "ES256"
 KEY_ID = "dev"
 # A fixed key and self-contained codes let any instance finish what another started.
@@ -47,7 +47,9 @@ def get_issuer(settings: Settings) -> str:
 def encode_claims(claims: dict[str, Any]) -> str:
     now = int(time.time())
     times = {"iat": now, "exp": now + TOKEN_LIFETIME_SECONDS}
-    return jwt.encode(times | claims, jwt.Key.load(PRIVATE_KEY, ALGORITHM), ALGORITHM, headers={"kid": KEY_ID})
+    return jwt.encode(
+        times | claims, jwt.Key.load(PRIVATE_KEY, ALGORITHM), ALGORITHM, headers={"kid": KEY_ID}
+    )
 
 
 def create_identity_provider(issuer: str) -> FastAPI:
@@ -74,7 +76,13 @@ def create_identity_provider(issuer: str) -> FastAPI:
 
     @app.post("/authorize")
     async def authorize_client(
-        *, redirect_uri: str, state: str, nonce: str, code_challenge: str, decision: FormField, email: FormField = ""
+        *,
+        redirect_uri: str,
+        state: str,
+        nonce: str,
+        code_challenge: str,
+        decision: FormField,
+        email: FormField = "",
     ) -> RedirectResponse:
         identity = {
             "sub": email,

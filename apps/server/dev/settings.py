@@ -1,5 +1,6 @@
 """Local defaults. The keys here are public, so they protect nothing."""
 
+import json
 import os
 from base64 import b64encode
 from pathlib import Path
@@ -18,6 +19,7 @@ def get_default_environment(smtp_port: int) -> dict[str, str]:
     """Returns the variables that a deployment would set. The real environment overrides them."""
     hosts = ("localhost", "127.0.0.1")
     origins = [f'"http://{host}:{port}"' for host in hosts for port in (PREVIEW_PORT, API_PORT)]
+    redirect_uris = ["com.tolka.app:/sso", *(f"http://{host}:{PREVIEW_PORT}/sso" for host in hosts)]
     return {
         "DATABASE_URL": DATABASE_URL,
         "DATABASE_POOL_SIZE": "5",
@@ -34,6 +36,7 @@ def get_default_environment(smtp_port: int) -> dict[str, str]:
         "MAIL__PORT": str(smtp_port),
         "MAIL__SECURITY": "none",
         "MAIL__SENDER": "Tolka <no-reply@tolka.test>",
+        "SSO__APP_REDIRECT_URIS": json.dumps(redirect_uris),
         "STORAGE__URL": str(SERVER_DIRECTORY / "var" / "files"),
     }
 

@@ -2,6 +2,7 @@ pytest_plugins = [
     "tests.fixtures.accounts",
     "tests.fixtures.audit",
     "tests.fixtures.contacts",
+    "tests.fixtures.organizations",
     "tests.fixtures.server",
     "tests.fixtures.sockets",
 ]

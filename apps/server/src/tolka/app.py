@@ -39,6 +39,9 @@ from tolka.meetings.router import router as meetings_router
 from tolka.messages.events import events as messages_events
 from tolka.messages.router import router as messages_router
 from tolka.operations.router import router as operations_router
+from tolka.organizations.audit_router import router as audit_router
+from tolka.organizations.events import events as organizations_events
+from tolka.organizations.router import router as organizations_router
 from tolka.providers import Providers
 from tolka.realtime.event_table import EventTable
 from tolka.realtime.gateway import SocketGateway
@@ -50,6 +53,8 @@ from tolka.sessions.router import router as sessions_router
 from tolka.speech.events import events as speech_events
 from tolka.speech.router import router as speech_router
 from tolka.speech.streams import detach_streams
+from tolka.sso.admin_router import router as sso_admin_router
+from tolka.sso.router import router as sso_router
 from tolka.storage.router import router as storage_router
 from tolka.translation.router import router as translation_router
 
@@ -57,6 +62,7 @@ ROUTERS = [
     accounts_router,
     analytics_router,
     assistant_router,
+    audit_router,
     auth_router,
     billing_router,
     calls_router,
@@ -70,10 +76,13 @@ ROUTERS = [
     identity_router,
     healthcare_router,
     operations_router,
+    organizations_router,
     reports_router,
     rooms_router,
     sessions_router,
     speech_router,
+    sso_admin_router,
+    sso_router,
     storage_router,
     store_router,
     translation_router,
@@ -83,6 +92,7 @@ EVENT_TABLES: list[EventTable] = [
     calls_events,
     contacts_events,
     messages_events,
+    organizations_events,
     rooms_events,
     speech_events,
 ]

@@ -22,10 +22,13 @@ from tolka.engines.synthesis.base import SpeechSynthesizer
 from tolka.engines.synthesis.espeak import EspeakSynthesizer
 from tolka.engines.translation.factory import create_translator
 from tolka.engines.translation.translator import Translator
+from tolka.integrations.dns import DnsResolver, SystemDnsResolver
 from tolka.integrations.file_storage import FileStorage
 from tolka.integrations.identity.apple import AppleIdentityClient
 from tolka.integrations.identity.google import GoogleTokenVerifier
 from tolka.integrations.mail import Mailer
+from tolka.integrations.oidc import OidcClient
+from tolka.integrations.public_https import create_public_transport
 from tolka.integrations.stores.app_store import AppStore
 from tolka.integrations.stores.play_store import PlayStore
 
@@ -34,10 +37,12 @@ from tolka.integrations.stores.play_store import PlayStore
 class Providers:
     chat_models: tuple[ChatModel, ...]
     clock: Clock
+    dns_resolver: DnsResolver
     file_storage: FileStorage
     mailer: Mailer
     text_analyzer: TextAnalyzer
     ocr: OcrEngine
+    oidc_client: OidcClient
     recognition: RecognitionRouter
     speaker_embedder: SpeakerEmbedder
     stream_capacity: StreamCapacity
@@ -53,15 +58,18 @@ class Providers:
         """Stops the processes and connections that the providers own."""
         for model in self.chat_models:
             await model.close()
+        await self.oidc_client.close()
         await self.recognition.close()
         await self.translator.close()
 
 
 def create_providers(settings: Settings) -> Providers:
     apple, google = settings.apple_sign_in, settings.google_sign_in
+    dns_resolver = SystemDnsResolver()
     return Providers(
         chat_models=tuple(OpenAiCompatibleModel(model) for model in settings.assistant.models),
         clock=get_system_time,
+        dns_resolver=dns_resolver,
         file_storage=FileStorage(settings.storage.url),
         mailer=Mailer(settings.mail),
         apple_identity=AppleIdentityClient(apple) if apple else None,
@@ -74,6 +82,7 @@ def create_providers(settings: Settings) -> Providers:
         ),
         text_analyzer=create_text_analyzer(settings.analytics.spacy_model_directory),
         ocr=TesseractEngine(),
+        oidc_client=OidcClient(create_public_transport(dns_resolver)),
         recognition=create_recognition_router(settings.speech, settings.models_directory),
         speaker_embedder=create_speaker_embedder(settings.models_directory),
         stream_capacity=create_stream_capacity(settings.speech),

@@ -15,10 +15,12 @@ from tolka.core.jobs import serialize_job
 from tolka.exports.jobs import jobs as export_jobs
 from tolka.files.jobs import jobs as file_jobs
 from tolka.meetings.jobs import jobs as meetings_jobs
+from tolka.organizations.jobs import jobs as organizations_jobs
 from tolka.retention.jobs import jobs as retention_jobs
 from tolka.rooms.jobs import jobs as rooms_jobs
 from tolka.sessions.jobs import jobs as sessions_jobs
 from tolka.speech.jobs import jobs as speech_jobs
+from tolka.sso.jobs import jobs as sso_jobs
 from tolka.storage.jobs import jobs as storage_jobs
 
 JOB_TABLES = [
@@ -29,10 +31,12 @@ JOB_TABLES = [
     calls_jobs,
     contacts_jobs,
     meetings_jobs,
+    organizations_jobs,
     rooms_jobs,
     retention_jobs,
     sessions_jobs,
     speech_jobs,
+    sso_jobs,
     export_jobs,
     file_jobs,
     storage_jobs,

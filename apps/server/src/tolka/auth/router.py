@@ -3,6 +3,7 @@ from fastapi import APIRouter, Depends
 from tolka.auth import codes, service
 from tolka.auth.dependencies import CurrentPrincipal, limit_sign_in_attempts
 from tolka.auth.schemas import CodeRequest, CodeVerification, RefreshRequest, TokenPair
+from tolka.auth.sso_policy import SsoRequiredError
 from tolka.context import Context, DbSession
 from tolka.core.errors import declare_errors
 
@@ -17,7 +18,7 @@ async def request_code(context: Context, body: CodeRequest) -> None:
 @router.post(
     "/code/verify",
     dependencies=[Depends(limit_sign_in_attempts)],
-    responses=declare_errors(codes.WrongCodeError, codes.ExpiredCodeError),
+    responses=declare_errors(codes.WrongCodeError, codes.ExpiredCodeError, SsoRequiredError),
 )
 async def verify_code(db_session: DbSession, context: Context, body: CodeVerification) -> TokenPair:
     await codes.consume_code(context, body.email, body.code)

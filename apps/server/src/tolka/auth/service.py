@@ -12,6 +12,7 @@ from tolka.audit.access import set_audited_user
 from tolka.audit.service import is_audited, record_event
 from tolka.auth.limits import enforce_limits
 from tolka.auth.schemas import TokenPair
+from tolka.auth.sso_policy import SsoRequiredError, is_sso_required
 from tolka.auth.tokens import decode_token, issue_tokens
 from tolka.context import AppContext
 from tolka.core.database import run_after_commit
@@ -56,11 +57,23 @@ async def get_or_create_user(
 
 
 async def start_sign_in(
-    db_session: AsyncSession, context: AppContext, user: User, device_name: str | None = None
+    db_session: AsyncSession,
+    context: AppContext,
+    user: User,
+    device_name: str | None = None,
+    *,
+    is_sso: bool = False,
 ) -> TokenPair:
+    if not is_sso and await is_sso_required(db_session, context, user):
+        raise SsoRequiredError
     now = context.get_time()
     sign_in = SignIn(
-        user_id=user.id, device_name=device_name, created_at=now, refreshed_at=now, active_at=now
+        user_id=user.id,
+        device_name=device_name,
+        is_sso=is_sso,
+        created_at=now,
+        refreshed_at=now,
+        active_at=now,
     )
     db_session.add(sign_in)
     await record_event(db_session, context, user, AuditAction.SIGN_IN, "start_sign_in", sign_in.id)
@@ -111,6 +124,8 @@ async def rotate_tokens(context: AppContext, refresh_token: str) -> TokenPair:
         if claims.generation == sign_in.refresh_generation:
             user = await db_session.get_one(User, sign_in.user_id)
             enforce_limits(user, sign_in, context.get_time())
+            if not sign_in.is_sso and await is_sso_required(db_session, context, user):
+                raise UnauthorizedError(SsoRequiredError.default_message)
             sign_in.refresh_generation += 1
             sign_in.refreshed_at = context.get_time()
             return issue_tokens(context, sign_in)

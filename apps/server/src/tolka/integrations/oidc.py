@@ -89,7 +89,9 @@ class OidcClient:
     def __init__(self, transport: httpx.AsyncBaseTransport) -> None:
         # Without compression, MAX_RESPONSE_BYTES also bounds the decoded size.
         self._http = httpx.AsyncClient(
-            transport=transport, timeout=None, headers={"Accept-Encoding": "identity"}  # noqa: S113
+            transport=transport,
+            timeout=None,
+            headers={"Accept-Encoding": "identity"},
         )
 
     async def discover_provider(self, issuer: str) -> ProviderMetadata:

@@ -1,13 +1,12 @@
 from typing import Annotated
 
 from fastapi import Depends
-from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tolka.auth.dependencies import CurrentUser
 from tolka.context import DbSession
 from tolka.core.errors import ForbiddenError, NotFoundError
 from tolka.models.organization import Organization
-from tolka.models.user import Role, User
+from tolka.models.user import Role
 
 
 async def get_member_organization(db_session: DbSession, user: CurrentUser) -> Organization:

@@ -29,7 +29,9 @@ router = APIRouter(tags=["organizations"], responses=declare_errors(ForbiddenErr
 OWNER_REQUIRED = declare_errors(OwnerRequiredError)
 
 
-@router.post("/organization", responses=declare_errors(EnterpriseRequiredError, InOrganizationError))
+@router.post(
+    "/organization", responses=declare_errors(EnterpriseRequiredError, InOrganizationError)
+)
 async def create_organization(
     db_session: DbSession, context: Context, user: CurrentUser, body: OrganizationProfile
 ) -> OrganizationView:
@@ -47,7 +49,10 @@ async def get_organization(
 
 @router.patch("/organization", status_code=204)
 async def rename_organization(
-    db_session: DbSession, context: Context, organization: AdminOrganization, body: OrganizationProfile
+    db_session: DbSession,
+    context: Context,
+    organization: AdminOrganization,
+    body: OrganizationProfile,
 ) -> None:
     organization.name = body.name
     await announce_change(db_session, context, organization.id)

@@ -9,7 +9,7 @@ from tolka.context import AppContext
 from tolka.healthcare.agreements import find_agreement
 from tolka.models.billing import TokenReservation, build_enterprise_condition
 from tolka.models.organization import Organization, OrganizationInvitation
-from tolka.models.user import Role, User
+from tolka.models.user import Role
 from tolka.organizations.errors import EnterpriseRequiredError, InOrganizationError
 from tolka.organizations.membership import add_member, list_members, lock_user
 from tolka.organizations.schemas import Member, MemberInvitation, OrganizationView

@@ -52,7 +52,9 @@ async def configure_sso(
     await require_enterprise_plan(db_session, context, organization.owner_id)
     await context.rate_limiter.enforce_limit(LOOKUP_RATE_LIMIT, "SSO lookups", organization.id)
     metadata = await context.providers.oidc_client.discover_provider(body.issuer)
-    connection = await connections.save_connection(db_session, context, organization, body, metadata)
+    connection = await connections.save_connection(
+        db_session, context, organization, body, metadata
+    )
     set_audit_target(connection.id)
 
 

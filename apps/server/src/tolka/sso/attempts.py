@@ -21,7 +21,9 @@ class SingleUseRecord(BaseModel):
     async def store(self, context: AppContext) -> str:
         """Returns the secret with which `consume` finds the record."""
         secret = secrets.token_urlsafe()
-        await context.redis.set(self._get_key(context, secret), self.model_dump_json(), self.lifetime)
+        await context.redis.set(
+            self._get_key(context, secret), self.model_dump_json(), self.lifetime
+        )
         return secret
 
     @classmethod

@@ -97,7 +97,7 @@ async def load_registration(
 async def enable_requirement(
     db_session: AsyncSession, context: AppContext, organization: Organization, sign_in_id: UUID
 ) -> None:
-    """Revokes the affected members' other kinds of sign-in, except the caller's `sign_in_id`."""
+    """Revokes the affected members' other sign-ins. `sign_in_id` ends at its next refresh."""
     connection = await get_own_connection(db_session, organization)
     domains = await list_domains(db_session, connection)
     if connection.tested_at is None or not any(domain.verified_at for domain in domains):

@@ -19,8 +19,19 @@ MAX_DOMAIN_COUNT = 20
 # Nobody could prove one of these. Refusing them at once explains why.
 PUBLIC_MAIL_DOMAINS = frozenset(
     {
-        "aol.com", "gmail.com", "gmx.com", "googlemail.com", "hotmail.com", "icloud.com", "live.com",
-        "me.com", "outlook.com", "privaterelay.appleid.com", "proton.me", "protonmail.com", "qq.com",
+        "aol.com",
+        "gmail.com",
+        "gmx.com",
+        "googlemail.com",
+        "hotmail.com",
+        "icloud.com",
+        "live.com",
+        "me.com",
+        "outlook.com",
+        "privaterelay.appleid.com",
+        "proton.me",
+        "protonmail.com",
+        "qq.com",
         "yahoo.com",
     }
 )

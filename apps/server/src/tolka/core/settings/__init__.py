@@ -13,6 +13,7 @@ from tolka.core.settings.calls import CallSettings
 from tolka.core.settings.identity import AppleSignInSettings, GoogleSignInSettings
 from tolka.core.settings.mail import MailSettings
 from tolka.core.settings.speech import SpeechSettings
+from tolka.core.settings.sso import SsoSettings
 from tolka.core.settings.storage import StorageSettings
 from tolka.core.settings.stores import AppStoreSettings, PlayStoreSettings
 from tolka.core.settings.translation import TranslationSettings
@@ -53,5 +54,6 @@ class Settings(BaseSettings):
     mail: MailSettings
     play_store: PlayStoreSettings | None = None
     speech: SpeechSettings = SpeechSettings()
+    sso: SsoSettings = SsoSettings()
     storage: StorageSettings
     translation: TranslationSettings = TranslationSettings()

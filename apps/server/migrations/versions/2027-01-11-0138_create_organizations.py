@@ -5,7 +5,7 @@ import sqlmodel
 from alembic import op
 
 revision = "af980fe1dafb"
-down_revision = "20a7a4bfb000"
+down_revision = "bdf9a9fd2343"
 
 
 def upgrade() -> None:
