@@ -11,14 +11,16 @@ import { getCallPhase, isCallOpen, type CallState } from './callState';
 
 const SHORT_WINDOW_HEIGHT = 700;
 
-/** Counts while `isRunning`, and keeps its value afterwards. */
 function useElapsedMs(isRunning: boolean): number {
   const [elapsedMs, setElapsedMs] = useState(0);
   useEffect(() => {
     if (!isRunning) return;
     const startTime = Date.now();
     const timer = setInterval(() => setElapsedMs(Date.now() - startTime), 1000);
-    return () => clearInterval(timer);
+    return () => {
+      clearInterval(timer);
+      setElapsedMs(0);
+    };
   }, [isRunning]);
   return elapsedMs;
 }

@@ -75,7 +75,7 @@ export class CallMedia {
     this.updateUplink();
     if (isAttached) {
       this.link.restartIfDown();
-      this.sendMediaState();
+      this.sendMediaState({ isReplyRequested: true });
     }
   }
 
@@ -184,13 +184,14 @@ export class CallMedia {
     }
   }
 
-  private sendMediaState(): void {
+  sendMediaState({ isReplyRequested = false } = {}): void {
     const { isMuted, localVideo, captionErrorCode } = this.options.store.getState();
     this.sendSignal({
       type: 'media',
       isMuted,
       isCameraOn: localVideo !== null,
       areCaptionsStopped: captionErrorCode !== null,
+      isReplyRequested,
     });
   }
 

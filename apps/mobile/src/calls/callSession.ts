@@ -154,7 +154,11 @@ export class CallSession {
   private async startCallAudio(hasVideo: boolean): Promise<void> {
     const { callAudio } = this.services;
     await callAudio.start(hasVideo);
-    if (this.isOpen) callAudio.setSpeakerEnabled(this.store.getState().isSpeakerOn);
+    if (this.isOpen) {
+      callAudio.setSpeakerEnabled(this.store.getState().isSpeakerOn);
+    } else {
+      callAudio.stop();
+    }
   }
 
   private async resume(): Promise<void> {
@@ -175,6 +179,7 @@ export class CallSession {
     if (callId !== this.store.getState().call?.id) return;
     if (signal.type === 'media') {
       this.store.setState({ remoteMedia: signal });
+      if (signal.isReplyRequested) this.media?.sendMediaState();
     } else {
       this.media?.link.handleSignal(signal);
     }

@@ -18,6 +18,7 @@ import { SelfView } from '../calls/SelfView';
 import { PermissionNotice } from '../components/PermissionNotice';
 import { createStyles, Row, spacing, useConfirm } from '../design';
 import { TranslatedAudioChip } from '../meetings/TranslatedAudioChip';
+import { useCaptionActivity } from '../meetings/useCaptionActivity';
 import { useTranslatedAudio } from '../meetings/useTranslatedAudio';
 import { useServices } from '../native/services';
 
@@ -49,6 +50,8 @@ function CallView({ session }: { session: CallSession }) {
     phase === 'acceptedElsewhere' ||
     (phase === 'declined' && !state.isOutgoing) ||
     (state.localEnding?.type === 'hungUp' && !call?.acceptedAt);
+
+  useCaptionActivity(feed);
 
   useEffect(() => session.media?.setVoiceLowered(isVoiceLowered), [isVoiceLowered, session]);
 

@@ -9,6 +9,7 @@ import { refreshMe } from '../api/useMe';
 import { Chip, Row, Screen, SkeletonList, StatusPill, useConfirm } from '../design';
 import { OwnLanguageChip } from '../meetings/OwnLanguageChip';
 import { TranslatedAudioChip } from '../meetings/TranslatedAudioChip';
+import { useCaptionActivity } from '../meetings/useCaptionActivity';
 import { useOwnLanguage } from '../meetings/useOwnLanguage';
 import { useTranslatedAudio } from '../meetings/useTranslatedAudio';
 import { useServices } from '../native/services';
@@ -40,6 +41,8 @@ export function RoomScreen({ navigation, route }: ScreenProps<'Room'>) {
     language,
     phi: room?.phi ?? true,
   });
+
+  useCaptionActivity(feed);
 
   useEffect(() => session.join(ownLanguage), [ownLanguage, session]);
 

@@ -76,6 +76,8 @@ class MediaSignal(ApiModel):
     is_camera_on: bool
     # The sender's speech cannot be captioned, for lack of tokens or of a recogniser.
     are_captions_stopped: bool
+    # Set after a reconnection, during which the sender may have missed the recipient's state.
+    is_reply_requested: bool
 
 
 class CallSignal(CallReference):

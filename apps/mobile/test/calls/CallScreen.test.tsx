@@ -1,0 +1,195 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { credentials } from '../../dev/fakeApi/defaults';
+import type { AppServices } from '../../src/native/services';
+import type { CallView } from '../../src/protocol/types.gen';
+import { createFakeSpeechOutput } from '../support/audio';
+import { createCaption, MEETING_ID, PEER } from '../support/meetings';
+import { renderScreen } from '../support/render';
+import { createFakeWebRtc } from '../support/webRtc';
+
+const SELF = { id: credentials.userId, displayName: 'Ana', language: 'en' };
+const RINGING: CallView = {
+  id: MEETING_ID,
+  caller: PEER,
+  callee: SELF,
+  status: 'ringing',
+  revision: 1,
+  hasVideo: false,
+  hasCaptions: true,
+  phi: false,
+  createdAt: '2027-01-01T00:00:00Z',
+  acceptedAt: null,
+  endedAt: null,
+};
+const ACCEPTED: CallView = {
+  ...RINGING,
+  status: 'accepted',
+  revision: 2,
+  acceptedAt: RINGING.createdAt,
+};
+
+async function pressButton(name: string) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function renderCallsTab(services: Partial<AppServices> = {}) {
+  const webRtc = createFakeWebRtc();
+  const contacts = [{ ...PEER, email: 'beto@example.org' }];
+  const app = await renderScreen('Tabs', {
+    params: { screen: 'Calls' },
+    services: { webRtc, ...services },
+    routes: {
+      'GET /contacts': {
+        body: { contacts, receivedInvitations: [], sentInvitations: [], blocked: [] },
+      },
+    },
+    events: {
+      'call:start': () => ({ data: { ...RINGING, caller: SELF, callee: PEER } }),
+      'call:accept': () => ({ data: ACCEPTED }),
+      'call:start-speech': () => ({ data: { callId: MEETING_ID, sdp: 'answer' } }),
+    },
+  });
+  await screen.findByText('Beto');
+  await app.waitForSocket();
+  return { ...app, webRtc };
+}
+
+async function receiveCall(services?: Partial<AppServices>, call = RINGING) {
+  const app = await renderCallsTab(services);
+  app.api.emit('call:state', call);
+  await screen.findByText('Incoming call');
+  return app;
+}
+
+async function answerCall(services?: Partial<AppServices>, call = RINGING) {
+  const app = await receiveCall(services, call);
+  await pressButton('Accept');
+  await waitFor(() => expect(app.api.getEventPayloads('call:start-speech')).toHaveLength(1));
+  const link = app.webRtc.connections[0]!;
+  await act(() => {
+    link.receiveTrack('audio');
+    link.setConnectionState('connected');
+  });
+  return { ...app, link };
+}
+
+test('an incoming call plays the ringtone', async () => {
+  const { services } = await receiveCall();
+
+  expect(services.callAudio.setTone).toHaveBeenLastCalledWith('ringtone');
+});
+
+test('ringing stops when another device accepts', async () => {
+  const { api, services } = await receiveCall();
+
+  api.emit('call:state', ACCEPTED);
+
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Accept' })).toBeNull());
+  expect(services.callAudio.setTone).toHaveBeenLastCalledWith(null);
+});
+
+test('declining tells the server', async () => {
+  const { api } = await receiveCall();
+
+  await pressButton('Decline');
+
+  await waitFor(() => expect(api.getEventPayloads('call:decline')).toHaveLength(1));
+});
+
+test.each([
+  ['declined', 'Call declined'],
+  ['busy', 'On another call'],
+  ['missed', 'No answer'],
+])('an outgoing call that is %s says so', async (status, label) => {
+  const { api } = await renderCallsTab();
+  api.setEventHandler('call:start', () => ({
+    data: { ...RINGING, caller: SELF, callee: PEER, status },
+  }));
+
+  await pressButton('Call Beto');
+
+  expect(await screen.findByText(label)).toBeOnTheScreen();
+});
+
+test('a refused microphone links to the settings and rings nobody', async () => {
+  const { api } = await renderCallsTab({
+    permissions: { request: async () => 'denied', openSettings: jest.fn() },
+  });
+
+  await pressButton('Call Beto');
+
+  expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+  expect(api.getEventPayloads('call:start')).toEqual([]);
+});
+
+test('a refused camera leaves a voice call', async () => {
+  const request = async (name: string) => (name === 'camera' ? 'denied' : 'granted');
+
+  await answerCall(
+    { permissions: { request, openSettings: jest.fn() } },
+    { ...RINGING, hasVideo: true }
+  );
+
+  expect(screen.getByText(/Camera access is off/)).toBeOnTheScreen();
+});
+
+test('flipping opens the back camera', async () => {
+  const { webRtc } = await answerCall({}, { ...RINGING, hasVideo: true });
+
+  await pressButton('Flip camera');
+
+  await waitFor(() => expect(webRtc.openCamera).toHaveBeenLastCalledWith('environment'));
+});
+
+test('a lost media link shows as reconnecting', async () => {
+  const { link } = await answerCall();
+
+  await act(() => link.setConnectionState('disconnected'));
+
+  expect(screen.getByText('Reconnecting…')).toBeOnTheScreen();
+});
+
+test('the caller restarts ICE when the link is lost', async () => {
+  const { api, webRtc } = await renderCallsTab();
+  await pressButton('Call Beto');
+  await waitFor(() => expect(api.getEventPayloads('call:start')).toHaveLength(1));
+  api.emit('call:state', { ...ACCEPTED, caller: SELF, callee: PEER });
+  await screen.findByText('Connecting…');
+  const link = webRtc.connections[0]!;
+  await act(() => link.setConnectionState('connected'));
+
+  await act(() => link.setConnectionState('failed'));
+
+  await waitFor(() => expect(link.createOffer).toHaveBeenLastCalledWith({ iceRestart: true }));
+});
+
+test('muting closes the caption uplink', async () => {
+  const { webRtc } = await answerCall();
+
+  await pressButton('Mute');
+
+  expect(webRtc.connections[1]?.connectionState).toBe('closed');
+});
+
+test('translated audio speaks a final caption over the lowered voice', async () => {
+  const voice = { id: 'en', language: 'en-US', requiresNetwork: false, isEnhanced: false };
+  const speechOutput = createFakeSpeechOutput([voice]);
+  const { api, webRtc } = await answerCall({ speechOutput });
+  await pressButton('Translated audio off');
+
+  api.emit('call:caption', createCaption(0, 'Hello'));
+
+  await waitFor(() => expect(speechOutput.speak.mock.calls[0]?.[0]).toBe('Hello'));
+  expect(webRtc.setVolume).toHaveBeenLastCalledWith(expect.anything(), 0.2);
+});
+
+test('the end of a call frees the microphone and the audio mode', async () => {
+  const { api, services, webRtc } = await answerCall();
+
+  api.emit('call:state', { ...ACCEPTED, status: 'ended', revision: 3 });
+
+  await screen.findByText('Call ended');
+  expect(webRtc.closeTrack).toHaveBeenCalledTimes(1);
+  expect(services.callAudio.stop).toHaveBeenCalled();
+});

@@ -1,0 +1,85 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { credentials } from '../../dev/fakeApi/defaults';
+import { createCaption, MEETING_ID, PEER } from '../support/meetings';
+import { renderScreen } from '../support/render';
+
+const CAPTIONS_ROUTE = `GET /meetings/${MEETING_ID}/captions`;
+const JOINED = {
+  room: {
+    id: MEETING_ID,
+    code: 'AB3K9X',
+    hostId: PEER.id,
+    state: 'live',
+    isLocked: false,
+    phi: false,
+  },
+  participants: [PEER, { id: credentials.userId, displayName: 'Ana', language: 'en' }].map(
+    ({ id, ...person }) => ({ ...person, roomId: MEETING_ID, userId: id, presence: 'connected' })
+  ),
+  captionCount: 0,
+};
+
+function createRefusal(code: string) {
+  return { error: { code, message: code } };
+}
+
+async function joinRoom(ack: object = { data: JOINED }) {
+  const app = await renderScreen('Rooms', {
+    routes: { [CAPTIONS_ROUTE]: { body: { items: [], nextIndex: 0, hasMore: false } } },
+    events: { 'room:join': () => ack },
+  });
+  await userEvent.paste(await screen.findByLabelText('Room code'), 'ab3 k9x');
+  await app.waitForSocket();
+  await userEvent.press(screen.getByRole('button', { name: 'Join room' }));
+  return app;
+}
+
+test('a typed code is sent in its clean form', async () => {
+  const { api } = await joinRoom();
+
+  await screen.findByText('Live');
+
+  expect(api.getEventPayloads('room:join')).toEqual([{ code: 'AB3K9X', language: 'en' }]);
+});
+
+test.each([
+  ['room_not_found', 'No room has this code'],
+  ['room_ended', 'This room has ended'],
+  ['room_locked', 'This room is locked'],
+])('%s has its own message', async (code, title) => {
+  await joinRoom(createRefusal(code));
+
+  expect(await screen.findByText(title)).toBeOnTheScreen();
+});
+
+test('a lost caption is fetched when the next one arrives', async () => {
+  const { api } = await joinRoom();
+  await waitFor(() => expect(api.getRequests(CAPTIONS_ROUTE)).toHaveLength(1));
+  const items = [createCaption(0), createCaption(1)];
+  api.setRoute(CAPTIONS_ROUTE, { body: { items, nextIndex: 2, hasMore: false } });
+
+  api.emit('room:caption', createCaption(1));
+
+  expect(await screen.findByText('Caption 0')).toBeOnTheScreen();
+});
+
+test('the participant list shows who is speaking', async () => {
+  const { api } = await joinRoom();
+  await userEvent.press(await screen.findByRole('button', { name: '2 participants' }));
+
+  api.emit('room:partial', { ...createCaption(0), stableText: '' });
+
+  expect(await screen.findByText('Speaking')).toBeOnTheScreen();
+});
+
+test('a failed message keeps its text', async () => {
+  const { api } = await joinRoom();
+  api.setEventHandler('room:message', () => createRefusal('unavailable'));
+  await userEvent.paste(await screen.findByLabelText('Message'), 'Hello');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Send' }));
+
+  await screen.findByText(/Tolka is unavailable/);
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hello');
+});
