@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
@@ -16,14 +16,15 @@ interface CallCaptionsProps {
   feed: CaptionFeed;
   peer: CallParty;
   language: string;
+  isStopped: boolean;
 }
 
 /** What the other person says, in the user's language. */
-export function CallCaptions({ feed, peer, language }: CallCaptionsProps) {
+export function CallCaptions({ feed, peer, language, isStopped }: CallCaptionsProps) {
   const { t } = useTranslation();
   const { captions, partials } = useStore(feed.store);
   const maxHeight = useWindowDimensions().height * MAX_WINDOW_SHARE;
-  const list = useRef<React.ComponentRef<typeof ScrollView>>(null);
+  const list = useRef<ComponentRef<typeof ScrollView>>(null);
   const { scrollProps } = useFollowNewest(() => list.current?.scrollToEnd({ animated: false }));
   const lines = [...captions, ...partials]
     .filter(line => line.speaker.id === peer.id)
@@ -32,7 +33,7 @@ export function CallCaptions({ feed, peer, language }: CallCaptionsProps) {
   return (
     <Panel style={styles.panel}>
       <ScrollView ref={list} style={{ maxHeight }} {...scrollProps}>
-        {lines.length === 0 && (
+        {lines.length === 0 && !isStopped && (
           <Text color="textSecondary" style={styles.placeholder}>
             {t('calls.captionsPlaceholder', { name: peer.displayName })}
           </Text>
@@ -47,6 +48,11 @@ export function CallCaptions({ feed, peer, language }: CallCaptionsProps) {
           />
         ))}
       </ScrollView>
+      {isStopped && (
+        <Text variant="metaStrong" color="warning">
+          {t('calls.peerCaptionsStopped', { name: peer.displayName })}
+        </Text>
+      )}
       <Text variant="meta" color="textTertiary">
         {t('calls.serverHearsCall')}
       </Text>

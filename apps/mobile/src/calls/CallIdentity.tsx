@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { useErrorMessage, ApiError } from '../api/errors';
+import { ApiError, useErrorMessage } from '../api/errors';
 import { Avatar, createStyles, Icon, radius, Row, spacing, StatusPill, Text } from '../design';
 import { formatOffset } from '../history/format';
 import { useLanguages } from '../translation/useLanguages';
@@ -41,7 +41,8 @@ export function CallIdentity({ state, isCompact }: { state: CallState; isCompact
   return (
     <View style={isCompact ? styles.compact : [styles.full, !isShortWindow && styles.tall]}>
       {hasAvatar && (
-        <View style={styles.ring}>
+        <View style={styles.avatar}>
+          <View style={styles.ring} />
           <Avatar name={peer.displayName} size={isShortWindow ? 72 : 116} />
         </View>
       )}
@@ -97,6 +98,13 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.panel,
     backgroundColor: colors.surface,
   },
-  ring: { borderWidth: 8, borderColor: colors.outline, borderRadius: radius.pill },
+  avatar: { padding: spacing.sm },
+  ring: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: radius.pill,
+    backgroundColor: colors.primary,
+    opacity: 0.14,
+  },
   shrink: { flexShrink: 1 },
 }));

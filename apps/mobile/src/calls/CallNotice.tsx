@@ -17,8 +17,7 @@ export function CallNotice({ session, state }: { session: CallSession; state: Ca
   const { t } = useTranslation();
   const { permissions } = useServices();
   const offerPack = usePackOffer();
-  const hasCaptions = state.call?.hasCaptions ?? false;
-  const errorCode = hasCaptions ? state.captionErrorCode : null;
+  const errorCode = state.call?.hasCaptions ? state.captionErrorCode : null;
 
   async function buyTokens(code: string) {
     if (await offerPack(getPackOfferReason(code))) session.retryCaptions();
@@ -49,10 +48,6 @@ export function CallNotice({ session, state }: { session: CallSession; state: Ca
     return (
       <Banner tone="warning" icon={CameraOff} message={t('calls.cameraDenied')} action={action} />
     );
-  }
-  if (hasCaptions && state.remoteMedia?.areCaptionsStopped) {
-    const message = t('calls.peerCaptionsStopped', { name: state.peer.displayName });
-    return <Banner tone="neutral" icon={CaptionsOff} message={message} />;
   }
   return null;
 }

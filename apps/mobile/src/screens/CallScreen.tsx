@@ -19,6 +19,7 @@ import { PermissionNotice } from '../components/PermissionNotice';
 import { createStyles, Row, spacing, useConfirm } from '../design';
 import { TranslatedAudioChip } from '../meetings/TranslatedAudioChip';
 import { useCaptionActivity } from '../meetings/useCaptionActivity';
+import { useEagerReconnect } from '../meetings/useEagerReconnect';
 import { useTranslatedAudio } from '../meetings/useTranslatedAudio';
 import { useServices } from '../native/services';
 
@@ -52,6 +53,7 @@ function CallView({ session }: { session: CallSession }) {
     (state.localEnding?.type === 'hungUp' && !call?.acceptedAt);
 
   useCaptionActivity(feed);
+  useEagerReconnect(isOpen);
 
   useEffect(() => session.media?.setVoiceLowered(isVoiceLowered), [isVoiceLowered, session]);
 
@@ -100,7 +102,14 @@ function CallView({ session }: { session: CallSession }) {
           )}
         </ScrollView>
         {isOpen && <CallNotice session={session} state={state} />}
-        {isCaptioned && feed && <CallCaptions feed={feed} peer={peer} language={language} />}
+        {isCaptioned && feed && (
+          <CallCaptions
+            feed={feed}
+            peer={peer}
+            language={language}
+            isStopped={Boolean(remoteMedia?.areCaptionsStopped)}
+          />
+        )}
         {isTranslated && (
           <Row justify="center">
             <TranslatedAudioChip {...translatedAudio} />

@@ -10,6 +10,7 @@ import { Chip, Row, Screen, SkeletonList, StatusPill, useConfirm } from '../desi
 import { OwnLanguageChip } from '../meetings/OwnLanguageChip';
 import { TranslatedAudioChip } from '../meetings/TranslatedAudioChip';
 import { useCaptionActivity } from '../meetings/useCaptionActivity';
+import { useEagerReconnect } from '../meetings/useEagerReconnect';
 import { useOwnLanguage } from '../meetings/useOwnLanguage';
 import { useTranslatedAudio } from '../meetings/useTranslatedAudio';
 import { useServices } from '../native/services';
@@ -43,6 +44,7 @@ export function RoomScreen({ navigation, route }: ScreenProps<'Room'>) {
   });
 
   useCaptionActivity(feed);
+  useEagerReconnect(isInRoom);
 
   useEffect(() => session.join(ownLanguage), [ownLanguage, session]);
 
