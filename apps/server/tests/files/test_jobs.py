@@ -1,4 +1,5 @@
 import io
+import re
 from pathlib import Path
 from uuid import UUID
 
@@ -20,6 +21,7 @@ from tolka.engines.translation.base import LanguagePair, TranslationEngineError
 from tolka.engines.translation.translator import Translator
 from tolka.files.formats.docx import OLE_SIGNATURE
 from tolka.files.jobs import claim_job, run_attempt, sweep_file_jobs
+from tolka.files.pipeline import PAGES_PER_BATCH
 from tolka.files.processing import AttemptSupersededError
 from tolka.models.files import FileJob
 from tolka.storage.jobs import erase_released_files
@@ -86,6 +88,18 @@ async def test_job_is_charged_by_its_characters(translate_file, account):
 
     assert job["tokensUsed"] == 2
     assert await account.get_balance() == balance - 2
+
+
+async def test_every_line_of_a_long_document_keeps_its_position(translate_file, account):
+    numbers = range(100, 999)
+    job = await translate_file(
+        "\n".join(f"The big house has {n} windows and a red door." for n in numbers).encode()
+    )
+
+    output = (await account.client.get(f"/files/{job['id']}/output")).text
+
+    assert job["pageCount"] > PAGES_PER_BATCH
+    assert re.findall(r"(\d+) ventanas", output) == [str(number) for number in numbers]
 
 
 async def test_job_appears_in_history_with_its_text(translate_file, account):

@@ -17,6 +17,8 @@ from tolka.translation.service import UserTranslator
 DETECTION_SAMPLE_LENGTH = 1_000
 # Larger batches keep more engine processes busy; smaller ones report progress more often.
 PAGES_PER_BATCH = 10
+# An engine idles while one batch is segmented and checked, unless others are in flight.
+CONCURRENT_BATCH_COUNT = 3
 # An engine copies the words that it does not know, for instance those of another language.
 MAX_COPIED_RATIO = 0.85
 WORD = regex.compile(r"[\p{L}\p{M}]+")
@@ -77,15 +79,7 @@ class DocumentPipeline:
     async def translate_pages(
         self, pages: list[PageText], source_lang: str, target_lang: str
     ) -> TranslatedDocument:
-        results: dict[str, TranslationResult] = {}
-        for start in range(0, len(pages), PAGES_PER_BATCH):
-            await self.report_progress(FileJobStage.TRANSLATING, start)
-            batch = pages[start : start + PAGES_PER_BATCH]
-            all_texts = (text for page in batch for text in page.paragraphs + page.fragments)
-            texts = [text for text in dict.fromkeys(all_texts) if text not in results]
-            batch_results = await self.translator.translate_batch(texts, source_lang, target_lang)
-            results.update(zip(texts, batch_results, strict=True))
-
+        results = await self._translate_texts(pages, source_lang, target_lang)
         translations = {text: result.text for text, result in results.items()}
         if await asyncio.to_thread(measure_copied_ratio, translations) > MAX_COPIED_RATIO:
             message = f"The engine left the text unchanged from {source_lang} to {target_lang}."
@@ -94,6 +88,31 @@ class DocumentPipeline:
             await self.report_progress(FileJobStage.WRITING, index)
             await asyncio.to_thread(self.document.write_page, index, translations)
         return TranslatedDocument(await asyncio.to_thread(self.document.save), results)
+
+    async def _translate_texts(
+        self, pages: list[PageText], source_lang: str, target_lang: str
+    ) -> dict[str, TranslationResult]:
+        semaphore = asyncio.Semaphore(CONCURRENT_BATCH_COUNT)
+
+        async def translate_batch(batch: list[PageText]) -> dict[str, TranslationResult]:
+            texts = [text for page in batch for text in page.paragraphs + page.fragments]
+            async with semaphore:
+                results = await self.translator.translate_batch(texts, source_lang, target_lang)
+            return dict(zip(texts, results, strict=True))
+
+        tasks = {
+            start: asyncio.create_task(translate_batch(pages[start : start + PAGES_PER_BATCH]))
+            for start in range(0, len(pages), PAGES_PER_BATCH)
+        }
+        all_results: dict[str, TranslationResult] = {}
+        try:
+            for start, task in tasks.items():
+                await self.report_progress(FileJobStage.TRANSLATING, start)
+                all_results |= await task
+        finally:
+            for task in tasks.values():
+                task.cancel()
+        return all_results
 
 
 def measure_copied_ratio(translations: dict[str, str]) -> float:

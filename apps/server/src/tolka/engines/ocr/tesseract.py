@@ -57,8 +57,9 @@ class TesseractEngine:
         self.languages = frozenset(tag for tag, pack in PACK_BY_LANGUAGE.items() if pack in packs)
         self._executor = ThreadPoolExecutor(THREAD_COUNT, thread_name_prefix="ocr")
         self._thread_state = threading.local()
-        # RapidOCR stores each call's options on the instance.
-        self._rapid_ocr_lock = threading.Lock()
+        # RapidOCR stores each call's options on the instance, and the allocator keeps its
+        # working memory for every thread that has run it.
+        self._rapid_ocr_executor = ThreadPoolExecutor(1, thread_name_prefix="rapid-ocr")
 
     def read_photo(self, pixels: Pixels, language: str | None) -> list[OcrLine]:
         regions = self._detect_lines(pixels)
@@ -85,6 +86,11 @@ class TesseractEngine:
             params={"Global.log_level": "error", "Global.max_side_len": DETECTOR_MAX_SIDE}
         )
 
+    def _run_rapid_ocr(self, pixels: Pixels, *, should_recognize: bool) -> Any:  # noqa: ANN401
+        """Detect the lines in an image or, with `should_recognize`, read a single line."""
+        steps = {"use_det": not should_recognize, "use_cls": False, "use_rec": should_recognize}
+        return self._rapid_ocr_executor.submit(lambda: self._rapid_ocr(pixels, **steps)).result()
+
     def _get_reader(self, language: str) -> tesserocr.PyTessBaseAPI:
         """Return this thread's Tesseract instance, which is not safe to share."""
         readers = vars(self._thread_state).setdefault("readers", {})
@@ -100,8 +106,7 @@ class TesseractEngine:
         return readers[language]
 
     def _detect_lines(self, pixels: Pixels) -> list[Corners]:
-        with self._rapid_ocr_lock:
-            result = self._rapid_ocr(pixels, use_det=True, use_cls=False, use_rec=False)
+        result = self._run_rapid_ocr(pixels, should_recognize=False)
         boxes = getattr(result, "boxes", None)
         return [] if boxes is None else list(np.asarray(boxes, np.float32))
 
@@ -137,8 +142,7 @@ class TesseractEngine:
         crop = crop_upright(pixels, corners)
         if language == "zh-Hans":
             # PP-OCR's own recogniser reads Chinese signs far better than Tesseract does.
-            with self._rapid_ocr_lock:
-                result = self._rapid_ocr(crop, use_det=False, use_cls=False, use_rec=True)
+            result = self._run_rapid_ocr(crop, should_recognize=True)
             if not result.txts:
                 return OcrLine("", corners, 0)
             return OcrLine(result.txts[0].strip(), corners, result.scores[0] * 100)
