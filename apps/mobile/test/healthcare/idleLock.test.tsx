@@ -1,0 +1,189 @@
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { credentials } from '../../dev/fakeApi/defaults';
+import { createErrorResponse } from '../../dev/fakeApi/server';
+import { renderScreen, type RenderOptions } from '../support/render';
+import { createFakeNetwork } from '../support/services';
+
+const LOCK_TITLE = 'Tolka is locked';
+const SCREEN_TEXT = 'Locks after 15 minutes';
+const LOCKED = createErrorResponse(423, 'idle_locked');
+
+let clockOffsetMs = 0;
+
+beforeEach(() => {
+  clockOffsetMs = 0;
+  jest.spyOn(Date, 'now').mockImplementation(() => new Date().getTime() + clockOffsetMs);
+});
+afterEach(() => jest.mocked(Date.now).mockRestore());
+
+function passMinutes(minutes: number): void {
+  clockOffsetMs += minutes * 60_000;
+}
+
+/** Returns whether the lock took the touch. */
+async function touchScreen(): Promise<boolean> {
+  const [gate] = screen.container.queryAll(
+    view => 'onStartShouldSetResponderCapture' in view.props
+  );
+  return act(async () => gate!.props.onStartShouldSetResponderCapture());
+}
+
+async function renderClinician(options: RenderOptions = {}) {
+  const app = await renderScreen('Healthcare', { me: { accountType: 'healthcare' }, ...options });
+  await screen.findByText(SCREEN_TEXT);
+  return app;
+}
+
+async function enableFaceId(): Promise<void> {
+  const findSwitch = () => screen.findByRole('switch', { name: 'Unlock with Face ID' });
+  await fireEvent(await findSwitch(), 'valueChange', true);
+  await waitFor(async () => expect(await findSwitch()).toBeChecked());
+}
+
+async function lockApp(): Promise<void> {
+  passMinutes(15);
+  await touchScreen();
+}
+
+async function unlockWithFaceId(): Promise<void> {
+  await userEvent.press(await screen.findByRole('button', { name: 'Unlock with Face ID' }));
+}
+
+test('acceptance check 5: a touch after 15 idle minutes shows the Idle lock', async () => {
+  await renderClinician();
+  passMinutes(15);
+
+  expect(await touchScreen()).toBe(true);
+  expect(screen.getByText(LOCK_TITLE)).toBeVisible();
+  expect(screen.queryByText(SCREEN_TEXT)).toBeNull();
+});
+
+test('a touch restarts the timeout', async () => {
+  await renderClinician();
+  passMinutes(14);
+  await touchScreen();
+  passMinutes(14);
+
+  expect(await touchScreen()).toBe(false);
+});
+
+test('a touch is reported to the server', async () => {
+  const { api } = await renderClinician();
+  const countReports = () => api.getRequests('POST /healthcare/activity').length;
+  await waitFor(() => expect(countReports()).toBe(1));
+  passMinutes(10);
+
+  await touchScreen();
+
+  await waitFor(() => expect(countReports()).toBe(2));
+});
+
+test('a standard account never locks', async () => {
+  await renderClinician({ me: { accountType: 'standard' } });
+  passMinutes(9 * 60);
+
+  expect(await touchScreen()).toBe(false);
+});
+
+test('setting the clock back and restarting does not lift the lock', async () => {
+  const { restartApp } = await renderClinician();
+  await lockApp();
+  passMinutes(-15);
+
+  await restartApp();
+
+  expect(await screen.findByText(LOCK_TITLE)).toBeVisible();
+});
+
+test('a 423 from the server locks the app', async () => {
+  await renderScreen('Healthcare', {
+    me: { accountType: 'healthcare' },
+    routes: {
+      'POST /healthcare/activity': LOCKED,
+    },
+  });
+
+  expect(await screen.findByText(LOCK_TITLE)).toBeVisible();
+});
+
+test('an emailed code unlocks and replaces the locked sign-in', async () => {
+  const { api } = await renderClinician({
+    routes: { 'POST /auth/code/verify': { body: { ...credentials, refreshToken: 'new' } } },
+  });
+  await lockApp();
+
+  await userEvent.press(screen.getByRole('button', { name: 'Email me a code' }));
+  await fireEvent.changeText(await screen.findByLabelText('6-digit code'), '123456');
+
+  expect(await screen.findByText(SCREEN_TEXT)).toBeVisible();
+  await waitFor(() =>
+    expect(api.getRequests('POST /healthcare/replace-sign-in')[0]?.body).toEqual({
+      refreshToken: credentials.refreshToken,
+    })
+  );
+});
+
+test('Face ID unlocks with the key that the server issued', async () => {
+  const { api } = await renderClinician();
+  await enableFaceId();
+  await lockApp();
+
+  await unlockWithFaceId();
+
+  await screen.findByText(SCREEN_TEXT);
+  expect(api.getRequests('POST /healthcare/unlock')[0]?.body).toMatchObject({
+    unlockKey: 'unlock-key',
+  });
+});
+
+test('a refused unlock key leaves the app locked', async () => {
+  await renderClinician({
+    routes: { 'POST /healthcare/unlock': createErrorResponse(403, 'wrong_unlock_key') },
+  });
+  await enableFaceId();
+  await lockApp();
+
+  await unlockWithFaceId();
+
+  expect(await screen.findByText(/That didn’t work/)).toBeVisible();
+});
+
+test('Face ID unlocks offline, and unlocks the server once it is reachable', async () => {
+  const { api } = await renderClinician({
+    routes: { 'POST /healthcare/unlock': { failure: 'reset' } },
+  });
+  await enableFaceId();
+  await lockApp();
+  await unlockWithFaceId();
+  await screen.findByText(SCREEN_TEXT);
+
+  const countUnlocks = () => api.getRequests('POST /healthcare/unlock').length;
+  api.setRoute('POST /healthcare/unlock', { status: 204 });
+  api.setRoute('POST /healthcare/activity', () => (countUnlocks() < 2 ? LOCKED : { status: 204 }));
+  passMinutes(1);
+  await touchScreen();
+
+  await waitFor(() => expect(countUnlocks()).toBe(2));
+  expect(screen.queryByText(LOCK_TITLE)).toBeNull();
+});
+
+test('the sign-in ends after 8 hours offline and keeps the account’s keys', async () => {
+  const network = createFakeNetwork();
+  const { services } = await renderClinician({ services: { network } });
+  await act(async () => network.setConnected(false));
+
+  passMinutes(8 * 60);
+  await touchScreen();
+
+  expect(await screen.findByText(/Please sign in again/)).toBeVisible();
+  expect(await services.secureStorage.getAllKeys()).toContain(
+    `account:${credentials.userId}:cacheKey`
+  );
+});
+
+test('the app switcher shows no content', async () => {
+  const { services } = await renderClinician();
+
+  expect(services.screenPrivacy.setEnabled).toHaveBeenLastCalledWith(true);
+});

@@ -1,0 +1,119 @@
+import type { Page } from '@playwright/test';
+
+import { expect, test } from './fixtures';
+import { waitForCachedSessions } from './sessions';
+import { CLINICIAN, getLockHeading, passMinutes, waitForHome } from './support/healthcare';
+import { getVisibleText, linkContacts, openThread, sendMessage } from './support/messaging';
+import { submitText } from './textScreen';
+
+const MARKER = 'Zanzibar';
+
+async function unlockWithCode(page: Page, getCode: () => Promise<string>): Promise<void> {
+  await page.getByRole('button', { name: 'Email me a code' }).click();
+  await expect(page.getByRole('heading', { name: 'Check your email' })).toBeVisible();
+  await page.getByRole('textbox', { name: '6-digit code' }).fill(await getCode());
+  await expect(page.getByRole('heading', { name: 'Check your email' })).toBeHidden();
+}
+
+test.beforeEach(({ page }) => page.clock.install());
+
+test('acceptance check 5: after 15 idle minutes a touch finds the Idle lock', async ({
+  page,
+  signIn,
+  getSignInCode,
+}) => {
+  const { email } = await signIn(CLINICIAN);
+  await page.getByRole('button', { name: 'Text', exact: true }).click();
+  const input = page.getByRole('textbox', { name: 'Text to translate' });
+  await input.fill('Where does it hurt?');
+
+  await passMinutes(page, 15);
+  await page.mouse.click(200, 120);
+
+  await expect(getLockHeading(page)).toBeVisible();
+  await expect(input).toBeHidden();
+  await unlockWithCode(page, () => getSignInCode(email));
+  await expect(input).toHaveValue('Where does it hurt?');
+});
+
+test('the Idle lock is still there after a restart', async ({ page, signIn }) => {
+  await signIn(CLINICIAN);
+  await waitForHome(page);
+  await passMinutes(page, 15);
+  await expect(getLockHeading(page)).toBeVisible();
+
+  await page.reload();
+
+  await expect(getLockHeading(page)).toBeVisible();
+});
+
+test('encrypted messages flow again after unlocking with a code', async ({
+  page,
+  signIn,
+  openDevice,
+  getSignInCode,
+}) => {
+  const clinician = await signIn(CLINICIAN);
+  const patient = await openDevice({ displayName: 'Luis' });
+  await linkContacts(clinician, patient.account);
+  await openThread(patient.page, 'Ana');
+  await openThread(page, 'Luis');
+  await passMinutes(page, 15);
+  await unlockWithCode(page, () => getSignInCode(clinician.email));
+
+  await sendMessage(patient.page, 'The fever is gone.');
+
+  await expect(getVisibleText(page, 'The fever is gone.')).toBeVisible();
+});
+
+test('signing in after eight hours finds the encrypted messages readable', async ({
+  page,
+  signIn,
+  openDevice,
+  getSignInCode,
+}) => {
+  const clinician = await signIn(CLINICIAN);
+  const patient = await openDevice({ displayName: 'Luis' });
+  await linkContacts(clinician, patient.account);
+  await openThread(patient.page, 'Ana');
+  await openThread(page, 'Luis');
+  await sendMessage(patient.page, 'The fever is gone.');
+  await expect(getVisibleText(page, 'The fever is gone.')).toBeVisible();
+
+  await passMinutes(page, 8 * 60);
+  await page.getByRole('textbox', { name: 'Email address' }).fill(clinician.email);
+  await page.getByRole('button', { name: 'Continue with email' }).click();
+  const code = await getSignInCode(clinician.email);
+  await page.getByRole('textbox', { name: '6-digit code' }).fill(code);
+  await openThread(page, 'Luis');
+
+  await expect(getVisibleText(page, 'The fever is gone.')).toBeVisible();
+});
+
+test('a marker phrase is nowhere in the phone’s storage or console', async ({
+  page,
+  signIn,
+  openDevice,
+}) => {
+  const consoleLines: string[] = [];
+  page.on('console', message => consoleLines.push(message.text()));
+  const clinician = await signIn(CLINICIAN);
+  const patient = await openDevice({ displayName: 'Luis' });
+  await linkContacts(clinician, patient.account);
+  await submitText(page, `The patient came from ${MARKER}.`);
+  await waitForCachedSessions(page, 1);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await openThread(patient.page, 'Ana');
+  await openThread(page, 'Luis');
+  await sendMessage(page, `Sent to ${MARKER}`);
+  await sendMessage(patient.page, `Received from ${MARKER}`);
+  await expect(getVisibleText(page, `Received from ${MARKER}`)).toBeVisible();
+  await page.context().setOffline(true);
+  await sendMessage(page, `Queued for ${MARKER}`);
+  await expect(getVisibleText(page, `Queued for ${MARKER}`)).toBeVisible();
+
+  const storedItems = await page.evaluate(() => Object.entries(localStorage).flat());
+
+  const decodedItems = storedItems.map(item => Buffer.from(item, 'base64').toString());
+  expect([...storedItems, ...decodedItems, ...consoleLines].join('\n')).not.toContain(MARKER);
+});

@@ -1,0 +1,50 @@
+import { expect, test } from '../fixtures';
+import { createTextSessions, openHistory } from '../sessions';
+import { CLINICIAN, getLockHeading, passMinutes, waitForHome } from '../support/healthcare';
+import { submitText } from '../textScreen';
+import { captureScreen } from './capture';
+
+test.beforeEach(({ page }) => page.clock.install());
+
+test('Idle lock', async ({ page, signIn }) => {
+  await signIn(CLINICIAN);
+  await waitForHome(page);
+  await passMinutes(page, 15);
+  await expect(getLockHeading(page)).toBeVisible();
+  await captureScreen(page, 'idle-lock');
+
+  await page.getByRole('button', { name: 'Email me a code' }).click();
+  await expect(page.getByRole('heading', { name: 'Check your email' })).toBeVisible();
+  await captureScreen(page, 'idle-lock-code');
+});
+
+test('Healthcare mode and the offline lock', async ({ page, signIn }) => {
+  await signIn(CLINICIAN);
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: /Healthcare mode/ }).click();
+  const toggle = page.getByRole('switch', { name: 'Unlock with Face ID' });
+  await toggle.click();
+  await expect(toggle).toBeChecked();
+  await captureScreen(page, 'healthcare');
+
+  await page.context().setOffline(true);
+  await passMinutes(page, 15);
+  await expect(page.getByRole('button', { name: 'Unlock with Face ID' })).toBeVisible();
+  await captureScreen(page, 'idle-lock-offline');
+});
+
+test('machine translation label', async ({ page, signIn }) => {
+  await signIn(CLINICIAN);
+  await submitText(page, 'Take one tablet every 8 hours.');
+  await expect(page.getByRole('button', { name: 'Copy' })).toBeVisible();
+  await captureScreen(page, 'healthcare-text');
+});
+
+test('deleting a health record', async ({ page, signIn }) => {
+  await createTextSessions(await signIn(CLINICIAN), ['Where does it hurt?']);
+  await openHistory(page);
+  await page.getByRole('button', { name: 'Where does it hurt?' }).click();
+  await page.getByRole('button', { name: 'Delete' }).click();
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await captureScreen(page, 'healthcare-delete');
+});

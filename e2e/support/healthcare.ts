@@ -1,0 +1,20 @@
+import type { Page } from '@playwright/test';
+
+import { expect } from '../fixtures';
+
+export const CLINICIAN = { accountType: 'healthcare', displayName: 'Ana' } as const;
+
+const MINUTE_MS = 60_000;
+
+export function getLockHeading(page: Page) {
+  return page.getByRole('heading', { name: 'Tolka is locked' });
+}
+
+/** Moves the phone's clock forward without running the timers in between, as sleep does. */
+export async function passMinutes(page: Page, minutes: number): Promise<void> {
+  await page.clock.setSystemTime((await page.evaluate(() => Date.now())) + minutes * MINUTE_MS);
+}
+
+export async function waitForHome(page: Page): Promise<void> {
+  await expect(page.getByRole('button', { name: 'Text', exact: true })).toBeVisible();
+}
