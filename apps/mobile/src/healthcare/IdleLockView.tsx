@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useErrorMessage } from '../api/errors';
+import { CodeIntroduction } from '../auth/CodeIntroduction';
 import { EmailCodeForm } from '../auth/EmailCodeForm';
 import { Banner, Button, createStyles, IconTile, Screen, spacing, Text } from '../design';
 import { requestCodeMutation } from '../protocol/@tanstack/react-query.gen';
@@ -38,16 +39,7 @@ export function IdleLockView({ email, onUnlockKey }: IdleLockViewProps) {
   if (codeRequest.isSuccess) {
     return (
       <Screen onBack={codeRequest.reset}>
-        <IconTile icon={Mail} size={56} />
-        <View style={styles.introduction}>
-          <Text role="heading" variant="title">
-            {t('auth.code.title')}
-          </Text>
-          <View>
-            <Text color="textSecondary">{t('auth.code.sentTo')}</Text>
-            <Text variant="bodyStrong">{email}</Text>
-          </View>
-        </View>
+        <CodeIntroduction email={email} />
         <EmailCodeForm email={email} submitLabel={t('healthcare.lock.unlock')} />
       </Screen>
     );
@@ -105,5 +97,4 @@ export function IdleLockView({ email, onUnlockKey }: IdleLockViewProps) {
 
 const useStyles = createStyles(() => ({
   hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
-  introduction: { gap: spacing.sm, marginTop: spacing.xs, marginBottom: spacing.md },
 }));

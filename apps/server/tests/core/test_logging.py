@@ -1,3 +1,4 @@
+import io
 import json
 import logging
 
@@ -42,3 +43,13 @@ def test_library_message_is_replaced_by_its_location(read_log_line):
     )
 
     assert json.loads(line)["event"].startswith("test_logging.py:")
+
+
+def test_failed_write_does_not_print_the_record(read_log_line):
+    def log_to_closed_stream():
+        closed_stream = io.StringIO()
+        logging.root.handlers[0].setStream(closed_stream)
+        closed_stream.close()
+        structlog.get_logger("tolka").error("request_failed", exc_info=ValueError("chest pain"))
+
+    assert read_log_line(log_to_closed_stream) == ""

@@ -1,6 +1,6 @@
 export const healthcare = {
   title: 'Healthcare mode',
-  machineTranslation: 'Machine translation. Confirm critical details.',
+  machineTranslation: 'Machine translation. Check key details.',
   holdMessage:
     'It disappears from all your devices now. As a health record, it is kept encrypted until {{date}} and then erased.',
   lock: {

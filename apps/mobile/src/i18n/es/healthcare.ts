@@ -2,7 +2,7 @@ import type { healthcare as english } from '../en/healthcare';
 
 export const healthcare: typeof english = {
   title: 'Modo sanitario',
-  machineTranslation: 'Traducción automática. Confirma los datos críticos.',
+  machineTranslation: 'Traducción automática. Revisa los datos clave.',
   holdMessage:
     'Desaparece ahora de todos tus dispositivos. Al ser un registro de salud, se conserva cifrado hasta el {{date}} y después se borra.',
   lock: {

@@ -66,6 +66,8 @@ def configure_logging() -> None:
         processors=[structlog.stdlib.ProcessorFormatter.wrap_for_formatter],
         logger_factory=structlog.stdlib.LoggerFactory(),
     )
+    # A handler that fails to write would otherwise print the unfiltered record to stderr.
+    logging.raiseExceptions = False
     handler = logging.StreamHandler()
     handler.setFormatter(
         structlog.stdlib.ProcessorFormatter(
