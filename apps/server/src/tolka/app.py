@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -21,6 +22,7 @@ from tolka.calls.router import router as calls_router
 from tolka.contacts.events import events as contacts_events
 from tolka.contacts.router import router as contacts_router
 from tolka.context import AppContext
+from tolka.core.body_limit import BodyLimitMiddleware
 from tolka.core.error_handlers import add_error_handlers
 from tolka.core.errors import (
     InvalidRequestError,
@@ -96,11 +98,18 @@ EVENT_TABLES: list[EventTable] = [
     rooms_events,
     speech_events,
 ]
+STREAMED_BODY_ROUTE_NAMES = {
+    "transcribe_assistant_dictation",
+    "transcribe_dictation",
+    "upload_file",
+}
 
 
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
+    # A full collection would otherwise traverse every imported module, which stalls the event loop.
+    gc.freeze()
     yield
     await interrupt_generations(context)
     await context.sockets.server.shutdown()
@@ -138,6 +147,7 @@ def create_app(settings: Settings, providers: Providers) -> FastAPI:
     app.state.context = context
     SocketGateway(context, EVENT_TABLES)
     app.router.add_websocket_route("/socket.io/", socketio.ASGIApp(context.sockets.server))
+    app.add_middleware(BodyLimitMiddleware, exempt_route_names=STREAMED_BODY_ROUTE_NAMES)
     app.add_middleware(RequestMetricsMiddleware)
     app.add_middleware(
         CORSMiddleware,

@@ -6,7 +6,7 @@ from fastapi import Depends, Request
 from redis.asyncio import Redis
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from tolka.core.database import Database
+from tolka.core.database import CONNECT_TIMEOUT_SECONDS, Database
 from tolka.core.encryption import ContentCipher, Keyring
 from tolka.core.jobs import JobQueue
 from tolka.core.rate_limits import RateLimiter
@@ -25,7 +25,11 @@ class AppContext:
         self.settings = settings
         self.providers = providers
         self.database = Database(settings.database_url, settings.database_pool_size)
-        self.redis: Redis = Redis.from_url(settings.redis_url)
+        self.redis: Redis = Redis.from_url(
+            settings.redis_url,
+            socket_connect_timeout=CONNECT_TIMEOUT_SECONDS,
+            socket_keepalive=True,
+        )
         self.keyring = Keyring(settings.master_keys)
         self.rate_limiter = RateLimiter(self.redis, settings.redis_prefix)
         self.jobs = JobQueue(self.redis, settings.redis_prefix)
@@ -39,6 +43,7 @@ class AppContext:
 
     async def close(self) -> None:
         await self.providers.close()
+        await self.sockets.close()
         await self.database.close()
         await self.redis.aclose()
 

@@ -1,14 +1,19 @@
 """Declares the background jobs of a feature. The worker runs every table listed in `worker.py`."""
 
 from collections.abc import Awaitable, Callable
+from datetime import timedelta
 from typing import Any, TypeVar
 from uuid import UUID
 
-from arq import cron
+from arq import Retry, cron
 from arq.cron import CronJob
 from arq.worker import Function, func
 
 from tolka.context import AppContext
+from tolka.core.outages import is_outage
+
+# Multiplied by the number of the attempt. arq makes five attempts.
+OUTAGE_RETRY_DELAY = timedelta(seconds=10)
 
 RecordJobT = TypeVar("RecordJobT", bound=Callable[[AppContext, UUID], Awaitable[None]])
 PeriodicJobT = TypeVar("PeriodicJobT", bound=Callable[[AppContext], Awaitable[None]])
@@ -24,7 +29,12 @@ class JobTable:
 
         def add_job(job: RecordJobT) -> RecordJobT:
             async def run_job(ctx: dict[Any, Any], *args: Any, **_kwargs: Any) -> None:  # noqa: ANN401
-                await job(ctx["context"], UUID(args[0]))
+                try:
+                    await job(ctx["context"], UUID(args[0]))
+                except Exception as exception:
+                    if is_outage(exception):
+                        raise Retry(defer=OUTAGE_RETRY_DELAY * ctx["job_try"]) from exception
+                    raise
 
             self.functions.append(func(run_job, name=job.__name__, timeout=timeout_seconds))
             return job

@@ -1,8 +1,14 @@
+import asyncio
 import json
+import signal
+from contextlib import suppress
 from dataclasses import replace
 from datetime import UTC
 
+import structlog
 from arq import Worker
+from arq.constants import in_progress_key_prefix
+from redis.exceptions import RedisError
 
 from tolka.analytics.jobs import jobs as analytics_jobs
 from tolka.assistant.jobs import jobs as assistant_jobs
@@ -42,6 +48,15 @@ JOB_TABLES = [
     storage_jobs,
 ]
 POLL_INTERVAL_SECONDS = 0.05
+RECONNECT_DELAY_SECONDS = 1
+# How long running jobs may take after SIGTERM. The rest are cancelled and stay queued.
+DRAIN_TIMEOUT_SECONDS = 10
+# arq's own lock lasts for the longest job timeout, which would strand a killed worker's jobs.
+JOB_LOCK_SECONDS = 60
+
+RunningJobs = dict[str, asyncio.Task[None]]
+
+logger = structlog.get_logger()
 
 
 def create_worker(context: AppContext, *, burst: bool = False) -> Worker:
@@ -59,7 +74,7 @@ def create_worker(context: AppContext, *, burst: bool = False) -> Worker:
         queue_name=context.jobs.name,
         ctx={"context": context},
         burst=burst,
-        handle_signals=not burst,
+        handle_signals=False,
         poll_delay=POLL_INTERVAL_SECONDS,
         keep_result=0,
         timezone=UTC,
@@ -69,9 +84,44 @@ def create_worker(context: AppContext, *, burst: bool = False) -> Worker:
 
 
 async def run_worker(context: AppContext) -> None:
-    worker = create_worker(context)
+    """Runs jobs until SIGINT or SIGTERM."""
+    running_jobs: RunningJobs = {}
+    polling = asyncio.create_task(poll_queue(context, running_jobs))
+    lock_renewal = asyncio.create_task(renew_job_locks(context, running_jobs))
+    for signal_number in (signal.SIGINT, signal.SIGTERM):
+        asyncio.get_running_loop().add_signal_handler(signal_number, polling.cancel)
     try:
-        await worker.async_run()
+        with suppress(asyncio.CancelledError):
+            await polling
     finally:
-        await worker.close()
+        await drain_jobs(running_jobs)
+        lock_renewal.cancel()
         await context.close()
+
+
+async def poll_queue(context: AppContext, running_jobs: RunningJobs) -> None:
+    """An arq worker stops at its first Redis error, so a new one takes over its running jobs."""
+    while True:
+        worker = create_worker(context)
+        worker.tasks = running_jobs
+        worker.in_progress_timeout_s = JOB_LOCK_SECONDS
+        try:
+            await worker.async_run()
+        except RedisError:
+            logger.warning("job_queue_unavailable")
+            await asyncio.sleep(RECONNECT_DELAY_SECONDS)
+
+
+async def renew_job_locks(context: AppContext, running_jobs: RunningJobs) -> None:
+    while True:
+        await asyncio.sleep(JOB_LOCK_SECONDS / 6)
+        with suppress(RedisError):
+            for job_id in list(running_jobs):
+                await context.redis.expire(in_progress_key_prefix + job_id, JOB_LOCK_SECONDS)
+
+
+async def drain_jobs(running_jobs: RunningJobs) -> None:
+    # The timeout cancels the jobs, and waits until they have handled the cancellation.
+    with suppress(TimeoutError):
+        async with asyncio.timeout(DRAIN_TIMEOUT_SECONDS):
+            await asyncio.gather(*running_jobs.values(), return_exceptions=True)

@@ -9,11 +9,14 @@ from contextlib import asynccontextmanager
 from datetime import datetime, timedelta
 from uuid import UUID
 
+from sqlalchemy import bindparam
+from sqlmodel import col, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tolka.billing.ledger import change_balance
 from tolka.billing.subscriptions import get_payer_id, lock_subscription, require_balance
 from tolka.context import AppContext
+from tolka.core.database import execute_statement
 from tolka.models.billing import (
     BalanceType,
     LedgerReason,
@@ -26,6 +29,20 @@ from tolka.models.user import User
 
 # A reservation that is neither settled nor renewed in this time is settled by the worker.
 DEFAULT_LEASE = timedelta(minutes=5)
+
+# Built once, because most operations cost exactly what they reserved.
+SETTLE_EXACT_RESERVATION = (
+    update(TokenReservation)
+    .where(
+        col(TokenReservation.id) == bindparam("reservation_id"),
+        col(TokenReservation.settled_at).is_(None),
+        col(TokenReservation.trial_tokens)
+        + TokenReservation.period_tokens
+        + TokenReservation.pack_tokens
+        == bindparam("used_tokens"),
+    )
+    .values(settled_at=bindparam("now"))
+)
 
 
 async def reserve_tokens(
@@ -85,6 +102,9 @@ async def settle_reservation(
 ) -> int:
     """Returns the charge, which never overdraws. A repeated call returns the first charge."""
     now = context.get_time()
+    parameters = {"reservation_id": reservation_id, "used_tokens": used_tokens, "now": now}
+    if (await execute_statement(db_session, SETTLE_EXACT_RESERVATION, parameters)).rowcount:
+        return used_tokens
     reservation = await _lock_reservation(db_session, reservation_id)
     if reservation.settled_at is not None:
         return reservation.total_tokens

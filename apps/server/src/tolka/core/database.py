@@ -1,11 +1,19 @@
-from collections.abc import AsyncIterator, Awaitable, Callable
+from collections.abc import AsyncIterator, Awaitable, Callable, Mapping, Sequence
 from contextlib import asynccontextmanager
+from typing import Any
 
-from sqlalchemy import URL, make_url
+import structlog
+from sqlalchemy import URL, CursorResult, Executable, event, make_url
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
+from sqlalchemy.pool import ConnectionPoolEntry
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 AfterCommitCallback = Callable[[], Awaitable[object]]
+
+CONNECT_TIMEOUT_SECONDS = 10
+
+logger = structlog.get_logger()
 
 
 def get_driver_url(database_url: str) -> URL:
@@ -13,15 +21,41 @@ def get_driver_url(database_url: str) -> URL:
 
 
 def run_after_commit(db_session: AsyncSession, callback: AfterCommitCallback) -> None:
-    """Defers a side effect, such as a job or a socket event, until the transaction commits."""
+    """Defers a side effect, such as a job or a socket event, until the transaction commits.
+
+    The effect is lost if the process or Redis fails, so a sweep or a client must repeat it.
+    """
     db_session.info.setdefault("after_commit", []).append(callback)
+
+
+async def execute_statement(
+    db_session: AsyncSession,
+    statement: Executable,
+    parameters: Mapping[str, object] | Sequence[Mapping[str, object]],
+) -> CursorResult[Any]:
+    """Runs a prebuilt statement without the ORM, so it neither reads nor updates loaded rows."""
+    await db_session.flush()
+    connection = await db_session.connection()
+    return await connection.execute(statement, parameters)
+
+
+def refuse_closed_connection(
+    _connection: object, entry: ConnectionPoolEntry, _proxy: object
+) -> None:
+    """Makes the pool replace a connection that PostgreSQL closed, with no ping round trip."""
+    if entry.driver_connection is not None and entry.driver_connection.is_closed():
+        raise DisconnectionError
 
 
 class Database:
     def __init__(self, database_url: str, pool_size: int) -> None:
         self.engine = create_async_engine(
-            get_driver_url(database_url), pool_size=pool_size, pool_timeout=10, hide_parameters=True
+            get_driver_url(database_url),
+            pool_size=pool_size,
+            pool_timeout=CONNECT_TIMEOUT_SECONDS,
+            hide_parameters=True,
         )
+        event.listen(self.engine.sync_engine, "checkout", refuse_closed_connection)
         self._create_session = async_sessionmaker(
             self.engine, class_=AsyncSession, expire_on_commit=False
         )
@@ -33,7 +67,11 @@ class Database:
         async with self._create_session.begin() as db_session:
             yield db_session
         for callback in db_session.info.get("after_commit", []):
-            await callback()
+            try:
+                await callback()
+            except Exception:
+                # Raising would report a committed operation as failed, and skip other callbacks.
+                logger.exception("after_commit_callback_failed")
 
     def read(self) -> AsyncSession:
         """Opens a session for queries, which saves the BEGIN and ROLLBACK round trips."""

@@ -1,7 +1,5 @@
 from http import HTTPStatus
 
-import asyncpg
-import redis.exceptions
 import sqlalchemy.exc
 import structlog
 from fastapi import FastAPI, Request
@@ -10,17 +8,9 @@ from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
 from tolka.core.errors import ApiError, InvalidRequestError, UnavailableError
+from tolka.core.outages import OUTAGE_ERRORS, is_outage
 
 logger = structlog.get_logger()
-
-CONNECTION_ERRORS = (
-    ConnectionError,
-    asyncpg.OperatorInterventionError,
-    redis.exceptions.ConnectionError,
-    sqlalchemy.exc.InterfaceError,
-    sqlalchemy.exc.OperationalError,
-    sqlalchemy.exc.TimeoutError,
-)
 
 
 def convert_exception(exception: Exception) -> ApiError:
@@ -30,13 +20,13 @@ def convert_exception(exception: Exception) -> ApiError:
     if isinstance(exception, RequestValidationError):
         return InvalidRequestError.from_validation_errors(exception.errors())
     logger.error("request_failed", exc_info=exception)
-    return UnavailableError() if isinstance(exception, CONNECTION_ERRORS) else ApiError()
+    return UnavailableError() if is_outage(exception) else ApiError()
 
 
 async def handle_exception(_request: Request, exception: Exception) -> JSONResponse:
     if isinstance(exception, HTTPException):
         status = HTTPStatus(exception.status_code)
-        body = {"code": status.name.lower(), "message": f"{status.phrase}."}
+        body = {"code": status.name.lower(), "message": f"{exception.detail}."}
         return JSONResponse(body, status, exception.headers)
     error = convert_exception(exception)
     return JSONResponse(error.to_body().model_dump(), error.status_code)
@@ -47,7 +37,8 @@ def add_error_handlers(app: FastAPI) -> None:
         ApiError,
         RequestValidationError,
         HTTPException,
-        *CONNECTION_ERRORS,
+        *OUTAGE_ERRORS,
+        sqlalchemy.exc.DBAPIError,
         Exception,
     ):
         app.add_exception_handler(exception_type, handle_exception)

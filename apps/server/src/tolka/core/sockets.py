@@ -7,7 +7,9 @@ from redis.asyncio import Redis
 
 from tolka.core.schemas import ApiModel
 from tolka.core.settings import Settings
+from tolka.core.socket_fan_out import RedisFanOutManager
 
+MAX_PACKET_LENGTH = 1_000_000
 SOCKET_INDEX_LIFETIME_SECONDS = 24 * 60 * 60
 
 
@@ -23,11 +25,11 @@ class SocketHub:
     def __init__(self, settings: Settings, redis: Redis, *, write_only: bool) -> None:
         self._redis = redis
         self._key_prefix = f"{settings.redis_prefix}:sockets"
+        self._fan_out = RedisFanOutManager(redis, self._key_prefix, write_only=write_only)
         self.server = socketio.AsyncServer(
             async_mode="asgi",
-            client_manager=socketio.AsyncRedisManager(
-                settings.redis_url, channel=self._key_prefix, write_only=write_only
-            ),
+            client_manager=self._fan_out,
+            max_http_buffer_size=MAX_PACKET_LENGTH,
             transports=["websocket"],
             # React Native on Android sends the API's own origin.
             cors_allowed_origins=[settings.public_url, *settings.allowed_origins],
@@ -63,6 +65,9 @@ class SocketHub:
         socket_ids = await self._redis.smembers(self._get_index_key(sign_in_id))  # type: ignore[misc]
         for socket_id in socket_ids:
             await self.server.disconnect(socket_id.decode())
+
+    async def close(self) -> None:
+        await self._fan_out.close()
 
     def _get_index_key(self, sign_in_id: UUID) -> str:
         return f"{self._key_prefix}:{sign_in_id}"

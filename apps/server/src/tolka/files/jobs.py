@@ -12,6 +12,7 @@ from tolka.billing.errors import PlanRequiredError
 from tolka.billing.metering import refund_reservation
 from tolka.context import AppContext
 from tolka.core.database import run_after_commit
+from tolka.core.outages import is_outage
 from tolka.files.failures import FailureCode, FileProcessingError
 from tolka.files.processing import AttemptSupersededError, JobAttempt
 from tolka.files.service import fail_job
@@ -48,7 +49,7 @@ async def process_file_job(context: AppContext, job_id: UUID) -> None:
 
 @jobs.register(timeout_seconds=TIMEOUT_SECONDS)
 async def retry_file_job(context: AppContext, job_id: UUID) -> None:
-    """Has its own name because arq keeps a killed worker's job locked until its timeout."""
+    """Has its own name because arq ignores a job while a stalled worker still runs it."""
     await process_file_job(context, job_id)
 
 
@@ -79,6 +80,9 @@ async def run_attempt(context: AppContext, attempt: JobAttempt) -> None:
             job.stage = None
         raise
     except Exception as error:
+        if is_outage(error):
+            # `sweep_file_jobs` starts another attempt.
+            raise
         async with attempt.lock_job() as (db_session, job):
             code = get_failure_code(error)
             if code == FailureCode.PROCESSING_FAILED:

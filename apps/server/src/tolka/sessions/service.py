@@ -4,11 +4,12 @@ from collections.abc import Sequence
 from uuid import UUID, uuid4
 
 from pydantic import TypeAdapter
+from sqlmodel import insert
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tolka.audit.access import set_audit_target
 from tolka.context import AppContext
-from tolka.core.database import run_after_commit
+from tolka.core.database import execute_statement, run_after_commit
 from tolka.core.encryption import ContentCipher
 from tolka.models.session import Segment, SessionMode, SessionStatus, TranslationSession
 from tolka.models.user import User
@@ -16,6 +17,7 @@ from tolka.sessions.schemas import SegmentView
 
 MAX_TITLE_LENGTH = 120
 FINISHED_SESSION_JOBS = ("index_session", "analyze_session")
+INSERT_SEGMENT = insert(Segment)
 
 speaker_names_adapter = TypeAdapter(dict[str, str])
 
@@ -81,7 +83,7 @@ async def create_session(
     _update_summary(context, user, session, segments)
     db_session.add(session)
     await db_session.flush()
-    _add_segment_rows(db_session, context, user, session, segments)
+    await _insert_segments(db_session, context, user, session, segments)
     return session
 
 
@@ -94,7 +96,7 @@ async def append_segments(
 ) -> None:
     """`session` must be loaded in `db_session`. The next free index is its `segment_count`."""
     _update_summary(context, user, session, segments)
-    _add_segment_rows(db_session, context, user, session, segments)
+    await _insert_segments(db_session, context, user, session, segments)
 
 
 async def finish_session(
@@ -144,7 +146,7 @@ def _update_summary(
         session.duration_ms = max(session.duration_ms, segment.end_ms)
 
 
-def _add_segment_rows(
+async def _insert_segments(
     db_session: AsyncSession,
     context: AppContext,
     user: User,
@@ -152,13 +154,15 @@ def _add_segment_rows(
     segments: Sequence[SegmentView],
 ) -> None:
     cipher = context.get_cipher(user)
-    db_session.add_all(
-        Segment(
-            session_id=session.id,
-            index=segment.index,
-            encrypted_content=cipher.encrypt_text(
+    rows = [
+        {
+            "session_id": session.id,
+            "index": segment.index,
+            "encrypted_content": cipher.encrypt_text(
                 segment.model_dump_json(), get_segment_record_id(session.id, segment.index)
             ),
-        )
+        }
         for segment in segments
-    )
+    ]
+    if rows:
+        await execute_statement(db_session, INSERT_SEGMENT, rows)

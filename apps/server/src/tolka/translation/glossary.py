@@ -1,6 +1,8 @@
 from uuid import UUID, uuid4
 
+from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tolka.context import AppContext
@@ -17,12 +19,14 @@ from tolka.translation.errors import (
 from tolka.translation.schemas import GlossaryEntryInput, GlossaryEntryView, GlossaryView
 
 MAX_ENTRY_COUNT = 500
+# Built once, because every translation runs it.
+SELECT_GLOSSARY = select(Glossary).where(Glossary.user_id == bindparam("user_id"))
 
 
 async def list_entries(
     db_session: AsyncSession, context: AppContext, user: User
 ) -> list[GlossaryEntryView]:
-    glossary = await db_session.get(Glossary, user.id)
+    glossary = (await db_session.exec(SELECT_GLOSSARY, params={"user_id": user.id})).first()
     return [] if glossary is None else _decrypt_entries(context, user, glossary)
 
 
