@@ -10,20 +10,22 @@ import type { CallParty } from '../protocol/types.gen';
 import { useFollowNewest } from '../voice/useFollowNewest';
 
 const MAX_CAPTION_COUNT = 20;
-const MAX_WINDOW_SHARE = 0.28;
+const MAX_WINDOW_SHARE = { voice: 0.28, video: 0.14 };
 
 interface CallCaptionsProps {
   feed: CaptionFeed;
   peer: CallParty;
   language: string;
   isStopped: boolean;
+  isOverVideo: boolean;
 }
 
 /** What the other person says, in the user's language. */
-export function CallCaptions({ feed, peer, language, isStopped }: CallCaptionsProps) {
+export function CallCaptions({ feed, peer, language, isStopped, isOverVideo }: CallCaptionsProps) {
   const { t } = useTranslation();
   const { captions, partials } = useStore(feed.store);
-  const maxHeight = useWindowDimensions().height * MAX_WINDOW_SHARE;
+  const maxHeight =
+    useWindowDimensions().height * MAX_WINDOW_SHARE[isOverVideo ? 'video' : 'voice'];
   const list = useRef<ComponentRef<typeof ScrollView>>(null);
   const { scrollProps } = useFollowNewest(() => list.current?.scrollToEnd({ animated: false }));
   const lines = [...captions, ...partials]
@@ -31,7 +33,7 @@ export function CallCaptions({ feed, peer, language, isStopped }: CallCaptionsPr
     .slice(-MAX_CAPTION_COUNT);
 
   return (
-    <Panel style={styles.panel}>
+    <Panel padded={false} style={styles.panel}>
       <ScrollView ref={list} style={{ maxHeight }} {...scrollProps}>
         {lines.length === 0 && !isStopped && (
           <Text color="textSecondary" style={styles.placeholder}>
@@ -61,6 +63,12 @@ export function CallCaptions({ feed, peer, language, isStopped }: CallCaptionsPr
 }
 
 const styles = StyleSheet.create({
-  panel: { flexShrink: 1, gap: spacing.xs, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  panel: {
+    flexShrink: 1,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
   placeholder: { paddingVertical: spacing.sm },
 });

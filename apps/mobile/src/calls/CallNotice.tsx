@@ -1,5 +1,6 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import CaptionsOff from 'lucide-react-native/icons/captions-off';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePackOffer } from '../billing/packOffer';
@@ -17,7 +18,9 @@ export function CallNotice({ session, state }: { session: CallSession; state: Ca
   const { t } = useTranslation();
   const { permissions } = useServices();
   const offerPack = usePackOffer();
+  const [isAcknowledged, setIsAcknowledged] = useState(false);
   const errorCode = state.call?.hasCaptions ? state.captionErrorCode : null;
+  const lacksRecognizer = NO_RECOGNIZER_CODES.includes(errorCode ?? '');
 
   async function buyTokens(code: string) {
     if (await offerPack(getPackOfferReason(code))) session.retryCaptions();
@@ -29,10 +32,13 @@ export function CallNotice({ session, state }: { session: CallSession; state: Ca
       <Banner tone="warning" icon={CaptionsOff} message={t('calls.outOfTokens')} action={action} />
     );
   }
-  if (errorCode && NO_RECOGNIZER_CODES.includes(errorCode)) {
-    return <Banner tone="warning" icon={CaptionsOff} message={t('calls.noRecognizer')} />;
+  if (lacksRecognizer && !isAcknowledged) {
+    const action = { label: t('common.close'), onPress: () => setIsAcknowledged(true) };
+    return (
+      <Banner tone="warning" icon={CaptionsOff} message={t('calls.noRecognizer')} action={action} />
+    );
   }
-  if (errorCode) {
+  if (errorCode && !lacksRecognizer) {
     const action = { label: t('common.retry'), onPress: () => session.retryCaptions() };
     return (
       <Banner

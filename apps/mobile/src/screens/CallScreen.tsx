@@ -107,6 +107,7 @@ function CallView({ session }: { session: CallSession }) {
             feed={feed}
             peer={peer}
             language={language}
+            isOverVideo={hasRemoteVideo}
             isStopped={Boolean(remoteMedia?.areCaptionsStopped)}
           />
         )}

@@ -13,7 +13,17 @@ import { RecentCallRow } from '../calls/RecentCallRow';
 import { refreshCalls, useMissedCallCount, useRecentCalls } from '../calls/useRecentCalls';
 import { QueryState } from '../components/QueryState';
 import { useContacts } from '../contacts/useContacts';
-import { Avatar, Chip, EmptyState, IconButton, ListRow, Panel, Row, Screen } from '../design';
+import {
+  Avatar,
+  Chip,
+  EmptyState,
+  IconButton,
+  ListRow,
+  Panel,
+  Row,
+  Screen,
+  spacing,
+} from '../design';
 import { OwnLanguageChip } from '../meetings/OwnLanguageChip';
 import { markCallsSeenMutation } from '../protocol/@tanstack/react-query.gen';
 import { useLanguages } from '../translation/useLanguages';
@@ -112,7 +122,7 @@ export function CallsScreen() {
         </>
       }
     >
-      <Panel style={styles.roomsPanel}>
+      <Panel padded={false} style={styles.roomsPanel}>
         <ListRow
           chevron
           icon={Users}
@@ -142,4 +152,4 @@ export function CallsScreen() {
   );
 }
 
-const styles = StyleSheet.create({ roomsPanel: { paddingVertical: 0 } });
+const styles = StyleSheet.create({ roomsPanel: { paddingHorizontal: spacing.lg } });
