@@ -16,3 +16,11 @@ export function formatStorageSize(t: TFunction, sizeBytes: number): string {
     ? t('settings.storage.megabytes', { size: megabytes })
     : t('settings.storage.gigabytes', { size: megabytes / MEGABYTES_PER_GIGABYTE });
 }
+
+export function formatDateTime(timestamp: string): string {
+  return DateTime.fromISO(timestamp).toLocaleString({
+    month: 'short',
+    day: 'numeric',
+    ...DateTime.TIME_SIMPLE,
+  });
+}

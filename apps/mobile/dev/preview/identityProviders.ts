@@ -1,0 +1,7 @@
+import type { IdentityProviders } from '../../src/native/identityProviders';
+
+/** The preview has neither dialog, so each behaves as if the user dismissed it. */
+export const previewIdentityProviders: IdentityProviders = {
+  requestAppleCredential: async () => null,
+  requestGoogleIdToken: async () => null,
+};

@@ -1,0 +1,95 @@
+import { useMutation } from '@tanstack/react-query';
+import Coins from 'lucide-react-native/icons/coins';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Download from 'lucide-react-native/icons/download';
+import History from 'lucide-react-native/icons/history';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useErrorMessage } from '../api/errors';
+import { useMe } from '../api/useMe';
+import { Banner, Button, ListGroup, ListRow, Screen, TextField, useToast } from '../design';
+import { formatPurgeDate } from '../healthcare/retention';
+import type { ScreenProps } from '../navigation/types';
+import { deleteAccount } from '../protocol/sdk.gen';
+import { ContentsSummary } from '../settings/ContentsSummary';
+import { ManageSubscriptionRow } from '../settings/ManageSubscriptionRow';
+import { useAccount } from '../state/account';
+
+export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>) {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const me = useMe().data;
+  const [confirmation, setConfirmation] = useState('');
+  const word = t('settings.deletion.word');
+  const isRenewing = me?.subscription?.status === 'active';
+
+  const deletion = useMutation({
+    async mutationFn() {
+      await deleteAccount();
+      await account.wipe();
+    },
+    onSuccess: () => showToast(t('settings.deletion.deleted')),
+  });
+
+  const footer = (
+    <>
+      <TextField
+        label={t('settings.deletion.confirmation', { word })}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        value={confirmation}
+        error={deletion.error && getErrorMessage(deletion.error)}
+        onChangeText={setConfirmation}
+      />
+      <Button
+        variant="danger"
+        label={t('settings.deletion.action')}
+        disabled={confirmation.trim().toUpperCase() !== word}
+        loading={deletion.isPending}
+        onPress={deletion.mutate}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('settings.deletion.title')} footer={footer} onBack={navigation.goBack}>
+      {isRenewing && (
+        <Banner tone="warning" icon={CreditCard} message={t('settings.deletion.subscription')} />
+      )}
+      {me?.accountType === 'healthcare' && (
+        <Banner
+          tone="primary"
+          icon={ShieldCheck}
+          message={t('settings.deletion.healthcare', { date: formatPurgeDate() })}
+        />
+      )}
+      <ContentsSummary
+        icon={isRenewing ? undefined : Trash}
+        tone="error"
+        headline={t('settings.deletion.headline')}
+        introduction={t('settings.deletion.introduction', { email: me?.email })}
+        items={[
+          { icon: History, text: t('settings.deletion.contents.history') },
+          { icon: MessageCircle, text: t('settings.deletion.contents.messages') },
+          { icon: Coins, text: t('settings.deletion.contents.tokens') },
+        ]}
+      />
+      <ListGroup>
+        {isRenewing && <ManageSubscriptionRow />}
+        <ListRow
+          icon={Download}
+          title={t('settings.deletion.exportFirst')}
+          chevron
+          onPress={() => navigation.navigate('Export')}
+        />
+      </ListGroup>
+    </Screen>
+  );
+}

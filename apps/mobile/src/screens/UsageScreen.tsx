@@ -1,0 +1,74 @@
+import { FlashList } from '@shopify/flash-list';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { QueryState } from '../components/QueryState';
+import { Button, createStyles, Screen, SectionLabel, SkeletonList, spacing, Text } from '../design';
+import type { ScreenProps } from '../navigation/types';
+import { getUsageOptions } from '../protocol/@tanstack/react-query.gen';
+import { listLedgerEntries } from '../protocol/sdk.gen';
+import { LedgerRow } from '../settings/LedgerRow';
+import { UsageChart } from '../settings/UsageChart';
+
+export function UsageScreen({ navigation }: ScreenProps<'Usage'>) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const usage = useQuery({ ...getUsageOptions(), staleTime: 0 });
+  const ledger = useInfiniteQuery({
+    queryKey: ['ledger'],
+    queryFn: async ({ pageParam: cursor }) => (await listLedgerEntries({ query: { cursor } })).data,
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: page => page.nextCursor,
+    gcTime: 0,
+  });
+
+  function loadNextPage(): void {
+    if (ledger.hasNextPage && !ledger.isFetching) {
+      ledger.fetchNextPage();
+    }
+  }
+
+  const listFooter = ledger.isFetchingNextPage ? (
+    <SkeletonList rowCount={2} />
+  ) : ledger.isFetchNextPageError ? (
+    <Button variant="text" label={t('common.retry')} onPress={loadNextPage} />
+  ) : null;
+
+  return (
+    <Screen
+      title={t('settings.usage.title')}
+      scroll={false}
+      padded={false}
+      onBack={navigation.goBack}
+    >
+      <FlashList
+        data={ledger.data?.pages.flatMap(page => page.items)}
+        contentContainerStyle={styles.list}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyExtractor={entry => entry.id}
+        renderItem={({ item }) => <LedgerRow entry={item} />}
+        onEndReached={loadNextPage}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <QueryState query={usage}>{data => <UsageChart usage={data} />}</QueryState>
+            {usage.data && <SectionLabel>{t('settings.usage.activity')}</SectionLabel>}
+          </View>
+        }
+        ListEmptyComponent={
+          usage.data && (
+            <QueryState query={ledger}>
+              {() => <Text color="textTertiary">{t('settings.usage.noActivity')}</Text>}
+            </QueryState>
+          )
+        }
+        ListFooterComponent={listFooter}
+      />
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  list: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
+  header: { gap: spacing.md, paddingVertical: spacing.xs },
+}));
