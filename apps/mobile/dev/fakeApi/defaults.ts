@@ -91,6 +91,7 @@ export const defaultRoutes: Record<string, RouteHandler> = {
   'GET /calls': { body: { items: [], nextCursor: null, unseenCount: 0 } },
   'GET /calls/ice-configuration': { body: { iceServers: [], iceTransportPolicy: 'all' } },
   'GET /rooms': { body: { items: [] } },
+  'GET /storage': { body: { usedBytes: 0, quotaBytes: 10_000 * 1024 * 1024 } },
   'GET /glossary': { body: { items: [] } },
   'GET /billing/catalog': { body: catalog },
   'GET /contacts': {

@@ -1,6 +1,7 @@
 import type { AppServices } from '../../src/native/services';
 import { DevSignInPanel } from '../DevSignInPanel';
 import { FakeBilling } from '../FakeBilling';
+import type { FakeOutcome } from '../FakeBilling';
 import { createFakeBiometrics } from '../fakeBiometrics';
 import {
   previewClipboard,
@@ -13,6 +14,7 @@ import {
 } from './device';
 import { previewDictation } from './dictation';
 import { previewDeviceFiles } from './deviceFiles';
+import { previewIdentityProviders } from './identityProviders';
 import { previewKeepAwake } from './keepAwake';
 import { previewMicrophone } from './microphone';
 import { PreviewPhotoCamera } from './PreviewPhotoCamera';
@@ -25,7 +27,7 @@ export function createPreviewServices(apiUrl: string): AppServices {
     SignInAccessory: localStorage.getItem('hideDevPanel') ? undefined : DevSignInPanel,
     PhotoCamera: PreviewPhotoCamera,
     apiUrl,
-    billing: new FakeBilling(),
+    billing: new FakeBilling((localStorage.getItem('billingOutcome') ?? 'success') as FakeOutcome),
     tatoebaUrl: `${window.location.origin}/tatoeba`,
     biometrics: createFakeBiometrics(createPreviewStorage('biometrics:')),
     callAudio: previewCallAudio,
@@ -33,6 +35,7 @@ export function createPreviewServices(apiUrl: string): AppServices {
     dictation: previewDictation,
     deviceFiles: previewDeviceFiles,
     haptics: previewHaptics,
+    identityProviders: previewIdentityProviders,
     keepAwake: previewKeepAwake,
     keyValueStorage: createPreviewStorage('storage:'),
     links: previewLinks,

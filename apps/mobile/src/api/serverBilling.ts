@@ -1,11 +1,10 @@
 import type { Billing } from '../native/billing';
 import { getAccount, getCatalog, startTrial } from '../protocol/sdk.gen';
-import { ApiError } from './errors';
 
 const dollarFormat = new Intl.NumberFormat('en-US', { style: 'currency', currency: 'USD' });
 
 /** The part of `Billing` that needs no store: list prices, the trial and the entitlement. */
-export const serverBilling: Billing = {
+export const serverBilling: Pick<Billing, 'getPlans' | 'startTrial' | 'getEntitlement'> = {
   async getPlans() {
     const { data: catalog } = await getCatalog();
     const products = [...catalog.plans, ...catalog.packs, ...catalog.storageAddOns];
@@ -17,7 +16,5 @@ export const serverBilling: Billing = {
   async startTrial(intendedPlan) {
     await startTrial({ body: { intendedPlan } });
   },
-  purchase: () => Promise.reject(new ApiError('store_unavailable')),
-  restore: () => Promise.reject(new ApiError('store_unavailable')),
   getEntitlement: async () => (await getAccount()).data.subscription,
 };

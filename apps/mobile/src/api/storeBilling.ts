@@ -32,7 +32,9 @@ export function createStoreBilling(nativeStore: NativeStore, store: Store): Bill
     try {
       await deliverPurchase(purchase);
     } catch (error) {
-      throw getErrorCode(error) === 'foreign_purchase' ? error : new ApiError('purchase_undelivered');
+      throw getErrorCode(error) === 'foreign_purchase'
+        ? error
+        : new ApiError('purchase_undelivered');
     }
     return 'success';
   }

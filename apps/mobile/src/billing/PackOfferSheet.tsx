@@ -17,6 +17,7 @@ import { OfferCard } from './OfferCard';
 import { PurchaseNotice } from './PurchaseNotice';
 import { useCatalog } from './useCatalog';
 import { usePurchase } from './usePurchase';
+import { usePurchaseDelivery } from './usePurchaseDelivery';
 
 const TOKENS_PER_SPEECH_MINUTE = 10;
 
@@ -122,6 +123,7 @@ function PackOfferSheet({ reason }: { reason: PackOfferReason }) {
 
 /** Shows the pack offer over any screen, after a 402 or a `usePackOffer` call. */
 export function PackOfferProvider({ children }: PropsWithChildren) {
+  usePurchaseDelivery();
   const offer = useStore(useRuntime().packOffer.store, state => state.offer);
   const subscription = useMe().data?.subscription;
   // Packs and storage are usable only with a plan.

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
@@ -23,6 +24,8 @@ export interface ButtonProps {
   onPress: () => void;
   variant?: ButtonVariant;
   icon?: LucideIcon;
+  /** Takes the place of `icon`, as a brand's logo does. */
+  leading?: ReactNode;
   compact?: boolean;
   loading?: boolean;
   disabled?: boolean;
@@ -35,6 +38,7 @@ export function Button({
   onPress,
   variant = 'primary',
   icon,
+  leading,
   compact = false,
   loading = false,
   disabled = false,
@@ -62,6 +66,7 @@ export function Button({
     >
       {loading && <ActivityIndicator size={iconSize} color={colors[foreground]} />}
       {!loading && icon && <Icon icon={icon} color={foreground} size={iconSize} />}
+      {!loading && leading}
       <Text
         variant={compact ? 'metaStrong' : 'button'}
         color={foreground}

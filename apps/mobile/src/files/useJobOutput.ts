@@ -3,6 +3,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage } from '../api/errors';
+import { readBytes } from '../api/readBytes';
 import { useToast } from '../design';
 import { useServices } from '../native/services';
 import type { SharedFile } from '../native/sharing';
@@ -12,11 +13,6 @@ import { isPdf } from './fileTypes';
 
 // A finished job never changes. Its content is large, so it leaves memory with the screen.
 const OUTPUT_QUERY_OPTIONS = { staleTime: Infinity, gcTime: 0 };
-
-/** The generated types call a binary response a Blob, whatever `responseType` asks for. */
-function readBytes(response: { data: unknown }): Uint8Array {
-  return new Uint8Array(response.data as ArrayBuffer);
-}
 
 /** Resolves to a data URI, which keeps the picture out of the system's unencrypted image cache. */
 export function usePageImage(job: FileJobView, pageIndex: number, version: FileVersion) {

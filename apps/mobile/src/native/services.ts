@@ -8,6 +8,7 @@ import type { Clipboard } from './clipboard';
 import type { Dictation } from './dictation';
 import type { DeviceFiles } from './deviceFiles';
 import type { Haptics } from './haptics';
+import type { IdentityProviders } from './identityProviders';
 import type { KeepAwake } from './keepAwake';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { Links } from './links';
@@ -44,6 +45,7 @@ export interface AppServices {
   dictation: Dictation | null;
   deviceFiles: DeviceFiles;
   haptics: Haptics;
+  identityProviders: IdentityProviders;
   keepAwake: KeepAwake;
   keyValueStorage: KeyValueStorage;
   links: Links;

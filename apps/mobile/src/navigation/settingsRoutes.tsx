@@ -1,4 +1,8 @@
+import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
+import { DevicesScreen } from '../screens/DevicesScreen';
+import { ExportScreen } from '../screens/ExportScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
+import { UsageScreen } from '../screens/UsageScreen';
 import type { FeatureRoutes } from './types';
 
 export type SettingsParamList = {
@@ -12,5 +16,9 @@ export type SettingsParamList = {
 export const settingsRoutes: FeatureRoutes<SettingsParamList> = {
   screens: {
     Settings: { component: SettingsScreen },
+    Usage: { component: UsageScreen },
+    Devices: { component: DevicesScreen },
+    Export: { component: ExportScreen },
+    DeleteAccount: { component: DeleteAccountScreen },
   },
 };

@@ -7,6 +7,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { refreshMe, useMe } from '../api/useMe';
+import { ExpiredPlanBanner } from '../billing/ExpiredPlanBanner';
 import { usePackOffer } from '../billing/packOffer';
 import { Chip, IconButton, Screen } from '../design';
 import { DictationCard } from '../dictation/DictationCard';
@@ -59,6 +60,7 @@ export function HomeScreen() {
         </>
       }
     >
+      <ExpiredPlanBanner />
       <LanguagePairBar />
       <TranslatePrompt />
       <ModeGrid />

@@ -13,6 +13,7 @@ import { useServices } from '../native/services';
 import type { ScreenProps } from '../navigation/types';
 import { AccountRows } from '../settings/AccountRows';
 import { AppPreferences } from '../settings/AppPreferences';
+import { ManageSubscriptionRow } from '../settings/ManageSubscriptionRow';
 import { OwnLanguageRow } from '../settings/OwnLanguageRow';
 import { PlanPanel } from '../settings/PlanPanel';
 import { ProfileRow } from '../settings/ProfileRow';
@@ -48,6 +49,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
                   onPress={() => navigation.navigate('Usage')}
                 />
                 <StorageRow />
+                {['active', 'cancelled'].includes(account.subscription.status) && (
+                  <ManageSubscriptionRow />
+                )}
               </ListGroup>
             )}
 

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useErrorMessage } from '../api/errors';
+import { ProviderButtons } from '../auth/ProviderButtons';
 import { parseEmail } from '../auth/signInInput';
 import { Banner, Button, createStyles, Screen, spacing, TalkOrb, Text, TextField } from '../design';
 import { useServices } from '../native/services';
@@ -64,6 +65,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
             loading={codeRequest.isPending}
             onPress={submitEmail}
           />
+          <ProviderButtons />
           <Text variant="meta" color="textTertiary" align="center">
             {t('auth.email.hint')}
           </Text>

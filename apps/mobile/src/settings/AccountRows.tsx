@@ -2,19 +2,30 @@ import { useNavigation } from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
 import { useSignOut } from '../auth/useSignOut';
 import { ListGroup, ListRow } from '../design';
+import { useIsHealthcare } from '../healthcare/useIsHealthcare';
 
 export function AccountRows() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isHealthcare = useIsHealthcare();
   const signOut = useSignOut();
   return (
     <>
       <ListGroup>
+        {isHealthcare && (
+          <ListRow
+            icon={ShieldCheck}
+            title={t('healthcare.title')}
+            chevron
+            onPress={() => navigation.navigate('Healthcare')}
+          />
+        )}
         <ListRow
           icon={MonitorSmartphone}
           title={t('settings.devices.title')}

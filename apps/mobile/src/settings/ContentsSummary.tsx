@@ -13,7 +13,13 @@ interface ContentsSummaryProps {
 }
 
 /** Introduces an action on the whole account, and lists the data that it covers. */
-export function ContentsSummary({ icon, tone, headline, introduction, items }: ContentsSummaryProps) {
+export function ContentsSummary({
+  icon,
+  tone,
+  headline,
+  introduction,
+  items,
+}: ContentsSummaryProps) {
   const styles = useStyles();
   return (
     <>

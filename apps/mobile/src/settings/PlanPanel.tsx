@@ -24,7 +24,7 @@ function PlanSummary({ subscription }: { subscription: SubscriptionView }) {
       </Row>
       <Row wrap accessible style={styles.balance}>
         <Text variant="display">{tokenBalance.toLocaleString(i18n.language)}</Text>
-        <Text color="textSecondary">{t('settings.plan.tokensLeft')}</Text>
+        <Text color="textSecondary">{t('settings.plan.tokensLeft', { count: tokenBalance })}</Text>
       </Row>
       <BalanceBreakdown subscription={subscription} />
     </>

@@ -20,7 +20,9 @@ export function UsageChart({ usage: { days, modes } }: { usage: Usage }) {
         </Text>
         <Row wrap style={styles.total}>
           <Text variant="display">{totalTokens.toLocaleString(i18n.language)}</Text>
-          <Text color="textSecondary">{t('settings.usage.tokensUsed', { count: totalTokens })}</Text>
+          <Text color="textSecondary">
+            {t('settings.usage.tokensUsed', { count: totalTokens })}
+          </Text>
         </Row>
       </View>
       {modes.length === 0 && <Text color="textTertiary">{t('settings.usage.none')}</Text>}

@@ -46,6 +46,7 @@ export function createTestServices(overrides: Partial<AppServices> = {}): AppSer
     dictation: null,
     deviceFiles: createFakeDeviceFiles(),
     haptics: { trigger: jest.fn() },
+    identityProviders: { requestAppleCredential: null, requestGoogleIdToken: null },
     keepAwake: { setEnabled: jest.fn() },
     keyValueStorage: createMemoryStorage(),
     links: {

@@ -8,6 +8,7 @@ export const auth = {
     hint: 'We’ll email you a code. No password needed.',
     invalid: 'Enter an email address, like name@example.com.',
   },
+  providers: { or: 'or', apple: 'Continue with Apple', google: 'Continue with Google' },
   code: {
     title: 'Check your email',
     sentTo: 'Enter the 6-digit code we sent to',
@@ -24,6 +25,9 @@ export const auth = {
       'Everything saved on this phone will be erased. Encrypted messages and messages you haven’t sent can’t be recovered. Your history stays in your account.',
   },
   errors: {
+    invalid_id_token: 'We couldn’t confirm that sign-in. Please try again.',
+    email_unverified: 'We can’t confirm that address this way. Continue with email instead.',
+    identity_provider_unavailable: 'We couldn’t reach Apple or Google. Please try again shortly.',
     wrong_code: 'That code isn’t right. Check the email and try again.',
     expired_code: 'That code no longer works. Send a new one.',
     mail_unavailable: 'We couldn’t send the email. Please try again in a moment.',

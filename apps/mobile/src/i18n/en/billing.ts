@@ -2,6 +2,8 @@ export const billing = {
   planNames: { trial: 'Trial', personal: 'Personal', pro: 'Pro', enterprise: 'Enterprise' },
   tokenValue: '1 token = 100 characters or 6 seconds of speech',
   pending: 'Your purchase is waiting for approval. It will be added once the store confirms it.',
+  trialEnded: 'Your free trial has ended. Your history is still here.',
+  planEnded: 'Your plan has ended. Your history is still here.',
   benefits: {
     modes: 'Voice, text, photos, documents and calls',
     assistant: 'AI assistant',
@@ -52,6 +54,15 @@ export const billing = {
     storageAdded: 'Storage added',
   },
   errors: {
+    already_owned: 'You already have this. Tap Restore purchases to add it.',
+    product_not_found: 'This isn’t on sale in your store right now.',
+    foreign_purchase:
+      'This purchase belongs to another Tolka account. Sign in to that one to use it.',
+    invalid_purchase: 'The store couldn’t confirm this purchase.',
+    purchase_undelivered:
+      'Your payment went through, but we couldn’t add it yet. We’ll try again when you next open Tolka.',
+    subscribed_elsewhere:
+      'Your plan is paid through another store account. Change or cancel it there first.',
     insufficient_tokens: 'You don’t have enough tokens for this.',
     plan_required: 'Choose a plan to continue.',
     trial_used: 'This account has already had its free trial.',

@@ -16,7 +16,8 @@ export const settings = {
   plan: {
     none: 'No plan',
     noneMessage: 'Choose a plan to start translating.',
-    tokensLeft: 'tokens left',
+    tokensLeft_one: 'token left',
+    tokensLeft_other: 'tokens left',
     statuses: {
       trialing: 'Ends {{date}}',
       active: 'Renews {{date}}',
@@ -41,7 +42,8 @@ export const settings = {
     title: 'Usage',
     hint: 'Tokens by mode, and every charge',
     period: 'Last {{days}} days',
-    tokensUsed: 'tokens used',
+    tokensUsed_one: 'token used',
+    tokensUsed_other: 'tokens used',
     none: 'Your usage will appear here once you translate something.',
     activity: 'Activity',
     noActivity: 'No activity yet',

@@ -10,6 +10,7 @@ export const auth: typeof english = {
     hint: 'Te enviaremos un código. Sin contraseñas.',
     invalid: 'Escribe un correo, como nombre@example.com.',
   },
+  providers: { or: 'o', apple: 'Continuar con Apple', google: 'Continuar con Google' },
   code: {
     title: 'Revisa tu correo',
     sentTo: 'Escribe el código de 6 dígitos que enviamos a',
@@ -26,6 +27,9 @@ export const auth: typeof english = {
       'Se borrará todo lo guardado en este teléfono. Los mensajes cifrados y los que no hayas enviado no se podrán recuperar. Tu historial seguirá en tu cuenta.',
   },
   errors: {
+    invalid_id_token: 'No hemos podido confirmar el inicio de sesión. Inténtalo de nuevo.',
+    email_unverified: 'No podemos confirmar esa dirección así. Continúa con tu correo.',
+    identity_provider_unavailable: 'No hay conexión con Apple o Google. Inténtalo en un momento.',
     wrong_code: 'El código no es correcto. Revisa el correo e inténtalo de nuevo.',
     expired_code: 'Ese código ya no sirve. Pide otro.',
     mail_unavailable: 'No pudimos enviar el correo. Inténtalo de nuevo en un momento.',

@@ -4,6 +4,8 @@ export const billing: typeof english = {
   planNames: { trial: 'Prueba', personal: 'Personal', pro: 'Pro', enterprise: 'Empresa' },
   tokenValue: '1 token = 100 caracteres o 6 segundos de voz',
   pending: 'Tu compra está pendiente de aprobación. Se añadirá cuando la tienda la confirme.',
+  trialEnded: 'Tu prueba gratuita ha terminado. Tu historial sigue aquí.',
+  planEnded: 'Tu plan ha terminado. Tu historial sigue aquí.',
   benefits: {
     modes: 'Voz, texto, fotos, documentos y llamadas',
     assistant: 'Asistente de IA',
@@ -54,6 +56,14 @@ export const billing: typeof english = {
     storageAdded: 'Almacenamiento añadido',
   },
   errors: {
+    already_owned: 'Ya lo tienes. Toca Restaurar compras para añadirlo.',
+    product_not_found: 'Ahora mismo no está a la venta en tu tienda.',
+    foreign_purchase: 'Esta compra es de otra cuenta de Tolka. Inicia sesión en ella para usarla.',
+    invalid_purchase: 'La tienda no ha podido confirmar esta compra.',
+    purchase_undelivered:
+      'El pago se ha hecho, pero aún no hemos podido añadirlo. Lo reintentaremos cuando vuelvas a abrir Tolka.',
+    subscribed_elsewhere:
+      'Tu plan se paga con otra cuenta de tienda. Cámbialo o cancélalo allí primero.',
     insufficient_tokens: 'No tienes suficientes tokens para esto.',
     plan_required: 'Elige un plan para continuar.',
     trial_used: 'Esta cuenta ya ha usado su prueba gratis.',

@@ -18,7 +18,8 @@ export const settings: typeof english = {
   plan: {
     none: 'Sin plan',
     noneMessage: 'Elige un plan para empezar a traducir.',
-    tokensLeft: 'tokens disponibles',
+    tokensLeft_one: 'token disponible',
+    tokensLeft_other: 'tokens disponibles',
     statuses: {
       trialing: 'Termina el {{date}}',
       active: 'Se renueva el {{date}}',
@@ -43,7 +44,8 @@ export const settings: typeof english = {
     title: 'Consumo',
     hint: 'Tokens por modo y cada cargo',
     period: 'Últimos {{days}} días',
-    tokensUsed: 'tokens usados',
+    tokensUsed_one: 'token usado',
+    tokensUsed_other: 'tokens usados',
     none: 'Tu consumo aparecerá aquí cuando traduzcas algo.',
     activity: 'Movimientos',
     noActivity: 'Aún no hay movimientos',

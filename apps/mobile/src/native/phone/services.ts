@@ -1,7 +1,7 @@
 import 'react-native-get-random-values';
 
-import { serverBilling } from '../../api/serverBilling';
 import type { AppServices } from '../services';
+import { phoneBilling } from './billing';
 import NativeScreenPrivacy from '../specs/NativeScreenPrivacy';
 import { phoneBiometrics } from './biometrics';
 import { phoneCallAudio } from './callAudio';
@@ -9,6 +9,7 @@ import { phoneClipboard } from './clipboard';
 import { phoneDictation } from './dictation';
 import { phoneDeviceFiles } from './deviceFiles';
 import { phoneHaptics } from './haptics';
+import { phoneIdentityProviders } from './identityProviders';
 import { phoneKeepAwake } from './keepAwake';
 import { phoneKeyValueStorage } from './keyValueStorage';
 import { phoneLinks } from './links';
@@ -27,7 +28,7 @@ export function createPhoneServices(apiUrl: string): AppServices {
   return {
     PhotoCamera: PhonePhotoCamera,
     apiUrl,
-    billing: serverBilling,
+    billing: phoneBilling,
     tatoebaUrl: 'https://tatoeba.org',
     biometrics: phoneBiometrics,
     callAudio: phoneCallAudio,
@@ -35,6 +36,7 @@ export function createPhoneServices(apiUrl: string): AppServices {
     dictation: phoneDictation,
     deviceFiles: phoneDeviceFiles,
     haptics: phoneHaptics,
+    identityProviders: phoneIdentityProviders,
     keepAwake: phoneKeepAwake,
     keyValueStorage: phoneKeyValueStorage,
     links: phoneLinks,
