@@ -8,7 +8,7 @@ import { useServices } from '../native/services';
 import { requestCodeMutation, verifyCodeMutation } from '../protocol/@tanstack/react-query.gen';
 import { useRuntime } from '../state/runtime';
 import { CodeField } from './CodeField';
-import { getDeviceName } from './deviceName';
+import { getSignInDetails } from './signInDetails';
 import { CODE_LENGTH } from './signInInput';
 import { useCountdown } from './useCountdown';
 
@@ -49,9 +49,8 @@ export function EmailCodeForm({ email, submitLabel, onSignedIn }: EmailCodeFormP
   });
 
   function verifyCode(enteredCode: string): void {
-    const language = locale.getLanguageTags()[0]?.split('-')[0];
     verification.mutate({
-      body: { email, code: enteredCode, language, deviceName: getDeviceName() },
+      body: { email, code: enteredCode, ...getSignInDetails(locale) },
     });
   }
 
