@@ -19,7 +19,6 @@ from tolka.models.purchase import Purchase
 async def update_entitlement(
     db_session: AsyncSession, context: AppContext, user_id: UUID, changed_purchase: Purchase
 ) -> None:
-    """Is idempotent, so a repeated proof or notification changes nothing."""
     settings, now = context.settings.billing, context.get_time()
     subscription = await _lock_or_create_subscription(db_session, user_id, now)
     purchases = (

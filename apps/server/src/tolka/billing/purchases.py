@@ -50,6 +50,7 @@ async def apply_transaction(
         observed_at=transaction.observed_at,
     )
     purchase.user_id = owner_id
+    was_revoked = purchase.is_revoked
     if transaction.observed_at >= purchase.observed_at:
         _copy_state(purchase, transaction)
     db_session.add(purchase)
@@ -59,7 +60,8 @@ async def apply_transaction(
             .where(col(Purchase.series_id) == transaction.replaced_series_id)
             .values(is_replaced=True)
         )
-    if owner_id is not None:
+    # A repeated refund must not take tokens that were bought after the first.
+    if owner_id is not None and not (was_revoked and purchase.is_revoked):
         await update_entitlement(db_session, context, owner_id, purchase)
     return purchase
 

@@ -1,0 +1,191 @@
+import json
+
+import pytest
+
+from tests.billing.play_store import (
+    PACKAGE_NAME,
+    SENDER_EMAIL,
+    PlayServer,
+    build_line_item,
+    build_push,
+)
+from tests.billing.support import get_plan_state, spend_tokens
+from tests.fixtures.identity import encode_private_key
+from tests.fixtures.server import serve_app
+from tolka.core.settings.stores import PlayStoreSettings
+from tolka.integrations.stores.play_store import NOTIFICATION_PATH, PlayStore
+
+
+@pytest.fixture
+async def play(settings, identity_server, replace_providers, tmp_path):
+    server = PlayServer()
+    async with serve_app(server.app) as url:
+        service_account = {
+            "client_email": "api@tolka.test",
+            "token_uri": f"{url}/token",
+            "private_key": encode_private_key(identity_server.signing_key),
+        }
+        (tmp_path / "key.json").write_text(json.dumps(service_account))
+        play_settings = PlayStoreSettings(
+            package_name=PACKAGE_NAME,
+            service_account_path=tmp_path / "key.json",
+            notification_sender_email=SENDER_EMAIL,
+            api_url=url,
+            certificates_url=f"{identity_server.url}/google/certs",
+        )
+        replace_providers(play_store=PlayStore(play_settings, settings.public_url))
+        yield server
+
+
+@pytest.fixture
+def send_push(client, settings, identity_server):
+    async def post_push(push, **claims):
+        defaults = {"aud": settings.public_url + NOTIFICATION_PATH, "email": SENDER_EMAIL}
+        token = identity_server.sign_google_token(**(defaults | claims))
+        headers = {"Authorization": f"Bearer {token}"}
+        return await client.post(NOTIFICATION_PATH, json=push, headers=headers)
+
+    return post_push
+
+
+@pytest.fixture
+async def buyer(sign_in):
+    return await sign_in(plan="trial")
+
+
+@pytest.fixture
+async def plan_token(play, buyer):
+    token = play.add_subscription(buyer, "plan.personal")
+    (await submit_purchase(buyer, "plan.personal", token)).raise_for_status()
+    return token
+
+
+async def submit_purchase(account, product_id, token):
+    body = {"store": "play_store", "productId": product_id, "proof": token}
+    return await account.client.post("/billing/purchases", json=body)
+
+
+def build_subscription_push(token):
+    return build_push(subscriptionNotification={"purchaseToken": token})
+
+
+async def test_subscription_is_granted_and_acknowledged(play, buyer, plan_token):
+    assert await get_plan_state(buyer) == ("personal", "active", 10_000)
+    assert play.completions == ["acknowledge subscriptions/plan.personal"]
+
+
+async def test_replayed_pack_is_granted_and_consumed_once(play, buyer):
+    token = play.add_product(buyer, "pack.small")
+
+    for _ in range(2):
+        await submit_purchase(buyer, "pack.small", token)
+
+    assert await buyer.get_balance() == 5_000 + 2_000
+    assert play.completions == ["consume products/pack.small"]
+
+
+@pytest.mark.parametrize(
+    "fields", [{"purchaseState": 2}, {"purchaseType": 0}], ids=["pending", "licence tester"]
+)
+async def test_unpaid_purchase_is_rejected(play, buyer, fields):
+    token = play.add_product(buyer, "pack.small", **fields)
+
+    assert (await submit_purchase(buyer, "pack.small", token)).json()["code"] == "invalid_purchase"
+
+
+async def test_token_of_a_cheaper_product_is_rejected(play, buyer):
+    token = play.add_product(buyer, "pack.small")
+
+    assert (await submit_purchase(buyer, "pack.large", token)).json()["code"] == "invalid_purchase"
+
+
+async def test_another_users_token_is_rejected_and_left_unconsumed(play, buyer, account):
+    response = await submit_purchase(account, "pack.small", play.add_product(buyer, "pack.small"))
+
+    assert (response.status_code, play.completions) == (409, [])
+
+
+async def test_outage_is_reported_as_retryable(play, buyer):
+    play.is_available = False
+
+    response = await submit_purchase(buyer, "pack.small", play.add_product(buyer, "pack.small"))
+
+    assert (response.status_code, response.json()["code"]) == (503, "store_unavailable")
+
+
+async def test_approved_pending_pack_arrives_by_notification(play, send_push, buyer):
+    notification = {"purchaseToken": play.add_product(buyer, "pack.small"), "sku": "pack.small"}
+
+    await send_push(build_push(oneTimeProductNotification=notification))
+
+    assert await buyer.get_balance() == 5_000 + 2_000
+
+
+async def test_renewal_resets_monthly_tokens(context, play, send_push, buyer, plan_token):
+    await spend_tokens(context, buyer.user, 400)
+    play.purchases[plan_token]["lineItems"] = [build_line_item("plan.personal", remaining_days=60)]
+
+    await send_push(build_subscription_push(plan_token))
+
+    assert await buyer.get_balance() == 10_000
+
+
+async def test_plan_change_ends_the_linked_subscription(play, send_push, buyer, plan_token):
+    token = play.add_subscription(buyer, "plan.pro", linkedPurchaseToken=plan_token)
+    await submit_purchase(buyer, "plan.pro", token)
+
+    await send_push(build_subscription_push(plan_token))
+
+    assert await get_plan_state(buyer) == ("pro", "active", 35_000)
+
+
+async def test_cancelled_plan_lasts_until_its_period_ends(play, send_push, buyer, plan_token):
+    play.purchases[plan_token]["subscriptionState"] = "SUBSCRIPTION_STATE_CANCELED"
+    play.purchases[plan_token]["lineItems"][0]["autoRenewingPlan"] = {}
+
+    await send_push(build_subscription_push(plan_token))
+
+    assert await get_plan_state(buyer) == ("personal", "cancelled", 10_000)
+
+
+async def test_subscription_on_hold_ends_the_plan(play, send_push, buyer, plan_token):
+    play.purchases[plan_token]["subscriptionState"] = "SUBSCRIPTION_STATE_ON_HOLD"
+
+    await send_push(build_subscription_push(plan_token))
+
+    assert await get_plan_state(buyer) == ("personal", "expired", 0)
+
+
+async def test_voided_order_ends_the_plan_despite_a_replay(play, send_push, buyer, plan_token):
+    order_id = play.purchases[plan_token]["lineItems"][0]["latestSuccessfulOrderId"]
+    voided = {"purchaseToken": plan_token, "orderId": order_id, "productType": 1}
+
+    await send_push(build_push(voidedPurchaseNotification=voided))
+    await submit_purchase(buyer, "plan.personal", plan_token)
+
+    assert await get_plan_state(buyer) == ("personal", "expired", 0)
+
+
+async def test_voided_pack_is_taken_back(play, send_push, buyer):
+    token = play.add_product(buyer, "pack.small")
+    await submit_purchase(buyer, "pack.small", token)
+    voided = {"purchaseToken": token, "orderId": "GPA.1", "productType": 2}
+
+    await send_push(build_push(voidedPurchaseNotification=voided))
+
+    assert await buyer.get_balance() == 5_000
+
+
+@pytest.mark.usefixtures("play")
+@pytest.mark.parametrize(
+    "claims",
+    [{"aud": "https://other.test"}, {"email": "other@tolka.test"}, {"exp": 1_700_000_000}],
+    ids=["audience", "sender", "expiry"],
+)
+async def test_push_with_a_wrong_token_is_rejected(send_push, claims):
+    assert (await send_push(build_push(testNotification={}), **claims)).status_code == 401
+
+
+@pytest.mark.usefixtures("play")
+async def test_test_notification_is_accepted(send_push):
+    assert (await send_push(build_push(testNotification={}))).status_code == 204
