@@ -3,6 +3,7 @@ pytest_plugins = [
     "tests.fixtures.audit",
     "tests.fixtures.contacts",
     "tests.fixtures.organizations",
+    "tests.fixtures.identity",
     "tests.fixtures.server",
     "tests.fixtures.sockets",
 ]
