@@ -23,9 +23,10 @@ from tolka.models.audit import AuditAction
 from tolka.models.billing import UsageMode
 from tolka.models.session import SessionMode, SessionStatus, TranslationSession
 from tolka.models.user import User
-from tolka.sessions.queries import build_detail, get_owned_session
+from tolka.sessions.queries import get_owned_session
 from tolka.sessions.schemas import SegmentView
 from tolka.sessions.service import append_segments, create_session
+from tolka.sessions.speaker_labels import build_detail_for_plan
 from tolka.storage.service import check_quota
 
 LEASE_MARGIN = timedelta(minutes=1)
@@ -59,7 +60,8 @@ async def start_reply(
 
     transcript = ""
     if source_session is not None and request.kind == ModelCapability.CHAT:
-        transcript = format_transcript(await build_detail(db_session, cipher, source_session))
+        detail = await build_detail_for_plan(db_session, context, user, source_session)
+        transcript = format_transcript(detail)
         await record_event(
             db_session, context, user, AuditAction.READ, "attach_transcript", source_session.id
         )

@@ -32,10 +32,14 @@ async def list_phrases(db_session: AsyncSession, context: AppContext, user: User
         .order_by(col(StarredSegment.created_at).desc())
     )
     cipher = context.get_cipher(user)
-    return [
+    phrases = [
         Phrase(session_id=row.session_id, segment=queries.decrypt_segment(cipher, row))
         for row in rows
     ]
+    # Speaker labels depend on the plan, and the phrasebook shows none.
+    for phrase in phrases:
+        phrase.segment.speaker_label = None
+    return phrases
 
 
 async def star_segment(

@@ -12,6 +12,7 @@ from tolka.models.session import SessionMode, TranslationSession
 from tolka.retention.holds import delete_or_hold_session
 from tolka.sessions import queries, search, service
 from tolka.sessions.schemas import SessionDetail, SessionSearch, SessionSummary, SpeakerRename
+from tolka.sessions.speaker_labels import build_detail_for_plan
 
 router = APIRouter(prefix="/sessions", tags=["sessions"])
 
@@ -62,7 +63,7 @@ async def get_session(
     db_session: DbSession, context: Context, user: CurrentUser, session_id: UUID
 ) -> SessionDetail:
     session = await queries.get_owned_session(db_session, user, session_id)
-    return await queries.build_detail(db_session, context.get_cipher(user), session)
+    return await build_detail_for_plan(db_session, context, user, session)
 
 
 @router.put("/{session_id}/speakers", responses=declare_errors(NotFoundError))
@@ -76,7 +77,7 @@ async def rename_speaker(
     session = await queries.get_owned_session(db_session, user, session_id)
     await db_session.refresh(session, with_for_update=True)
     cipher = context.get_cipher(user)
-    detail = await queries.build_detail(db_session, cipher, session)
+    detail = await build_detail_for_plan(db_session, context, user, session)
     if all(segment.speaker_label != body.speaker_label for segment in detail.segments):
         raise NotFoundError(f"No segment of session {session_id} has this speakerLabel.")
     service.rename_speaker(cipher, session, body.speaker_label, body.name)
