@@ -9,6 +9,7 @@ from pathlib import Path
 from tolka.engines.translation.base import LanguagePair, TranslationEngineError
 from tolka.engines.translation.model_cache import MEGABYTE, ModelCache
 from tolka.engines.translation.process_pool import ProcessPool
+from tolka.engines.translation.spanish_punctuation import adapt_opening_marks
 
 # Only modes that work in null-flush mode. rus-ukr, ukr-rus, rus-bel and hbs-mkd do not.
 MODES = {
@@ -79,7 +80,7 @@ class ApertiumEngine:
             for start in range(0, len(sentences), BATCH_SIZE):
                 batch = sentences[start : start + BATCH_SIZE]
                 translations += await self._translate_batch(pipeline, batch)
-        return translations
+        return [adapt_opening_marks(translation, pair) for translation in translations]
 
     async def close(self) -> None:
         await self._model_cache.close()
