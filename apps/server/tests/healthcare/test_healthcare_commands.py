@@ -76,6 +76,22 @@ async def test_enable_names_an_unknown_address():
     assert "nobody@tolka.test has no account" in result.output
 
 
+async def test_organization_agreement_covers_present_members(sign_in_member):
+    member = await sign_in_member()
+
+    await run_command("enable-organization", member.user.email)
+
+    assert (await member.client.get("/me")).json()["accountType"] == "healthcare"
+
+
+async def test_organization_agreement_covers_later_members(sign_in_member):
+    await run_command("enable-organization", (await sign_in_member()).user.email)
+
+    later_member = await sign_in_member()
+
+    assert (await later_member.client.get("/me")).json()["accountType"] == "healthcare"
+
+
 async def test_user_cannot_change_the_account_type(clinician):
     response = await clinician.client.patch("/me", json={"accountType": "standard"})
 

@@ -11,6 +11,7 @@ UNAUDITED_OPERATIONS = frozenset(
         "get_latest_export",
         "get_overlay_preference",
         "get_storage_usage",
+        "list_assistant_models",
         "list_languages",
         "list_organization_invitations",
         "report_activity",

@@ -19,6 +19,7 @@ from tolka.core.errors import ApiError, NotFoundError
 from tolka.healthcare.agreements import enable_healthcare, record_agreement
 from tolka.healthcare.emergency_access import find_healthcare_accounts, write_emergency_archive
 from tolka.healthcare.key_rotation import rotate_master_key
+from tolka.models.organization import Organization
 from tolka.models.user import User
 
 app = typer.Typer(no_args_is_help=True, help="Turn on healthcare mode and manage its records.")
@@ -84,6 +85,27 @@ def enable_account(email: Email, operator: Operator, reference: Reference) -> No
             agreement = record_agreement(db_session, context, user.id, authorization)
             await enable_healthcare(db_session, context, user, agreement)
         return f"{email} is a healthcare account under agreement {reference}."
+
+    run_command(enable)
+
+
+@app.command("enable-organization")
+def enable_organization(email: Email, operator: Operator, reference: Reference) -> None:
+    """Make every present and future member of EMAIL's organization a healthcare account."""
+
+    async def enable(context: AppContext) -> str:
+        org_id = (await get_user(context, email)).org_id
+        if org_id is None:
+            raise NotFoundError(f"{email} is not a member of an organization.")
+        async with context.database.begin() as db_session:
+            # The lock orders this against a member who joins at the same time.
+            organization = await db_session.get_one(Organization, org_id, with_for_update=True)
+            authorization = Authorization(operator, reference)
+            agreement = record_agreement(db_session, context, org_id, authorization)
+            members = (await db_session.exec(select(User).where(User.org_id == org_id))).all()
+            for member in members:
+                await enable_healthcare(db_session, context, member, agreement)
+        return f"{organization.name} is under agreement {reference}. Members: {len(members)}."
 
     run_command(enable)
 

@@ -7,6 +7,7 @@ from zipfile import ZIP_DEFLATED, ZipFile
 from sqlalchemy import or_
 from sqlmodel import col, select
 
+from tolka.assistant.queries import list_turns
 from tolka.audit.service import Authorization, build_event
 from tolka.auth.codes import hash_email
 from tolka.context import AppContext
@@ -14,7 +15,7 @@ from tolka.core.errors import NotFoundError
 from tolka.models.audit import AuditAction
 from tolka.models.files import StoredFile
 from tolka.models.healthcare import AccountHold
-from tolka.models.session import TranslationSession
+from tolka.models.session import SessionMode, TranslationSession
 from tolka.models.user import AccountType, User
 from tolka.sessions.queries import build_detail
 from tolka.storage.service import get_file_name, read_file
@@ -70,6 +71,11 @@ async def _add_records(context: AppContext, user: User, archive: ZipFile) -> Non
             directory = f"{user.id}/{session.created_at:%Y-%m-%d}-{session.id}"
             detail = await build_detail(db_session, cipher, session)
             archive.writestr(f"{directory}/session.json", detail.model_dump_json(indent=2))
+            if session.mode == SessionMode.ASSISTANT:
+                for turn in await list_turns(db_session, cipher, session.id):
+                    archive.writestr(
+                        f"{directory}/turn-{turn.index}.json", turn.model_dump_json(indent=2)
+                    )
             files = await db_session.exec(
                 select(StoredFile).where(StoredFile.session_id == session.id)
             )
