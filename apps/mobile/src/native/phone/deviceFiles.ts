@@ -18,7 +18,7 @@ import type { DeviceFiles, LocalFile } from '../deviceFiles';
 import { deleteSharedFiles, writeSharedFile } from './sharing';
 
 /** More pixels than this only slow the upload, since the server scales photos down. */
-const MAX_PHOTO_SIDE = 2400;
+const MAX_PHOTO_SIDE = 2000;
 const JPEG_QUALITY = 0.9;
 const CANCELLATION_CODES: string[] = [errorCodes.OPERATION_CANCELED, 'E_PICKER_CANCELLED'];
 
