@@ -1,7 +1,23 @@
+import { OrganizationProvider } from '../organization/OrganizationProvider';
+import type { SsoOffer } from '../organization/sso/authorization';
+import { AuditLogScreen } from '../screens/AuditLogScreen';
+import { OrganizationScreen } from '../screens/OrganizationScreen';
+import { SsoSettingsScreen } from '../screens/SsoSettingsScreen';
 import type { FeatureRoutes } from './types';
 
-export type OrganizationParamList = Record<never, undefined>;
+export type OrganizationParamList = {
+  Organization: undefined;
+  SsoSettings: undefined;
+  AuditLog: undefined;
+  /** A screen of the sign-in navigator. */
+  SignInSso: SsoOffer & { email: string };
+};
 
 export const organizationRoutes: FeatureRoutes<OrganizationParamList> = {
-  screens: {},
+  screens: {
+    Organization: { component: OrganizationScreen },
+    SsoSettings: { component: SsoSettingsScreen },
+    AuditLog: { component: AuditLogScreen },
+  },
+  Provider: OrganizationProvider,
 };

@@ -1,0 +1,51 @@
+import { useMutation } from '@tanstack/react-query';
+import Building from 'lucide-react-native/icons/building';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useErrorMessage } from '../api/errors';
+import { Button, IconTile, Screen, spacing, Text, useToast } from '../design';
+import type { ScreenProps } from '../navigation/types';
+import { SsoSignInButton } from '../organization/sso/SsoSignInButton';
+import { requestCodeMutation } from '../protocol/@tanstack/react-query.gen';
+
+export function SignInSsoScreen({ navigation, route }: ScreenProps<'SignInSso'>) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const { email, organizationName, isRequired } = route.params;
+  const codeRequest = useMutation({
+    ...requestCodeMutation(),
+    onSuccess: () => navigation.navigate('SignInCode', { email }),
+    onError: error => showToast(getErrorMessage(error), 'error'),
+  });
+
+  return (
+    <Screen
+      onBack={navigation.goBack}
+      footer={
+        <>
+          <SsoSignInButton email={email} />
+          {/* The owner, and an address that is not a member, can use a code in either case. */}
+          <Button
+            variant="text"
+            label={t('sso.signIn.useCode')}
+            loading={codeRequest.isPending}
+            onPress={() => codeRequest.mutate({ body: { email } })}
+          />
+        </>
+      }
+    >
+      <IconTile icon={Building} size={56} />
+      <View style={styles.introduction}>
+        <Text role="heading" variant="title">
+          {t('sso.signIn.title', { name: organizationName })}
+        </Text>
+        <Text color="textSecondary">{t(isRequired ? 'sso.signIn.required' : 'sso.signIn.optional')}</Text>
+        <Text variant="bodyStrong">{email}</Text>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ introduction: { gap: spacing.sm, marginTop: spacing.xs } });
