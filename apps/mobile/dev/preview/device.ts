@@ -5,6 +5,7 @@ import type { Locale } from '../../src/native/locale';
 import type { Network } from '../../src/native/network';
 import type { Permissions } from '../../src/native/permissions';
 import type { Sharing } from '../../src/native/sharing';
+import { SSO_REDIRECT_URI, subscribeToSsoRedirects } from './ssoRedirect';
 
 export const previewClipboard: Clipboard = {
   getText: () => navigator.clipboard.readText(),
@@ -14,11 +15,12 @@ export const previewClipboard: Clipboard = {
 export const previewHaptics: Haptics = { trigger: () => {} };
 
 export const previewLinks: Links = {
+  ssoRedirectUri: SSO_REDIRECT_URI,
   openUrl: async url => {
     window.open(url, '_blank', 'noopener');
   },
   getInitialUrl: async () => null,
-  subscribe: () => () => {},
+  subscribe: subscribeToSsoRedirects,
 };
 
 export const previewLocale: Locale = { getLanguageTags: () => [...navigator.languages] };

@@ -2,7 +2,11 @@ import { createRoot } from 'react-dom/client';
 
 import { App } from '../../src/App';
 import { createPreviewServices } from './services';
+import { forwardSsoRedirect, isSsoRedirect } from './ssoRedirect';
 
-const services = createPreviewServices(import.meta.env.API_URL);
-
-createRoot(document.getElementById('root')!).render(<App services={services} />);
+if (isSsoRedirect()) {
+  forwardSsoRedirect();
+} else {
+  const services = createPreviewServices(import.meta.env.API_URL);
+  createRoot(document.getElementById('root')!).render(<App services={services} />);
+}

@@ -9,6 +9,7 @@ import { useErrorMessage } from '../api/errors';
 import { CodeIntroduction } from '../auth/CodeIntroduction';
 import { EmailCodeForm } from '../auth/EmailCodeForm';
 import { Banner, Button, createStyles, IconTile, Screen, spacing, Text } from '../design';
+import { SsoButton } from '../organization/SsoButton';
 import { requestCodeMutation } from '../protocol/@tanstack/react-query.gen';
 import { useIsOnline } from '../state/connectivity';
 import { useRuntime } from '../state/runtime';
@@ -67,6 +68,7 @@ export function IdleLockView({ email, onUnlockKey }: IdleLockViewProps) {
               onPress={() => biometricUnlock.mutate()}
             />
           )}
+          <SsoButton email={email} />
           <Button
             variant={biometrics?.isEnabled ? 'outline' : 'primary'}
             icon={Mail}

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { createQueryClient } from '../api/queryClient';
 import { SignInCodeScreen } from '../screens/SignInCodeScreen';
 import { SignInScreen } from '../screens/SignInScreen';
+import { SignInSsoScreen } from '../screens/SignInSsoScreen';
 import type { RootStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -16,6 +17,7 @@ export function SignInNavigator() {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
+        <Stack.Screen name="SignInSso" component={SignInSsoScreen} />
       </Stack.Navigator>
     </QueryClientProvider>
   );

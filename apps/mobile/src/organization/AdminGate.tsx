@@ -10,6 +10,10 @@ export function AdminGate({ isAllowed, children }: PropsWithChildren<{ isAllowed
   return isAllowed ? (
     children
   ) : (
-    <EmptyState icon={Lock} title={t('organization.adminOnly.title')} message={t('organization.adminOnly.message')} />
+    <EmptyState
+      icon={Lock}
+      title={t('organization.adminOnly.title')}
+      message={t('organization.adminOnly.message')}
+    />
   );
 }

@@ -78,7 +78,9 @@ export function MemberRow({ member, isOwner, isSelf, isViewerAdmin }: MemberRowP
           <ListGroup>
             <ListRow
               icon={isAdmin ? ShieldOff : ShieldCheck}
-              title={t(isAdmin ? 'organization.members.makeMember' : 'organization.members.makeAdmin')}
+              title={t(
+                isAdmin ? 'organization.members.makeMember' : 'organization.members.makeAdmin'
+              )}
               subtitle={t('organization.members.adminHint')}
               onPress={toggleRole}
             />

@@ -27,7 +27,11 @@ function MemberList({ organization: { members, ownerId }, account }: Organizatio
     <>
       <SectionLabel>{t('organization.members.title')}</SectionLabel>
       {(members.length > MAX_VISIBLE_MEMBERS || query !== '') && (
-        <SearchField label={t('organization.members.search')} value={searchText} onChangeText={setSearchText} />
+        <SearchField
+          label={t('organization.members.search')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
       )}
       {matches.length > 0 && (
         <ListGroup>

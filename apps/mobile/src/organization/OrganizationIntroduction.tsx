@@ -51,7 +51,10 @@ export function OrganizationIntroduction({ account }: { account: Account }) {
       {canCreate ? (
         <Button label={t('organization.create.action')} onPress={() => setIsNaming(true)} />
       ) : (
-        <Button label={t('billing.packs.seePlans')} onPress={() => navigation.navigate('PlanPicker')} />
+        <Button
+          label={t('billing.packs.seePlans')}
+          onPress={() => navigation.navigate('PlanPicker')}
+        />
       )}
       {(hasEnterprisePlan || account.accountType === 'healthcare') && (
         <ListGroup>

@@ -29,12 +29,18 @@ export function OrganizationSummary({ organization, account }: OrganizationProps
           </Text>
         </View>
         {account.role === 'admin' && (
-          <IconButton icon={Pencil} label={t('organization.rename')} onPress={() => setIsRenaming(true)} />
+          <IconButton
+            icon={Pencil}
+            label={t('organization.rename')}
+            onPress={() => setIsRenaming(true)}
+          />
         )}
       </Row>
       {organization.isPlanActive ? (
         <Row wrap accessible style={styles.balance}>
-          <Text variant="title">{account.subscription?.tokenBalance.toLocaleString(i18n.language)}</Text>
+          <Text variant="title">
+            {account.subscription?.tokenBalance.toLocaleString(i18n.language)}
+          </Text>
           <Text color="textSecondary">{t('organization.sharedTokens')}</Text>
         </Row>
       ) : (
@@ -45,7 +51,9 @@ export function OrganizationSummary({ organization, account }: OrganizationProps
           <Badge tone="success" label={t('organization.healthcare')} />
         </Row>
       )}
-      {isRenaming && <NameSheet currentName={organization.name} onClose={() => setIsRenaming(false)} />}
+      {isRenaming && (
+        <NameSheet currentName={organization.name} onClose={() => setIsRenaming(false)} />
+      )}
     </Panel>
   );
 }

@@ -21,7 +21,9 @@ function InvitationCard({ invitation }: { invitation: OrganizationInvitationView
       <ListRow
         icon={Building}
         title={t('organization.received.title', { name })}
-        subtitle={t(`organization.received.from.${invitation.role}`, { email: invitation.senderEmail })}
+        subtitle={t(`organization.received.from.${invitation.role}`, {
+          email: invitation.senderEmail,
+        })}
         style={styles.heading}
       />
       <Text variant="meta" color="textSecondary">
@@ -56,7 +58,9 @@ function InvitationCard({ invitation }: { invitation: OrganizationInvitationView
 /** Renders nothing when the account has no invitation. */
 export function ReceivedInvitations() {
   const invitations = useQuery(listOrganizationInvitationsOptions()).data?.items ?? [];
-  return invitations.map(invitation => <InvitationCard key={invitation.id} invitation={invitation} />);
+  return invitations.map(invitation => (
+    <InvitationCard key={invitation.id} invitation={invitation} />
+  ));
 }
 
 const styles = StyleSheet.create({

@@ -24,7 +24,11 @@ export function OrganizationScreen({ navigation }: ScreenProps<'Organization'>) 
       onBack={navigation.goBack}
       footer={
         canInvite && (
-          <Button icon={UserPlus} label={t('organization.invite.action')} onPress={() => setIsInviting(true)} />
+          <Button
+            icon={UserPlus}
+            label={t('organization.invite.action')}
+            onPress={() => setIsInviting(true)}
+          />
         )
       }
     >
@@ -32,7 +36,9 @@ export function OrganizationScreen({ navigation }: ScreenProps<'Organization'>) 
         {account =>
           account.orgId ? (
             <QueryState query={query}>
-              {organization => <OrganizationDetails organization={organization} account={account} />}
+              {organization => (
+                <OrganizationDetails organization={organization} account={account} />
+              )}
             </QueryState>
           ) : (
             <OrganizationIntroduction account={account} />

@@ -14,6 +14,7 @@ import { usePlanActions } from '../billing/usePlanActions';
 import { QueryState } from '../components/QueryState';
 import { Banner, Button, createStyles, IconButton, Screen, spacing, Text } from '../design';
 import type { ScreenProps } from '../navigation/types';
+import { ReceivedInvitations } from '../organization/ReceivedInvitations';
 import type { PlanOffer } from '../protocol/types.gen';
 
 /** `FirstPlan` is the start screen of an account without a plan; `PlanPicker` changes the plan. */
@@ -83,6 +84,7 @@ export function PlanPickerScreen({ navigation, route }: ScreenProps<'FirstPlan' 
       }
       footer={footer}
     >
+      <ReceivedInvitations />
       <QueryState query={catalog}>
         {({ plans, trialDays, trialTokens }) => (
           <>

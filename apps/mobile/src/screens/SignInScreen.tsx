@@ -12,21 +12,29 @@ import { parseEmail } from '../auth/signInInput';
 import { Banner, Button, createStyles, Screen, spacing, TalkOrb, Text, TextField } from '../design';
 import { useServices } from '../native/services';
 import type { ScreenProps } from '../navigation/types';
-import { requestCodeMutation } from '../protocol/@tanstack/react-query.gen';
+import { detectSso } from '../organization/sso/authorization';
+import { requestCode } from '../protocol/sdk.gen';
 import { useRuntime } from '../state/runtime';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { SignInAccessory } = useServices();
+  const { links, SignInAccessory } = useServices();
   const getErrorMessage = useErrorMessage();
   const isExpired = useStore(useRuntime().auth.store, state => state.isExpired);
   const [input, setInput] = useState('');
   const [error, setError] = useState<string | null>(null);
 
-  const codeRequest = useMutation({
-    ...requestCodeMutation(),
-    onSuccess: (_, { body }) => navigation.navigate('SignInCode', { email: body.email }),
+  const submission = useMutation({
+    async mutationFn(email: string) {
+      const ssoOffer = await detectSso(links, email);
+      if (ssoOffer) {
+        navigation.navigate('SignInSso', { email, ...ssoOffer });
+      } else {
+        await requestCode({ body: { email } });
+        navigation.navigate('SignInCode', { email });
+      }
+    },
     onError: cause => setError(getErrorMessage(cause)),
   });
 
@@ -38,8 +46,8 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   function submitEmail(): void {
     const email = parseEmail(input);
     setError(email ? null : t('auth.email.invalid'));
-    if (email && !codeRequest.isPending) {
-      codeRequest.mutate({ body: { email } });
+    if (email && !submission.isPending) {
+      submission.mutate(email);
     }
   }
 
@@ -62,7 +70,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           />
           <Button
             label={t('auth.email.submit')}
-            loading={codeRequest.isPending}
+            loading={submission.isPending}
             onPress={submitEmail}
           />
           <ProviderButtons />

@@ -41,7 +41,9 @@ export function SignInSsoScreen({ navigation, route }: ScreenProps<'SignInSso'>)
         <Text role="heading" variant="title">
           {t('sso.signIn.title', { name: organizationName })}
         </Text>
-        <Text color="textSecondary">{t(isRequired ? 'sso.signIn.required' : 'sso.signIn.optional')}</Text>
+        <Text color="textSecondary">
+          {t(isRequired ? 'sso.signIn.required' : 'sso.signIn.optional')}
+        </Text>
         <Text variant="bodyStrong">{email}</Text>
       </View>
     </Screen>

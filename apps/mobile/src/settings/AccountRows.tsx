@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSignOut } from '../auth/useSignOut';
 import { ListGroup, ListRow } from '../design';
+import { OrganizationRow } from '../organization/OrganizationRow';
 import { useIsHealthcare } from '../healthcare/useIsHealthcare';
 
 export function AccountRows() {
@@ -18,6 +19,7 @@ export function AccountRows() {
   return (
     <>
       <ListGroup>
+        <OrganizationRow />
         {isHealthcare && (
           <ListRow
             icon={ShieldCheck}

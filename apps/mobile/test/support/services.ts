@@ -50,6 +50,7 @@ export function createTestServices(overrides: Partial<AppServices> = {}): AppSer
     keepAwake: { setEnabled: jest.fn() },
     keyValueStorage: createMemoryStorage(),
     links: {
+      ssoRedirectUri: 'com.tolka.app:/sso',
       openUrl: jest.fn(async () => {}),
       getInitialUrl: async () => null,
       subscribe: () => () => {},

@@ -1,4 +1,5 @@
 import { assistant } from './assistant';
+import { audit } from './audit';
 import { auth } from './auth';
 import { billing } from './billing';
 import { calls } from './calls';
@@ -16,11 +17,13 @@ import { messages } from './messages';
 import { organization } from './organization';
 import { rooms } from './rooms';
 import { settings } from './settings';
+import { sso } from './sso';
 import { translation } from './translation';
 import { voice } from './voice';
 
 export const en = {
   assistant,
+  audit,
   auth,
   billing,
   calls,
@@ -38,6 +41,7 @@ export const en = {
   organization,
   rooms,
   settings,
+  sso,
   translation,
   voice,
 };

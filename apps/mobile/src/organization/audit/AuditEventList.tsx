@@ -12,7 +12,13 @@ import { AuditEventRow } from './AuditEventRow';
 import { AuditEventSheet } from './AuditEventSheet';
 import { useAuditEvents, type AuditFilter } from './useAuditLog';
 
-export function AuditEventList({ filter, onClearFilter }: { filter: AuditFilter; onClearFilter: () => void }) {
+export function AuditEventList({
+  filter,
+  onClearFilter,
+}: {
+  filter: AuditFilter;
+  onClearFilter: () => void;
+}) {
   const { t } = useTranslation();
   const query = useAuditEvents(filter);
   const [openEvent, setOpenEvent] = useState<AuditEventView | null>(null);
@@ -40,7 +46,10 @@ export function AuditEventList({ filter, onClearFilter }: { filter: AuditFilter;
     <View style={styles.footer}>
       {query.isFetchingNextPage && <SkeletonList rowCount={2} />}
       {query.isFetchNextPageError && !query.isFetching && (
-        <Banner message={t('audit.loadMoreFailed')} action={{ label: t('common.retry'), onPress: loadNextPage }} />
+        <Banner
+          message={t('audit.loadMoreFailed')}
+          action={{ label: t('common.retry'), onPress: loadNextPage }}
+        />
       )}
     </View>
   );
@@ -61,7 +70,9 @@ export function AuditEventList({ filter, onClearFilter }: { filter: AuditFilter;
               icon={ScrollText}
               title={t(hasFilter ? 'audit.noMatch' : 'audit.empty')}
               message={t('audit.emptyMessage')}
-              action={hasFilter ? { label: t('audit.filters.clear'), onPress: onClearFilter } : undefined}
+              action={
+                hasFilter ? { label: t('audit.filters.clear'), onPress: onClearFilter } : undefined
+              }
             />
           ) : (
             <FlashList

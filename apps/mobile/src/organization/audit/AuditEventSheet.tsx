@@ -11,13 +11,22 @@ function formatPerson(person: Person | null): string | null {
 }
 
 /** Shows the operation and record as the CSV export does, so that an auditor can match them. */
-export function AuditEventSheet({ event, onClose }: { event: AuditEventView; onClose: () => void }) {
+export function AuditEventSheet({
+  event,
+  onClose,
+}: {
+  event: AuditEventView;
+  onClose: () => void;
+}) {
   const { t } = useTranslation();
   const fields = [
     ['time', DateTime.fromISO(event.at).toLocaleString(DateTime.DATETIME_FULL_WITH_SECONDS)],
     ['account', formatPerson(event.user) ?? t('audit.deletedAccount')],
     ['member', formatPerson(event.targetUser)],
-    ['result', event.errorCode ? `${t('audit.failed')} (${event.errorCode})` : t('audit.succeeded')],
+    [
+      'result',
+      event.errorCode ? `${t('audit.failed')} (${event.errorCode})` : t('audit.succeeded'),
+    ],
     ['operator', event.operator],
     ['reference', event.reference],
     ['operation', event.operation],

@@ -44,7 +44,8 @@ export function AuditFilterBar({ filter, onChange }: AuditFilterBarProps) {
 
   return (
     <Row wrap style={styles.bar}>
-      {members && renderChip('member', members.find(member => member.id === filter.userId)?.displayName)}
+      {members &&
+        renderChip('member', members.find(member => member.id === filter.userId)?.displayName)}
       {renderChip('action', filter.action && t(`audit.actions.${filter.action}`))}
       {renderChip('date', filter.range && formatRange(filter.range))}
       {openFilter === 'member' && members && (
@@ -52,7 +53,11 @@ export function AuditFilterBar({ filter, onChange }: AuditFilterBarProps) {
           title={t('audit.filters.member')}
           choices={[
             { value: undefined, title: t('audit.filters.everyone') },
-            ...members.map(({ id, displayName, email }) => ({ value: id, title: displayName, subtitle: email })),
+            ...members.map(({ id, displayName, email }) => ({
+              value: id,
+              title: displayName,
+              subtitle: email,
+            })),
           ]}
           selectedValue={filter.userId}
           onSelect={userId => applyChange({ userId })}
@@ -72,7 +77,11 @@ export function AuditFilterBar({ filter, onChange }: AuditFilterBarProps) {
         />
       )}
       {openFilter === 'date' && (
-        <DateRangeSheet range={filter.range} onSelect={range => applyChange({ range })} onClose={closeSheet} />
+        <DateRangeSheet
+          range={filter.range}
+          onSelect={range => applyChange({ range })}
+          onClose={closeSheet}
+        />
       )}
     </Row>
   );

@@ -12,7 +12,13 @@ interface ChoiceSheetProps<Value> {
   onClose: () => void;
 }
 
-export function ChoiceSheet<Value>({ title, choices, selectedValue, onSelect, onClose }: ChoiceSheetProps<Value>) {
+export function ChoiceSheet<Value>({
+  title,
+  choices,
+  selectedValue,
+  onSelect,
+  onClose,
+}: ChoiceSheetProps<Value>) {
   return (
     <Sheet visible scroll={false} title={title} onClose={onClose}>
       <FlashList

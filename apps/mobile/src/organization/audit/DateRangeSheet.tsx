@@ -22,7 +22,9 @@ export function DateRangeSheet({ range, onSelect, onClose }: DateRangeSheetProps
     setIsSubmitted(true);
     const { firstDay, lastDay } = days;
     if (firstDay && lastDay) {
-      onSelect(firstDay <= lastDay ? { firstDay, lastDay } : { firstDay: lastDay, lastDay: firstDay });
+      onSelect(
+        firstDay <= lastDay ? { firstDay, lastDay } : { firstDay: lastDay, lastDay: firstDay }
+      );
     }
   }
 

@@ -24,9 +24,14 @@ function isDescribed(operation: string): operation is DescribedOperation {
   return Object.hasOwn(en.audit.operations, operation);
 }
 
-export function describeEvent(t: TFunction, { action, operation, targetUser }: AuditEventView): string {
+export function describeEvent(
+  t: TFunction,
+  { action, operation, targetUser }: AuditEventView
+): string {
   if (isDescribed(operation)) {
-    return t(`audit.operations.${operation}`, { name: targetUser?.displayName ?? t('audit.someone') });
+    return t(`audit.operations.${operation}`, {
+      name: targetUser?.displayName ?? t('audit.someone'),
+    });
   }
   const area = AREA_PATTERNS.find(([, pattern]) => pattern.test(operation))?.[0];
   const actionName = t(`audit.actions.${action}`);

@@ -26,6 +26,10 @@ export function CopyField({ label, value }: { label: string; value: string }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  field: { paddingStart: spacing.md, borderRadius: radius.control, backgroundColor: colors.surfaceVariant },
+  field: {
+    paddingStart: spacing.md,
+    borderRadius: radius.control,
+    backgroundColor: colors.surfaceVariant,
+  },
   text: { flex: 1, paddingVertical: spacing.sm },
 }));

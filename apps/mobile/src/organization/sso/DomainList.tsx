@@ -13,7 +13,12 @@ import { useOrganizationAction } from '../useOrganization';
 import { CopyField } from './CopyField';
 
 function parseDomain(input: string): string | null {
-  return z.string().regex(/^@?[^\s@/:]+\.[^\s@/:]+$/).safeParse(input.trim()).data ?? null;
+  return (
+    z
+      .string()
+      .regex(/^@?[^\s@/:]+\.[^\s@/:]+$/)
+      .safeParse(input.trim()).data ?? null
+  );
 }
 
 function DomainItem({ id, name, isVerified, recordName, recordValue }: SsoDomainView) {

@@ -21,7 +21,12 @@ export function SetupStep({ name, position, isDone, children }: SetupStepProps) 
   const title = t(`sso.${name}.title`);
   return (
     <Panel style={styles.step}>
-      <Row gap="md" accessible role="heading" aria-label={isDone ? t('sso.stepDone', { title }) : title}>
+      <Row
+        gap="md"
+        accessible
+        role="heading"
+        aria-label={isDone ? t('sso.stepDone', { title }) : title}
+      >
         <View style={[styles.marker, isDone && styles.doneMarker]}>
           {isDone ? (
             <Icon icon={Check} color="success" size={sizes.smallIcon} />

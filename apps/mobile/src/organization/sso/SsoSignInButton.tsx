@@ -13,7 +13,12 @@ export function SsoSignInButton({ email }: { email: string }) {
     <>
       {error && <Banner tone="error" message={getErrorMessage(error)} />}
       {isWaiting && <Banner tone="primary" message={t('sso.waiting')} />}
-      <Button icon={KeyRound} label={t('sso.signIn.action')} loading={isPending} onPress={startSignIn} />
+      <Button
+        icon={KeyRound}
+        label={t('sso.signIn.action')}
+        loading={isPending}
+        onPress={startSignIn}
+      />
     </>
   );
 }

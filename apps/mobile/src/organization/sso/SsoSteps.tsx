@@ -23,7 +23,10 @@ export function SsoSteps({ setup }: { setup: SsoSetup }) {
   const isRequired = isActive && connection.isRequired;
   const activeStatus = isRequired ? 'required' : 'optional';
 
-  async function confirmAction(name: 'requirement' | 'deletion', sendRequest: () => Promise<unknown>) {
+  async function confirmAction(
+    name: 'requirement' | 'deletion',
+    sendRequest: () => Promise<unknown>
+  ) {
     const isConfirmed = await confirm({
       title: t(`sso.${name}.confirmTitle`),
       message: t(`sso.${name}.confirmMessage`),
@@ -38,7 +41,10 @@ export function SsoSteps({ setup }: { setup: SsoSetup }) {
   return (
     <>
       <Row>
-        <StatusPill tone={isActive ? 'success' : 'neutral'} label={t(`sso.statuses.${isActive ? activeStatus : 'off'}`)} />
+        <StatusPill
+          tone={isActive ? 'success' : 'neutral'}
+          label={t(`sso.statuses.${isActive ? activeStatus : 'off'}`)}
+        />
       </Row>
       <SetupStep name="provider" position={1} isDone={connection !== null}>
         {connection && !isEditing ? (
@@ -46,7 +52,11 @@ export function SsoSteps({ setup }: { setup: SsoSetup }) {
             <Text color="textSecondary" style={styles.issuer}>
               {connection.issuer}
             </Text>
-            <IconButton icon={Pencil} label={t('sso.provider.edit')} onPress={() => setIsEditing(true)} />
+            <IconButton
+              icon={Pencil}
+              label={t('sso.provider.edit')}
+              onPress={() => setIsEditing(true)}
+            />
           </Row>
         ) : (
           <ProviderForm setup={setup} onClose={() => setIsEditing(false)} />
@@ -66,13 +76,19 @@ export function SsoSteps({ setup }: { setup: SsoSetup }) {
             value={isRequired}
             disabled={action.isPending}
             onValueChange={value =>
-              value ? confirmAction('requirement', enableSsoRequirement) : action.mutate(disableSsoRequirement)
+              value
+                ? confirmAction('requirement', enableSsoRequirement)
+                : action.mutate(disableSsoRequirement)
             }
           />
         )}
       </SetupStep>
       {connection && (
-        <Button variant="text" label={t('sso.deletion.action')} onPress={() => confirmAction('deletion', deleteSso)} />
+        <Button
+          variant="text"
+          label={t('sso.deletion.action')}
+          onPress={() => confirmAction('deletion', deleteSso)}
+        />
       )}
     </>
   );

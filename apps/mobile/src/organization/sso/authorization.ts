@@ -9,7 +9,11 @@ export type SsoOffer = Pick<SsoAuthorization, 'organizationName' | 'isRequired'>
 export async function requestAuthorization(links: Links, email: string) {
   const codeVerifier = createCodeVerifier();
   const { data } = await startSso({
-    body: { email, codeChallenge: computeCodeChallenge(codeVerifier), redirectUri: links.ssoRedirectUri },
+    body: {
+      email,
+      codeChallenge: computeCodeChallenge(codeVerifier),
+      redirectUri: links.ssoRedirectUri,
+    },
   });
   return { ...data, codeVerifier };
 }

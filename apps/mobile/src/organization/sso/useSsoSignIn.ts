@@ -20,7 +20,13 @@ export function useSsoSignIn(email: string) {
     },
   });
   const redemption = useMutation({
-    async mutationFn({ parameters, codeVerifier }: { parameters: URLSearchParams; codeVerifier: string }) {
+    async mutationFn({
+      parameters,
+      codeVerifier,
+    }: {
+      parameters: URLSearchParams;
+      codeVerifier: string;
+    }) {
       const ticket = parameters.get('ticket');
       if (!ticket) {
         throw new ApiError(parameters.get('error') ?? 'unknown');
