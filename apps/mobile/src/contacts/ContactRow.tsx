@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Avatar, IconButton, ListRow, Row, Sheet } from '../design';
-import type { Contact, ListedContact } from '../protocol/types.gen';
+import type { Contact } from '../protocol/types.gen';
 import { useContactActions } from './useContactActions';
 
-export function ContactRow({ contact, onPress }: { contact: ListedContact; onPress: () => void }) {
+export function ContactRow({ contact, onPress }: { contact: Contact; onPress: () => void }) {
   const { t } = useTranslation();
   const actions = useContactActions();
   const [isMenuOpen, setIsMenuOpen] = useState(false);

@@ -12,9 +12,6 @@ class Person(ApiModel):
 
 class Contact(Person):
     language: str
-
-
-class ListedContact(Contact):
     # A member of the caller's organization, who can be blocked but not removed.
     is_colleague: bool = False
 
@@ -30,7 +27,7 @@ class SentInvitation(ApiModel):
 
 
 class ContactList(ApiModel):
-    contacts: list[ListedContact]
+    contacts: list[Contact]
     received_invitations: list[ReceivedInvitation]
     sent_invitations: list[SentInvitation]
     blocked: list[Person]

@@ -11,7 +11,6 @@ from tolka.contacts.jobs import mail_contact_invitation
 from tolka.contacts.reachability import build_block_condition, build_reach_condition, can_reach
 from tolka.contacts.schemas import (
     ContactList,
-    ListedContact,
     Person,
     ReceivedInvitation,
     SentInvitation,
@@ -68,7 +67,7 @@ async def list_contacts(db_session: AsyncSession, user: User) -> ContactList:
     )
     return ContactList(
         contacts=[
-            ListedContact(
+            Contact(
                 **contact.model_dump(),
                 is_colleague=user.org_id is not None and contact.org_id == user.org_id,
             )
