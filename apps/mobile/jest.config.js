@@ -10,7 +10,6 @@ const UNTRANSPILED_PACKAGES = [
   'uuid',
   'iso-639-3',
   'marked',
-  'github-slugger',
   'standard-navigation',
 ];
 

@@ -1,5 +1,6 @@
 pytest_plugins = [
     "tests.fixtures.accounts",
+    "tests.fixtures.assistant",
     "tests.fixtures.audit",
     "tests.fixtures.contacts",
     "tests.fixtures.organizations",

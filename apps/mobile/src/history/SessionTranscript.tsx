@@ -4,6 +4,8 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AskAssistantButtons } from '../assistant/AskAssistantButtons';
+import { SavedTurn } from '../assistant/SavedTurn';
 import { SegmentRow } from '../components/SegmentRow';
 import { ValuesWarning } from '../components/ValuesWarning';
 import { Button, createStyles, EmptyState, SectionLabel, spacing, Text } from '../design';
@@ -33,6 +35,9 @@ export function SessionTranscript({ session }: { session: SessionDetail }) {
   );
 
   function renderSegment(segment: SegmentView) {
+    if (session.mode === 'assistant') {
+      return <SavedTurn segment={segment} />;
+    }
     if (isTextSession) {
       return <SegmentCard sessionId={session.id} segment={segment} />;
     }
@@ -72,6 +77,9 @@ export function SessionTranscript({ session }: { session: SessionDetail }) {
       ListHeaderComponent={
         <View style={styles.header}>
           <SessionHeader session={session} />
+          {hasText && session.mode !== 'assistant' && (
+            <AskAssistantButtons sourceSessionId={session.id} />
+          )}
           {!isTextSession && insights}
           {!isTextSession && hasText && (
             <SectionLabel>{t('history.detail.transcript')}</SectionLabel>

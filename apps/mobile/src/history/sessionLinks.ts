@@ -13,6 +13,10 @@ interface SessionLink {
 
 /** The screen of its own, if any, that Session detail offers to open for each mode. */
 export const sessionLinks: Partial<Record<SessionMode, SessionLink>> = {
+  assistant: {
+    labelKey: 'assistant.openConversation',
+    open: (navigation, sessionId) => navigation.navigate('AssistantChat', { sessionId }),
+  },
   document: {
     labelKey: 'history.detail.open.document',
     open: (navigation, jobId) => navigation.navigate('Document', { jobId }),

@@ -99,7 +99,7 @@ class Generation:
         self.reply.image_file_id = file.id
 
     async def _produce_text(self) -> None:
-        """Halves the input while the model reports that the size estimate was too low."""
+        """Shrinks the input while the model reports that the size estimate was too low."""
         input_limit = get_input_limit(self._model)
         while True:
             model_input = self._prompt.fit_to_context(input_limit)

@@ -106,7 +106,7 @@ def _convert_errors(default_failure: ChatFailure) -> Iterator[None]:
     except openai.APITimeoutError:
         raise ChatEngineError(ChatFailure.TIMEOUT) from None
     except openai.APIStatusError as error:
-        logger.warning("model_request_failed", status=error.status_code)
+        logger.warning("model_request_failed", status_code=error.status_code)
         raise ChatEngineError(_classify_status_error(error)) from None
     except (openai.OpenAIError, ValueError):
         raise ChatEngineError(default_failure) from None
