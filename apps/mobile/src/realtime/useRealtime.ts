@@ -1,15 +1,16 @@
 import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import type { ZodType } from 'zod';
 
+import type { ServerEventName } from '../protocol/types.gen';
 import { useAccount } from '../state/account';
-import type { EventName, Realtime } from './realtime';
+import type { Realtime } from './realtime';
 
 export function useRealtime(): Realtime {
   return useAccount().realtime;
 }
 
 export function useRealtimeEvent<Payload>(
-  event: EventName,
+  event: ServerEventName,
   schema: ZodType<Payload>,
   listener: (payload: Payload) => void
 ): void {

@@ -22,8 +22,7 @@ import {
   useToast,
 } from '../design';
 import type { CaptionFeed } from '../meetings/captionFeed';
-import type { RoomParticipant, RoomView } from '../protocol/types.gen';
-import type { EventName } from '../realtime/realtime';
+import type { ClientEventName, RoomParticipant, RoomView } from '../protocol/types.gen';
 import { useAccount } from '../state/account';
 import { useLanguages } from '../translation/useLanguages';
 import { formatRoomCode } from './roomCode';
@@ -56,7 +55,7 @@ export function ParticipantsSheet({
   const partials = useStore(feed.store, log => log.partials);
   const isHost = room.hostId === userId;
 
-  function sendCommand(event: EventName, fields?: object) {
+  function sendCommand(event: ClientEventName, fields?: object) {
     session.request(event, fields).catch(error => {
       onClose();
       showToast(getErrorMessage(error), 'error');

@@ -3,9 +3,9 @@ import { createStore } from 'zustand';
 
 import { getErrorCode } from '../api/errors';
 import { CaptionFeed } from '../meetings/captionFeed';
-import type { RoomParticipant, RoomView } from '../protocol/types.gen';
+import type { ClientEventName, RoomParticipant, RoomView } from '../protocol/types.gen';
 import { zRoomJoined, zRoomParticipant, zRoomReference, zRoomView } from '../protocol/zod.gen';
-import type { EventName, Realtime } from '../realtime/realtime';
+import type { Realtime } from '../realtime/realtime';
 
 const REJOIN_DELAY_MS = 5000;
 const TRANSIENT_ERROR_CODES = ['network', 'timeout', 'unavailable', 'rate_limited'];
@@ -63,7 +63,7 @@ export class RoomSession {
   }
 
   /** Emits a `room:` event for this room. Rejects with an `ApiError`. */
-  async request(event: EventName, fields: object = {}): Promise<void> {
+  async request(event: ClientEventName, fields: object = {}): Promise<void> {
     const roomId = this.store.getState().room?.id;
     await this.realtime.request(event, { roomId, ...fields }, z.unknown());
   }

@@ -23,7 +23,12 @@ def build_openapi_document() -> dict[str, Any]:
         for path, item in document["paths"].items()
         if not path.startswith(SOCKET_PATH_PREFIX)
     }
-    document["x-socket-events"] = describe_socket_events()
+    socket_events = document["x-socket-events"] = describe_socket_events()
+    # Code generators ignore extensions, so the event names are published as enums too.
+    document["components"]["schemas"] |= {
+        "ClientEventName": {"type": "string", "enum": list(socket_events["client"])},
+        "ServerEventName": {"type": "string", "enum": list(socket_events["server"])},
+    }
     return document
 
 
