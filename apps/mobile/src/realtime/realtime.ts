@@ -4,6 +4,7 @@ import type { ZodType } from 'zod';
 
 import { ApiError, errorBodySchema, toApiError } from '../api/errors';
 import { REQUEST_TIMEOUT_MS } from '../api/httpClient';
+import type { ClientEventName, ServerEventName } from '../protocol/types.gen';
 
 const MIN_RECONNECT_DELAY_MS = 250;
 const MAX_RECONNECT_DELAY_MS = 10_000;
@@ -11,29 +12,30 @@ const MAX_RECONNECT_DELAY_MS = 10_000;
 const errorAckSchema = z.object({ error: errorBodySchema.loose() });
 const dataAckSchema = z.object({ data: z.unknown().optional() });
 
-export type EventName = `${string}:${string}`;
-
 /** The account's one Socket.IO connection. Nothing is buffered while it is down. */
 export interface Realtime {
   /** Emits and resolves to the ack's validated `data`. Rejects with an `ApiError`. */
   request<Data>(
-    event: EventName,
+    event: ClientEventName,
     payload: object,
     schema: ZodType<Data>,
     options?: { timeoutMs?: number }
   ): Promise<Data>;
   /** Emits without an ack. Returns false, and drops the event, while disconnected. */
-  send(event: EventName, payload: object): boolean;
+  send(event: ClientEventName, payload: object): boolean;
   /** Calls `listener` for each payload that matches `schema`. Returns the unsubscribe function. */
   subscribe<Payload>(
-    event: EventName,
+    event: ServerEventName,
     schema: ZodType<Payload>,
     listener: (payload: Payload) => void
   ): () => void;
   isConnected(): boolean;
   subscribeToConnection(listener: (isConnected: boolean) => void): () => void;
-  /** Connects now instead of waiting for the backoff delay. */
-  reconnect(): void;
+  /**
+   * Connects now instead of waiting for the backoff delay. `force` also replaces a connection that
+   * seems open, as one does for 45 s after the phone has changed networks.
+   */
+  reconnect(options?: { force?: boolean }): void;
   close(): void;
 }
 
@@ -75,12 +77,15 @@ export function connectRealtime({ url, getAccessToken, refreshTokens }: Realtime
     const delayMs = Math.min(MIN_RECONNECT_DELAY_MS * 2 ** refusalCount, MAX_RECONNECT_DELAY_MS);
     refusalCount += 1;
     clearTimeout(retryTimer);
-    retryTimer = setTimeout(() => refreshTokens().then(reconnect, retryIfRefused), delayMs);
+    retryTimer = setTimeout(() => refreshTokens().then(() => reconnect(), retryIfRefused), delayMs);
   }
 
-  function reconnect(): void {
+  function reconnect({ force = false } = {}): void {
     if (!isClosed && !socket.connected) {
       socket.disconnect().connect();
+    } else if (force) {
+      // Socket.IO treats this as a lost transport, and reconnects by itself.
+      socket.io.engine.close();
     }
   }
 

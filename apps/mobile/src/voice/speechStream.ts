@@ -1,4 +1,4 @@
-import { ApiError } from '../api/errors';
+import { ApiError, getErrorCode } from '../api/errors';
 import type { StreamEnded, StreamPartial, StreamStart, StreamUsage } from '../protocol/types.gen';
 import {
   zStreamAudioAck,
@@ -10,12 +10,15 @@ import {
   zStreamUsage,
 } from '../protocol/zod.gen';
 import type { Realtime } from '../realtime/realtime';
+import { waitForConnection } from '../realtime/waitForConnection';
 import type { CaptionEvent, FinalSegment } from './captions';
 import { ResendBuffer, type AudioChunk } from './resendBuffer';
 
 /** Shorter than the 30 s for which the server keeps a disconnected stream. */
 export const RECONNECT_TIMEOUT_MS = 25_000;
 export const MAX_UNACKNOWLEDGED_CHUNK_COUNT = 50;
+/** The server acknowledges a chunk on arrival, so a longer wait means a dead connection. */
+const AUDIO_ACK_TIMEOUT_MS = 8000;
 const RESUME_DELAY_MS = 500;
 /** The socket's own backoff grows too long for a recording that is waiting on it. */
 export const CONNECT_INTERVAL_MS = 4000;
@@ -74,12 +77,14 @@ export class SpeechStream {
   async start(request: StreamStart): Promise<void> {
     this.subscribe();
     try {
+      if (!this.realtime.isConnected()) await waitForConnection(this.realtime);
       const started = await this.realtime.request('stream:start', request, zStreamStarted);
       this.streamId = started.streamId;
       this.sessionId = started.sessionId;
       this.nextIndex = started.nextIndex;
       this.attach(started.streamId);
     } catch (error) {
+      this.reconnectAfterTimeout(error);
       this.end(request.sessionId ?? null, error);
     }
   }
@@ -163,12 +168,15 @@ export class SpeechStream {
     attachment.unacknowledgedCount++;
     try {
       const payload = { streamId: attachment.streamId, ...chunk };
-      const ack = await this.realtime.request('stream:audio', payload, zStreamAudioAck);
+      const ack = await this.realtime.request('stream:audio', payload, zStreamAudioAck, {
+        timeoutMs: AUDIO_ACK_TIMEOUT_MS,
+      });
       attachment.unacknowledgedCount--;
       if (attachment !== this.attachment) return;
       this.buffer.discardBefore(ack.checkpointSequence);
       this.flush();
-    } catch {
+    } catch (error) {
+      if (attachment === this.attachment) this.reconnectAfterTimeout(error);
       this.detach(attachment);
     }
   }
@@ -181,6 +189,10 @@ export class SpeechStream {
     } catch {
       this.detach(attachment);
     }
+  }
+
+  private reconnectAfterTimeout(error: unknown): void {
+    if (getErrorCode(error) === 'timeout') this.realtime.reconnect({ force: true });
   }
 
   private attach(streamId: string): void {
@@ -217,7 +229,8 @@ export class SpeechStream {
       if (resumed.ended) return this.handleEnded(resumed.ended);
       this.buffer.rewindTo(resumed.nextSequence);
       this.attach(streamId);
-    } catch {
+    } catch (error) {
+      this.reconnectAfterTimeout(error);
       this.scheduleResume();
     } finally {
       this.isResuming = false;

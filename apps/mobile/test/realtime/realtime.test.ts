@@ -27,47 +27,47 @@ async function connect(initialToken = 'valid') {
 
 test('a request resolves to the data of its ack', async () => {
   const { api } = await connect();
-  api.setEventHandler('test:echo', data => ({ data }));
+  api.setEventHandler('stream:start', data => ({ data }));
 
-  expect(await realtime.request('test:echo', { text: 'hola' }, textSchema)).toEqual({
+  expect(await realtime.request('stream:start', { text: 'hola' }, textSchema)).toEqual({
     text: 'hola',
   });
 });
 
 test('an error ack rejects with its code', async () => {
   const { api } = await connect();
-  api.setEventHandler('test:echo', () => ({ error: { code: 'forbidden', message: 'No.' } }));
+  api.setEventHandler('stream:start', () => ({ error: { code: 'forbidden', message: 'No.' } }));
 
-  await expect(realtime.request('test:echo', {}, textSchema)).rejects.toMatchObject({
+  await expect(realtime.request('stream:start', {}, textSchema)).rejects.toMatchObject({
     code: 'forbidden',
   });
 });
 
 test('an ack that does not match the schema is rejected', async () => {
   const { api } = await connect();
-  api.setEventHandler('test:echo', () => ({ data: { text: 1 } }));
+  api.setEventHandler('stream:start', () => ({ data: { text: 1 } }));
 
-  await expect(realtime.request('test:echo', {}, textSchema)).rejects.toMatchObject({
+  await expect(realtime.request('stream:start', {}, textSchema)).rejects.toMatchObject({
     code: 'invalid_response',
   });
 });
 
 test('a missing ack times out', async () => {
   const { api } = await connect();
-  api.setEventHandler('test:echo', () => new Promise(() => {}));
+  api.setEventHandler('stream:start', () => new Promise(() => {}));
 
   await expect(
-    realtime.request('test:echo', {}, textSchema, { timeoutMs: 50 })
+    realtime.request('stream:start', {}, textSchema, { timeoutMs: 50 })
   ).rejects.toMatchObject({ code: 'timeout' });
 });
 
 test('a listener receives only payloads that match its schema', async () => {
   const { api } = await connect();
   const listener = jest.fn();
-  realtime.subscribe('test:event', textSchema, listener);
+  realtime.subscribe('stream:partial', textSchema, listener);
 
-  api.emit('test:event', { text: 1 });
-  api.emit('test:event', { text: 'hola' });
+  api.emit('stream:partial', { text: 1 });
+  api.emit('stream:partial', { text: 'hola' });
 
   await waitFor(() => expect(listener.mock.calls).toEqual([[{ text: 'hola' }]]));
 });
@@ -88,12 +88,22 @@ test('the socket reconnects after a server-side disconnect', async () => {
   await waitFor(() => expect(listener.mock.calls).toEqual([[false], [true]]));
 });
 
+test('a forced reconnection replaces an open connection', async () => {
+  await connect();
+  const listener = jest.fn();
+  realtime.subscribeToConnection(listener);
+
+  realtime.reconnect({ force: true });
+
+  await waitFor(() => expect(listener.mock.calls).toEqual([[false], [true]]));
+});
+
 test('a request fails at once while disconnected', async () => {
   const { api } = await connect();
   await api.close();
   await waitFor(() => expect(realtime.isConnected()).toBe(false));
 
-  await expect(realtime.request('test:echo', {}, textSchema)).rejects.toMatchObject({
+  await expect(realtime.request('stream:start', {}, textSchema)).rejects.toMatchObject({
     code: 'network',
   });
 });

@@ -1,4 +1,5 @@
 import { ApiError } from '../../src/api/errors';
+import { REQUEST_TIMEOUT_MS } from '../../src/api/httpClient';
 import type { Realtime } from '../../src/realtime/realtime';
 import { MAX_BUFFERED_SECONDS } from '../../src/voice/resendBuffer';
 import {
@@ -15,7 +16,7 @@ const flushPromises = () => jest.advanceTimersByTimeAsync(0);
 /** A socket whose requests stay pending until the test acknowledges them. */
 function createManualRealtime() {
   let isConnected = true;
-  let notifyConnection: (isConnected: boolean) => void = () => {};
+  const connectionListeners = new Set<(isConnected: boolean) => void>();
   const listeners = new Map<string, (payload: never) => void>();
   let requests: {
     event: string;
@@ -32,8 +33,8 @@ function createManualRealtime() {
       return () => listeners.delete(event);
     },
     subscribeToConnection(listener) {
-      notifyConnection = listener;
-      return () => (notifyConnection = () => {});
+      connectionListeners.add(listener);
+      return () => connectionListeners.delete(listener);
     },
     isConnected: () => isConnected,
     send: jest.fn(),
@@ -63,7 +64,7 @@ function createManualRealtime() {
     },
     setConnected(value: boolean) {
       isConnected = value;
-      notifyConnection(value);
+      connectionListeners.forEach(listener => listener(value));
       if (!value) requests.splice(0).forEach(({ reject }) => reject(new ApiError('network')));
       return flushPromises();
     },
@@ -95,6 +96,45 @@ it('sends audio recorded before the start acknowledgement, from sequence 0', asy
   await socket.acknowledge('stream:start', STARTED);
 
   expect(socket.getPending('stream:audio')).toMatchObject([{ sequence: 0 }, { sequence: 1 }]);
+});
+
+describe('a recording that starts while the socket is disconnected', () => {
+  async function startDisconnected() {
+    const socket = createManualRealtime();
+    await socket.setConnected(false);
+    const stream = new SpeechStream(socket.realtime, () => {});
+    void stream.start({ mode: 'stream', sourceLang: 'en', targetLang: 'es' });
+    return { socket, stream };
+  }
+
+  it('sends its audio once the socket has connected', async () => {
+    const { socket, stream } = await startDisconnected();
+    stream.pushAudio(createAudio(1));
+    expect(socket.getPending('stream:start')).toEqual([]);
+
+    await socket.setConnected(true);
+    await socket.acknowledge('stream:start', STARTED);
+
+    expect(socket.getPending('stream:audio')).toMatchObject([{ sequence: 0 }]);
+  });
+
+  it('fails if the socket does not connect', async () => {
+    const { stream } = await startDisconnected();
+
+    await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
+
+    expect(await stream.result).toMatchObject({ error: { code: 'network' } });
+  });
+});
+
+it('replaces a connection that stops acknowledging audio, once', async () => {
+  const { socket, pushChunks } = await createStartedStream();
+  pushChunks(2);
+
+  await socket.refuse('stream:audio', 'timeout');
+  await socket.refuse('stream:audio', 'timeout');
+
+  expect(jest.mocked(socket.realtime.reconnect).mock.calls).toEqual([[{ force: true }]]);
 });
 
 it('limits the number of unacknowledged chunks', async () => {
