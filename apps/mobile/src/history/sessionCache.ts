@@ -1,14 +1,20 @@
 import type { ZodType } from 'zod';
 
 import { ApiError } from '../api/errors';
-import { getSession } from '../protocol/sdk.gen';
-import type { PageSessionSummary, SessionDetail, SessionSummary } from '../protocol/types.gen';
-import { zSessionDetail, zSessionSummary } from '../protocol/zod.gen';
+import { getSession, getSessionAnalytics } from '../protocol/sdk.gen';
+import type {
+  AnalyticsResponse,
+  PageSessionSummary,
+  SessionDetail,
+  SessionSummary,
+} from '../protocol/types.gen';
+import { zAnalyticsResponse, zSessionDetail, zSessionSummary } from '../protocol/zod.gen';
 import type { Cache } from '../state/storage';
 
 const DETAIL_PREFIX = 'session:';
 /** Summaries are stored apart, so that a sync does not decrypt every transcript. */
 const SUMMARY_PREFIX = 'sessionSummary:';
+const ANALYTICS_PREFIX = 'sessionAnalytics:';
 const MAX_CACHED_SESSIONS = 200;
 /** 100 minutes of speech or 100,000 characters. A longer session is cached once it is opened. */
 const MAX_PREFETCHED_TOKENS = 1000;
@@ -47,6 +53,7 @@ export async function saveSession(cache: Cache, session: SessionDetail): Promise
 
 export async function removeSession(cache: Cache, sessionId: string): Promise<void> {
   await cache.remove(DETAIL_PREFIX + sessionId);
+  await cache.remove(ANALYTICS_PREFIX + sessionId);
   await cache.remove(SUMMARY_PREFIX + sessionId);
 }
 
@@ -66,6 +73,19 @@ export async function downloadSession(
     await removeSession(cache, sessionId);
     return null;
   }
+}
+
+export function loadAnalytics(cache: Cache, sessionId: string): Promise<AnalyticsResponse | null> {
+  return loadEntry(cache, ANALYTICS_PREFIX + sessionId, zAnalyticsResponse);
+}
+
+export async function downloadAnalytics(
+  cache: Cache,
+  sessionId: string
+): Promise<AnalyticsResponse> {
+  const { data } = await getSessionAnalytics({ path: { session_id: sessionId } });
+  await cache.set(ANALYTICS_PREFIX + sessionId, data);
+  return data;
 }
 
 /** Makes `cache` agree with `page`, which lists the newest sessions without a gap. */

@@ -6,11 +6,18 @@ import {
   getPhrasebookQueryKey,
   renameSpeakerMutation,
 } from '../protocol/@tanstack/react-query.gen';
-import { getSessionAnalytics } from '../protocol/sdk.gen';
 import type { SessionDetail } from '../protocol/types.gen';
 import { useAccount } from '../state/account';
+import { useIsOnline } from '../state/connectivity';
 import { HISTORY_QUERY_KEY, refreshSessions } from './refreshSessions';
-import { downloadSession, loadSession, removeSession, saveSession } from './sessionCache';
+import {
+  downloadAnalytics,
+  downloadSession,
+  loadAnalytics,
+  loadSession,
+  removeSession,
+  saveSession,
+} from './sessionCache';
 
 const POLL_INTERVAL_MS = 1500;
 
@@ -41,14 +48,21 @@ export function useSessionDetail(sessionId: string) {
   return { data: session, isError, isFetching, refetch };
 }
 
+/** Offline, returns the analytics that were last shown, if the plan still includes them. */
 export function useSessionAnalytics(sessionId: string) {
+  const { cache } = useAccount();
+  const isOnline = useIsOnline();
   // The plan is part of the key, so an upgrade replaces the upgrade card at once.
   const isIncluded = useMe().data?.subscription?.includesAnalytics ?? false;
   return useQuery({
-    queryKey: ['analytics', sessionId, isIncluded],
-    queryFn: async () => (await getSessionAnalytics({ path: { session_id: sessionId } })).data,
+    queryKey: ['analytics', sessionId, isIncluded, isOnline],
+    queryFn: () => (isOnline ? downloadAnalytics : loadAnalytics)(cache, sessionId),
+    enabled: isOnline || isIncluded,
     refetchInterval: ({ state }) =>
-      state.status === 'success' && state.data?.status === 'pending' && POLL_INTERVAL_MS,
+      isOnline &&
+      state.status === 'success' &&
+      state.data?.status === 'pending' &&
+      POLL_INTERVAL_MS,
     gcTime: 0,
   });
 }

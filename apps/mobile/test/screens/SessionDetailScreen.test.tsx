@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../dev/fakeApi/server';
 import { renderScreen, type RenderOptions } from '../support/render';
+import { createFakeNetwork } from '../support/services';
 import { createSegment, createSession, createSessionRoutes } from '../support/sessions';
 
 const session = createSession(1, {
@@ -10,8 +11,9 @@ const session = createSession(1, {
 });
 const PATH = `/sessions/${session.id}`;
 
-function openSession(routes: RenderOptions['routes'] = {}) {
+function openSession(routes: RenderOptions['routes'] = {}, options: RenderOptions = {}) {
   return renderScreen('SessionDetail', {
+    ...options,
     params: { sessionId: session.id },
     routes: {
       ...createSessionRoutes([session]),
@@ -31,6 +33,23 @@ test('pending insights appear once the worker has finished', async () => {
 
   const analytics = { sentiment: 'neutral', keyPhrases: ['delivery dates'], entities: [] };
   api.setRoute(`GET ${PATH}/analytics`, { body: { status: 'ready', analytics } });
+
+  expect(await screen.findByText('delivery dates')).toBeOnTheScreen();
+});
+
+test('insights that were shown once open offline', async () => {
+  const network = createFakeNetwork();
+  const analytics = { sentiment: 'neutral', keyPhrases: ['delivery dates'], entities: [] };
+  const { api } = await openSession(
+    { [`GET ${PATH}/analytics`]: { body: { status: 'ready', analytics } } },
+    { services: { network } }
+  );
+  await screen.findByText('delivery dates');
+  await pressButton('Back');
+  api.setRoute(`GET ${PATH}/analytics`, { failure: 'reset' });
+  await act(() => network.setConnected(false));
+
+  await pressButton(/Good morning/);
 
   expect(await screen.findByText('delivery dates')).toBeOnTheScreen();
 });
