@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { QueryState } from '../components/QueryState';
+import { ValuesWarning } from '../components/ValuesWarning';
 import { Button, IconButton, Row, Screen, sizes, spacing, Text } from '../design';
 import type { FileJobView, FileVersion, SegmentView } from '../protocol/types.gen';
 import { hasPageImages } from './fileTypes';
@@ -15,7 +16,6 @@ import { JobSummary } from './JobSummary';
 import { MediaFrame } from './MediaFrame';
 import { PageImage } from './PageImage';
 import { useJobSegments, useOutputActions } from './useJobOutput';
-import { ValuesWarning } from './ValuesWarning';
 import { VersionToggle } from './VersionToggle';
 
 interface DocumentResultViewProps {
@@ -73,7 +73,9 @@ export function DocumentResultView({ job, onBack, onRestart }: DocumentResultVie
           </ScrollView>
         </MediaFrame>
       )}
-      <ValuesWarning segments={segmentsQuery.data} />
+      {segmentsQuery.data?.some(({ valuesPreserved }) => valuesPreserved === false) && (
+        <ValuesWarning />
+      )}
       {job.pageCount > 1 && (
         <Row justify="center">
           <IconButton

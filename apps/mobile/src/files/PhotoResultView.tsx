@@ -9,13 +9,13 @@ import { useTranslation } from 'react-i18next';
 import { QueryState } from '../components/QueryState';
 import { SegmentRow } from '../components/SegmentRow';
 import { useTextActions } from '../components/useTextActions';
+import { ValuesWarning } from '../components/ValuesWarning';
 import { Button, IconButton, Row, Screen, Sheet } from '../design';
 import type { FileJobView, FileVersion } from '../protocol/types.gen';
 import { ListenButton } from '../voice/ListenButton';
 import { JobSummary } from './JobSummary';
 import { PageImage } from './PageImage';
 import { useJobSegments, useOutputActions } from './useJobOutput';
-import { ValuesWarning } from './ValuesWarning';
 import { VersionToggle } from './VersionToggle';
 
 interface PhotoResultViewProps {
@@ -78,7 +78,9 @@ export function PhotoResultView({ job, onBack, onRestart }: PhotoResultViewProps
     <Screen title={t('files.image.title')} onBack={onBack} scroll={false} footer={footer}>
       <VersionToggle version={version} onChange={setVersion} />
       <PageImage job={job} pageIndex={0} version={version} />
-      <ValuesWarning segments={segmentsQuery.data} />
+      {segmentsQuery.data?.some(({ valuesPreserved }) => valuesPreserved === false) && (
+        <ValuesWarning />
+      )}
       <JobSummary job={job} />
       <Sheet
         visible={isTextOpen}

@@ -16,7 +16,6 @@ export const files = {
   failedTitle: 'Couldn’t translate this',
   cancelledTitle: 'Cancelled',
   refunded: 'Tokens refunded',
-  checkNumbers: 'Some numbers may have changed. Check them against the original.',
   buy: { tokens: 'Get more tokens', storage: 'Get more storage' },
   version: { original: 'Original', translated: 'Translation' },
   picture: { original: 'Picture of the original', translated: 'Picture of the translation' },

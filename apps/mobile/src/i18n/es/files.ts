@@ -18,7 +18,6 @@ export const files: typeof english = {
   failedTitle: 'No se pudo traducir',
   cancelledTitle: 'Cancelado',
   refunded: 'Tokens devueltos',
-  checkNumbers: 'Algunas cifras pueden haber cambiado. Compáralas con el original.',
   buy: { tokens: 'Conseguir más tokens', storage: 'Conseguir más espacio' },
   version: { original: 'Original', translated: 'Traducción' },
   picture: { original: 'Imagen del original', translated: 'Imagen de la traducción' },
