@@ -28,9 +28,7 @@ function CaptionText({ text, provisionalText, language, isPrimary }: CaptionText
       language={language}
     >
       {text}
-      {provisionalText !== '' && (
-        <Span color="textTertiary">{text === '' ? provisionalText : ` ${provisionalText}`}</Span>
-      )}
+      {provisionalText !== '' && <Span color="textTertiary">{provisionalText}</Span>}
     </Text>
   );
 }
@@ -41,7 +39,7 @@ interface SegmentRowProps {
   /** Zero-based; selects the label's colour. */
   speakerIndex?: number;
   sourceText: string;
-  /** Muted words that follow `sourceText` and may still change. */
+  /** Muted text that may still change. It follows `sourceText` with no added space. */
   provisionalSourceText?: string;
   /** Omit it for a transcription: the source then takes the large style. */
   translatedText?: string;

@@ -29,7 +29,7 @@ export const MeetingCaptionRow = memo(function MeetingCaptionRow({
   const { t } = useTranslation();
   const isFinal = 'index' in line;
   const stableText = isFinal ? line.text : line.stableText.trimEnd();
-  const provisionalText = line.text.slice(stableText.length).trimStart();
+  const provisionalText = line.text.slice(stableText.length);
   const texts =
     line.lang === line.sourceLang
       ? { sourceText: stableText, provisionalSourceText: provisionalText }

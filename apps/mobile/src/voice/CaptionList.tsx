@@ -30,14 +30,14 @@ const CaptionRow = memo(function CaptionRow({
         speaker={speakerLabel ? getSpeakerName(t, speakerLabel) : undefined}
         speakerIndex={Number(speakerLabel ?? 1) - 1}
         sourceText={source.stable}
-        provisionalSourceText={source.provisional.trimStart()}
+        provisionalSourceText={source.provisional}
         sourceLang={sourceLang}
         {...(targetLang && {
           targetLang,
           translatedText: translation.stable,
           provisionalTranslatedText: hasTranslationFailed
             ? t('voice.notTranslated')
-            : translation.provisional.trimStart(),
+            : translation.provisional,
         })}
       />
       {!valuesPreserved && <ValuesWarning />}

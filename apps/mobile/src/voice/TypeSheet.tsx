@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage } from '../api/errors';
 import { Button, createStyles, Sheet, TextField } from '../design';
+import { countCharacters, MAX_TEXT_LENGTH } from '../translation/textLimits';
 import { useLanguages } from '../translation/useLanguages';
-
-const MAX_CHARACTER_COUNT = 5000;
 
 interface TypeSheetProps {
   lang: string;
@@ -22,6 +21,8 @@ export function TypeSheet({ lang, visible, onVisibleChange, onSubmit }: TypeShee
   const getErrorMessage = useErrorMessage();
   const [draft, setDraft] = useState('');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const excessLength = countCharacters(draft) - MAX_TEXT_LENGTH;
+  const isTooLong = excessLength > 0;
 
   async function submit() {
     // The sheet is a native modal and would cover the pack offer.
@@ -44,7 +45,7 @@ export function TypeSheet({ lang, visible, onVisibleChange, onSubmit }: TypeShee
       footer={
         <Button
           label={t('voice.conversation.translate')}
-          disabled={!draft.trim()}
+          disabled={!draft.trim() || isTooLong}
           onPress={submit}
         />
       }
@@ -55,9 +56,8 @@ export function TypeSheet({ lang, visible, onVisibleChange, onSubmit }: TypeShee
         hideLabel
         label={t('voice.conversation.message')}
         language={lang}
-        maxLength={MAX_CHARACTER_COUNT}
         value={draft}
-        error={errorMessage}
+        error={isTooLong ? t('translation.tooLong', { count: excessLength }) : errorMessage}
         onChangeText={setDraft}
         style={styles.input}
       />

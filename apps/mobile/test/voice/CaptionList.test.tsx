@@ -41,3 +41,18 @@ it('re-renders one row when a caption of a 1,000-segment transcript changes', as
 
   expect([...renderedIndexes]).toEqual([]);
 });
+
+it.each([
+  ['I have', 'I have pain'],
+  ['我胸', '我胸口疼'],
+])(
+  'joins the stable text %s to its provisional text as it was spaced',
+  async (stableText, text) => {
+    const partial = createPartial({ text, stableText });
+    const captions = reduceCaptions([], { type: 'partial', partial });
+
+    await renderComponent(<CaptionList captions={captions} sourceLang="en" targetLang={null} />);
+
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+  }
+);

@@ -187,6 +187,16 @@ describe('a side without a recogniser', () => {
     expect(await screen.findByText('Thank you')).toBeOnTheScreen();
   });
 
+  it('explains an over-long paste instead of cutting it', async () => {
+    await renderSpeechScreen('Voice', { spanish });
+    await userEvent.press(await screen.findByRole('button', { name: 'Type in Spanish' }));
+
+    await userEvent.paste(screen.getByLabelText('What do you want to say?'), 'a'.repeat(5002));
+
+    expect(screen.getByText(/2 characters too long/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Translate' })).toBeDisabled();
+  });
+
   it('keeps its text when the translation fails', async () => {
     const routes = { 'POST /speech/turns': createErrorResponse(500, 'internal_error') };
     await renderSpeechScreen('Voice', { spanish, routes });
