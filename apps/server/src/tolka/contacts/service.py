@@ -10,6 +10,7 @@ from tolka.contacts.events import announce_contacts_change
 from tolka.contacts.jobs import mail_contact_invitation
 from tolka.contacts.reachability import build_block_condition, build_reach_condition, can_reach
 from tolka.contacts.schemas import (
+    Contact,
     ContactList,
     Person,
     ReceivedInvitation,
