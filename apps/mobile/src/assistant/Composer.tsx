@@ -95,7 +95,9 @@ export function Composer(props: ComposerProps) {
               {t('assistant.dictation.listening')}
             </Text>
             <LevelMeter level={dictation.level} />
-<Text variant="meta" color="textSecondary">{formatOffset(dictation.recordedSeconds * 1000)}</Text>
+            <Text variant="meta" color="textSecondary">
+              {formatOffset(dictation.recordedSeconds * 1000)}
+            </Text>
           </View>
         ) : (
           <View style={styles.field}>

@@ -138,7 +138,7 @@ export const assistant = {
     },
     note: 'Note (optional)',
     shared: 'Reviewers will see this reply, your message before it and your note.',
-    sharedPhi: 'To protect health information, reviewers will see only the model and the reason.',
+    sharedPhi: 'To protect health information, reviewers won’t see this conversation or your note.',
     send: 'Send report',
     sent: 'Report sent. Thank you.',
   },

@@ -144,7 +144,7 @@ export const assistant: typeof english = {
     note: 'Nota (opcional)',
     shared: 'Quienes lo revisen verán esta respuesta, tu mensaje anterior y tu nota.',
     sharedPhi:
-      'Para proteger la información de salud, quienes lo revisen solo verán el modelo y el motivo.',
+      'Para proteger la información de salud, quienes lo revisen no verán esta conversación ni tu nota.',
     send: 'Enviar denuncia',
     sent: 'Denuncia enviada. Gracias.',
   },
