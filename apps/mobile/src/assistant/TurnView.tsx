@@ -1,7 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Copy from 'lucide-react-native/icons/copy';
-import Flag from 'lucide-react-native/icons/flag';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
@@ -9,11 +8,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useTextActions } from '../components/useTextActions';
-import { Icon, Row, sizes, spacing, Text, Touchable } from '../design';
+import { Icon, Row, sizes, spacing, Text } from '../design';
 import type { AssistantTurn, ReplyView } from '../protocol/types.gen';
 import { PromptBubble } from './PromptBubble';
 import { ReplyAction } from './ReplyAction';
 import { ReplyBody } from './ReplyBody';
+import { ReportButton } from './ReportButton';
 
 interface TurnViewProps {
   turn: AssistantTurn;
@@ -78,14 +78,7 @@ export function TurnView({ turn, onRegenerate, onReport }: TurnViewProps) {
         {onRegenerate && reply.status !== 'failed' && (
           <ReplyAction icon={RotateCcw} label={t('assistant.regenerate')} onPress={onRegenerate} />
         )}
-        {isEnded && hasOutput && (
-          <Touchable onPress={() => onReport(reply)} style={styles.report}>
-            <Icon icon={Flag} color="textTertiary" size={sizes.smallIcon} />
-            <Text variant="meta" color="textTertiary">
-              {t('assistant.report.action')}
-            </Text>
-          </Touchable>
-        )}
+        {isEnded && hasOutput && <ReportButton onPress={() => onReport(reply)} />}
       </View>
     </View>
   );
@@ -100,12 +93,5 @@ const styles = StyleSheet.create({
     marginTop: -spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
-  },
-  report: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingStart: spacing.md,
   },
 });

@@ -35,12 +35,8 @@ async function fetchConversation(sessionId: string | null): Promise<AssistantCon
   }
 }
 
-/** One conversation with its live replies. `onStarted` receives the ID of a new conversation. */
-export function useChat(sessionId: string | null, onStarted: (sessionId: string) => void) {
-  const queryClient = useQueryClient();
-  const [liveReplies, dispatch] = useReducer(reduceLiveReplies, {});
-  const unconfirmedRequest = useRef<{ fingerprint: string; replyId: string } | null>(null);
-  const query = useQuery({
+export function useConversationQuery(sessionId: string | null) {
+  return useQuery({
     queryKey: getQueryKey(sessionId),
     queryFn: () => fetchConversation(sessionId),
     initialData: sessionId === null ? null : undefined,
@@ -48,6 +44,14 @@ export function useChat(sessionId: string | null, onStarted: (sessionId: string)
     staleTime: POLL_INTERVAL_MS,
     gcTime: POLL_INTERVAL_MS,
   });
+}
+
+/** One conversation with its live replies. `onStarted` receives the ID of a new conversation. */
+export function useChat(sessionId: string | null, onStarted: (sessionId: string) => void) {
+  const queryClient = useQueryClient();
+  const [liveReplies, dispatch] = useReducer(reduceLiveReplies, {});
+  const unconfirmedRequest = useRef<{ fingerprint: string; replyId: string } | null>(null);
+  const query = useConversationQuery(sessionId);
   const conversation = query.data;
   const turns = conversation?.turns.map(turn => applyLiveReplies(turn, liveReplies)) ?? [];
   const newestReply = turns.at(-1)?.replies.at(-1);

@@ -36,7 +36,7 @@ export function SessionTranscript({ session }: { session: SessionDetail }) {
 
   function renderSegment(segment: SegmentView) {
     if (session.mode === 'assistant') {
-      return <SavedTurn segment={segment} />;
+      return <SavedTurn key={segment.index} session={session} segment={segment} />;
     }
     if (isTextSession) {
       return <SegmentCard sessionId={session.id} segment={segment} />;

@@ -108,7 +108,9 @@ export async function syncSessions(
   for (const session of page.items) {
     const cached = cachedSessions.find(({ id }) => id === session.id);
     const isCurrent =
-      cached?.segmentCount === session.segmentCount && cached.status === session.status;
+      cached?.segmentCount === session.segmentCount &&
+      cached.status === session.status &&
+      cached.tokensUsed === session.tokensUsed;
     if (!isCurrent && session.tokensUsed <= MAX_PREFETCHED_TOKENS && !signal.aborted) {
       await downloadSession(cache, session.id);
     }
