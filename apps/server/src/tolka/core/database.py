@@ -3,7 +3,7 @@ from contextlib import asynccontextmanager
 from typing import Any
 
 import structlog
-from sqlalchemy import URL, CursorResult, Executable, event, make_url
+from sqlalchemy import URL, CursorResult, Dialect, Executable, event, make_url
 from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
 from sqlalchemy.pool import ConnectionPoolEntry
@@ -39,6 +39,16 @@ async def execute_statement(
     return await connection.execute(statement, parameters)
 
 
+def open_connection(
+    dialect: Dialect, _entry: object, arguments: Sequence[Any], options: Mapping[str, Any]
+) -> object:
+    """Reports a failed lookup, an unreachable host and a timeout alike as a ConnectionError."""
+    try:
+        return dialect.connect(*arguments, **options, timeout=CONNECT_TIMEOUT_SECONDS)
+    except OSError as error:
+        raise ConnectionError("PostgreSQL is unreachable.") from error
+
+
 def refuse_closed_connection(
     _connection: object, entry: ConnectionPoolEntry, _proxy: object
 ) -> None:
@@ -55,6 +65,7 @@ class Database:
             pool_timeout=CONNECT_TIMEOUT_SECONDS,
             hide_parameters=True,
         )
+        event.listen(self.engine.sync_engine, "do_connect", open_connection)
         event.listen(self.engine.sync_engine, "checkout", refuse_closed_connection)
         self._create_session = async_sessionmaker(
             self.engine, class_=AsyncSession, expire_on_commit=False

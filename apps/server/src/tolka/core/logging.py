@@ -83,4 +83,8 @@ def configure_logging() -> None:
         )
     )
     logging.basicConfig(handlers=[handler], level=logging.WARNING, force=True)
+    # uvicorn's own handlers would print exception messages, and its access log query strings.
+    logging.getLogger("uvicorn").handlers.clear()
+    logging.getLogger("uvicorn").propagate = True
+    logging.getLogger("uvicorn.access").disabled = True
     logging.getLogger("tolka").setLevel(logging.INFO)

@@ -1,14 +1,11 @@
 """Tells an outage of PostgreSQL or Redis, which a retry overcomes, from a defect."""
 
-import socket
-
 import asyncpg
 import redis.exceptions
 import sqlalchemy.exc
 
 OUTAGE_ERRORS = (
     ConnectionError,
-    socket.gaierror,
     asyncpg.ConnectionDoesNotExistError,
     asyncpg.OperatorInterventionError,
     asyncpg.TooManyConnectionsError,

@@ -17,7 +17,12 @@ class RateLimiter:
         )
         self._limiter = FixedWindowRateLimiter(storage)
 
+    async def try_consume(
+        self, limit: str, operation: str, subject: object, count: int = 1
+    ) -> bool:
+        return await self._limiter.hit(parse(limit), operation, str(subject), cost=count)
+
     async def enforce_limit(self, limit: str, operation: str, subject: object) -> None:
         """Counts one `operation` by `subject` against `limit`, such as "30/minute"."""
-        if not await self._limiter.hit(parse(limit), operation, str(subject)):
+        if not await self.try_consume(limit, operation, subject):
             raise RateLimitedError(f"The limit of {limit} for {operation} was exceeded.")

@@ -19,6 +19,7 @@ from tolka.messages.schemas import (
     MessageTranslation,
     MessageTranslationRequest,
 )
+from tolka.translation.service import enforce_translation_limit
 
 router = APIRouter(tags=["messages"])
 
@@ -77,4 +78,5 @@ async def list_messages(
 async def translate_message(
     context: Context, user: CurrentUser, message_id: UUID, body: MessageTranslationRequest
 ) -> MessageTranslation:
+    await enforce_translation_limit(context, user)
     return await translation.translate_message(context, user, message_id, body)

@@ -8,6 +8,7 @@ from tolka.speech.errors import SynthesisFailedError, SynthesisUnavailableError
 from tolka.speech.schemas import SpeechTurn, SpeechTurnRequest, SynthesisRequest
 from tolka.speech.service import synthesize_wav
 from tolka.speech.turns import create_typed_turn
+from tolka.translation.service import enforce_translation_limit
 
 router = APIRouter(prefix="/speech", tags=["speech"])
 
@@ -20,6 +21,7 @@ WAV_CONTENT = {"audio/wav": {"schema": {"type": "string", "format": "binary"}}}
 async def create_speech_turn(
     context: Context, user: CurrentUser, body: SpeechTurnRequest
 ) -> SpeechTurn:
+    await enforce_translation_limit(context, user)
     return await create_typed_turn(context, user, body)
 
 

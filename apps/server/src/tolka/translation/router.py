@@ -4,9 +4,8 @@ from fastapi import APIRouter
 
 from tolka.auth.dependencies import CurrentUser
 from tolka.billing.errors import InsufficientTokensError, PlanRequiredError
-from tolka.context import AppContext, Context, DbSession
+from tolka.context import Context, DbSession
 from tolka.core.errors import NotFoundError, declare_errors
-from tolka.models.user import User
 from tolka.translation import glossary
 from tolka.translation.capabilities import list_served_languages
 from tolka.translation.errors import (
@@ -30,6 +29,7 @@ from tolka.translation.schemas import (
     TranslationView,
     UncertainLanguageBody,
 )
+from tolka.translation.service import enforce_translation_limit
 from tolka.translation.text import back_translate_segment, translate_text
 
 router = APIRouter(tags=["translation"])
@@ -103,8 +103,3 @@ async def delete_glossary_entry(
     db_session: DbSession, context: Context, user: CurrentUser, entry_id: UUID
 ) -> None:
     await glossary.delete_entry(db_session, context, user, entry_id)
-
-
-async def enforce_translation_limit(context: AppContext, user: User) -> None:
-    limit = context.settings.translation.rate_limit_per_user
-    await context.rate_limiter.enforce_limit(limit, "translations", user.id)

@@ -74,6 +74,11 @@ async def get_user_translator(
     return UserTranslator(context.providers.translator, user.is_healthcare, entries)
 
 
+async def enforce_translation_limit(context: AppContext, user: User) -> None:
+    limit = context.settings.translation.rate_limit_per_user
+    await context.rate_limiter.enforce_limit(limit, "translations", user.id)
+
+
 @contextmanager
 def _convert_engine_errors() -> Iterator[None]:
     try:
