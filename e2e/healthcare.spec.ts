@@ -1,8 +1,16 @@
+import { execFileSync } from 'node:child_process';
 import type { Page } from '@playwright/test';
 
+import { DATABASE_URL } from './environment';
 import { expect, test } from './fixtures';
-import { waitForCachedSessions } from './sessions';
-import { CLINICIAN, getLockHeading, passMinutes, waitForHome } from './support/healthcare';
+import { createTextSessions, waitForCachedSessions } from './sessions';
+import {
+  CLINICIAN,
+  enableFaceId,
+  getLockHeading,
+  passMinutes,
+  waitForHome,
+} from './support/healthcare';
 import { getVisibleText, linkContacts, openThread, sendMessage } from './support/messaging';
 import { submitText } from './textScreen';
 
@@ -13,6 +21,12 @@ async function unlockWithCode(page: Page, getCode: () => Promise<string>): Promi
   await expect(page.getByRole('heading', { name: 'Check your email' })).toBeVisible();
   await page.getByRole('textbox', { name: '6-digit code' }).fill(await getCode());
   await expect(page.getByRole('heading', { name: 'Check your email' })).toBeHidden();
+}
+
+/** The server's clock cannot be moved from a browser test, so its record of activity is. */
+function expireServerActivity(userId: string): void {
+  const statement = `UPDATE sign_ins SET active_at = now() - interval '15 minutes' WHERE user_id = '${userId}'`;
+  execFileSync('psql', [DATABASE_URL, '--command', statement]);
 }
 
 test.beforeEach(({ page }) => page.clock.install());
@@ -45,6 +59,36 @@ test('the Idle lock is still there after a restart', async ({ page, signIn }) =>
   await page.reload();
 
   await expect(getLockHeading(page)).toBeVisible();
+});
+
+test('the Idle lock hides an open modal and brings it back', async ({
+  page,
+  signIn,
+  getSignInCode,
+}) => {
+  const { email } = await signIn(CLINICIAN);
+  await submitText(page, 'Take one tablet.');
+  await page.getByRole('button', { name: 'Show full screen' }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  await passMinutes(page, 15);
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await unlockWithCode(page, () => getSignInCode(email));
+  await expect(page.getByRole('dialog')).toBeVisible();
+});
+
+test('a request that the server locks out completes after Face ID', async ({ page, signIn }) => {
+  const clinician = await signIn(CLINICIAN);
+  await enableFaceId(page);
+  await createTextSessions(clinician, ['Where does it hurt?']);
+  expireServerActivity(clinician.id);
+
+  await page.reload();
+  await expect(getLockHeading(page)).toBeVisible();
+  await page.getByRole('button', { name: 'Unlock with Face ID' }).click();
+
+  await expect(page.getByRole('button', { name: 'Where does it hurt?' })).toBeVisible();
 });
 
 test('encrypted messages flow again after unlocking with a code', async ({

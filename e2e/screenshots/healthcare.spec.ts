@@ -1,6 +1,12 @@
 import { expect, test } from '../fixtures';
 import { createTextSessions, openHistory } from '../sessions';
-import { CLINICIAN, getLockHeading, passMinutes, waitForHome } from '../support/healthcare';
+import {
+  CLINICIAN,
+  enableFaceId,
+  getLockHeading,
+  passMinutes,
+  waitForHome,
+} from '../support/healthcare';
 import { submitText } from '../textScreen';
 import { captureScreen } from './capture';
 
@@ -20,11 +26,7 @@ test('Idle lock', async ({ page, signIn }) => {
 
 test('Healthcare mode and the offline lock', async ({ page, signIn }) => {
   await signIn(CLINICIAN);
-  await page.getByRole('button', { name: 'Settings' }).click();
-  await page.getByRole('button', { name: /Healthcare mode/ }).click();
-  const toggle = page.getByRole('switch', { name: 'Unlock with Face ID' });
-  await toggle.click();
-  await expect(toggle).toBeChecked();
+  await enableFaceId(page);
   await captureScreen(page, 'healthcare');
 
   await page.context().setOffline(true);

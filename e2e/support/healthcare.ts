@@ -18,3 +18,12 @@ export async function passMinutes(page: Page, minutes: number): Promise<void> {
 export async function waitForHome(page: Page): Promise<void> {
   await expect(page.getByRole('button', { name: 'Text', exact: true })).toBeVisible();
 }
+
+/** Starts on Home and ends on the Healthcare screen. */
+export async function enableFaceId(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: /Healthcare mode/ }).click();
+  const toggle = page.getByRole('switch', { name: 'Unlock with Face ID' });
+  await toggle.click();
+  await expect(toggle).toBeChecked();
+}

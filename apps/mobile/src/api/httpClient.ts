@@ -53,6 +53,13 @@ export function createHttpClient(options: HttpClientOptions): AxiosInstance {
     return config.headers.Authorization === `Bearer ${auth.getCredentials()?.accessToken}`;
   }
 
+  async function waitForUnlock(config: InternalAxiosRequestConfig): Promise<true> {
+    await serverLock.waitForUnlock();
+    // The token may expire during the lock, which takes another refresh.
+    config.isRetryAfterRefresh = false;
+    return true;
+  }
+
   async function shouldRetry(
     error: ApiError,
     config: InternalAxiosRequestConfig
@@ -64,10 +71,7 @@ export function createHttpClient(options: HttpClientOptions): AxiosInstance {
       if (hasCurrentToken(config)) {
         serverLock.lock();
       }
-      await serverLock.waitForUnlock();
-      // The token may expire during the lock, which takes another refresh.
-      config.isRetryAfterRefresh = false;
-      return true;
+      return waitForUnlock(config);
     }
     if (error.status !== 401) {
       return false;
@@ -88,7 +92,7 @@ export function createHttpClient(options: HttpClientOptions): AxiosInstance {
       if (refreshError.status !== 423) {
         throw refreshError;
       }
-      return shouldRetry(refreshError, config);
+      return waitForUnlock(config);
     }
   }
 

@@ -34,7 +34,7 @@ async function createClient(
     setServerReachable: () => {},
     ...overrides,
   });
-  return { api, auth, http };
+  return { api, auth, http, serverLock };
 }
 
 test('concurrent 401 responses share one refresh and are retried', async () => {
@@ -141,4 +141,18 @@ test('a dropped connection marks the server unreachable', async () => {
   await expect(http.get('/item')).rejects.toMatchObject({ code: 'network' });
 
   expect(setServerReachable).toHaveBeenLastCalledWith(false);
+});
+
+test('a request whose refresh meets the idle lock waits, and repeats after the unlock', async () => {
+  const { api, http, serverLock } = await createClient({
+    'GET /item': requireFreshToken,
+    'POST /auth/refresh': createErrorResponse(423, 'idle_locked'),
+  });
+  const response = http.get('/item');
+  await new Promise(resolve => serverLock.store.subscribe(resolve));
+
+  api.setRoute('POST /auth/refresh', { body: freshCredentials });
+  serverLock.unlock();
+
+  expect((await response).data).toBe('ok');
 });
