@@ -11,7 +11,7 @@ import {
   passMinutes,
   waitForHome,
 } from './support/healthcare';
-import { getVisibleText, linkContacts, openThread, sendMessage } from './support/messaging';
+import { getVisibleText, goBack, linkContacts, openThread, sendMessage } from './support/messaging';
 import { submitText } from './textScreen';
 
 const MARKER = 'Zanzibar';
@@ -81,10 +81,14 @@ test('the Idle lock hides an open modal and brings it back', async ({
 test('a request that the server locks out completes after Face ID', async ({ page, signIn }) => {
   const clinician = await signIn(CLINICIAN);
   await enableFaceId(page);
+  await goBack(page);
+  await goBack(page);
+  await page.context().setOffline(true);
+  await expect(page.getByRole('alert')).toContainText('offline');
   await createTextSessions(clinician, ['Where does it hurt?']);
   expireServerActivity(clinician.id);
 
-  await page.reload();
+  await page.context().setOffline(false);
   await expect(getLockHeading(page)).toBeVisible();
   await page.getByRole('button', { name: 'Unlock with Face ID' }).click();
 
