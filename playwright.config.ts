@@ -39,7 +39,8 @@ export default defineConfig({
     {
       command: 'poetry run python -m dev',
       cwd: 'apps/server',
-      env: { DATABASE_URL },
+      // An empty model directory keeps downloaded models from changing the expected translations.
+      env: { DATABASE_URL, MODELS_DIRECTORY: 'var/no-models' },
       url: `${API_URL}/dev/logins`,
       reuseExistingServer: true,
       timeout: SERVER_TIMEOUT_MS,
