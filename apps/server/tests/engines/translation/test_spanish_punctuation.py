@@ -11,6 +11,8 @@ EN_ES = LanguagePair("en", "es")
     "expected",
     [
         "¿Dónde está la estación?",
+        "Buenos días, ¿dónde está la estación?",
+        "¿Quién es, y cómo está?",
         "¡Ayuda!",
         "¿Es 0.5 mg (o más) seguro?",
         'Dijo "¿dónde está?" y salió.',
