@@ -166,7 +166,7 @@ class SpeechPipeline:
 
     async def _build_partial(self, hypothesis: str, end_ms: int) -> PartialCaption | None:
         """Return None if the caption is unchanged."""
-        source = self._stabilizer.update_caption(hypothesis)
+        source = self._stabilizer.update_caption(hypothesis, end_ms)
         translator = self._translator
         translations = await translator.translate_partial(hypothesis, end_ms) if translator else {}
         partial = PartialCaption(source, translations)

@@ -11,7 +11,10 @@ _WORD = regex.compile(rf"(?:(?=[{_UNSPACED_SCRIPTS}])\X|[^\s{_UNSPACED_SCRIPTS}]
 # A revised hypothesis can spell the stable prefix with a few more words.
 _ALIGNMENT_SLACK_WORDS = 2
 # A longer time erases fewer translated words, and delays all of them.
-_TRANSLATION_AGREEMENT_MS = 480
+_TRANSLATION_VISIBLE_MS = 480
+# After these times, the final rarely changes a word.
+_SOURCE_STABLE_MS = 750
+_TRANSLATION_STABLE_MS = 1_100
 
 
 @dataclass(frozen=True)
@@ -38,25 +41,44 @@ def count_agreed_words(*hypotheses: list[str]) -> int:
     return next((i for i, column in enumerate(columns) if len(set(column)) > 1), len(columns))
 
 
-class CaptionStabilizer:
-    """A word becomes stable when two consecutive hypotheses agree on it (local agreement).
+def _build_caption(words: list[str], stable_count: int) -> CaptionText:
+    stable = "".join(words[:stable_count]).rstrip()
+    return CaptionText(stable, "".join(words).rstrip().removeprefix(stable))
 
-    The last word of a hypothesis is never stable, because the audio may end in the middle of it.
-    """
+
+class _AgreementWindow:
+    """The hypotheses of the last `duration_ms` of audio."""
+
+    def __init__(self, duration_ms: int) -> None:
+        self._duration_ms = duration_ms
+        self._hypotheses: list[tuple[int, list[str]]] = []
+
+    def add_hypothesis(self, words: list[str], audio_end_ms: int) -> int:
+        """Return the number of leading `words` that every hypothesis of the window contains.
+
+        The last word never counts, because the audio may end in the middle of it.
+        """
+        self._hypotheses.append((audio_end_ms, words))
+        window_start_ms = audio_end_ms - self._duration_ms
+        while len(self._hypotheses) > 1 and self._hypotheses[1][0] <= window_start_ms:
+            del self._hypotheses[0]
+        if self._hypotheses[0][0] > window_start_ms:
+            return 0
+        return count_agreed_words(words[:-1], *(old for _, old in self._hypotheses))
+
+
+class CaptionStabilizer:
+    """Shows every recognised word at once, as provisional until the hypotheses agree on it."""
 
     def __init__(self) -> None:
         self._stable_words: list[str] = []
-        self._provisional_words: list[str] = []
+        self._window = _AgreementWindow(_SOURCE_STABLE_MS)
 
-    def update_caption(self, hypothesis: str) -> CaptionText:
-        tail = self._remove_stable_prefix(_split_words(hypothesis))
-        agreed_count = count_agreed_words(tail[:-1], self._provisional_words)
-        self._stable_words += tail[:agreed_count]
-        self._provisional_words = tail[agreed_count:]
-
-        stable = "".join(self._stable_words).rstrip()
-        text = "".join(self._stable_words + self._provisional_words).rstrip()
-        return CaptionText(stable, text.removeprefix(stable))
+    def update_caption(self, hypothesis: str, audio_end_ms: int) -> CaptionText:
+        words = self._stable_words + self._remove_stable_prefix(_split_words(hypothesis))
+        agreed_count = self._window.add_hypothesis(words, audio_end_ms)
+        self._stable_words += words[len(self._stable_words) : agreed_count]
+        return _build_caption(words, len(self._stable_words))
 
     def _remove_stable_prefix(self, words: list[str]) -> list[str]:
         stable_keys = _normalize_words(self._stable_words)
@@ -67,26 +89,23 @@ class CaptionStabilizer:
 
 
 class TranslationStabilizer:
-    """Shows a translated word once every hypothesis of the last 480 ms of audio agrees on it.
+    """Shows a translated word after a short agreement, as provisional until a longer one.
 
-    Translations are reordered as a sentence grows, so most provisional words would be erased.
+    Translations are reordered as a sentence grows, so most words shown at once would be erased.
     If the hypotheses come to contradict the caption, it stops growing until the final.
     """
 
     def __init__(self) -> None:
-        self._stable_words: list[str] = []
-        self._hypotheses: list[tuple[int, list[str]]] = []
+        self._visible_words: list[str] = []
+        self._stable_count = 0
+        self._visible_window = _AgreementWindow(_TRANSLATION_VISIBLE_MS)
+        self._stable_window = _AgreementWindow(_TRANSLATION_STABLE_MS)
 
     def update_caption(self, hypothesis: str, audio_end_ms: int) -> CaptionText:
         words = _split_words(hypothesis)
-        self._hypotheses.append((audio_end_ms, words))
-        window_start_ms = audio_end_ms - _TRANSLATION_AGREEMENT_MS
-        while len(self._hypotheses) > 1 and self._hypotheses[1][0] <= window_start_ms:
-            del self._hypotheses[0]
-
-        stable_count = len(self._stable_words)
-        covers_window = self._hypotheses[0][0] <= window_start_ms
-        if covers_window and count_agreed_words(self._stable_words, words) == stable_count:
-            agreed_count = count_agreed_words(words[:-1], *(old for _, old in self._hypotheses))
-            self._stable_words += words[stable_count:agreed_count]
-        return CaptionText("".join(self._stable_words).rstrip())
+        visible_count = self._visible_window.add_hypothesis(words, audio_end_ms)
+        stable_count = self._stable_window.add_hypothesis(words, audio_end_ms)
+        if count_agreed_words(self._visible_words, words) == len(self._visible_words):
+            self._visible_words += words[len(self._visible_words) : visible_count]
+            self._stable_count = max(self._stable_count, stable_count)
+        return _build_caption(self._visible_words, self._stable_count)

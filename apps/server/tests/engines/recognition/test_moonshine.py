@@ -1,6 +1,9 @@
 import asyncio
+import re
+from unittest.mock import patch
 
 import pytest
+from moonshine_voice.transcriber import Transcriber
 
 from dev.synthetic_speech import synthesize_pcm
 from tolka.engines.audio import decode_pcm
@@ -30,9 +33,20 @@ async def test_concurrent_utterances_each_get_their_own_text(recognizer):
     assert texts == sentences
 
 
+async def test_audio_that_ends_within_speech_repeats_no_word(recognizer):
+    pcm = synthesize_pcm("Where is the train station?")
+
+    for byte_count in range(12_800, len(pcm), 3_200):
+        words = re.findall(r"\w+", (await transcribe_pcm(recognizer, pcm[:byte_count])).lower())
+        assert len(words) == len(set(words))
+
+
 async def test_decode_after_an_engine_error_succeeds(recognizer):
     pcm = synthesize_pcm("I have chest pain.")
-    with pytest.raises(RecognitionEngineError):
-        await transcribe_pcm(recognizer, pcm[:1600])
+    with (
+        patch.object(Transcriber, "transcribe_without_streaming", side_effect=RuntimeError),
+        pytest.raises(RecognitionEngineError),
+    ):
+        await transcribe_pcm(recognizer, pcm)
 
     assert await transcribe_pcm(recognizer, pcm) == "I have chest pain."

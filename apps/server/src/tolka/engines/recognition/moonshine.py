@@ -7,10 +7,13 @@ from moonshine_voice import ModelArch
 from moonshine_voice.transcriber import Transcriber
 from moonshine_voice.utils import get_assets_path
 
-from tolka.engines.audio import SAMPLE_RATE, Samples
+from tolka.engines.audio import SAMPLE_RATE, SAMPLES_PER_MS, Samples
 from tolka.engines.recognition.base import UtteranceDecoder
 from tolka.engines.recognition.decoding import DecoderThreadPool, WholeUtteranceDecoder
 
+# Audio that ends in the middle of speech makes the model repeat or invent words. Silence after it
+# keeps successive partials in agreement.
+_PADDING_SAMPLES = 320 * SAMPLES_PER_MS
 # The package initialises its native library on first use, and that step is not thread-safe.
 _load_lock = threading.Lock()
 
@@ -66,7 +69,7 @@ class MoonshineRecognizer:
             transcriber = self._idle_transcribers.get_nowait()
         except Empty:
             transcriber = load_transcriber()
-        text = transcribe_audio(transcriber, audio)
+        text = transcribe_audio(transcriber, np.pad(audio, (0, _PADDING_SAMPLES)))
         # Not in a `finally` block: a Transcriber that raised is discarded.
         self._idle_transcribers.put(transcriber)
         return text
