@@ -1,11 +1,13 @@
 import asyncio
 import json
-
-from typer.testing import CliRunner
+import subprocess
+import sys
+from datetime import timedelta
+from uuid import UUID
 
 from dev.model_server import SAMPLE_REPLY, draw_landscape
 from tests.fixtures.assistant import AssistantClient
-from tolka.reports.commands import app
+from tolka.reports.commands import format_reports, write_reported_image
 
 
 async def post_report(account, reply, **fields):
@@ -14,12 +16,18 @@ async def post_report(account, reply, **fields):
 
 
 async def run_command(*arguments):
-    return await asyncio.to_thread(CliRunner().invoke, app, arguments, catch_exceptions=False)
+    command = [sys.executable, "-c", "from tolka.cli import app; app()", "reports", *arguments]
+    result = await asyncio.to_thread(subprocess.run, command, capture_output=True, check=True)
+    return result.stdout.decode()
 
 
-async def list_operator_reports(reply):
-    reports = map(json.loads, (await run_command("list")).stdout.splitlines())
+def find_reports(output, reply):
+    reports = map(json.loads, output.splitlines())
     return [report for report in reports if report["itemRef"] == reply["id"]]
+
+
+async def list_operator_reports(context, reply):
+    return find_reports(await format_reports(context, timedelta(days=1), limit=100), reply)
 
 
 async def test_operator_sees_the_report_after_its_conversation_is_deleted(assistant, account):
@@ -27,36 +35,38 @@ async def test_operator_sees_the_report_after_its_conversation_is_deleted(assist
     await post_report(account, reply, note="Rude")
     await account.client.delete(f"/sessions/{reply['sessionId']}")
 
-    [report] = await list_operator_reports(reply)
+    [report] = find_reports(await run_command("list"), reply)
 
     assert (report["reason"], report["note"]) == ("offensive", "Rude")
     assert (report["prompt"], report["reply"]) == ("Hello", SAMPLE_REPLY)
 
 
-async def test_second_report_replaces_the_first(assistant, account):
+async def test_second_report_replaces_the_first(assistant, account, context):
     reply = await assistant.complete_reply("Hello")
     await post_report(account, reply)
 
     await post_report(account, reply, reason="harmful")
 
-    assert [report["reason"] for report in await list_operator_reports(reply)] == ["harmful"]
+    assert [report["reason"] for report in await list_operator_reports(context, reply)] == [
+        "harmful"
+    ]
 
 
-async def test_operator_sees_no_health_information(sign_in, model_server):
+async def test_operator_sees_no_health_information(sign_in, context, model_server):
     account = await sign_in(account_type="healthcare")
     reply = await AssistantClient(account).complete_reply("Dose")
     await post_report(account, reply, note="Patient name")
 
-    [report] = await list_operator_reports(reply)
+    [report] = await list_operator_reports(context, reply)
 
     assert (report["note"], report["prompt"], report["reply"]) == (None, None, None)
 
 
-async def test_operator_saves_a_reported_image(assistant, account, tmp_path):
+async def test_operator_saves_a_reported_image(assistant, account, context, tmp_path):
     reply = await assistant.complete_reply("Hills", kind="image")
     report = (await post_report(account, reply)).json()
 
-    await run_command("save-image", report["id"], str(tmp_path / "image.png"))
+    await write_reported_image(context, UUID(report["id"]), tmp_path / "image.png")
 
     assert (tmp_path / "image.png").read_bytes() == draw_landscape("Hills")
 
