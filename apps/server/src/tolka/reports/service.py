@@ -1,4 +1,5 @@
 from datetime import datetime
+from uuid import UUID
 
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -14,12 +15,12 @@ from tolka.reports.schemas import ReportContent, ReportRequest, ReportView
 from tolka.sessions.queries import decrypt_segment
 
 
-def get_record_id(report: Report) -> str:
-    return f"{report.item_ref}:report"
+def get_record_id(item_ref: UUID) -> str:
+    return f"{item_ref}:report"
 
 
 def build_report_view(cipher: ContentCipher, report: Report) -> ReportView:
-    content = cipher.decrypt_bytes(report.encrypted_content, get_record_id(report))
+    content = cipher.decrypt_bytes(report.encrypted_content, get_record_id(report.item_ref))
     return ReportView(**report.model_dump(), **dict(ReportContent.model_validate_json(content)))
 
 
@@ -49,9 +50,9 @@ async def save_report(
         model_name=reply.model_name,
         reason=request.reason,
         phi=is_phi,
+        encrypted_content=cipher.encrypt_text(content.model_dump_json(), get_record_id(reply.id)),
         at=context.get_time(),
     )
-    report.encrypted_content = cipher.encrypt_text(content.model_dump_json(), get_record_id(report))
     db_session.add(report)
     return build_report_view(cipher, report)
 
