@@ -20,7 +20,7 @@ class Authorization:
     reference: str
 
 
-def is_audited(user: User, plan: Plan | None) -> bool:
+def is_audited(user: User, plan: str | None) -> bool:
     """`plan` is that of the user's own subscription."""
     return user.is_healthcare or user.org_id is not None or plan == Plan.ENTERPRISE
 

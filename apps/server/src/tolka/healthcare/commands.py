@@ -1,8 +1,6 @@
 """`tolka healthcare`. Each command is audited with its operator and reference."""
 
-import asyncio
 import os
-from collections.abc import Awaitable, Callable
 from functools import partial
 from pathlib import Path
 from typing import Annotated
@@ -12,10 +10,10 @@ from email_validator import EmailNotValidError
 from sqlmodel import select
 
 from tolka.audit.service import Authorization
-from tolka.command_context import create_command_context
+from tolka.command_context import run_command
 from tolka.context import AppContext
 from tolka.core.email_address import normalize_email_address
-from tolka.core.errors import ApiError, NotFoundError
+from tolka.core.errors import NotFoundError
 from tolka.healthcare.agreements import enable_healthcare, record_agreement
 from tolka.healthcare.emergency_access import find_healthcare_accounts, write_emergency_archive
 from tolka.healthcare.key_rotation import rotate_master_key
@@ -47,23 +45,6 @@ Reference = Annotated[
         help="The ID of the signed agreement, incident or change request. No health information.",
     ),
 ]
-
-
-def run_command(command: Callable[[AppContext], Awaitable[str]]) -> None:
-    """Prints the command's result, or its error with exit status 1."""
-
-    async def run_with_context() -> str:
-        context = create_command_context()
-        try:
-            return await command(context)
-        finally:
-            await context.close()
-
-    try:
-        typer.echo(asyncio.run(run_with_context()))
-    except (ApiError, OSError) as error:
-        typer.echo(error, err=True)
-        raise typer.Exit(1) from None
 
 
 async def get_user(context: AppContext, email: str) -> User:
