@@ -124,6 +124,22 @@ test('an emailed code unlocks and replaces the locked sign-in', async () => {
   );
 });
 
+test('single sign-on unlocks', async () => {
+  const offer = { authorizationUrl: 'https://idp.test', organizationName: 'A', isRequired: true };
+  const { services } = await renderClinician({
+    routes: { 'POST /auth/sso': { body: offer }, 'POST /auth/sso/redeem': { body: credentials } },
+  });
+  const subscribe = jest.spyOn(services.links, 'subscribe');
+  await lockApp();
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Use single sign-on' }));
+  await screen.findByRole('alert');
+  const [openRedirect] = subscribe.mock.lastCall!;
+  await act(async () => openRedirect(`${services.links.ssoRedirectUri}?ticket=ticket`));
+
+  expect(await screen.findByText(SCREEN_TEXT)).toBeVisible();
+});
+
 test('Face ID unlocks with the key that the server issued', async () => {
   const { api } = await renderClinician();
   await enableFaceId();
