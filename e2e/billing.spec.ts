@@ -1,4 +1,5 @@
 import { expect, test } from './fixtures';
+import { openSettings, setBillingOutcome } from './support/settings';
 import { submitText } from './textScreen';
 
 const THOUSAND_CHARACTERS = 'The train is late.  '.repeat(50).replace(/ $/, '!');
@@ -36,4 +37,46 @@ test('subscribing grants the monthly tokens of the plan', async ({ page, signIn 
   await page.getByText('Your plan is active').waitFor();
   await page.reload();
   await expect(page.getByLabel('Balance: 35,000 tokens')).toBeVisible();
+});
+
+test('a cancelled purchase leaves the offer open and adds nothing', async ({ page, signIn }) => {
+  await setBillingOutcome(page, 'cancelled');
+  const { api } = await signIn({ plan: 'personal', tokenBalance: 3 });
+  await submitText(page, THOUSAND_CHARACTERS);
+
+  await page.getByRole('button', { name: 'Buy for $2.99' }).click();
+
+  await expect(page.getByRole('button', { name: 'Buy for $2.99' })).toBeEnabled();
+  expect((await (await api.get('/me')).json()).subscription.tokenBalance).toBe(3);
+});
+
+test('a failed purchase is explained', async ({ page, signIn }) => {
+  await setBillingOutcome(page, 'failure');
+  await signIn({ plan: 'personal', tokenBalance: 3 });
+  await submitText(page, THOUSAND_CHARACTERS);
+
+  await page.getByRole('button', { name: 'Buy for $2.99' }).click();
+
+  await expect(page.getByText('The purchase didn’t go through.')).toBeVisible();
+});
+
+test('restoring grants a plan that the server had not received', async ({ page, signIn }) => {
+  await setBillingOutcome(page, 'pending');
+  await signIn({ plan: 'trial' });
+  await openSettings(page, 'Choose a plan');
+  await page.getByRole('button', { name: 'Subscribe to Pro' }).click();
+  await page.getByText('Your purchase is waiting for approval.').waitFor();
+
+  await page.getByRole('button', { name: 'Restore purchases' }).click();
+
+  await expect(page.getByText('35,000tokens left')).toBeVisible();
+});
+
+test('a storage add-on raises the quota', async ({ page, signIn }) => {
+  await signIn({ plan: 'personal' });
+  await openSettings(page, /^Storage/);
+
+  await page.getByRole('button', { name: 'Buy for $4.99' }).click();
+
+  await expect(page.getByText('0 MB of 6 GB used')).toBeVisible();
 });

@@ -18,15 +18,13 @@ PERIOD_DURATION = timedelta(days=30)
 
 class FakePurchase(ApiModel):
     product_id: str
-    # Sending the same ID again restores the purchase.
-    transaction_id: str | None = None
 
 
 async def grant_product(
     db_session: AsyncSession, context: AppContext, user: User, purchase: FakePurchase
 ) -> None:
     now = context.get_time()
-    transaction_id = purchase.transaction_id or uuid4().hex
+    transaction_id = uuid4().hex
     is_plan = isinstance(get_product(context, purchase.product_id), PlanProduct)
     transaction = StoreTransaction(
         transaction_id=transaction_id,

@@ -1,9 +1,10 @@
 import type { Billing, PurchaseOutcome } from '../native/billing';
 import type { Spec as NativeStore, StorePurchase } from '../native/specs/NativeStore';
-import { getCatalog, submitPurchase } from '../protocol/sdk.gen';
+import { getAccount, getCatalog, submitPurchase } from '../protocol/sdk.gen';
 import type { Store } from '../protocol/types.gen';
 import { ApiError, getErrorCode } from './errors';
 import { serverBilling } from './serverBilling';
+import { hasRenewingPlan } from './useMe';
 
 const SUBSCRIPTIONS_URLS: Record<Store, string> = {
   app_store: 'https://apps.apple.com/account/subscriptions',
@@ -47,7 +48,7 @@ export function createStoreBilling(nativeStore: NativeStore, store: Store): Bill
     }
     const ownedPlan = ownedPurchases.find(purchase => planIds.includes(purchase.productId));
     // The other store, or another store account, would keep charging for the current plan.
-    if (!ownedPlan && (await serverBilling.getEntitlement())?.status === 'active') {
+    if (!ownedPlan && hasRenewingPlan((await getAccount()).data)) {
       throw new ApiError('subscribed_elsewhere');
     }
     return ownedPlan?.proof ?? null;

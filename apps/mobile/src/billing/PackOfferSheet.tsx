@@ -121,17 +121,35 @@ function PackOfferSheet({ reason }: { reason: PackOfferReason }) {
   );
 }
 
+/** A member's purchase would add to their own balance, which they cannot spend. */
+function SharedBalanceSheet({ reason }: { reason: PackOfferReason }) {
+  const { t } = useTranslation();
+  const { packOffer } = useRuntime();
+  const close = () => packOffer.close(false);
+  return (
+    <Sheet
+      visible
+      title={t(`billing.packs.titles.${reason}`)}
+      footer={<Button variant="tonal" label={t('common.done')} onPress={close} />}
+      onClose={close}
+    >
+      <Text color="textSecondary">{t('billing.packs.askOwner')}</Text>
+    </Sheet>
+  );
+}
+
 /** Shows the pack offer over any screen, after a 402 or a `usePackOffer` call. */
 export function PackOfferProvider({ children }: PropsWithChildren) {
   usePurchaseDelivery();
   const offer = useStore(useRuntime().packOffer.store, state => state.offer);
-  const subscription = useMe().data?.subscription;
+  const me = useMe().data;
   // Packs and storage are usable only with a plan.
-  const hasPlan = subscription && subscription.status !== 'expired';
+  const hasPlan = me?.subscription && me.subscription.status !== 'expired';
+  const OfferSheet = me?.usesOrgTokens ? SharedBalanceSheet : PackOfferSheet;
   return (
     <>
       {children}
-      {offer && <PackOfferSheet reason={hasPlan ? offer.reason : 'plan'} />}
+      {offer && <OfferSheet reason={hasPlan ? offer.reason : 'plan'} />}
     </>
   );
 }

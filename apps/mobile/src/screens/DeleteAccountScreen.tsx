@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import Building from 'lucide-react-native/icons/building';
 import Coins from 'lucide-react-native/icons/coins';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Download from 'lucide-react-native/icons/download';
@@ -27,7 +28,9 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   const me = useMe().data;
   const [confirmation, setConfirmation] = useState('');
   const word = t('settings.deletion.word');
-  const isRenewing = me?.subscription?.status === 'active';
+  // Includes an organization's members, whose own plan is hidden while the organization pays.
+  const mayBeCharged = me?.subscription?.status === 'active';
+  const ownsOrganization = me?.orgId && me.role === 'admin' && !me.usesOrgTokens;
 
   const deletion = useMutation({
     async mutationFn() {
@@ -60,7 +63,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
 
   return (
     <Screen title={t('settings.deletion.title')} footer={footer} onBack={navigation.goBack}>
-      {isRenewing && (
+      {mayBeCharged && (
         <Banner tone="warning" icon={CreditCard} message={t('settings.deletion.subscription')} />
       )}
       {me?.accountType === 'healthcare' && (
@@ -71,7 +74,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         />
       )}
       <ContentsSummary
-        icon={isRenewing ? undefined : Trash}
+        icon={mayBeCharged ? undefined : Trash}
         tone="error"
         headline={t('settings.deletion.headline')}
         introduction={t('settings.deletion.introduction', { email: me?.email })}
@@ -79,10 +82,13 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
           { icon: History, text: t('settings.deletion.contents.history') },
           { icon: MessageCircle, text: t('settings.deletion.contents.messages') },
           { icon: Coins, text: t('settings.deletion.contents.tokens') },
+          ...(ownsOrganization
+            ? [{ icon: Building, text: t('settings.deletion.contents.organization') }]
+            : []),
         ]}
       />
       <ListGroup>
-        {isRenewing && <ManageSubscriptionRow />}
+        {mayBeCharged && <ManageSubscriptionRow />}
         <ListRow
           icon={Download}
           title={t('settings.deletion.exportFirst')}

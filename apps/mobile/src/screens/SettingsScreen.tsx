@@ -38,7 +38,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         {account => (
           <>
             <ProfileRow account={account} />
-            <PlanPanel subscription={account.subscription} />
+            <PlanPanel account={account} />
             {account.subscription && (
               <ListGroup>
                 <ListRow
@@ -49,9 +49,10 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
                   onPress={() => navigation.navigate('Usage')}
                 />
                 <StorageRow />
-                {['active', 'cancelled'].includes(account.subscription.status) && (
-                  <ManageSubscriptionRow />
-                )}
+                {!account.usesOrgTokens &&
+                  ['active', 'cancelled'].includes(account.subscription.status) && (
+                    <ManageSubscriptionRow />
+                  )}
               </ListGroup>
             )}
 

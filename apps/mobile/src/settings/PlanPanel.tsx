@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { usePackOffer } from '../billing/packOffer';
 import { Badge, Button, createStyles, Panel, Row, spacing, Text } from '../design';
-import type { SubscriptionView } from '../protocol/types.gen';
+import type { Account, SubscriptionView } from '../protocol/types.gen';
 import { BalanceBreakdown } from './BalanceBreakdown';
 import { formatDate } from './format';
 
@@ -31,7 +31,7 @@ function PlanSummary({ subscription }: { subscription: SubscriptionView }) {
   );
 }
 
-export function PlanPanel({ subscription }: { subscription: SubscriptionView | null }) {
+export function PlanPanel({ account: { subscription, usesOrgTokens } }: { account: Account }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -48,7 +48,11 @@ export function PlanPanel({ subscription }: { subscription: SubscriptionView | n
           <Text color="textSecondary">{t('settings.plan.noneMessage')}</Text>
         </>
       )}
-      {subscription && subscription.status !== 'expired' ? (
+      {usesOrgTokens ? (
+        <Text variant="meta" color="textTertiary">
+          {t('settings.plan.shared')}
+        </Text>
+      ) : subscription && subscription.status !== 'expired' ? (
         <Row wrap>
           <Button
             compact

@@ -1,7 +1,6 @@
 import httpx
 import pytest
 
-
 from dev.providers import create_dev_providers
 from tests.fixtures.server import serve_app
 from tests.fixtures.waiting import wait_until

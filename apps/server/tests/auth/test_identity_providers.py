@@ -102,7 +102,10 @@ async def test_verified_address_links_the_existing_account(
     response = await client.post(f"/auth/{provider}", json=body | {"name": "Another"})
 
     linked = await fetch_account(client, response)
-    assert (linked["id"], linked["displayName"]) == (str(account.user.id), account.user.display_name)
+    assert (linked["id"], linked["displayName"]) == (
+        str(account.user.id),
+        account.user.display_name,
+    )
 
 
 @pytest.mark.parametrize(
@@ -142,6 +145,8 @@ async def test_unavailable_certificates_are_reported_as_an_outage(
     verifier = GoogleTokenVerifier([GOOGLE_CLIENT_ID], f"{identity_server.url}/missing")
     replace_providers(google_identity=verifier)
 
-    response = await client.post("/auth/google", json={"idToken": identity_server.sign_google_token()})
+    response = await client.post(
+        "/auth/google", json={"idToken": identity_server.sign_google_token()}
+    )
 
     assert response.status_code == 503

@@ -179,7 +179,9 @@ async def test_cancelled_plan_lasts_until_its_period_ends(store, buyer, plan):
 
 async def test_grace_period_extends_the_plan(sign_in, clock, store, buyer, plan):
     grace_period_end = plan["expiresDate"] + 6 * DAY_MS
-    await store.send_notification("DID_FAIL_TO_RENEW", plan, gracePeriodExpiresDate=grace_period_end)
+    await store.send_notification(
+        "DID_FAIL_TO_RENEW", plan, gracePeriodExpiresDate=grace_period_end
+    )
 
     clock.advance(days=33)
 

@@ -103,6 +103,8 @@ async def test_ledger_sums_to_non_negative_balances(context, clock, sign_in, see
             subscription = await get_subscription(db_session, context, user)
             ledger_sums = await sum_ledger(db_session, user)
 
-        balances = {balance_type: subscription.get_tokens(balance_type) for balance_type in BalanceType}
+        balances = {
+            balance_type: subscription.get_tokens(balance_type) for balance_type in BalanceType
+        }
         assert ledger_sums == balances
         assert min(balances.values()) >= 0

@@ -49,6 +49,7 @@ export const billing = {
     gigabytes: '{{gigabytes, number}} GB',
     storageValue: 'On top of your plan’s storage',
     buy: 'Buy for {{price}}',
+    askOwner: 'Your organisation shares one plan. Ask its owner to add tokens or storage.',
     seePlans: 'See plans',
     tokensAdded: 'Tokens added',
     storageAdded: 'Storage added',

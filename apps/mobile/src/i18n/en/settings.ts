@@ -25,6 +25,7 @@ export const settings = {
       expired: 'Ended {{date}}',
     },
     balances: { trial: 'Trial', monthly: 'Monthly', pack: 'Packs' },
+    shared: 'Shared by everyone in your organisation.',
     addTokens: 'Add tokens',
     change: 'Change plan',
     choose: 'Choose a plan',
@@ -108,12 +109,13 @@ export const settings = {
     contents: {
       history: 'Your history, files and assistant chats',
       messages: 'Your contacts and the messages you sent',
+      organization: 'Your organisation, whose members lose its plan',
       tokens: 'Your plan and remaining tokens',
     },
     healthcare:
       'You lose access at once. Healthcare records are kept for six years and erased on {{date}}.',
     subscription:
-      'Deleting your account doesn’t cancel your subscription. Cancel it in the store so you aren’t charged again.',
+      'Deleting your account doesn’t cancel a subscription. Cancel yours in the store so you aren’t charged again.',
     exportFirst: 'Export my data first',
     word: 'DELETE',
     confirmation: 'Type {{word}} to confirm',

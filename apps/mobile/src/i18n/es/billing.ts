@@ -51,6 +51,8 @@ export const billing: typeof english = {
     gigabytes: '{{gigabytes, number}} GB',
     storageValue: 'Además del almacenamiento de tu plan',
     buy: 'Comprar por {{price}}',
+    askOwner:
+      'Tu organización comparte un plan. Pide a su titular que añada tokens o almacenamiento.',
     seePlans: 'Ver planes',
     tokensAdded: 'Tokens añadidos',
     storageAdded: 'Almacenamiento añadido',

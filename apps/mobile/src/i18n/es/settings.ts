@@ -27,6 +27,7 @@ export const settings: typeof english = {
       expired: 'Terminó el {{date}}',
     },
     balances: { trial: 'Prueba', monthly: 'Mensuales', pack: 'Paquetes' },
+    shared: 'Compartidos con toda tu organización.',
     addTokens: 'Añadir tokens',
     change: 'Cambiar de plan',
     choose: 'Elegir un plan',
@@ -112,6 +113,7 @@ export const settings: typeof english = {
     contents: {
       history: 'Tu historial, tus archivos y tus chats del asistente',
       messages: 'Tus contactos y los mensajes que enviaste',
+      organization: 'Tu organización, cuyos miembros pierden el plan',
       tokens: 'Tu plan y los tokens que te quedan',
     },
     healthcare:

@@ -13,6 +13,7 @@ from tolka.models.auth import SignIn, SignInCode
 from tolka.models.contact import ContactInvitation
 from tolka.models.identity import LinkedIdentity
 from tolka.models.message import Conversation, ConversationMember
+from tolka.models.organization import OrganizationInvitation
 from tolka.models.user import User
 from tolka.retention.holds import hold_account
 
@@ -26,6 +27,7 @@ async def delete_account(context: AppContext, user: User) -> None:
             delete(LinkedIdentity).where(col(LinkedIdentity.user_id) == user.id),
             delete(SignInCode).where(col(SignInCode.email_hash) == hash_email(context, user.email)),
             delete(ContactInvitation).where(col(ContactInvitation.email) == user.email),
+            delete(OrganizationInvitation).where(col(OrganizationInvitation.email) == user.email),
         ):
             await db_session.exec(statement)
         if user.is_healthcare:

@@ -4,6 +4,7 @@ from tolka.auth import apple, google
 from tolka.auth.dependencies import limit_sign_in_attempts
 from tolka.auth.identities import UnverifiedEmailError, issue_nonce
 from tolka.auth.schemas import TokenPair
+from tolka.auth.sso_policy import SsoRequiredError
 from tolka.context import Context
 from tolka.core.errors import declare_errors
 from tolka.core.schemas import ApiModel
@@ -36,7 +37,7 @@ async def create_nonce(context: Context) -> Nonce:
 @router.post(
     "/google",
     dependencies=[Depends(limit_sign_in_attempts)],
-    responses=declare_errors(UnverifiedEmailError),
+    responses=declare_errors(UnverifiedEmailError, SsoRequiredError),
 )
 async def sign_in_with_google(context: Context, body: google.GoogleSignInRequest) -> TokenPair:
     return await google.sign_in_with_google(context, body)
@@ -45,7 +46,7 @@ async def sign_in_with_google(context: Context, body: google.GoogleSignInRequest
 @router.post(
     "/apple",
     dependencies=[Depends(limit_sign_in_attempts)],
-    responses=declare_errors(UnverifiedEmailError),
+    responses=declare_errors(UnverifiedEmailError, SsoRequiredError),
 )
 async def sign_in_with_apple(context: Context, body: apple.AppleSignInRequest) -> TokenPair:
     return await apple.sign_in_with_apple(context, body)

@@ -10,6 +10,7 @@ from tolka.analytics.service import get_record_id as get_analytics_record_id
 from tolka.exports.rows import EncryptedColumn, RowT, TableExport, is_own_conversation
 from tolka.messages.delivery import get_translation_record_id
 from tolka.models.analytics import SessionAnalytics
+from tolka.models.assistant import AssistantReply, AttachedTranscript
 from tolka.models.audit import AuditEvent
 from tolka.models.auth import SignIn
 from tolka.models.billing import LedgerEntry, Subscription, TokenReservation
@@ -23,11 +24,14 @@ from tolka.models.healthcare import HealthcareAgreement
 from tolka.models.identity import LinkedIdentity
 from tolka.models.meeting import Meeting, MeetingCaption, MeetingParticipant
 from tolka.models.message import Conversation, ConversationMember, DeviceKey, Message
+from tolka.models.organization import Organization, OrganizationInvitation, SsoIdentity
 from tolka.models.purchase import Purchase
+from tolka.models.report import Report
 from tolka.models.room import Room
 from tolka.models.session import Segment, StarredSegment, TranslationSession
 from tolka.models.speech import SpeechStream
 from tolka.models.user import User
+from tolka.reports.service import get_record_id as get_report_record_id
 from tolka.sessions.queries import build_history_filter
 from tolka.sessions.service import get_preview_record_id, get_segment_record_id
 from tolka.translation.glossary import get_record_id as get_glossary_record_id
@@ -38,6 +42,8 @@ UNEXPORTED_TABLES = {
     "dictation_credentials": "A credential.",
     "search_tokens": "Keyed hashes of the exported segments.",
     "sign_in_codes": "A credential.",
+    "sso_connections": "The configuration of an organization.",
+    "sso_domains": "The configuration of an organization.",
     "trial_claims": "A keyed hash of the exported address.",
     "unlock_keys": "A credential.",
 }
@@ -117,6 +123,30 @@ TABLE_EXPORTS: list[TableExport[Any]] = [
             )
         },
     ),
+    # Assistant
+    TableExport(
+        AssistantReply,
+        lambda user: is_own_session(AssistantReply.session_id, user),
+        {"encrypted_text": EncryptedColumn(lambda row: row.id)},
+    ),
+    TableExport(
+        AttachedTranscript, lambda user: is_own_session(AttachedTranscript.session_id, user)
+    ),
+    TableExport(
+        Report,
+        lambda user: col(Report.user_id) == user.id,
+        {"encrypted_content": EncryptedColumn(get_report_record_id, is_json=True)},
+    ),
+    # Organization
+    TableExport(Organization, lambda user: col(Organization.id) == user.org_id),
+    TableExport(
+        OrganizationInvitation,
+        lambda user: or_(
+            col(OrganizationInvitation.sender_id) == user.id,
+            col(OrganizationInvitation.email) == user.email,
+        ),
+    ),
+    export_owned_rows(SsoIdentity),
     # Files
     TableExport(
         StoredFile,

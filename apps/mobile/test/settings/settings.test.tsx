@@ -1,0 +1,95 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createMe } from '../../dev/fakeApi/defaults';
+import { createErrorResponse } from '../../dev/fakeApi/server';
+import { CREDENTIALS_KEY } from '../../src/state/authStore';
+import { renderApp, renderScreen } from '../support/render';
+
+async function pressButton(name: string | RegExp) {
+  await fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+test('an account without a plan reaches export and deletion', async () => {
+  await renderApp({ me: { subscription: null } });
+
+  await pressButton('Settings');
+
+  expect(await screen.findByRole('button', { name: 'Export my data' })).toBeEnabled();
+  expect(screen.getByRole('button', { name: 'Delete account' })).toBeEnabled();
+});
+
+test('an expired plan leads to the Plan picker', async () => {
+  await renderApp({ me: { subscription: { status: 'expired' } } });
+
+  await pressButton('Choose a plan');
+
+  expect(await screen.findByRole('button', { name: 'Subscribe to Pro' })).toBeEnabled();
+});
+
+test('the balance is shown by type', async () => {
+  const balances = { trial: 0, monthly: 1_200, pack: 2_000 };
+  await renderScreen('Settings', { me: { subscription: { balances, tokenBalance: 3_200 } } });
+
+  expect(await screen.findByText('1,200')).toBeOnTheScreen();
+  expect(screen.getByText('2,000')).toBeOnTheScreen();
+});
+
+test('a member of an organization is not sold a pack', async () => {
+  await renderApp({ me: { usesOrgTokens: true } });
+
+  await pressButton(/^Balance/);
+
+  await screen.findByText(/Ask its owner/);
+  expect(screen.queryByRole('button', { name: /^Buy/ })).toBeNull();
+});
+
+test('a saved name is shown at once', async () => {
+  await renderScreen('Settings', {
+    routes: { 'PATCH /me': { body: createMe({ displayName: 'Ana Ruiz' }) } },
+  });
+  await pressButton(/^Edit profile/);
+  await fireEvent.changeText(await screen.findByLabelText('Name'), 'Ana Ruiz');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Ana Ruiz')).toBeOnTheScreen();
+});
+
+test('a failed save keeps the typed name', async () => {
+  await renderScreen('Settings', {
+    routes: { 'PATCH /me': createErrorResponse(503, 'unavailable') },
+  });
+  await pressButton(/^Edit profile/);
+  await fireEvent.changeText(await screen.findByLabelText('Name'), 'Ana Ruiz');
+
+  await pressButton('Save');
+
+  await screen.findByText(/Tolka is unavailable/);
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ana Ruiz');
+});
+
+test('deletion is disabled until the word is typed', async () => {
+  await renderScreen('DeleteAccount');
+
+  await fireEvent.changeText(await screen.findByLabelText('Type DELETE to confirm'), 'DELET');
+
+  expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
+});
+
+test('a failed deletion keeps the sign-in', async () => {
+  const { services } = await renderScreen('DeleteAccount', {
+    routes: { 'DELETE /me': createErrorResponse(503, 'unavailable') },
+  });
+  await fireEvent.changeText(await screen.findByLabelText('Type DELETE to confirm'), 'DELETE');
+
+  await pressButton('Delete my account');
+
+  await screen.findByText(/Tolka is unavailable/);
+  expect(await services.secureStorage.getItem(CREDENTIALS_KEY)).not.toBeNull();
+});
+
+test('a healthcare account is told how long its records are kept', async () => {
+  await renderScreen('DeleteAccount', { me: { accountType: 'healthcare' } });
+
+  expect(await screen.findByText(/kept for six years/)).toBeOnTheScreen();
+});
