@@ -55,7 +55,7 @@ async def test_export_holds_decrypted_media(populated, export_entries):
 
 async def test_export_holds_nothing_private_to_a_contact(populated, export_entries):
     owner, peer = populated.owner, populated.peer
-    (await peer.client.put(f"/contacts/{owner.user.id}/block")).raise_for_status()
+    (await peer.client.put(f"/contacts/blocks/{owner.user.id}")).raise_for_status()
 
     entries = await export_entries(owner)
 
