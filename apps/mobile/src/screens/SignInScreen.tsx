@@ -3,7 +3,7 @@ import Languages from 'lucide-react-native/icons/languages';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useErrorMessage } from '../api/errors';
@@ -16,9 +16,13 @@ import { detectSso } from '../organization/sso/authorization';
 import { requestCode } from '../protocol/sdk.gen';
 import { useRuntime } from '../state/runtime';
 
+// In a shorter window the orb would push the headline under the sign-in buttons.
+const MIN_ORB_WINDOW_HEIGHT = 700;
+
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const windowHeight = useWindowDimensions().height;
   const { links, SignInAccessory } = useServices();
   const getErrorMessage = useErrorMessage();
   const isExpired = useStore(useRuntime().auth.store, state => state.isExpired);
@@ -73,15 +77,15 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
             loading={submission.isPending}
             onPress={submitEmail}
           />
-          <ProviderButtons />
           <Text variant="meta" color="textTertiary" align="center">
             {t('auth.email.hint')}
           </Text>
+          <ProviderButtons />
         </>
       }
     >
       <View style={styles.hero}>
-        <TalkOrb active icon={Languages} size={76} />
+        {windowHeight >= MIN_ORB_WINDOW_HEIGHT && <TalkOrb active icon={Languages} size={76} />}
         <Text role="heading" variant="display" maxFontSizeMultiplier={1.4}>
           {t('auth.headline')}
         </Text>

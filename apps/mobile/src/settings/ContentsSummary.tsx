@@ -43,7 +43,7 @@ export function ContentsSummary({
 }
 
 const useStyles = createStyles(() => ({
-  introduction: { gap: spacing.xs },
+  introduction: { gap: spacing.xs, marginTop: spacing.sm },
   items: { gap: spacing.md },
   text: { flex: 1 },
 }));

@@ -30,7 +30,7 @@ export const settings = {
     change: 'Change plan',
     choose: 'Choose a plan',
     manage: 'Manage subscription',
-    manageHint: 'Cancel or change payment in the store',
+    manageHint: 'Cancel or renew in the store',
   },
   storage: {
     title: 'Storage',
@@ -61,7 +61,7 @@ export const settings = {
   },
   languages: {
     own: 'My language',
-    ownHint: 'For messages, calls and rooms',
+    ownHint: 'For messages and calls',
   },
   system: 'Same as phone',
   appearance: { title: 'Appearance', light: 'Light', dark: 'Dark' },
@@ -83,8 +83,8 @@ export const settings = {
     headline: 'Take a copy of your data',
     introduction: 'You get a ZIP file with everything Tolka stores about you.',
     contents: {
-      history: 'History, transcripts and assistant chats',
-      files: 'Documents and photos, with their translations',
+      history: 'History and assistant chats',
+      files: 'Documents, photos and translations',
       messages: 'Contacts, messages and calls',
       account: 'Profile, purchases and token activity',
     },
@@ -108,7 +108,7 @@ export const settings = {
     introduction: 'Deleting {{email}} signs out every device and erases:',
     contents: {
       history: 'Your history, files and assistant chats',
-      messages: 'Your contacts and the messages you sent',
+      messages: 'Your contacts and sent messages',
       organization: 'Your organisation, whose members lose its plan',
       tokens: 'Your plan and remaining tokens',
     },

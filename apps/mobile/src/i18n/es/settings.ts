@@ -32,7 +32,7 @@ export const settings: typeof english = {
     change: 'Cambiar de plan',
     choose: 'Elegir un plan',
     manage: 'Gestionar suscripción',
-    manageHint: 'Cancela o cambia el pago en la tienda',
+    manageHint: 'Cancela o renueva en la tienda',
   },
   storage: {
     title: 'Almacenamiento',
@@ -63,7 +63,7 @@ export const settings: typeof english = {
   },
   languages: {
     own: 'Mi idioma',
-    ownHint: 'Para mensajes, llamadas y salas',
+    ownHint: 'Para mensajes y llamadas',
   },
   system: 'Como el teléfono',
   appearance: { title: 'Apariencia', light: 'Clara', dark: 'Oscura' },
@@ -85,8 +85,8 @@ export const settings: typeof english = {
     headline: 'Llévate una copia de tus datos',
     introduction: 'Recibirás un archivo ZIP con todo lo que Tolka guarda sobre ti.',
     contents: {
-      history: 'Historial, transcripciones y chats del asistente',
-      files: 'Documentos y fotos, con sus traducciones',
+      history: 'Historial y chats del asistente',
+      files: 'Documentos, fotos y traducciones',
       messages: 'Contactos, mensajes y llamadas',
       account: 'Perfil, compras y movimientos de tokens',
     },
