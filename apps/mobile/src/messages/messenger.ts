@@ -73,6 +73,11 @@ export class Messenger {
     this.store.close();
   }
 
+  /** Available once the threads have loaded. */
+  getIdentityKey(): string {
+    return this.keyStore.getKeys().identity.publicKey;
+  }
+
   requestSync(): void {
     void this.syncTask.run();
   }

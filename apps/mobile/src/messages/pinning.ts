@@ -29,7 +29,7 @@ export function pinIdentityKeys(thread: Thread, userId: string, keys: readonly s
     ...thread,
     pinnedKeys: { ...thread.pinnedKeys, [userId]: [...pinnedKeys, ...newKeys] },
   };
-  return pinnedKeys.length === 0 ? pinned : addDeviceNotice(pinned, userId);
+  return thread.pinnedKeys[userId] === undefined ? pinned : addDeviceNotice(pinned, userId);
 }
 
 function applyDevices(thread: Thread, previous: MemberView, next: MemberView): Thread {
@@ -77,17 +77,30 @@ export function createThread(conversation: ConversationView): Thread {
   return applyConversation(thread, conversation);
 }
 
-export function getSafetyNumber({ me, peer }: ConversationView): string {
-  const members = [me, peer].map(member => ({
-    userId: member.userId,
-    identityKeys: listIdentityKeys(member),
-  }));
-  return computeSafetyNumber(members).join(' ');
+/**
+ * Covers `ownIdentityKey` whether or not the server lists it. Otherwise a server that replaced
+ * the keys of both members in both lists would make the two numbers equal.
+ */
+export function getSafetyNumber({ me, peer }: ConversationView, ownIdentityKey: string): string {
+  return computeSafetyNumber([
+    { userId: me.userId, identityKeys: [...new Set([ownIdentityKey, ...listIdentityKeys(me)])] },
+    { userId: peer.userId, identityKeys: listIdentityKeys(peer) },
+  ]).join(' ');
 }
 
-export function isVerified(thread: Thread): boolean {
+/** Unpins the keys that the number does not cover, so that their next use is announced. */
+export function markVerified(thread: Thread, ownIdentityKey: string): Thread {
+  const { me, peer } = thread.conversation;
+  return {
+    ...thread,
+    verifiedSafetyNumber: getSafetyNumber(thread.conversation, ownIdentityKey),
+    pinnedKeys: { [me.userId]: listIdentityKeys(me), [peer.userId]: listIdentityKeys(peer) },
+  };
+}
+
+export function isVerified(thread: Thread, ownIdentityKey: string): boolean {
   return (
     thread.verifiedSafetyNumber !== null &&
-    thread.verifiedSafetyNumber === getSafetyNumber(thread.conversation)
+    thread.verifiedSafetyNumber === getSafetyNumber(thread.conversation, ownIdentityKey)
   );
 }

@@ -38,7 +38,7 @@ export const threadRecordSchema = z.object({
   draft: z.string(),
   /** The last sequence that may be plaintext; null until the conversation is seen encrypted. */
   plaintextLimit: z.number().nullable(),
-  /** Every identity key seen so far, by user ID. */
+  /** Every identity key seen since the last verification, by user ID. */
   pinnedKeys: z.record(z.string(), z.array(z.string())),
   /** The highest envelope counter so far, by identity key. */
   counters: z.record(z.string(), z.number()),

@@ -19,7 +19,7 @@ import {
   useToast,
 } from '../design';
 import { useMessenger } from '../messages/MessengerProvider';
-import { getSafetyNumber, isVerified } from '../messages/pinning';
+import { getSafetyNumber, isVerified, markVerified } from '../messages/pinning';
 import type { Thread } from '../messages/thread';
 import { ThreadLoader } from '../messages/views/ThreadLoader';
 import { useServices } from '../native/services';
@@ -28,12 +28,13 @@ import type { ScreenProps } from '../navigation/types';
 function SafetyNumberContent({ thread }: { thread: Thread }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { store } = useMessenger();
+  const messenger = useMessenger();
   const { clipboard } = useServices();
   const showToast = useToast();
   const { id: conversationId, me, peer } = thread.conversation;
-  const safetyNumber = getSafetyNumber(thread.conversation);
-  const hasVerified = isVerified(thread);
+  const identityKey = messenger.getIdentityKey();
+  const safetyNumber = getSafetyNumber(thread.conversation, identityKey);
+  const hasVerified = isVerified(thread, identityKey);
 
   async function copySafetyNumber(): Promise<void> {
     await clipboard.setText(safetyNumber);
@@ -41,8 +42,9 @@ function SafetyNumberContent({ thread }: { thread: Thread }) {
   }
 
   function toggleVerification(): void {
-    const verifiedSafetyNumber = hasVerified ? null : safetyNumber;
-    store.update(conversationId, current => ({ ...current, verifiedSafetyNumber }));
+    messenger.store.update(conversationId, current =>
+      hasVerified ? { ...current, verifiedSafetyNumber: null } : markVerified(current, identityKey)
+    );
   }
 
   return (

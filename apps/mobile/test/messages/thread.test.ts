@@ -6,6 +6,7 @@ import {
   createThread,
   getSafetyNumber,
   isVerified,
+  markVerified,
 } from '../../src/messages/pinning';
 import { buildReceipt, countUnread } from '../../src/messages/receipts';
 import type { Thread } from '../../src/messages/thread';
@@ -23,6 +24,7 @@ import {
   MY_ID,
   myKeys,
   PEER_ID,
+  peerKeys,
 } from './fixtures';
 
 const plainThread = createThread(createConversation());
@@ -110,13 +112,13 @@ describe('receiving', () => {
 });
 
 describe('pinning', () => {
-  const verifiedThread = {
-    ...encryptedThread,
-    verifiedSafetyNumber: getSafetyNumber(encryptedThread.conversation),
-  };
+  const ownKey = myKeys.identity.publicKey;
+  const verifiedThread = markVerified(encryptedThread, ownKey);
 
   test('unchanged devices keep the verification', () => {
-    expect(isVerified(applyConversation(verifiedThread, verifiedThread.conversation))).toBe(true);
+    expect(isVerified(applyConversation(verifiedThread, verifiedThread.conversation), ownKey)).toBe(
+      true
+    );
   });
 
   test('a new device is announced and ends the verification', () => {
@@ -126,14 +128,43 @@ describe('pinning', () => {
     ];
     const thread = applyConversation(verifiedThread, createConversation({ peer: { devices } }));
     expect(listRowKinds(thread)).toContain('devices');
-    expect(isVerified(thread)).toBe(false);
+    expect(isVerified(thread, ownKey)).toBe(false);
   });
 
   test('a message from an unlisted device is announced and ends the verification', async () => {
     const message = await createSealedMessage(1, 'one', { keys: otherKeys });
     const thread = await receiveMessages(verifiedThread, message);
     expect(listRowKinds(thread)).toEqual(['encryption', 'devices', 'day', 'incoming']);
-    expect(isVerified(thread)).toBe(false);
+    expect(isVerified(thread, ownKey)).toBe(false);
+  });
+
+  test('a key that was pinned before the verification is announced when it signs', async () => {
+    const devices = [createKeyBundle(PEER_ID, otherKeys)];
+    const earlier = createThread(createConversation({ e2ee: true, peer: { devices } }));
+    const verified = markVerified(applyConversation(earlier, encryptedThread.conversation), ownKey);
+
+    const message = await createSealedMessage(1, 'one', { keys: otherKeys });
+
+    expect(isVerified(await receiveMessages(verified, message), ownKey)).toBe(false);
+  });
+
+  test('both members see the same safety number', () => {
+    const { conversation } = encryptedThread;
+    const peerView = { ...conversation, me: conversation.peer, peer: conversation.me };
+    expect(getSafetyNumber(peerView, peerKeys.identity.publicKey)).toBe(
+      getSafetyNumber(conversation, ownKey)
+    );
+  });
+
+  test('the safety numbers differ if the server replaces the keys of both members', () => {
+    const conversation = createConversation({
+      me: { devices: [createKeyBundle(MY_ID, otherKeys)] },
+      peer: { devices: [createKeyBundle(PEER_ID, otherKeys)] },
+    });
+    const peerView = { ...conversation, me: conversation.peer, peer: conversation.me };
+    expect(getSafetyNumber(peerView, peerKeys.identity.publicKey)).not.toBe(
+      getSafetyNumber(conversation, ownKey)
+    );
   });
 });
 

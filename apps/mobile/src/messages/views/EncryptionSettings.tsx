@@ -14,17 +14,18 @@ import { isEncrypted, type Thread } from '../thread';
 export function EncryptionSettings({ thread }: { thread: Thread }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { store } = useMessenger();
+  const messenger = useMessenger();
   const confirm = useConfirm();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const { id: conversationId, requiresEncryption } = thread.conversation;
   const hasEncryption = isEncrypted(thread);
+  const hasVerified = isVerified(thread, messenger.getIdentityKey());
   const enabledState = requiresEncryption ? 'required' : 'on';
 
   const encryption = useMutation({
     ...enableConversationEncryptionMutation(),
-    onSuccess: conversation => store.setConversation(conversation),
+    onSuccess: conversation => messenger.store.setConversation(conversation),
     onError: error => showToast(getErrorMessage(error), 'error'),
   });
 
@@ -53,9 +54,9 @@ export function EncryptionSettings({ thread }: { thread: Thread }) {
         <ListRow
           chevron
           icon={ShieldCheck}
-          tone={isVerified(thread) ? 'success' : 'primary'}
+          tone={hasVerified ? 'success' : 'primary'}
           title={t('messages.safety.title')}
-          subtitle={t(`messages.safety.${isVerified(thread) ? 'verified' : 'unverified'}`)}
+          subtitle={t(`messages.safety.${hasVerified ? 'verified' : 'unverified'}`)}
           onPress={() => navigation.navigate('SafetyNumber', { conversationId })}
         />
       )}
