@@ -40,7 +40,7 @@ export const previewNetwork: Network = {
 
 export const previewPermissions: Permissions = {
   async request(name) {
-    if (name === 'photos') {
+    if (name !== 'microphone' && name !== 'camera') {
       return 'granted';
     }
     try {

@@ -140,6 +140,9 @@ export class CallSession {
 
   private async openMedia(): Promise<void> {
     const { services, realtime, store } = this;
+    // A call works without these two, but Android checks them only as the call's audio starts.
+    await services.permissions.request('headsets');
+    await services.permissions.request('callNotification');
     const configuration = await fetchRtcConfiguration();
     if (!this.isOpen) return;
     await this.startCallAudio(false);

@@ -1,4 +1,4 @@
-export type PermissionName = 'microphone' | 'camera' | 'photos';
+export type PermissionName = 'microphone' | 'camera' | 'photos' | 'headsets' | 'callNotification';
 export type PermissionStatus = 'granted' | 'denied';
 
 export interface Permissions {

@@ -134,6 +134,24 @@ test('a refused camera leaves a voice call', async () => {
   expect(screen.getByText(/Camera access is off/)).toBeOnTheScreen();
 });
 
+test('a call asks for headsets and its notification, and connects without them', async () => {
+  const request = jest.fn(async (name: string) => (name === 'microphone' ? 'granted' : 'denied'));
+
+  await answerCall({ permissions: { request, openSettings: jest.fn() } });
+
+  expect(request.mock.calls.flat()).toEqual(['microphone', 'headsets', 'callNotification']);
+});
+
+test('the speaker button switches the route on and off', async () => {
+  const { services } = await answerCall();
+
+  await pressButton('Turn speaker on');
+  expect(services.callAudio.setSpeakerEnabled).toHaveBeenLastCalledWith(true);
+
+  await pressButton('Turn speaker off');
+  expect(services.callAudio.setSpeakerEnabled).toHaveBeenLastCalledWith(false);
+});
+
 test('flipping opens the back camera', async () => {
   const { webRtc } = await answerCall({}, { ...RINGING, hasVideo: true });
 
