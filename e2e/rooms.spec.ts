@@ -52,3 +52,36 @@ test('ending the room leaves a guest with the transcript', async ({ openDevice }
   await getButton(guest.page, 'View transcript').click();
   await expect(getVisibleText(guest.page, /La casa es grande/).first()).toBeVisible();
 });
+
+test('words spoken during a disconnect reach the room', async ({ openDevice }) => {
+  const microphoneFile = synthesizeSpeechFile([
+    { text: 'I need a table for dinner.' },
+    { text: 'Good morning.' },
+    { text: 'Where is the train station?' },
+  ]);
+  const [host, guest] = await Promise.all([openDevice({ microphoneFile }), openDevice()]);
+  const socket = await interceptSocket(host.page);
+  await joinRoom(guest.page, await createRoom(host.page));
+  await getButton(host.page, 'Speak').click();
+  await expect(getVisibleText(guest.page, /need/)).toBeVisible();
+
+  await socket.disconnect();
+  await expect(getVisibleText(host.page, /Reconnecting/)).toBeVisible();
+  socket.restore();
+
+  await expect(getVisibleText(guest.page, /train station/)).toBeVisible();
+});
+
+test('changing language translates the earlier captions again', async ({ openDevice }) => {
+  const [host, guest] = await Promise.all([openDevice(), openDevice({ language: 'es' })]);
+  await joinRoom(guest.page, await createRoom(host.page));
+  await sendMessage(host.page, 'The house is big.');
+  await expect(getVisibleText(guest.page, /La casa es grande/)).toBeVisible();
+
+  await guest.page.getByRole('button', { name: /: Spanish$/ }).click();
+  await guest.page.getByPlaceholder(/Search/).fill('Catalan');
+  await getVisibleText(guest.page, /^Catalan$/).click();
+
+  await expect(getVisibleText(guest.page, /La casa és gran/)).toBeVisible();
+  await expect(getVisibleText(guest.page, /La casa es grande/)).toBeHidden();
+});

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { useIsConnected, useRealtime } from '../realtime/useRealtime';
-import { CONNECT_INTERVAL_MS } from '../voice/speechStream';
+import { CONNECT_INTERVAL_MS } from '../voice/audioUpload';
 
 /** The socket's own backoff grows too long for a conversation that is waiting on it. */
 export function useEagerReconnect(isInMeeting: boolean): void {

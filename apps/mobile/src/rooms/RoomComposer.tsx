@@ -48,7 +48,7 @@ export function RoomComposer({ session, roomId, language, isAttached }: RoomComp
   const [isSending, setIsSending] = useState(false);
   // Sending the same text again after a failure repeats the ID, so it is delivered once.
   const unconfirmedMessage = useRef<{ messageId: string; text: string } | null>(null);
-  const microphone = useRoomMicrophone({ session, roomId, isAttached, onError: showError });
+  const microphone = useRoomMicrophone({ session, roomId, onError: showError });
   const canSpeak = getLanguage(language)?.speechIn ?? false;
   const languageName = getLanguageName(language);
   const text = draft.trim();
@@ -117,7 +117,7 @@ export function RoomComposer({ session, roomId, language, isAttached }: RoomComp
         {canSpeak && (text === '' || microphone.isRecording) && (
           <Touchable
             aria-label={t(microphone.isRecording ? 'rooms.stopSpeaking' : 'rooms.speak')}
-            disabled={!isAttached}
+            disabled={microphone.isFinishing || (!isAttached && !microphone.isRecording)}
             onPress={microphone.isRecording ? microphone.stop : microphone.start}
             style={styles.orb}
           >

@@ -1,27 +1,27 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { ApiError } from '../api/errors';
 import { useServices } from '../native/services';
-import { zSpeechEnded } from '../protocol/zod.gen';
-import { useRealtime, useRealtimeEvent } from '../realtime/useRealtime';
+import { useRealtime } from '../realtime/useRealtime';
 import { measureLevel, replaceWithSilence } from '../voice/pcm';
 import { isPlaybackAudible, stopPlayback } from '../voice/playbackQueue';
 import type { RoomSession } from './roomSession';
+import { RoomSpeech } from './roomSpeech';
 
 interface RoomMicrophoneOptions {
   session: RoomSession;
   roomId: string;
-  isAttached: boolean;
   onError(error: unknown): void;
 }
 
-/** Streams the microphone into the room until it is stopped, or the connection or focus is lost. */
-export function useRoomMicrophone({ session, roomId, isAttached, onError }: RoomMicrophoneOptions) {
+/** Streams the microphone into the room until it is stopped, or the screen loses focus. */
+export function useRoomMicrophone({ session, roomId, onError }: RoomMicrophoneOptions) {
   const { microphone, permissions } = useServices();
   const realtime = useRealtime();
-  const [isRecording, setIsRecording] = useState(false);
+  // While finishing, the microphone is closed and the last chunks are on their way.
+  const [status, setStatus] = useState<'idle' | 'recording' | 'finishing'>('idle');
   const [isPermissionDenied, setIsPermissionDenied] = useState(false);
   const level = useSharedValue(0);
   const stopController = useRef<AbortController | null>(null);
@@ -30,48 +30,33 @@ export function useRoomMicrophone({ session, roomId, isAttached, onError }: Room
 
   useFocusEffect(useCallback(() => stop, [stop]));
 
-  useEffect(() => {
-    if (!isAttached) stop();
-  }, [isAttached, stop]);
-
-  useRealtimeEvent('room:speech-ended', zSpeechEnded, ({ meetingId, errorCode }) => {
-    if (meetingId !== roomId) return;
-    stop();
-    onError(new ApiError(errorCode));
-  });
-
   async function streamMicrophone(signal: AbortSignal): Promise<void> {
     const stopRequested = new Promise(resolve => signal.addEventListener('abort', resolve));
-    // Audio that precedes the server's reply is held, so that the first word is kept.
-    let heldChunks: string[] | null = [];
-    const sendChunk = (audio: string) => realtime.send('room:audio', { roomId, audio });
+    const speech = new RoomSpeech(realtime, session);
     const recording = await microphone
       .start({
         onAudio(input) {
           const audio = isPlaybackAudible() ? replaceWithSilence(input) : input;
           level.set(measureLevel(audio));
-          if (heldChunks) heldChunks.push(audio);
-          else sendChunk(audio);
+          speech.upload.pushAudio(audio);
         },
         onInterrupted: stop,
       })
       .catch(() => Promise.reject(new ApiError('microphone_unavailable')));
-    try {
-      await session.request('room:start-speech');
-      heldChunks.forEach(sendChunk);
-      heldChunks = null;
-      await stopRequested;
-    } finally {
-      await recording.stop();
-      realtime.send('room:stop-speech', { roomId });
-    }
+    void speech.start(roomId);
+
+    await Promise.race([stopRequested, speech.result]);
+    await recording.stop().finally(() => speech.upload.closeInput());
+    setStatus('finishing');
+    const error = await speech.result;
+    if (error) onError(error);
   }
 
   async function start(): Promise<void> {
     if (stopController.current) return;
     const controller = new AbortController();
     stopController.current = controller;
-    setIsRecording(true);
+    setStatus('recording');
     stopPlayback();
     try {
       const isGranted = (await permissions.request('microphone')) === 'granted';
@@ -82,9 +67,16 @@ export function useRoomMicrophone({ session, roomId, isAttached, onError }: Room
     } finally {
       stopController.current = null;
       level.set(0);
-      setIsRecording(false);
+      setStatus('idle');
     }
   }
 
-  return { isRecording, isPermissionDenied, level, start, stop };
+  return {
+    isRecording: status === 'recording',
+    isFinishing: status === 'finishing',
+    isPermissionDenied,
+    level,
+    start,
+    stop,
+  };
 }

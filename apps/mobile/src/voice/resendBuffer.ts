@@ -20,6 +20,11 @@ export class ResendBuffer {
     return this.appendedCount;
   }
 
+  /** The sequence of the oldest chunk that is held, or of the next one if none is. */
+  get firstSequence(): number {
+    return this.appendedCount - this.chunks.length;
+  }
+
   get hasUnsentChunks(): boolean {
     return this.nextSendSequence < this.appendedCount;
   }
@@ -33,8 +38,7 @@ export class ResendBuffer {
   }
 
   takeUnsentChunk(): AudioChunk | undefined {
-    const firstSequence = this.appendedCount - this.chunks.length;
-    const chunk = this.chunks[Math.max(0, this.nextSendSequence - firstSequence)];
+    const chunk = this.chunks[Math.max(0, this.nextSendSequence - this.firstSequence)];
     if (chunk) this.nextSendSequence = chunk.sequence + 1;
     return chunk;
   }

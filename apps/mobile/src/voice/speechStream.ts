@@ -1,7 +1,6 @@
-import { ApiError, getErrorCode } from '../api/errors';
+import { ApiError } from '../api/errors';
 import type { StreamEnded, StreamPartial, StreamStart, StreamUsage } from '../protocol/types.gen';
 import {
-  zStreamAudioAck,
   zStreamEnded,
   zStreamFinal,
   zStreamPartial,
@@ -11,17 +10,8 @@ import {
 } from '../protocol/zod.gen';
 import type { Realtime } from '../realtime/realtime';
 import { waitForConnection } from '../realtime/waitForConnection';
+import { AudioUpload } from './audioUpload';
 import type { CaptionEvent, FinalSegment } from './captions';
-import { ResendBuffer, type AudioChunk } from './resendBuffer';
-
-/** Shorter than the 30 s for which the server keeps a disconnected stream. */
-export const RECONNECT_TIMEOUT_MS = 25_000;
-export const MAX_UNACKNOWLEDGED_CHUNK_COUNT = 50;
-/** The server acknowledges a chunk on arrival, so a longer wait means a dead connection. */
-const AUDIO_ACK_TIMEOUT_MS = 8000;
-const RESUME_DELAY_MS = 500;
-/** The socket's own backoff grows too long for a recording that is waiting on it. */
-export const CONNECT_INTERVAL_MS = 4000;
 
 export type StreamEvent =
   | CaptionEvent
@@ -39,19 +29,12 @@ export interface StreamResult {
   error: unknown;
 }
 
-/** One period during which the server accepts audio. Replies to an earlier one are ignored. */
-interface Attachment {
-  streamId: string;
-  unacknowledgedCount: number;
-  isStopSent: boolean;
-}
-
 /** Sends one recording to the server, and resumes it after a disconnect without loss or duplicates. */
 export class SpeechStream {
   /** Resolves when the stream ends for any reason; never rejects. */
   readonly result: Promise<StreamResult>;
 
-  private readonly buffer = new ResendBuffer();
+  private readonly upload: AudioUpload;
   private readonly segments: FinalSegment[] = [];
   private resolveResult!: (result: StreamResult) => void;
   private unsubscribers: (() => void)[] = [];
@@ -59,19 +42,19 @@ export class SpeechStream {
   private sessionId: string | null = null;
   private nextIndex = 0;
   private latestPartial: StreamPartial | null = null;
-  private attachment: Attachment | null = null;
-  private isResuming = false;
-  private isInputClosed = false;
   private isEnded = false;
-  private abandonTimer?: ReturnType<typeof setTimeout>;
-  private connectTimer?: ReturnType<typeof setInterval>;
-  private resumeTimer?: ReturnType<typeof setTimeout>;
 
   constructor(
     private readonly realtime: Realtime,
     private readonly onEvent: (event: StreamEvent) => void
   ) {
     this.result = new Promise(resolve => (this.resolveResult = resolve));
+    this.upload = new AudioUpload(realtime, {
+      resumeStream: streamId => this.resume(streamId),
+      stopStream: (streamId, chunkCount) => this.sendStop(streamId, chunkCount),
+      onAttachmentChange: isAttached => onEvent({ type: isAttached ? 'attached' : 'detached' }),
+      onAbandoned: () => this.abandon(),
+    });
   }
 
   async start(request: StreamStart): Promise<void> {
@@ -82,27 +65,21 @@ export class SpeechStream {
       this.streamId = started.streamId;
       this.sessionId = started.sessionId;
       this.nextIndex = started.nextIndex;
-      this.attach(started.streamId);
+      this.upload.start(started.streamId);
     } catch (error) {
-      this.reconnectAfterTimeout(error);
+      this.upload.reconnectAfterTimeout(error);
       this.end(request.sessionId ?? null, error);
     }
   }
 
   /** Audio that arrives before the server accepts the stream is buffered, so no word is cut off. */
   pushAudio(audio: string): void {
-    if (this.isEnded || this.isInputClosed) return;
-    if (this.buffer.append(audio)) {
-      this.flush();
-    } else {
-      this.abandon();
-    }
+    this.upload.pushAudio(audio);
   }
 
   /** Sends the remaining audio, then asks for the last segments. */
   stop(): void {
-    this.isInputClosed = true;
-    this.flush();
+    this.upload.closeInput();
   }
 
   private subscribe(): void {
@@ -133,9 +110,6 @@ export class SpeechStream {
         zStreamEnded,
         ifOwn(ended => this.handleEnded(ended))
       ),
-      realtime.subscribeToConnection(isConnected =>
-        isConnected ? void this.resume() : this.detach(this.attachment)
-      ),
     ];
   }
 
@@ -151,90 +125,17 @@ export class SpeechStream {
     this.onEvent({ type: 'final', segment });
   }
 
-  private flush(): void {
-    const { attachment } = this;
-    if (!attachment) return;
-    while (attachment.unacknowledgedCount < MAX_UNACKNOWLEDGED_CHUNK_COUNT) {
-      const chunk = this.buffer.takeUnsentChunk();
-      if (!chunk) break;
-      void this.sendChunk(attachment, chunk);
-    }
-    if (this.isInputClosed && !this.buffer.hasUnsentChunks && !attachment.isStopSent) {
-      void this.sendStop(attachment);
-    }
+  private async sendStop(streamId: string, chunkCount: number): Promise<void> {
+    const payload = { streamId, chunkCount };
+    this.handleEnded(await this.realtime.request('stream:stop', payload, zStreamEnded));
   }
 
-  private async sendChunk(attachment: Attachment, chunk: AudioChunk): Promise<void> {
-    attachment.unacknowledgedCount++;
-    try {
-      const payload = { streamId: attachment.streamId, ...chunk };
-      const ack = await this.realtime.request('stream:audio', payload, zStreamAudioAck, {
-        timeoutMs: AUDIO_ACK_TIMEOUT_MS,
-      });
-      attachment.unacknowledgedCount--;
-      if (attachment !== this.attachment) return;
-      this.buffer.discardBefore(ack.checkpointSequence);
-      this.flush();
-    } catch (error) {
-      if (attachment === this.attachment) this.reconnectAfterTimeout(error);
-      this.detach(attachment);
-    }
-  }
-
-  private async sendStop(attachment: Attachment): Promise<void> {
-    attachment.isStopSent = true;
-    try {
-      const payload = { streamId: attachment.streamId, chunkCount: this.buffer.chunkCount };
-      this.handleEnded(await this.realtime.request('stream:stop', payload, zStreamEnded));
-    } catch {
-      this.detach(attachment);
-    }
-  }
-
-  private reconnectAfterTimeout(error: unknown): void {
-    if (getErrorCode(error) === 'timeout') this.realtime.reconnect({ force: true });
-  }
-
-  private attach(streamId: string): void {
-    if (this.isEnded) return;
-    this.clearTimers();
-    this.attachment = { streamId, unacknowledgedCount: 0, isStopSent: false };
-    this.onEvent({ type: 'attached' });
-    this.flush();
-  }
-
-  private detach(attachment: Attachment | null): void {
-    if (!attachment || attachment !== this.attachment) return;
-    this.attachment = null;
-    this.abandonTimer = setTimeout(() => this.abandon(), RECONNECT_TIMEOUT_MS);
-    this.connectTimer = setInterval(() => this.realtime.reconnect(), CONNECT_INTERVAL_MS);
-    this.onEvent({ type: 'detached' });
-    this.scheduleResume();
-  }
-
-  private scheduleResume(): void {
-    clearTimeout(this.resumeTimer);
-    if (!this.isEnded) this.resumeTimer = setTimeout(() => void this.resume(), RESUME_DELAY_MS);
-  }
-
-  private async resume(): Promise<void> {
-    const { streamId, nextIndex } = this;
-    if (!streamId || this.attachment || this.isResuming || !this.realtime.isConnected()) return;
-    this.isResuming = true;
-    try {
-      const payload = { streamId, nextIndex };
-      const resumed = await this.realtime.request('stream:resume', payload, zStreamResumed);
-      if (this.isEnded) return;
-      resumed.segments.forEach(segment => this.addSegment(segment));
-      if (resumed.ended) return this.handleEnded(resumed.ended);
-      this.buffer.rewindTo(resumed.nextSequence);
-      this.attach(streamId);
-    } catch (error) {
-      this.reconnectAfterTimeout(error);
-      this.scheduleResume();
-    } finally {
-      this.isResuming = false;
-    }
+  private async resume(streamId: string): Promise<number> {
+    const payload = { streamId, nextIndex: this.nextIndex };
+    const resumed = await this.realtime.request('stream:resume', payload, zStreamResumed);
+    if (!this.isEnded) resumed.segments.forEach(segment => this.addSegment(segment));
+    if (resumed.ended) this.handleEnded(resumed.ended);
+    return resumed.nextSequence;
   }
 
   private handleEnded({ streamId, sessionId, reason, tokensUsed }: StreamEnded): void {
@@ -249,16 +150,9 @@ export class SpeechStream {
     this.end(sessionId, createStreamError('disconnected'));
   }
 
-  private clearTimers(): void {
-    clearTimeout(this.abandonTimer);
-    clearInterval(this.connectTimer);
-    clearTimeout(this.resumeTimer);
-  }
-
   private end(sessionId: string | null, error: unknown): void {
     this.isEnded = true;
-    this.attachment = null;
-    this.clearTimers();
+    this.upload.close();
     this.unsubscribers.forEach(unsubscribe => unsubscribe());
     const { segments, latestPartial } = this;
     const isPartialOpen = error && latestPartial?.text && latestPartial.index >= this.nextIndex;

@@ -1,10 +1,12 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { credentials } from '../../dev/fakeApi/defaults';
+import { createFakeMicrophone } from '../support/audio';
 import { createCaption, MEETING_ID, PEER } from '../support/meetings';
 import { renderScreen } from '../support/render';
 
 const CAPTIONS_ROUTE = `GET /meetings/${MEETING_ID}/captions`;
+const AUDIO = 'AAAAAA==';
 const JOINED = {
   room: {
     id: MEETING_ID,
@@ -25,14 +27,21 @@ function createRefusal(code: string) {
 }
 
 async function joinRoom(ack: object = { data: JOINED }) {
+  const microphone = createFakeMicrophone();
   const app = await renderScreen('Rooms', {
+    services: { microphone },
     routes: { [CAPTIONS_ROUTE]: { body: { items: [], nextIndex: 0, hasMore: false } } },
-    events: { 'room:join': () => ack },
+    events: {
+      'room:join': () => ack,
+      'room:start-speech': () => ({}),
+      'room:stop-speech': () => ({}),
+      'stream:audio': () => ({ data: { checkpointSequence: 1 } }),
+    },
   });
   await userEvent.paste(await screen.findByLabelText('Room code'), 'ab3 k9x');
   await app.waitForSocket();
   await userEvent.press(screen.getByRole('button', { name: 'Join room' }));
-  return app;
+  return { ...app, microphone };
 }
 
 test('a typed code is sent in its clean form', async () => {
@@ -82,4 +91,32 @@ test('a failed message keeps its text', async () => {
 
   await screen.findByText(/Tolka is unavailable/);
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hello');
+});
+
+async function startSpeaking() {
+  const app = await joinRoom();
+  await userEvent.press(await screen.findByRole('button', { name: 'Speak' }));
+  await waitFor(() => expect(app.microphone.isRecording()).toBe(true));
+  app.microphone.emitAudio(AUDIO);
+  await waitFor(() => expect(app.api.getEventPayloads('stream:audio')).toHaveLength(1));
+  return app;
+}
+
+test('audio recorded during a disconnect is sent after it', async () => {
+  const { api, microphone } = await startSpeaking();
+
+  await act(() => api.socketServer.sockets.sockets.forEach(socket => socket.conn.close()));
+  await screen.findByText(/Reconnecting/);
+  microphone.emitAudio(AUDIO);
+
+  const secondChunk = { streamId: MEETING_ID, sequence: 1, audio: AUDIO };
+  await waitFor(() => expect(api.getEventPayloads('stream:audio')).toContainEqual(secondChunk));
+});
+
+test('the microphone closes when the server ends the speech', async () => {
+  const { api, microphone } = await startSpeaking();
+
+  api.emit('room:speech-ended', { meetingId: MEETING_ID, errorCode: 'recognition_failed' });
+
+  await waitFor(() => expect(microphone.isRecording()).toBe(false));
 });

@@ -1,13 +1,13 @@
 import { ApiError } from '../../src/api/errors';
 import { REQUEST_TIMEOUT_MS } from '../../src/api/httpClient';
 import type { Realtime } from '../../src/realtime/realtime';
-import { MAX_BUFFERED_SECONDS } from '../../src/voice/resendBuffer';
 import {
   CONNECT_INTERVAL_MS,
   MAX_UNACKNOWLEDGED_CHUNK_COUNT,
   RECONNECT_TIMEOUT_MS,
-  SpeechStream,
-} from '../../src/voice/speechStream';
+} from '../../src/voice/audioUpload';
+import { MAX_BUFFERED_SECONDS } from '../../src/voice/resendBuffer';
+import { SpeechStream } from '../../src/voice/speechStream';
 import { createAudio, createEnded, createSegment, SESSION_ID, STREAM_ID } from './fixtures';
 
 const STARTED = { streamId: STREAM_ID, sessionId: SESSION_ID, nextIndex: 0 };

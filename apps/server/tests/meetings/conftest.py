@@ -8,8 +8,13 @@ from tolka.engines.recognition.router import RecognitionRouter
 from tolka.engines.speech_factory import create_stream_capacity
 
 
+@pytest.fixture
+def installed_recognition(context):
+    return context.providers.recognition
+
+
 @pytest.fixture(autouse=True)
-def use_scripted_speech(context, replace_providers):
+def use_scripted_speech(context, replace_providers, installed_recognition):
     """The scripted recogniser is not approved for healthcare content."""
     replace_providers(
         recognition=RecognitionRouter([ScriptedRecognizer(SCRIPTS)], []),

@@ -28,9 +28,14 @@ class Member:
     async def type_message(self, room, text):
         await self.send("room:message", roomId=room["id"], messageId=str(uuid4()), text=text)
 
-    async def send_audio(self, room, pcm):
-        for chunk in split_chunks(pcm, 16_000):
-            await self.send("room:audio", roomId=room["id"], audio=b64encode(chunk).decode())
+    async def send_audio(self, room, pcm, first_sequence=0):
+        """Returns the last acknowledgement."""
+        for sequence, chunk in enumerate(split_chunks(pcm, 16_000), first_sequence):
+            audio = b64encode(chunk).decode()
+            ack = await self.send(
+                "stream:audio", streamId=room["id"], sequence=sequence, audio=audio
+            )
+        return ack
 
     async def speak(self, room, pcm):
         await self.send("room:start-speech", roomId=room["id"])

@@ -9,7 +9,7 @@ from aiortc.contrib.media import MediaPlayer
 from dev.scripted_recognizer import SCRIPTS
 from dev.synthetic_speech import create_silence
 from tests.fixtures.waiting import wait_until
-from tests.speech.support import STATION, speak_sentences
+from tests.speech.support import STATION, get_final_segments, record_stream, speak_sentences
 from tolka.calls.ice import build_ice_configuration
 from tolka.calls.jobs import close_disconnected_calls, close_unanswered_calls
 from tolka.contacts.service import link_users
@@ -29,6 +29,12 @@ async def ring(caller, callee):
 async def establish_call(caller, callee):
     call = await ring(caller, callee)
     return await callee.send("call:accept", callId=call["id"], language="es")
+
+
+async def connect_uplink(member, call, peer):
+    offer = peer.localDescription.sdp
+    answer = await member.send("call:start-speech", callId=call["id"], sdp=offer)
+    await peer.setRemoteDescription(RTCSessionDescription(answer["sdp"], "answer"))
 
 
 async def wait_for_status(member, status):
@@ -175,13 +181,39 @@ async def test_uplink_audio_becomes_translated_captions(connect_contacts, microp
     caller, callee = await connect_contacts()
     call = await establish_call(caller, callee)
 
-    offer = microphone_peer.localDescription.sdp
-    answer = await caller.send("call:start-speech", callId=call["id"], sdp=offer)
-    await microphone_peer.setRemoteDescription(RTCSessionDescription(answer["sdp"], "answer"))
+    await connect_uplink(caller, call, microphone_peer)
 
     [caption] = await callee.socket.wait_for_events("call:caption")
     assert caption["sourceText"] == SCRIPTS["en"][0]
     assert caption["text"].startswith("Buenos días")
+
+
+async def test_recogniser_hears_the_same_words_by_uplink_and_by_stream(
+    connect_contacts, microphone_peer, replace_providers, installed_recognition
+):
+    replace_providers(recognition=installed_recognition)
+    caller, callee = await connect_contacts()
+    await record_stream(caller.socket, speak_sentences(STATION))
+    [segment] = get_final_segments(caller.socket)
+
+    await connect_uplink(caller, await establish_call(caller, callee), microphone_peer)
+
+    [caption] = await callee.socket.wait_for_events("call:caption")
+    assert caption["sourceText"] == segment["sourceText"]
+
+
+async def test_hanging_up_keeps_the_unfinished_sentence_of_the_peer(
+    connect_contacts, microphone_peer
+):
+    caller, callee = await connect_contacts()
+    call = await establish_call(caller, callee)
+    await connect_uplink(caller, call, microphone_peer)
+    await callee.socket.wait_for_events("call:partial")
+
+    await callee.send("call:end", callId=call["id"])
+
+    [segment] = (await callee.get_transcript(call))["segments"]
+    assert segment["speakerLabel"] == "Ada"
 
 
 async def test_zero_balance_refuses_captions_and_keeps_the_call(connect_contacts, microphone_peer):

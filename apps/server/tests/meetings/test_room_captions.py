@@ -4,6 +4,7 @@ import pytest
 from sqlmodel import select
 
 from dev.scripted_recognizer import SCRIPTS
+from dev.synthetic_speech import synthesize_pcm
 from tests.fixtures.waiting import wait_until
 from tests.speech.support import STATION, pad_to_seconds, speak_sentences
 from tolka.meetings.jobs import delete_saved_captions
@@ -197,3 +198,63 @@ async def test_healthcare_participant_stops_a_running_stream(room, host, join_ro
 
     [ended] = await wait_until(lambda: host.socket.received["room:speech-ended"])
     assert ended["errorCode"] == "healthcare_participant_joined"
+
+
+async def test_speech_resumes_on_a_new_socket(room, host, connect_socket):
+    await host.send("room:start-speech", roomId=room["id"])
+    sequence = (await host.send_audio(room, speak_sentences(STATION)))["checkpointSequence"]
+    await host.socket.disconnect()
+    host.socket = await connect_socket(host.account)
+    await host.send("room:join", code=room["code"])
+
+    await host.send("room:start-speech", roomId=room["id"], firstSequence=sequence)
+    await host.send_audio(room, speak_sentences(STATION), sequence)
+
+    await host.send("room:end", roomId=room["id"])
+    assert (await host.get_transcript(room))["segmentCount"] == 2
+
+
+async def test_repeated_chunks_are_captioned_once(room, host):
+    await host.send("room:start-speech", roomId=room["id"])
+
+    for _ in range(2):
+        await host.send_audio(room, speak_sentences(STATION))
+
+    await host.send("room:stop-speech", roomId=room["id"])
+    assert len((await fetch_captions(host, room))["items"]) == 1
+
+
+async def test_outsider_cannot_send_audio_to_a_room(room, host, connect_member):
+    await host.send("room:start-speech", roomId=room["id"])
+    outsider = await connect_member()
+
+    refusal = await outsider.get_refusal(
+        "stream:audio", streamId=room["id"], sequence=0, audio="AAAAAA=="
+    )
+
+    assert refusal == "stream_not_attached"
+
+
+async def test_reconnection_completes_the_utterance_of_a_half_open_socket(
+    room, host, connect_member
+):
+    await host.send("room:start-speech", roomId=room["id"])
+    await host.send_audio(room, synthesize_pcm(STATION))
+    reconnected = await connect_member(email=host.account.user.email)
+
+    await reconnected.send("room:join", code=room["code"])
+
+    assert await reconnected.wait_for_texts("room:caption") == [SCRIPTS["en"][0]]
+    assert host.socket.received["room:speech-ended"] == []
+
+
+async def test_joining_again_changes_the_language_of_captions(room, host, join_room):
+    guest = await join_room(language="en")
+    await guest.send("room:join", code=room["code"], language="es")
+
+    await host.type_message(room, THANKS)
+
+    # An ack follows every event that the server sent to this socket before it.
+    await guest.socket.wait_for_events("room:caption")
+    await guest.send("room:stop-speech", roomId=room["id"])
+    assert [caption["lang"] for caption in guest.socket.received["room:caption"]] == ["es"]

@@ -18,7 +18,6 @@ UNAUDITED_OPERATIONS = frozenset(
         # Sent many times a second within a stream or call, whose start and end are audited.
         "stream:audio",
         "call:signal",
-        "room:audio",
         # Writes one event for each reported access.
         "report_device_accesses",
     }

@@ -80,10 +80,6 @@ async def resume_call(connection: Connection, payload: CallReference) -> CallVie
 @events.handle("call:end")
 async def end_call(connection: Connection, payload: CallReference) -> CallView:
     context = connection.context
-    attachment = find_attachment(connection, SessionMode.CALL)
-    if attachment is not None and attachment.participant.meeting_id == payload.call_id:
-        # Detaching first puts the last words into the transcript.
-        await attachment.detach()
     async with context.database.begin() as db_session:
         return await service.hang_up_call(db_session, context, connection.user.id, payload.call_id)
 

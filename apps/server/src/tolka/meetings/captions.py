@@ -73,7 +73,7 @@ async def append_caption(
         .values(caption_count=Meeting.caption_count + 1)
         .returning(col(Meeting.caption_count))
     )
-    audience = await load_audience(db_session, participant)
+    audience = await load_audience(db_session, participant, allow_ended=True)
     caption = Caption(caption_id, participant.meeting_id, result.scalar_one() - 1, speaker, content)
     db_session.add(
         MeetingCaption(

@@ -12,7 +12,7 @@ from tolka.context import AppContext
 from tolka.core.database import run_after_commit
 from tolka.meetings.channels import unsubscribe_participant
 from tolka.meetings.errors import NotParticipantError
-from tolka.models.meeting import Meeting, MeetingParticipant
+from tolka.models.meeting import END_OF_LOG, Meeting, MeetingParticipant
 from tolka.models.session import SessionMode
 from tolka.models.user import User
 
@@ -24,6 +24,7 @@ LEASE_DURATIONS = {SessionMode.CALL: timedelta(seconds=60), SessionMode.ROOM: ti
 class Audience:
     languages: frozenset[str]
     phi: bool
+    has_ended: bool
 
 
 def build_presence_filter(meeting_id: UUID) -> ColumnElement[bool]:
@@ -53,22 +54,33 @@ async def find_participant(
     return (await db_session.exec(statement)).first()
 
 
-async def load_audience(db_session: AsyncSession, participant: MeetingParticipant) -> Audience:
-    """Raises NotParticipantError once `participant` has left, or the meeting has ended."""
+async def load_audience(
+    db_session: AsyncSession, participant: MeetingParticipant, *, allow_ended: bool = False
+) -> Audience:
+    """Raises NotParticipantError once `participant` has left, or the meeting has ended.
+
+    With `allow_ended`, the audience of an ended meeting is everyone who stayed to its end.
+    """
+    is_member = build_presence_filter(participant.meeting_id)
+    if allow_ended:
+        is_member |= (col(MeetingParticipant.meeting_id) == participant.meeting_id) & (
+            col(MeetingParticipant.final_caption_count) == END_OF_LOG
+        )
     statement = (
         select(
             func.array_agg(col(MeetingParticipant.language).distinct()),
             func.bool_or(Meeting.phi),
+            func.bool_or(col(Meeting.ended_at).is_not(None)),
             func.bool_or(MeetingParticipant.id == participant.id),
         )
         .select_from(MeetingParticipant)
         .join(Meeting)
-        .where(build_presence_filter(participant.meeting_id))
+        .where(is_member)
     )
-    languages, phi, is_present = (await db_session.exec(statement)).one()
+    languages, phi, has_ended, is_present = (await db_session.exec(statement)).one()
     if not is_present:
         raise NotParticipantError
-    return Audience(frozenset(languages), phi)
+    return Audience(frozenset(languages), phi, has_ended)
 
 
 def add_participant(
@@ -97,7 +109,7 @@ def record_departure(
     db_session: AsyncSession, context: AppContext, meeting: Meeting, participant: MeetingParticipant
 ) -> None:
     participant.left_at = context.get_time()
-    participant.final_caption_count = meeting.caption_count
+    participant.final_caption_count = END_OF_LOG if meeting.ended_at else meeting.caption_count
     run_after_commit(db_session, lambda: unsubscribe_participant(context, participant))
     run_after_commit(
         db_session, lambda: context.jobs.enqueue_job("save_meeting_transcript", participant.id)

@@ -33,6 +33,8 @@ class SpeakerStream:
     def __init__(
         self, connection: Connection, mode: SessionMode, participant: MeetingParticipant
     ) -> None:
+        # Closed when the stream ends. It holds the token reservation.
+        self.resources = AsyncExitStack()
         self._connection = connection
         self._context = connection.context
         self._mode = mode
@@ -47,8 +49,7 @@ class SpeakerStream:
         async with context.database.read() as db_session:
             self._audience = await load_audience(db_session, participant)
             stored = await db_session.get_one(MeetingParticipant, participant.id)
-        metering = AsyncExitStack()
-        self._speech = await metering.enter_async_context(
+        self._speech = await self.resources.enter_async_context(
             open_metered_speech(
                 context,
                 self._connection.user,
@@ -60,7 +61,7 @@ class SpeakerStream:
                 approved_only=self._audience.phi,
             )
         )
-        self.task = asyncio.create_task(self._run(metering))
+        self.task = asyncio.create_task(self._run())
 
     def feed_audio(self, pcm: bytes) -> None:
         self._last_audio_time = time.monotonic()
@@ -78,10 +79,10 @@ class SpeakerStream:
         self._error = self._error or error
         self._speech.pipeline.discard_input()
 
-    async def _run(self, metering: AsyncExitStack) -> None:
+    async def _run(self) -> None:
         monitor = asyncio.create_task(self._monitor_audience())
         try:
-            async with metering:
+            async with self.resources:
                 async for caption in self._speech.generate_captions():
                     if isinstance(caption, FinalCaption):
                         await self._publish_final(caption)
@@ -105,16 +106,23 @@ class SpeakerStream:
             )
 
     async def _monitor_audience(self) -> None:
-        """Follows the joins, removals and endings that other processes handle."""
+        """Follows the joins, reconnections, removals and endings that other processes handle."""
         audio_timeout_seconds = self._context.settings.speech.resume_timeout.total_seconds()
         started_with_phi = self._audience.phi
         try:
             while True:
                 await asyncio.sleep(AUDIENCE_CHECK_INTERVAL_SECONDS)
                 async with self._context.database.read() as db_session:
-                    self._audience = await load_audience(db_session, self._participant)
+                    self._audience = await load_audience(
+                        db_session, self._participant, allow_ended=True
+                    )
+                    stored = await db_session.get_one(MeetingParticipant, self._participant.id)
                 if self._audience.phi != started_with_phi:
                     raise HealthcareParticipantError
+                # A participant can reconnect long before this socket is found to be dead.
+                if self._audience.has_ended or stored.socket_id != self._connection.socket_id:
+                    self._speech.pipeline.close_input()
+                    return
                 if time.monotonic() - self._last_audio_time > audio_timeout_seconds:
                     raise AudioTimeoutError
         except Exception as error:

@@ -1,20 +1,27 @@
 """Turns a participant's share of the caption log into their Session."""
 
+import asyncio
 from collections import Counter
 from collections.abc import Sequence
-from datetime import timedelta
+from contextlib import suppress
+from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlmodel import col, update
+from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tolka.context import AppContext
 from tolka.meetings.captions import Caption, read_captions
-from tolka.models.meeting import Meeting, MeetingParticipant
+from tolka.models.billing import TokenReservation
+from tolka.models.meeting import END_OF_LOG, Meeting, MeetingParticipant
 from tolka.models.session import SessionStatus, TranslationSession
 from tolka.models.user import User
 from tolka.sessions.schemas import SegmentView
 from tolka.sessions.service import create_session, finish_session
+
+# Shorter than the app's request timeout. It passes only if a speaker's process has died.
+LAST_CAPTION_TIMEOUT_SECONDS = 10
+LAST_CAPTION_POLL_INTERVAL_SECONDS = 0.1
 
 
 async def record_usage(
@@ -44,6 +51,8 @@ async def save_transcript(context: AppContext, participant_id: UUID) -> None:
             return
         meeting = await db_session.get_one(Meeting, participant.meeting_id)
         user = await db_session.get_one(User, participant.user_id)
+    if participant.final_caption_count == END_OF_LOG:
+        await _wait_for_last_captions(context, meeting.id)
     language = participant.language
     captions = await read_captions(context, meeting, language, 0, participant.final_caption_count)
 
@@ -64,11 +73,31 @@ async def save_transcript(context: AppContext, participant_id: UUID) -> None:
             target_lang=language,
             status=SessionStatus.PROCESSING,
             title=context.get_cipher(user).decrypt_text(participant.encrypted_title, meeting.id),
-            segments=_build_segments(meeting, captions, language),
+            segments=_build_segments(
+                captions, language, max(meeting.created_at, participant.joined_at)
+            ),
             has_healthcare_peer=meeting.phi,
         )
         session.created_at = participant.joined_at
         await finish_session(db_session, context, session, tokens_used=participant.tokens_used)
+
+
+async def _wait_for_last_captions(context: AppContext, meeting_id: UUID) -> None:
+    """A speaker's reservation is settled once their last caption is stored, on any process."""
+    statement = (
+        select(TokenReservation.id)
+        .join(MeetingParticipant, col(MeetingParticipant.session_id) == TokenReservation.session_id)
+        .where(
+            MeetingParticipant.meeting_id == meeting_id, col(TokenReservation.settled_at).is_(None)
+        )
+    )
+    with suppress(TimeoutError):
+        async with asyncio.timeout(LAST_CAPTION_TIMEOUT_SECONDS):
+            while True:
+                async with context.database.read() as db_session:
+                    if (await db_session.exec(statement)).first() is None:
+                        return
+                await asyncio.sleep(LAST_CAPTION_POLL_INTERVAL_SECONDS)
 
 
 def _find_main_foreign_language(captions: Sequence[Caption], language: str) -> str:
@@ -76,9 +105,24 @@ def _find_main_foreign_language(captions: Sequence[Caption], language: str) -> s
     return next((code for code, _ in counts.most_common() if code != language), language)
 
 
+def _label_speakers(captions: Sequence[Caption]) -> dict[UUID, str]:
+    """Numbers the speakers who share a name, since a label is what tells speakers apart."""
+    names = {caption.speaker.id: caption.content.speaker_name for caption in captions}
+    name_counts: Counter[str] = Counter()
+    labels = {}
+    for speaker_id, name in names.items():
+        name_counts[name] += 1
+        labels[speaker_id] = name if name_counts[name] == 1 else f"{name} ({name_counts[name]})"
+    return labels
+
+
 def _build_segments(
-    meeting: Meeting, captions: Sequence[Caption], language: str
+    captions: Sequence[Caption], language: str, attended_since: datetime
 ) -> list[SegmentView]:
+    """Offsets count from `attended_since`, or from the first caption for a late joiner."""
+    first = captions[0].content
+    start_time = min(attended_since, first.created_at - timedelta(milliseconds=first.duration_ms))
+    speaker_labels = _label_speakers(captions)
     segments = []
     for index, caption in enumerate(captions):
         content = caption.content
@@ -86,11 +130,11 @@ def _build_segments(
         is_own_language = content.source_lang == language
         target_lang = min(content.translations, default=language) if is_own_language else language
         translation = content.translations.get(target_lang)
-        end_ms = (content.created_at - meeting.created_at) // timedelta(milliseconds=1)
+        end_ms = (content.created_at - start_time) // timedelta(milliseconds=1)
         segments.append(
             SegmentView(
                 index=index,
-                speaker_label=content.speaker_name,
+                speaker_label=speaker_labels[caption.speaker.id],
                 source_lang=content.source_lang,
                 target_lang=target_lang,
                 source_text=content.source_text,

@@ -9,6 +9,9 @@ from sqlmodel import Field
 from tolka.models.base import Table, create_enum_type
 from tolka.models.session import SessionMode
 
+# The `final_caption_count` of whoever stayed to the end, after which open utterances still arrive.
+END_OF_LOG = 2**31 - 1
+
 
 class Meeting(Table, table=True):
     __tablename__ = "meetings"
@@ -21,7 +24,7 @@ class Meeting(Table, table=True):
     # Set for good when a healthcare account takes part.
     phi: bool = False
     caption_count: int = 0
-    # Caption times are offsets from it.
+    # For a call, reset when it is accepted.
     created_at: datetime
     ended_at: datetime | None = None
 
@@ -54,7 +57,7 @@ class MeetingParticipant(Table, table=True):
     tokens_used: int = 0
     joined_at: datetime
     left_at: datetime | None = None
-    # The meeting's `caption_count` at `left_at`, which is where the transcript stops.
+    # Where the transcript stops: the meeting's `caption_count` at `left_at`, or END_OF_LOG.
     final_caption_count: int = 0
     is_removed: bool = False
     is_transcript_saved: bool = False

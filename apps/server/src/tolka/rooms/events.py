@@ -1,4 +1,4 @@
-from tolka.meetings.attachments import detach_socket, find_attachment, get_attachment
+from tolka.meetings.attachments import detach_socket, get_attachment
 from tolka.meetings.channels import get_meeting_channel
 from tolka.meetings.languages import require_served_language
 from tolka.meetings.participants import lock_meeting
@@ -9,7 +9,6 @@ from tolka.realtime.event_table import EventTable
 from tolka.rooms import service
 from tolka.rooms.errors import NotHostError
 from tolka.rooms.schemas import (
-    RoomAudio,
     RoomJoin,
     RoomJoined,
     RoomLock,
@@ -17,10 +16,11 @@ from tolka.rooms.schemas import (
     RoomParticipant,
     RoomReference,
     RoomRemoval,
+    RoomSpeechStart,
     RoomView,
 )
+from tolka.rooms.speech import open_speech_stream
 from tolka.rooms.typed_messages import publish_message
-from tolka.speech.errors import StreamNotAttachedError
 
 JOIN_RATE_LIMIT = "30/5 minutes"
 MESSAGE_RATE_LIMIT = "120/minute"
@@ -79,8 +79,6 @@ async def remove_participant(connection: Connection, payload: RoomRemoval) -> No
 
 @events.handle("room:end")
 async def end_room(connection: Connection, payload: RoomReference) -> RoomView:
-    if attachment := find_attachment(connection, SessionMode.ROOM):
-        await attachment.stop_speech()
     async with connection.context.database.begin() as db_session:
         room, meeting = await service.lock_hosted_room(db_session, connection.user, payload.room_id)
         return await service.end_room(db_session, connection.context, room, meeting)
@@ -96,17 +94,9 @@ async def send_room_message(connection: Connection, payload: RoomMessage) -> Non
 
 
 @events.handle("room:start-speech")
-async def start_room_speech(connection: Connection, payload: RoomReference) -> None:
-    await get_attachment(connection, SessionMode.ROOM, payload.room_id).start_speech()
-
-
-@events.handle("room:audio")
-async def accept_room_audio(connection: Connection, payload: RoomAudio) -> None:
-    # There is no `await` here, so chunks are accepted in the order of their arrival.
-    speech = get_attachment(connection, SessionMode.ROOM, payload.room_id).speech
-    if speech is None:
-        raise StreamNotAttachedError("No speech stream is running. Send room:start-speech.")
-    speech.feed_audio(payload.audio)
+async def start_room_speech(connection: Connection, payload: RoomSpeechStart) -> None:
+    attachment = get_attachment(connection, SessionMode.ROOM, payload.room_id)
+    await open_speech_stream(attachment, payload.first_sequence)
 
 
 @events.handle("room:stop-speech")

@@ -5,7 +5,7 @@ from pydantic import AfterValidator, Field, StringConstraints
 
 from tolka.core.schemas import ApiModel, LanguageTag
 from tolka.models.room import RoomState
-from tolka.speech.schemas import PcmChunk
+from tolka.speech.schemas import Counter
 
 MAX_MESSAGE_LENGTH = 1000
 
@@ -59,8 +59,9 @@ class RoomRemoval(RoomReference):
     user_id: UUID
 
 
-class RoomAudio(RoomReference):
-    audio: PcmChunk
+class RoomSpeechStart(RoomReference):
+    # After a reconnection, the first chunk that the server has not acknowledged.
+    first_sequence: Counter = 0
 
 
 class RoomMessage(RoomReference):

@@ -21,6 +21,10 @@ class ChunkSequence:
     def next_sequence(self) -> int:
         return self._positions[-1].sequence
 
+    @property
+    def received_byte_count(self) -> int:
+        return self._positions[-1].byte_offset
+
     def extract_new_audio(self, sequence: int, pcm: bytes) -> bytes:
         """Return the part of the chunk that no pipeline has committed or received."""
         expected = self._positions[-1]

@@ -1,6 +1,7 @@
 from tolka.realtime.connection import Connection
 from tolka.realtime.event_table import EventTable
 from tolka.speech import streams
+from tolka.speech.chunk_receivers import get_chunk_receiver
 from tolka.speech.schemas import (
     StreamAudio,
     StreamAudioAck,
@@ -33,8 +34,8 @@ async def start_stream(connection: Connection, payload: StreamStart) -> StreamSt
 @events.handle("stream:audio")
 async def accept_audio(connection: Connection, payload: StreamAudio) -> StreamAudioAck:
     # There is no `await` here, so chunks are accepted in the order of their arrival.
-    live_stream = streams.get_live_stream(connection, payload.stream_id)
-    return live_stream.accept_chunk(payload.sequence, payload.audio)
+    accept_chunk = get_chunk_receiver(connection, payload.stream_id)
+    return accept_chunk(payload.sequence, payload.audio)
 
 
 @events.handle("stream:resume")
