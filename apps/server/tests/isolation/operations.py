@@ -22,8 +22,7 @@ RESOURCE_CASES = {
     "get_session_analytics": [Case("session")],
     "rename_speaker": [Case("session", {"speakerLabel": "1", "name": "Ana"})],
     "star_segment": [Case("session")],
-    "unstar_segment": [Case("session")],
-    "settle_tokens": [Case("session", {"sessionId": "{session_id}"})],
+    "settle_tokens": [Case("paid_session", {"sessionId": "{session_id}"})],
     "create_back_translation": [Case("session", {"sessionId": "{session_id}"})],
     "create_speech_turn": [Case("session", {"sessionId": "{session_id}", "text": "Hello", **PAIR})],
     "stream:start": [Case("session", {"sessionId": "{session_id}", "mode": "voice", **PAIR})],
@@ -130,8 +129,8 @@ RESOURCE_CASES = {
     "delete_sso_domain": [Case("sso_domain")],
 }
 
-# These take an ID, which labels a row of the caller's own and reveals nothing.
-OWN_ROW_OPERATIONS = {"block_user", "unblock_user", "report_device_accesses"}
+# These take an ID that only labels a row of the caller's own.
+OWN_ROW_OPERATIONS = {"block_user", "unblock_user", "unstar_segment", "report_device_accesses"}
 
 # These act on the caller's organization, and refuse a member who is not an admin.
 ADMIN_OPERATIONS = {
@@ -149,7 +148,7 @@ ADMIN_OPERATIONS = {
     "disable_sso_requirement",
 }
 
-# These take no ID, and act on the caller's own account.
+# These take no ID, and act on the caller's own account. A room admits whoever has its code.
 CALLER_OPERATIONS = {
     "create_dictation_credential",
     "create_glossary_entry",

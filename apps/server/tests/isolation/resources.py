@@ -50,6 +50,10 @@ class ResourceFactory:
         session = await save_session(self.context, self.owner, segment, mode=SessionMode.VOICE)
         return {"session_id": session.id}
 
+    async def create_paid_session(self):
+        translation = await post_json(self.owner, "/translations", text="Good morning", **PAIR)
+        return {"session_id": translation["sessionId"]}
+
     async def create_stream(self):
         return {"stream_id": (await start_stream(self.socket)).stream_id}
 
