@@ -12,8 +12,20 @@ const organization: OrganizationView = {
   isHealthcare: false,
   isPlanActive: true,
   members: [
-    { id: credentials.userId, displayName: 'Ana', email: 'ana@example.org', role: 'member', recentTokenCount: null },
-    { id: OWNER_ID, displayName: 'Hana', email: 'hana@example.org', role: 'admin', recentTokenCount: null },
+    {
+      id: credentials.userId,
+      displayName: 'Ana',
+      email: 'ana@example.org',
+      role: 'member',
+      recentTokenCount: null,
+    },
+    {
+      id: OWNER_ID,
+      displayName: 'Hana',
+      email: 'hana@example.org',
+      role: 'admin',
+      recentTokenCount: null,
+    },
   ],
   invitations: [],
 };
@@ -29,7 +41,9 @@ async function openOrganization(role: Role, routes: RenderOptions['routes'] = {}
 test('a member sees no admin actions', async () => {
   await openOrganization('member');
 
-  expect(screen.queryByRole('button', { name: /Invite|Audit log|Single sign-on|Rename/ })).toBeNull();
+  expect(
+    screen.queryByRole('button', { name: /Invite|Audit log|Single sign-on|Rename/ })
+  ).toBeNull();
 });
 
 test('the owner cannot be removed', async () => {
@@ -43,11 +57,16 @@ test('the owner cannot be removed', async () => {
 
 test('a refused invitation keeps its address and says why', async () => {
   await openOrganization('admin', {
-    'POST /organization/invitations': { status: 409, body: { code: 'already_member', message: '' } },
+    'POST /organization/invitations': {
+      status: 409,
+      body: { code: 'already_member', message: '' },
+    },
   });
 
   await userEvent.press(screen.getByRole('button', { name: 'Invite a member' }));
-  await userEvent.type(screen.getByLabelText('Email address'), 'hana@example.org', { submitEditing: true });
+  await userEvent.type(screen.getByLabelText('Email address'), 'hana@example.org', {
+    submitEditing: true,
+  });
 
   expect(await screen.findByText('That person is already a member.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Email address')).toHaveDisplayValue('hana@example.org');
@@ -71,7 +90,10 @@ test('an export past the limit says what to do', async () => {
   await renderScreen('AuditLog', {
     routes: {
       'GET /audit-events': { body: { items: [], nextCursor: null } },
-      'GET /audit-events/export': { status: 413, body: { code: 'audit_export_too_large', message: '' } },
+      'GET /audit-events/export': {
+        status: 413,
+        body: { code: 'audit_export_too_large', message: '' },
+      },
     },
   });
 

@@ -24,7 +24,11 @@ async function openProvider() {
     services: { links },
     routes: {
       'POST /auth/sso': {
-        body: { authorizationUrl: AUTHORIZATION_URL, organizationName: 'Northwind', isRequired: false },
+        body: {
+          authorizationUrl: AUTHORIZATION_URL,
+          organizationName: 'Northwind',
+          isRequired: false,
+        },
       },
       'POST /auth/sso/redeem': { body: credentials },
     },

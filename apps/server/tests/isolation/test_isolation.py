@@ -32,7 +32,14 @@ CASES = [
 ]
 # An organization's admins share these records. Every other record is private, from them too.
 ORGANIZATION_RESOURCES = {"member", "sent_member_invitation", "sso_domain"}
-REFUSAL_CODES = {"not_found", "forbidden", "not_reachable", "not_participant", "not_room_host", "stream_not_attached"}
+REFUSAL_CODES = {
+    "not_found",
+    "forbidden",
+    "not_reachable",
+    "not_participant",
+    "not_room_host",
+    "stream_not_attached",
+}
 FIRST_INDEXES = {"index": 0, "page_index": 0, "part_index": 0}
 
 
