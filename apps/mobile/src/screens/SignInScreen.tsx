@@ -13,6 +13,7 @@ import { Banner, Button, createStyles, Screen, spacing, TalkOrb, Text, TextField
 import { useServices } from '../native/services';
 import type { ScreenProps } from '../navigation/types';
 import { detectSso } from '../organization/sso/authorization';
+import { useSsoLaunch } from '../organization/sso/useSsoSignIn';
 import { requestCode } from '../protocol/sdk.gen';
 import { useRuntime } from '../state/runtime';
 
@@ -28,6 +29,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const isExpired = useStore(useRuntime().auth.store, state => state.isExpired);
   const [input, setInput] = useState('');
   const [error, setError] = useState<string | null>(null);
+  useSsoLaunch();
 
   const submission = useMutation({
     async mutationFn(email: string) {

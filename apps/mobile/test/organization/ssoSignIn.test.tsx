@@ -7,7 +7,7 @@ import { renderApp } from '../support/render';
 
 const AUTHORIZATION_URL = 'https://login.test/authorize';
 
-/** Enters a work address and opens the provider. Returns a function that redirects to the app. */
+/** Enters a work address and opens the provider. */
 async function openProvider() {
   const listeners = new Set<(url: string) => void>();
   const links: Links = {
@@ -19,7 +19,7 @@ async function openProvider() {
       return () => void listeners.delete(listener);
     },
   };
-  await renderApp({
+  const { restartApp } = await renderApp({
     isSignedIn: false,
     services: { links },
     routes: {
@@ -39,8 +39,13 @@ async function openProvider() {
   await userEvent.press(await screen.findByRole('button', { name: 'Use single sign-on' }));
   await screen.findByText(/^Finish signing in/);
   expect(links.openUrl).toHaveBeenCalledWith(AUTHORIZATION_URL);
-  return (query: string) =>
+  async function relaunchApp(query: string) {
+    links.getInitialUrl = async () => `com.tolka.app:/sso?${query}`;
+    await restartApp();
+  }
+  const redirect = (query: string) =>
     act(() => listeners.forEach(listener => listener(`com.tolka.app:/sso?${query}`)));
+  return { redirect, relaunchApp };
 }
 
 test('the code challenge matches the vector of RFC 7636', () => {
@@ -50,15 +55,23 @@ test('the code challenge matches the vector of RFC 7636', () => {
 });
 
 test('a ticket from the browser signs in', async () => {
-  const redirect = await openProvider();
+  const { redirect } = await openProvider();
 
   await redirect('ticket=abc#');
 
   await waitFor(() => expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen());
 });
 
+test('a ticket that launches the app signs in', async () => {
+  const { relaunchApp } = await openProvider();
+
+  await relaunchApp('ticket=abc');
+
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen());
+});
+
 test('a refusal from the provider is explained', async () => {
-  const redirect = await openProvider();
+  const { redirect } = await openProvider();
 
   await redirect('error=sso_denied');
 

@@ -1,18 +1,25 @@
 import { useEffect, useEffectEvent } from 'react';
 
+import type { Links } from '../../native/links';
 import { useServices } from '../../native/services';
 
-/** Calls `listener` with the query of each redirect from the browser to the app. */
+/** Returns the query of a redirect from the browser to the app, or null for any other URL. */
+export function parseSsoRedirect(links: Links, url: string | null): URLSearchParams | null {
+  const prefix = `${links.ssoRedirectUri}?`;
+  // Some providers leave a fragment, which the browser keeps across redirects.
+  return url?.startsWith(prefix)
+    ? new URLSearchParams(url.slice(prefix.length).split('#')[0])
+    : null;
+}
+
+/** Calls `listener` with the query of each redirect that reaches the running app. */
 export function useSsoRedirect(listener: (parameters: URLSearchParams) => void): void {
   const { links } = useServices();
-  const handleParameters = useEffectEvent(listener);
-  useEffect(() => {
-    const prefix = `${links.ssoRedirectUri}?`;
-    return links.subscribe(url => {
-      if (url.startsWith(prefix)) {
-        // Some providers leave a fragment, which the browser keeps across redirects.
-        handleParameters(new URLSearchParams(url.slice(prefix.length).split('#')[0]));
-      }
-    });
-  }, [links]);
+  const handleUrl = useEffectEvent((url: string) => {
+    const parameters = parseSsoRedirect(links, url);
+    if (parameters) {
+      listener(parameters);
+    }
+  });
+  useEffect(() => links.subscribe(url => handleUrl(url)), [links]);
 }

@@ -1,32 +1,29 @@
 import { useMutation } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 
-import { ApiError } from '../../api/errors';
+import { ApiError, useErrorMessage } from '../../api/errors';
 import { getDeviceName } from '../../auth/deviceName';
+import { useToast } from '../../design';
 import { useServices } from '../../native/services';
 import { redeemSsoTicket } from '../../protocol/sdk.gen';
 import { useRuntime } from '../../state/runtime';
 import { requestAuthorization } from './authorization';
-import { useSsoRedirect } from './useSsoRedirect';
+import { parseSsoRedirect, useSsoRedirect } from './useSsoRedirect';
 
-export function useSsoSignIn(email: string) {
-  const { links, locale } = useServices();
+// In the keychain, because the system may end the app while the browser is open.
+const CODE_VERIFIER_KEY = 'ssoCodeVerifier';
+
+/** Does nothing unless this phone started a sign-in. */
+function useRedemption() {
+  const { locale, secureStorage } = useServices();
   const { auth } = useRuntime();
-
-  const attempt = useMutation({
-    async mutationFn() {
-      const { authorizationUrl, codeVerifier } = await requestAuthorization(links, email);
-      await links.openUrl(authorizationUrl);
-      return codeVerifier;
-    },
-  });
-  const redemption = useMutation({
-    async mutationFn({
-      parameters,
-      codeVerifier,
-    }: {
-      parameters: URLSearchParams;
-      codeVerifier: string;
-    }) {
+  return useMutation({
+    async mutationFn(parameters: URLSearchParams) {
+      const codeVerifier = await secureStorage.getItem(CODE_VERIFIER_KEY);
+      if (!codeVerifier) {
+        return;
+      }
+      await secureStorage.removeItem(CODE_VERIFIER_KEY);
       const ticket = parameters.get('ticket');
       if (!ticket) {
         throw new ApiError(parameters.get('error') ?? 'unknown');
@@ -38,12 +35,41 @@ export function useSsoSignIn(email: string) {
       await auth.signIn(data);
     },
   });
+}
+
+/** Finishes a sign-in whose redirect launched the app. */
+export function useSsoLaunch(): void {
+  const { links } = useServices();
+  const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const redemption = useRedemption();
+  const handleUrl = useEffectEvent((url: string | null) => {
+    const parameters = parseSsoRedirect(links, url);
+    if (parameters) {
+      redemption.mutate(parameters, {
+        onError: error => showToast(getErrorMessage(error), 'error'),
+      });
+    }
+  });
+  useEffect(() => {
+    links.getInitialUrl().then(url => handleUrl(url));
+  }, [links]);
+}
+
+export function useSsoSignIn(email: string) {
+  const { links, secureStorage } = useServices();
+  const redemption = useRedemption();
+  const attempt = useMutation({
+    async mutationFn() {
+      const { authorizationUrl, codeVerifier } = await requestAuthorization(links, email);
+      await secureStorage.setItem(CODE_VERIFIER_KEY, codeVerifier);
+      await links.openUrl(authorizationUrl);
+    },
+  });
 
   useSsoRedirect(parameters => {
-    if (attempt.data) {
-      redemption.mutate({ parameters, codeVerifier: attempt.data });
-      attempt.reset();
-    }
+    attempt.reset();
+    redemption.mutate(parameters);
   });
 
   return {

@@ -1,6 +1,6 @@
 """An admin's configuration of the identity provider."""
 
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -67,18 +67,22 @@ async def save_connection(
     if configuration.client_secret is None:
         if connection is None or connection.client_id != configuration.client_id:
             raise ClientSecretRequiredError
-    else:
-        connection = connection or SsoConnection(org_id=organization.id, issuer=metadata.issuer)
-        cipher = context.get_cipher(await db_session.get_one(User, organization.owner_id))
-        connection.client_id = configuration.client_id
-        connection.encrypted_client_secret = cipher.encrypt_text(
-            configuration.client_secret, connection.id
+        connection.authorization_endpoint = str(metadata.authorization_endpoint)
+        return connection
+    connection_id = connection.id if connection else uuid4()
+    cipher = context.get_cipher(await db_session.get_one(User, organization.owner_id))
+    return await db_session.merge(
+        SsoConnection(
+            id=connection_id,
+            org_id=organization.id,
+            issuer=metadata.issuer,
+            authorization_endpoint=str(metadata.authorization_endpoint),
+            client_id=configuration.client_id,
+            encrypted_client_secret=cipher.encrypt_text(configuration.client_secret, connection_id),
+            tested_at=None,
+            is_required=False,
         )
-        connection.tested_at = None
-        connection.is_required = False
-    connection.authorization_endpoint = str(metadata.authorization_endpoint)
-    db_session.add(connection)
-    return connection
+    )
 
 
 async def load_registration(
