@@ -1,5 +1,6 @@
 import httpx
 import pytest
+import structlog
 
 from dev.model_server import create_model_app, describe_stand_in_models
 from dev.scripted_recognizer import SCRIPTS, ScriptedRecognizer
@@ -22,6 +23,15 @@ async def chat_model():
         model = OpenAiCompatibleModel(ChatModelSettings(**describe_stand_in_models(url)[0]))
         yield model
         await model.close()
+
+
+@pytest.fixture(autouse=True)
+def use_plain_tracebacks():
+    """structlog's default tracebacks take seconds each to render."""
+    renderer = structlog.dev.ConsoleRenderer(exception_formatter=structlog.dev.plain_traceback)
+    structlog.configure(processors=[renderer])
+    yield
+    structlog.reset_defaults()
 
 
 @pytest.fixture(autouse=True)
