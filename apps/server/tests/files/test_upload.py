@@ -13,7 +13,13 @@ from tests.files.samples import (
     encode_image,
 )
 from tolka.files.file_types import DOCX, PDF, PNG, TXT, normalize_file_name
-from tolka.files.limits import MAX_FILE_BYTES, MAX_PAGE_COUNT, MAX_UNZIPPED_BYTES
+from tolka.files.limits import (
+    MAX_CHARACTER_COUNT,
+    MAX_FILE_BYTES,
+    MAX_PAGE_COUNT,
+    MAX_UNZIPPED_BYTES,
+    MAX_XML_BYTES,
+)
 from tolka.models.billing import Subscription
 
 TEXT = b"The house is big."
@@ -89,6 +95,8 @@ async def test_size_limit_applies_to_a_body_with_no_declared_length(account):
         (lambda: create_blank_pdf(MAX_PAGE_COUNT + 1), "too_many_pages"),
         (lambda: encode_image(Image.new("1", (11_000, 11_000)), "PNG"), "too_many_pixels"),
         (lambda: create_zip("word/media/a", bytes(MAX_UNZIPPED_BYTES + 1)), "too_much_content"),
+        (lambda: create_zip("word/document.xml", bytes(MAX_XML_BYTES + 1)), "too_much_content"),
+        (lambda: b"a " * (MAX_CHARACTER_COUNT // 2 + 1), "too_much_content"),
     ],
 )
 async def test_file_past_a_limit_is_refused(upload, create_content, code):

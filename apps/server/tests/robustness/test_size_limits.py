@@ -1,10 +1,13 @@
 import pytest
 
+from dev.stream_client import StreamEventError, start_stream
 from tests.fixtures.waiting import wait_until
 from tests.robustness.operations import OPERATIONS, get_error
 from tests.robustness.scenario import build_minimal_value
 from tolka.core.body_limit import MAX_BODY_BYTES
 from tolka.core.sockets import MAX_PACKET_LENGTH
+from tolka.dictation.transcription import BYTES_PER_SECOND, MAX_DURATION_SECONDS
+from tolka.speech.schemas import MAX_CHUNK_BYTES
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 
@@ -72,6 +75,21 @@ async def test_streamed_body_may_exceed_the_general_limit(account, path):
     response = await account.client.post(path, files={"file": bytes(MAX_BODY_BYTES + 1)})
 
     assert response.json().get("code") != "request_entity_too_large"
+
+
+async def test_recording_above_the_limit_is_refused(account):
+    pcm = bytes((MAX_DURATION_SECONDS + 1) * BYTES_PER_SECOND)
+
+    response = await account.client.post("/assistant/dictations?language=en", content=pcm)
+
+    assert response.json()["code"] == "recording_too_long"
+
+
+async def test_audio_chunk_above_the_limit_is_refused(owner):
+    stream = await start_stream(owner.socket)
+
+    with pytest.raises(StreamEventError, match="invalid_request"):
+        await stream.send_chunk(0, bytes(MAX_CHUNK_BYTES + 2))
 
 
 async def test_packet_above_the_limit_closes_the_socket(account, connect_socket):

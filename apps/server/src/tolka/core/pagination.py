@@ -6,13 +6,14 @@ from typing import Annotated, TypeVar, cast
 from uuid import UUID
 
 from fastapi import Query
-from pydantic import AwareDatetime, TypeAdapter
+from pydantic import TypeAdapter
 from sqlalchemy import tuple_
 from sqlalchemy.orm import Mapped, QueryableAttribute
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
 from tolka.core.errors import InvalidRequestError
+from tolka.core.schemas import Timestamp
 
 RowT = TypeVar("RowT")
 
@@ -20,7 +21,7 @@ PageLimit = Annotated[int, Query(ge=1, le=100)]
 PageCursor = Annotated[str | None, Query(max_length=200)]
 DEFAULT_PAGE_LIMIT = 30
 
-cursor_adapter = TypeAdapter(tuple[AwareDatetime, UUID])
+cursor_adapter = TypeAdapter(tuple[Timestamp, UUID])
 
 
 def decode_cursor(cursor: str) -> tuple[datetime, UUID]:

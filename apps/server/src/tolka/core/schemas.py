@@ -1,6 +1,7 @@
+from datetime import MAXYEAR, MINYEAR, datetime
 from typing import Annotated, Generic, TypeVar
 
-from pydantic import BaseModel, ConfigDict, StringConstraints
+from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, StringConstraints
 from pydantic.alias_generators import to_camel
 
 ItemT = TypeVar("ItemT")
@@ -15,6 +16,16 @@ DisplayName = Annotated[
         strip_whitespace=True, min_length=1, max_length=80, pattern=r"^[^\x00-\x1f\x7f]*$"
     ),
 ]
+
+
+def check_year(value: datetime) -> datetime:
+    """The first and the last year can overflow when they are converted to UTC."""
+    if not MINYEAR < value.year < MAXYEAR:
+        raise ValueError(f"the year must be between {MINYEAR} and {MAXYEAR}, exclusive")
+    return value
+
+
+Timestamp = Annotated[AwareDatetime, AfterValidator(check_year)]
 
 
 class ApiModel(BaseModel):

@@ -1,5 +1,6 @@
 """Delivery of Socket.IO events to clients on any API process."""
 
+import json
 from uuid import UUID
 
 import socketio
@@ -30,6 +31,8 @@ class SocketHub:
             async_mode="asgi",
             client_manager=self._fan_out,
             max_http_buffer_size=MAX_PACKET_LENGTH,
+            # The default decoder drops an event with an integer of over 100 digits, with no ack.
+            json=json,
             transports=["websocket"],
             # React Native on Android sends the API's own origin.
             cors_allowed_origins=[settings.public_url, *settings.allowed_origins],

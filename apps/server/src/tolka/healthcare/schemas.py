@@ -1,11 +1,11 @@
 from enum import StrEnum
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field
+from pydantic import Field
 
 from tolka.auth.limits import MAX_SIGN_IN_DURATION
 from tolka.auth.schemas import RefreshRequest
-from tolka.core.schemas import ApiModel
+from tolka.core.schemas import ApiModel, Timestamp
 
 
 class ActivityReport(ApiModel):
@@ -36,7 +36,7 @@ class DeviceAccess(ApiModel):
     id: UUID
     operation: DeviceOperation
     target_id: UUID | None = None
-    at: AwareDatetime
+    at: Timestamp
 
 
 class DeviceAccessReport(ApiModel):

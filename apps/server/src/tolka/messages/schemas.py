@@ -2,9 +2,9 @@ from datetime import datetime
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field, StringConstraints, model_validator
+from pydantic import Field, StringConstraints, model_validator
 
-from tolka.core.schemas import ApiModel, LanguageTag
+from tolka.core.schemas import ApiModel, LanguageTag, Timestamp
 
 MAX_MESSAGE_LENGTH = 4000
 MAX_DEVICES_PER_USER = 10
@@ -23,7 +23,7 @@ SequenceNumber = Annotated[int, Field(ge=0, le=MAX_SEQUENCE)]
 class DeviceKeyBundle(ApiModel):
     identity_key: PublicKey
     receiving_key: PublicKey
-    expires_at: AwareDatetime
+    expires_at: Timestamp
     signature: Signature
 
 

@@ -1,11 +1,9 @@
 from datetime import datetime
 from uuid import UUID
 
-from pydantic import AwareDatetime
-
 from tolka.contacts.schemas import Person
 from tolka.core.email_address import EmailAddress
-from tolka.core.schemas import ApiModel, DisplayName
+from tolka.core.schemas import ApiModel, DisplayName, Timestamp
 from tolka.models.audit import AuditAction
 from tolka.models.user import Role
 
@@ -64,8 +62,8 @@ class AuditFilter(ApiModel):
     user_id: UUID | None = None
     action: AuditAction | None = None
     # `since` is inclusive and `until` is exclusive.
-    since: AwareDatetime | None = None
-    until: AwareDatetime | None = None
+    since: Timestamp | None = None
+    until: Timestamp | None = None
 
 
 class AuditEventView(ApiModel):
