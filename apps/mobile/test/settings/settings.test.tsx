@@ -1,12 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { createMe } from '../../dev/fakeApi/defaults';
 import { createErrorResponse } from '../../dev/fakeApi/server';
 import { CREDENTIALS_KEY } from '../../src/state/authStore';
 import { renderApp, renderScreen } from '../support/render';
 
+// `fireEvent` would wait for the pack offer's promise, which settles when the offer closes.
 async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
+  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('an account without a plan reaches export and deletion', async () => {

@@ -60,6 +60,7 @@ async def test_export_holds_nothing_private_to_a_contact(populated, export_entri
     entries = await export_entries(owner)
 
     assert {name for name, text in entries.items() if str(peer.user.id) in text} == {
+        "data/contact_links.json",
         "data/messages.json",
         "data/people.json",
     }
