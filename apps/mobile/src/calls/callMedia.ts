@@ -49,6 +49,7 @@ export class CallMedia {
   private cameraTask: Promise<void> = Promise.resolve();
   private isAttached = true;
   private isVoiceLowered = false;
+  private areCaptionsPaused = false;
   private isClosed = false;
 
   constructor(private readonly options: CallMediaOptions) {
@@ -94,7 +95,9 @@ export class CallMedia {
   }
 
   setCaptionsPaused(isPaused: boolean): void {
+    this.areCaptionsPaused = isPaused;
     this.uplink?.setPaused(isPaused);
+    this.updateUplink();
   }
 
   close(): void {
@@ -162,6 +165,8 @@ export class CallMedia {
     const { call, isMuted, captionErrorCode } = store.getState();
     const isAllowed = this.isAttached && !this.isClosed && !isMuted && !captionErrorCode;
     if (isAllowed && call?.status === 'accepted' && call.hasCaptions) {
+      // A new uplink starts unpaused, so it opens only once the pause is over.
+      if (this.areCaptionsPaused) return;
       this.uplink ??= new CaptionUplink({
         realtime,
         callId: call.id,
@@ -177,6 +182,11 @@ export class CallMedia {
 
   private handleCaptionError(captionErrorCode: string): void {
     const { store } = this.options;
+    if (this.areCaptionsPaused && captionErrorCode === 'audio_timeout') {
+      // A paused uplink sends nothing, so a long playback outlasts the server's timeout.
+      this.uplink = null;
+      return;
+    }
     store.setState({ captionErrorCode });
     if (TRANSIENT_CAPTION_ERRORS.includes(captionErrorCode)) {
       const clearError = () => store.setState({ captionErrorCode: null });

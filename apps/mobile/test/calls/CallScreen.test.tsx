@@ -190,16 +190,41 @@ test('muting closes the caption uplink', async () => {
   expect(webRtc.connections[1]?.connectionState).toBe('closed');
 });
 
-test('translated audio speaks a final caption over the lowered voice', async () => {
+async function playTranslatedAudio() {
   const voice = { id: 'en', language: 'en-US', requiresNetwork: false, isEnhanced: false };
   const speechOutput = createFakeSpeechOutput([voice]);
-  const { api, webRtc } = await answerCall({ speechOutput });
+  const app = await answerCall({ speechOutput });
   await pressButton('Translated audio off');
+  app.api.emit('call:caption', createCaption(0, 'Hello'));
+  await waitFor(() => expect(speechOutput.isPlaying()).toBe(true));
+  return { ...app, speechOutput };
+}
 
-  api.emit('call:caption', createCaption(0, 'Hello'));
+test('translated audio speaks a final caption over the lowered voice', async () => {
+  const { speechOutput, webRtc } = await playTranslatedAudio();
 
-  await waitFor(() => expect(speechOutput.speak.mock.calls[0]?.[0]).toBe('Hello'));
+  expect(speechOutput.speak.mock.calls[0]?.[0]).toBe('Hello');
   expect(webRtc.setVolume).toHaveBeenLastCalledWith(expect.anything(), 0.2);
+});
+
+test('unmuting during translated audio opens the uplink only after it', async () => {
+  const { speechOutput, webRtc } = await playTranslatedAudio();
+  await pressButton('Mute');
+
+  await pressButton('Unmute');
+  expect(webRtc.connections).toHaveLength(2);
+
+  await act(() => speechOutput.finishPlayback());
+  await waitFor(() => expect(webRtc.connections).toHaveLength(3));
+});
+
+test('an uplink that times out during translated audio is not shown as a failure', async () => {
+  const { api, webRtc } = await playTranslatedAudio();
+
+  api.emit('call:speech-ended', { meetingId: MEETING_ID, errorCode: 'audio_timeout' });
+
+  await waitFor(() => expect(webRtc.connections[1]?.connectionState).toBe('closed'));
+  expect(screen.queryByRole('button', { name: /Try again|Retry/ })).toBeNull();
 });
 
 test('the end of a call frees the microphone and the audio mode', async () => {
