@@ -22,6 +22,19 @@ export async function decryptMessage(
   };
 }
 
+/** Hermes interprets the cryptography, so a batch decrypted in one task would freeze the app. */
+export async function decryptMessages(
+  messages: readonly MessageView[],
+  keys: DeviceKeys
+): Promise<ReceivedMessage[]> {
+  const received: ReceivedMessage[] = [];
+  for (const message of messages) {
+    if (message.ciphertext !== null) await new Promise<void>(resolve => setTimeout(resolve, 0));
+    received.push(await decryptMessage(message, keys));
+  }
+  return received;
+}
+
 function reject(reason: UnreadableReason): MessageContent {
   return { kind: 'unreadable', reason };
 }

@@ -15,7 +15,7 @@ import type { Cache } from '../state/storage';
 import { DeviceKeyStore } from './deviceKeyStore';
 import { createKeyBundle, eraseRetiredKeys, rotateReceivingKey } from './encryption/deviceKeys';
 import { createPayload } from './encryption/envelope';
-import { appendMessage, decryptMessage } from './incoming';
+import { appendMessage, decryptMessage, decryptMessages } from './incoming';
 import { enqueueEntry, requeueEntry } from './outbox';
 import { applyProgress, buildReceipt, markRead } from './receipts';
 import { RetryingTask } from './retryingTask';
@@ -168,8 +168,7 @@ export class Messenger {
         path: { conversation_id: conversationId },
         query: { after: this.store.getThread(conversationId).cursor },
       });
-      const keys = this.keyStore.getKeys();
-      const received = await Promise.all(batch.items.map(item => decryptMessage(item, keys)));
+      const received = await decryptMessages(batch.items, this.keyStore.getKeys());
       this.store.update(conversationId, thread => received.reduce(appendMessage, thread));
       hasMore = batch.hasMore;
     }

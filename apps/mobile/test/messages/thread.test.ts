@@ -1,6 +1,6 @@
 import { createKeyBundle, generateDeviceKeys } from '../../src/messages/encryption/deviceKeys';
 import { exportEncryptedMessages } from '../../src/messages/exportMessages';
-import { appendMessage, decryptMessage } from '../../src/messages/incoming';
+import { appendMessage, decryptMessages } from '../../src/messages/incoming';
 import {
   applyConversation,
   createThread,
@@ -32,7 +32,7 @@ const encryptedThread = createThread(createConversation({ e2ee: true }));
 const otherKeys = generateDeviceKeys(Date.now());
 
 async function receiveMessages(thread: Thread, ...messages: MessageView[]): Promise<Thread> {
-  const received = await Promise.all(messages.map(message => decryptMessage(message, myKeys)));
+  const received = await decryptMessages(messages, myKeys);
   return received.reduce(appendMessage, thread);
 }
 
@@ -60,6 +60,16 @@ describe('receiving', () => {
       await createSealedMessage(3, 'three')
     );
     expect(listContents(thread)).toEqual(['one', 'tampered', 'three']);
+  });
+
+  test('other tasks run while a batch is decrypted', async () => {
+    const messages = [await createSealedMessage(1, 'one'), await createSealedMessage(2, 'two')];
+    const otherTask = jest.fn();
+    setTimeout(otherTask, 0);
+
+    await decryptMessages(messages, myKeys);
+
+    expect(otherTask).toHaveBeenCalled();
   });
 
   test('a replay is detected although the original is not loaded', async () => {

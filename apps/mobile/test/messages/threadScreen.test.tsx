@@ -1,6 +1,7 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../dev/fakeApi/server';
+import { translation } from '../../src/i18n/en/translation';
 import { openEnvelope } from '../../src/messages/encryption/envelope';
 import { MAX_MESSAGE_LENGTH } from '../../src/messages/outbox';
 import type {
@@ -121,6 +122,17 @@ test('a plaintext message is translated, with the original beneath', async () =>
 
   expect(await screen.findByText('Good morning')).toBeOnTheScreen();
   expect(screen.getByText('Buenos días')).toBeOnTheScreen();
+});
+
+test('a translation that changed a number carries a warning', async () => {
+  const { api } = await renderThread();
+  const message = createMessage(1, { body: 'Tome 15 mg' });
+  const body = { ...TRANSLATION, text: 'Take 50 mg', valuesPreserved: false };
+  api.setRoute(`POST /messages/${message.id}/translation`, { body });
+
+  api.emit('msg:new', message);
+
+  expect(await screen.findByText(translation.valuesDiffer)).toBeOnTheScreen();
 });
 
 test('too few tokens leave the original readable', async () => {

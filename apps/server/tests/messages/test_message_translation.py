@@ -1,4 +1,5 @@
 import asyncio
+from dataclasses import replace
 
 import pytest
 
@@ -18,6 +19,21 @@ async def test_translation_is_cached_with_plaintext_message(devices):
     [message] = await recipient.list_messages()
     assert "brother" in response.json()["text"]
     assert message["translatedCache"] == response.json()
+
+
+async def test_translation_reports_a_changed_value(context, devices, monkeypatch):
+    translate_batch = context.providers.translator.translate_batch
+
+    async def flag_results(*arguments):
+        results = await translate_batch(*arguments)
+        return [replace(result, values_preserved=False) for result in results]
+
+    monkeypatch.setattr(context.providers.translator, "translate_batch", flag_results)
+    sender, recipient = devices
+
+    response = await recipient.translate_message(await sender.send_message(body=TEXT))
+
+    assert response.json()["valuesPreserved"] is False
 
 
 async def test_concurrent_translations_are_charged_once(devices):

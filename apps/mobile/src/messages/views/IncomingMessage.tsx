@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useErrorMessage } from '../../api/errors';
+import { ValuesWarning } from '../../components/ValuesWarning';
 import { createStyles, Row, spacing, Text } from '../../design';
 import { formatTime } from '../../history/format';
 import { useLanguages } from '../../translation/useLanguages';
@@ -52,6 +53,7 @@ export function IncomingMessage({ thread, message, text }: IncomingMessageProps)
               {text}
             </Text>
           </View>
+          {translation.valuesPreserved === false && <ValuesWarning />}
         </>
       ) : (
         <Text language={thread.conversation.peer.language}>{text}</Text>

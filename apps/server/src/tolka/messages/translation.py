@@ -61,7 +61,10 @@ async def translate_message(
     async def run_translator() -> MessageTranslation:
         result = await translator.translate(text, source_lang, target_lang)
         return MessageTranslation(
-            text=result.text, source_lang=source_lang, target_lang=target_lang
+            text=result.text,
+            source_lang=source_lang,
+            target_lang=target_lang,
+            values_preserved=result.values_preserved,
         )
 
     if message.translation_digest == digest:
