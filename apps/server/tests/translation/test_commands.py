@@ -95,9 +95,11 @@ def publish_firefox_model(mirror):
     mirror.files[RECORDS_URL] = json.dumps({"data": records}).encode()
 
 
-def publish_opus_mt_models(mirror, language):
+def publish_opus_mt_models(mirror, language, **archive_options):
     for model in LANGUAGES[language].opus_mt.values():
-        mirror.files[f"{OPUS_MT_HOST}/{model.release}.zip"] = create_marian_archive()
+        mirror.files[f"{OPUS_MT_HOST}/{model.release}.zip"] = create_marian_archive(
+            **archive_options
+        )
 
 
 async def translate(models_directory, text, source_lang, target_lang):
@@ -121,6 +123,12 @@ async def test_fetched_opus_mt_model_is_converted_and_translates(mirror, fetch_m
     assert fetch_models("sw").exit_code == 0
     result = await translate(tmp_path, "good morning", "en", "sw")
     assert (set(result.text.split()), result.engine) == ({MARIAN_OUTPUT_WORD}, "opus-mt")
+
+
+async def test_opus_mt_model_with_a_plain_vocabulary_translates(mirror, fetch_models, tmp_path):
+    publish_opus_mt_models(mirror, "sw", has_plain_vocabulary=True)
+    fetch_models("sw")
+    assert MARIAN_OUTPUT_WORD in (await translate(tmp_path, "good morning", "en", "sw")).text
 
 
 async def test_literals_survive_an_opus_mt_model_that_copies_nothing(

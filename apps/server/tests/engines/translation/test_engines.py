@@ -167,3 +167,13 @@ async def test_concurrent_random_requests_keep_their_own_literals_and_get_no_oth
     for (request_id, (_, literals)), output in zip(requests.items(), outputs, strict=True):
         assert [literal for literal in literals if literal not in output] == []
         assert set(re.findall(r"\d{3}", output)) == {str(request_id)}
+
+
+@pytest.mark.parametrize("value", ["10⁹", "150/µL", "⅓", "H₂O"])
+async def test_scientific_notation_survives(translate, value):
+    assert value in await translate(f"The count is {value} today.")
+
+
+async def test_apertium_keeps_the_spaces_in_a_hyphenated_age(translator):
+    result = await translator.translate("A 5-year-old child", "en", "es")
+    assert result.text == "Un niño de 5 años"

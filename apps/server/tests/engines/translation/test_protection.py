@@ -37,6 +37,23 @@ async def test_invented_number_is_reported():
     assert not result.values_preserved
 
 
+async def test_swapped_numbers_are_retried_with_protection():
+    engine = ScriptedEngine(lambda text: text.replace("2 pills every 8", "8 pills every 2"))
+    result = await translate(engine, "Take 2 pills every 8 hours.")
+    assert (result.text, result.values_preserved) == ("Take 2 pills every 8 hours.", True)
+
+
+async def test_numbers_that_stay_swapped_are_reported():
+    engine = ScriptedEngine(lambda text: re.sub(r"(\S+)( pills every )(\S+)", r"\3\2\1", text))
+    assert not (await translate(engine, "Take 2 pills every 8 hours.")).values_preserved
+
+
+async def test_numbers_that_move_with_their_words_are_accepted():
+    engine = ScriptedEngine(lambda text: re.sub(r"(2 pills) (every 8 hours)", r"\2 \1", text))
+    result = await translate(engine, "Take 2 pills every 8 hours.")
+    assert (result.text, result.values_preserved) == ("Take every 8 hours 2 pills.", True)
+
+
 async def test_literal_survives_an_engine_that_drops_placeholders():
     engine = ScriptedEngine(lambda text: re.sub(r"X\dX", "", text).upper())
     result = await translate(engine, "write to ana@example.org today")
@@ -103,6 +120,13 @@ async def test_latin_run_in_arabic_keeps_its_order():
         ("the 19th century", "el siglo XIX", EN_ES, True),
         ("the 1st floor", "el primer piso", EN_ES, True),
         ("take 1 with a meal", "tome con una comida", EN_ES, False),
+        (".5 mg", "0,5 mg", EN_ES, True),
+        (".5 mg", "5 mg", EN_ES, False),
+        ("2 500 mg tablets", "comprimidos de 2500 mg", EN_ES, False),
+        ("2 500 mg tablets", "2 comprimidos de 500 mg", EN_ES, True),
+        ("10⁹ cells", "10 células", EN_ES, False),
+        ("⅓ of a tablet", "un comprimido", EN_ES, False),
+        ("150/µL", "150/L", EN_ES, False),
         ("costs $5", "cuesta 5 dólares", EN_ES, True),
     ],
 )

@@ -1,5 +1,6 @@
 """Each kind of downloadable model: where it comes from and how it becomes an installed one."""
 
+import json
 import shutil
 import tempfile
 import zipfile
@@ -33,7 +34,7 @@ def install_package(package: ModelPackage, downloader: Downloader) -> None:
         output_path = Path(staging_directory) / package.path.name
         try:
             package.build(downloader, output_path)
-        except (OSError, ValueError, zipfile.BadZipFile) as error:
+        except (OSError, KeyError, RuntimeError, ValueError, zipfile.BadZipFile) as error:
             raise ModelFetchError(f"Cannot install {package.path.name}: {error}") from error
         output_path.rename(package.path)
 
@@ -65,6 +66,8 @@ class OpusMtPackage:
 
         url = f"{OPUS_MT_HOST}/{self.release}.zip"
         with _extract_archive(downloader, url, output_path) as directory:
+            for path in directory.glob("*.vocab"):
+                _convert_vocabulary_to_yaml(path)
             OpusMTConverter(str(directory)).convert(str(output_path), quantization="int8")
             for path in (directory / "source.spm", directory / "target.spm"):
                 shutil.copy(path, output_path)
@@ -90,6 +93,13 @@ class SingleFilePackage:
 
     def build(self, downloader: Downloader, output_path: Path) -> None:
         shutil.move(downloader.download_file(self.url, self.path.name), output_path)
+
+
+def _convert_vocabulary_to_yaml(path: Path) -> None:
+    """Some releases, such as eng-tha, list one token a line. The converter reads only YAML."""
+    tokens = path.read_text("utf-8").removesuffix("\n").split("\n")
+    lines = (f"{json.dumps(t, ensure_ascii=False)}: {index}\n" for index, t in enumerate(tokens))
+    path.write_text("".join(lines), "utf-8")
 
 
 @contextmanager

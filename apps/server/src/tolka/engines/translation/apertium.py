@@ -50,6 +50,11 @@ RESERVED_CHARACTER = re.compile(r"([\\\[\]^$/<>@{}])")
 ESCAPED_CHARACTER = re.compile(r"\\(.)")
 # The full stop makes the tagger finish the sentence; the empty block marks it as added.
 SENTENCE_END = re.compile(r"\.?\[\]")
+# Transfer rules reuse the blanks around a hyphen, so "a 5-year-old" becomes "niñode5años".
+COUNT_COMPOUND = re.compile(
+    r"(?i)\b(?:\d+|one|two|three|four|five|six|seven|eight|nine|ten|twelve)"
+    r"-(?:minute|hour|day|week|month|year)(?:-old)?\b"
+)
 
 
 def find_modes_directory() -> Path | None:
@@ -88,7 +93,7 @@ class ApertiumEngine:
     async def _translate_batch(self, pipeline: ProcessPool, sentences: Sequence[str]) -> list[str]:
         # A bracketed block passes through unchanged, which ties each response to its request.
         markers = [f"[{next(self._request_ids)}\n]" for _ in sentences]
-        escaped = [RESERVED_CHARACTER.sub(r"\\\1", sentence) for sentence in sentences]
+        escaped = [_encode_request(sentence) for sentence in sentences]
         responses = await pipeline.exchange(
             [f"{text}.[]{marker}" for text, marker in zip(escaped, markers, strict=True)]
         )
@@ -99,6 +104,11 @@ class ApertiumEngine:
             _decode_response(text.replace(marker, ""))
             for text, marker in zip(responses, markers, strict=True)
         ]
+
+
+def _encode_request(sentence: str) -> str:
+    spaced = COUNT_COMPOUND.sub(lambda match: match[0].replace("-", " - "), sentence)
+    return RESERVED_CHARACTER.sub(r"\\\1", spaced)
 
 
 def _decode_response(response: str) -> str:

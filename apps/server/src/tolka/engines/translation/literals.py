@@ -27,7 +27,9 @@ PLACEHOLDER_PATTERN = regex.compile(r"(?i)X(\d{1,4})X")
 _LITERAL = rf"{ADDRESS}|(?:{EMOJI})+|[xX]\d{{1,4}}[xX]"
 # Attached letters stay with their number: 19th, 2.8bn, 89.º.
 _SUFFIX = rf"\s?{UNIT}|\.?[ºª]|[a-zA-Z]{{1,3}}\b"
-_VALUE = rf"(?:{MINUS})?[$€£¥]?{NUMBER}(?:[:/h–-]{NUMBER})*(?:{_SUFFIX})?|(?:{SYMBOL})+"
+_QUANTITY = rf"(?:{MINUS})?[$€£¥]?{NUMBER}(?:[:/h–-]{NUMBER})*(?:{_SUFFIX})?"
+_CHEMICAL_FORMULA = r"\b[A-Z][a-zA-Z]{0,3}(?:[₀-₉]+[a-zA-Z]{0,3})+"
+_VALUE = rf"{_QUANTITY}|{_CHEMICAL_FORMULA}|(?:{SYMBOL})+"
 # Scripts that attach words or particles without a space have no word boundary to test.
 _WORD_CHARACTER = (
     r"[\w--[\p{Han}\p{Hiragana}\p{Katakana}\p{Hangul}\p{Thai}\p{Lao}\p{Khmer}\p{Myanmar}ー]]"

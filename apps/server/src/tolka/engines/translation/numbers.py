@@ -7,7 +7,8 @@ import regex
 from babel import Locale, UnknownLocaleError
 from babel.numbers import get_decimal_symbol
 
-NUMBER = r"(?:\d{1,3}(?:[ \u00a0\u202f]\d{3}(?!\d))+|\d+)(?:[.,٫٬]\d+)*"
+# The second alternative is a fraction without its leading zero: .5
+NUMBER = r"(?:(?:\d{1,3}(?:[ \u00a0\u202f]\d{3}(?!\d))+|\d+)(?:[.,٫٬]\d+)*|(?<![^\s(])[.,]\d+)"
 NUMBER_PATTERN = regex.compile(NUMBER)
 
 _NORMALIZED_SEPARATORS = str.maketrans(
@@ -32,6 +33,9 @@ def get_decimal_separator(language: str) -> str:
 
 def parse_number(token: str, language: str) -> list[Decimal]:
     """Return the value of a `NUMBER` match, or each component of a date or version."""
+    # English does not group with a plain space: "2 500 mg tablets" are two tablets.
+    if language == "en" and " " in token:
+        return [value for part in token.split(" ") for value in parse_number(part, language)]
     digits = token.translate(_NORMALIZED_SEPARATORS)
     components = regex.split(r"[.,]", digits)
     separator = "." if "٫" in token else get_decimal_separator(language)
@@ -49,7 +53,7 @@ def localize_numbers(text: str, source_lang: str, target_lang: str) -> str:
 
     def localize_match(match: regex.Match[str]) -> str:
         values = parse_number(match[0], source_lang)
-        if values == parse_number(match[0], target_lang):
+        if len(values) > 1 or values == parse_number(match[0], target_lang):
             return str(match[0])
         # Without grouping, 1250 reads the same in every region of the language.
         return f"{values[0]:f}".replace(".", get_decimal_separator(target_lang))

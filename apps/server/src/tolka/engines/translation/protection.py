@@ -1,10 +1,12 @@
 """Translates sentences with increasing protection until their literals and values survive."""
 
 from collections.abc import Awaitable, Callable, Mapping, Sequence
+from functools import partial
 from typing import NamedTuple
 
 from tolka.engines.translation.base import LanguagePair
 from tolka.engines.translation.literals import PLACEHOLDER_PATTERN, LiteralMasker, MaskedSentence
+from tolka.engines.translation.swapped_values import has_swapped_values
 from tolka.engines.translation.values import has_same_values
 
 TranslateSentences = Callable[[Sequence[str]], Awaitable[list[str]]]
@@ -35,14 +37,16 @@ async def translate_with_protection(
         outputs = await _translate_texts([item.text for item in masked.values()], translate)
         for sentence, item in masked.items():
             if item.has_all_placeholders(outputs[item.text]):
-                results[sentence] = _build_result(item, outputs[item.text], pair)
+                results[sentence] = await _build_result(
+                    sentence, item, outputs[item.text], pair, translate
+                )
         pending = [s for s in pending if s not in results or not results[s].values_preserved]
 
     for sentence in pending:
         item = masked[sentence]
         if not item.has_all_placeholders(outputs[item.text]):
             output = await _translate_between_placeholders(item.text, translate)
-            results[sentence] = _build_result(item, output, pair)
+            results[sentence] = await _build_result(sentence, item, output, pair, translate)
     return results
 
 
@@ -63,11 +67,19 @@ async def _translate_between_placeholders(text: str, translate: TranslateSentenc
     return "".join(parts)
 
 
-def _build_result(item: MaskedSentence, output: str, pair: LanguagePair) -> SentenceTranslation:
-    is_preserved = has_same_values(
-        _remove_placeholders(item.text), _remove_placeholders(output), pair
-    )
-    return SentenceTranslation(item.restore_literals(output), is_preserved)
+async def _build_result(
+    sentence: str,
+    item: MaskedSentence,
+    output: str,
+    pair: LanguagePair,
+    translate: TranslateSentences,
+) -> SentenceTranslation:
+    text = item.restore_literals(output)
+    if not has_same_values(_remove_placeholders(item.text), _remove_placeholders(output), pair):
+        return SentenceTranslation(text, values_preserved=False)
+    translate_texts = partial(_translate_texts, translate=translate)
+    is_swapped = await has_swapped_values(sentence, text, pair, translate_texts)
+    return SentenceTranslation(text, values_preserved=not is_swapped)
 
 
 def _remove_placeholders(text: str) -> str:

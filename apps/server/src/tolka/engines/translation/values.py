@@ -11,10 +11,13 @@ from tolka.engines.translation.numbers import NUMBER, parse_number
 
 UNIT = (
     r"(?:(?:mcg|[mµμnk]?g|[mdcµμ]?[lL]|cc|IU|mEq|mmol|mmHg|bpm|kcal|[kcm]m|mph)"
-    r"(?:/(?:kg|[md]?[lL]|h|min))?(?![\p{Latin}\d'’])|°[CF]|%)"
+    r"(?:/(?:kg|[mdµμ]?[lL]|h|min))?(?![\p{Latin}\d'’])|°[CF]|%)"
 )
 # A currency sign beside a number is left out, because translating it to a word is correct.
-SYMBOL = r"[\[\]^<>{}\\@~|#*_=±≤≥×½¼¾²³]|(?<!\d ?)\$(?! ?\d)|(?<!\S)/(?!\S)"
+SYMBOL = (
+    r"[\[\]^<>{}\\@~|#*_=±≤≥×¼-¾⅐-⅞⁰¹²³⁴-⁻₀-₉]|(?<!\d ?)\$(?! ?\d)|(?<!\S)/(?!\S)"
+    r"|[µμ](?=[a-zA-Z])"
+)
 # The sign of a negative number, as opposed to the hyphen of a range or a compound word.
 MINUS = r"(?<![^\s(])[-−](?=\d)"
 
