@@ -3,10 +3,11 @@ import zipfile
 
 import docx
 import pytest
-from docx.oxml.ns import qn
+from docx.oxml import parse_xml
+from docx.oxml.ns import nsdecls, qn
 from lxml import etree
 
-from tests.files.samples import create_docx, create_structured_docx
+from tests.files.samples import create_docx, create_structured_docx, save_docx
 
 
 def list_runs(content):
@@ -101,3 +102,29 @@ def test_arabic_translation_makes_the_paragraph_right_to_left(rewrite):
     paragraph = docx.Document(io.BytesIO(output)).paragraphs[0]
     assert paragraph._p.xpath("w:pPr/w:bidi/@w:val") == ["1"]
     assert paragraph.runs[0].font.rtl
+
+
+@pytest.mark.parametrize(
+    ("run_content", "expected"),
+    [
+        ("<w:noBreakHyphen/><w:t>2</w:t>", "Take 10-2 now"),
+        ('<w:rPr><w:vertAlign w:val="superscript"/></w:rPr><w:t>9</w:t>', "Take 10⁹ now"),
+        ('<w:rPr><w:vertAlign w:val="subscript"/></w:rPr><w:t>2</w:t>', "Take 10₂ now"),
+        ('<w:rPr><w:position w:val="8"/><w:sz w:val="19"/></w:rPr><w:t>9</w:t>', "Take 10⁹ now"),
+        ('<w:sym w:font="Symbol" w:char="F06D"/><w:t>g</w:t>', "Take 10μg now"),
+        ('<w:rPr><w:rFonts w:ascii="Symbol"/></w:rPr><w:t>m</w:t>', "Take 10μ now"),
+    ],
+)
+def test_character_written_as_markup_stays_in_its_value(rewrite, run_content, expected):
+    document = docx.Document()
+    paragraph = document.add_paragraph("Take 10")
+    paragraph._p.append(parse_xml(f"<w:r {nsdecls('w')}>{run_content}</w:r>"))
+    paragraph.add_run(" now")
+
+    output = rewrite(save_docx(document), lambda text: f"{text}!")
+
+    assert list_runs(output) == [(f"{expected}!", False)]
+
+
+def test_cell_with_only_a_locale_dependent_number_is_translated(read_paragraphs):
+    assert read_paragraphs(create_docx("Dose", "1,250", "12.50")) == ["Dose", "1,250"]

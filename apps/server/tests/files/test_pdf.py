@@ -1,4 +1,7 @@
 import io
+from contextlib import closing
+from unicodedata import normalize
+from unittest.mock import AsyncMock
 
 import numpy as np
 import pikepdf
@@ -16,22 +19,54 @@ from tests.files.samples import (
     render_pdf,
     tilt,
 )
+from tests.fixtures.translation import ScriptedEngine
+from tolka.engines.translation.translator import Translator
 from tolka.files.failures import FailureCode, FileProcessingError
+from tolka.files.formats.pdf import PdfDocument
 from tolka.files.formats.pdf_reading import open_pdf
 from tolka.files.layout.fonts import FontStack
 from tolka.files.layout.geometry import Typeface
 from tolka.files.layout.typesetting import split_in_visual_order
+from tolka.files.pipeline import DocumentPipeline
+from tolka.translation.service import UserTranslator
 
 PARAGRAPHS = [PDF_TITLE, *LEFT_COLUMN, *RIGHT_COLUMN]
+SENTENCE_START = "While you take this medicine every day you must not"
+SENTENCE_END = "drive a car or use machines."
 
 
-def extract_text(content):
+def extract_text(content, index=0):
     with open_pdf(content) as pdf:
-        return " ".join(pdf[0].get_textpage().get_text_bounded().split())
+        return " ".join(pdf[index].get_textpage().get_text_bounded().split())
 
 
 def replace_title(title):
     return lambda text: title if text == PDF_TITLE else ""
+
+
+def create_page():
+    pdf = FPDF(unit="pt")
+    pdf.add_page()
+    pdf.set_font("helvetica", size=11)
+    return pdf
+
+
+def create_split_sentence_pdf(*, is_on_next_page):
+    pdf = create_page()
+    pdf.text(40, 700, SENTENCE_START)
+    pdf.text(290, 800, "1")
+    if is_on_next_page:
+        pdf.add_page()
+        pdf.text(40, 40, "Guide")
+    pdf.text(40 if is_on_next_page else 320, 100, SENTENCE_END)
+    return bytes(pdf.output())
+
+
+async def translate_pdf(content, engine, ocr):
+    translator = UserTranslator(Translator([engine]), approved_only=False)
+    with closing(PdfDocument(content, "es")) as document:
+        pipeline = DocumentPipeline(document, ocr, translator, AsyncMock())
+        return (await pipeline.translate_pages(await pipeline.read_pages("en"), "en", "es")).content
 
 
 @pytest.fixture(scope="module")
@@ -61,6 +96,51 @@ def test_exponent_stays_an_exponent(read_paragraphs):
     pdf.write_html("<p>About 10<sup>6</sup> cells</p>")
 
     assert read_paragraphs(bytes(pdf.output())) == ["About 10⁶ cells"]
+
+
+def test_close_table_cells_are_separated_by_their_border(read_paragraphs):
+    pdf = create_page()
+    pdf.text(40, 100, "Dose")
+    pdf.line(68, 88, 68, 104)
+    pdf.text(71, 100, "Price")
+
+    assert read_paragraphs(bytes(pdf.output())) == ["Dose", "Price"]
+
+
+def test_letter_in_the_symbol_font_stays_in_its_unit(rewrite):
+    pdf = create_page()
+    for font, text in (("helvetica", "Give 5 "), ("symbol", "m"), ("helvetica", "g now")):
+        pdf.set_font(font)
+        pdf.write(text=text)
+
+    output = rewrite(bytes(pdf.output()), lambda text: f"{text}!")
+
+    assert normalize("NFKC", extract_text(output)) == "Give 5 μg now!"
+
+
+def test_underline_of_replaced_text_is_covered(rewrite):
+    pdf = create_page()
+    pdf.set_font(style="U")
+    pdf.text(40, 100, "Our web site")
+
+    assert np.asarray(render_pdf(rewrite(bytes(pdf.output()), lambda _: ""), 2)).min() > 240
+
+
+@pytest.mark.parametrize("is_on_next_page", [False, True])
+async def test_sentence_across_a_column_or_page_is_translated_whole(ocr, is_on_next_page):
+    engine = ScriptedEngine(lambda text: text[::-1])
+
+    await translate_pdf(create_split_sentence_pdf(is_on_next_page=is_on_next_page), engine, ocr)
+
+    assert set(engine.requests) - {"Guide"} == {f"{SENTENCE_START} {SENTENCE_END}"}
+
+
+async def test_translation_of_a_split_sentence_is_shared_between_its_pages(ocr):
+    engine = ScriptedEngine(lambda text: "uno dos tres" if SENTENCE_END in text else "Guía")
+
+    output = await translate_pdf(create_split_sentence_pdf(is_on_next_page=True), engine, ocr)
+
+    assert [extract_text(output, index) for index in (0, 1)] == ["uno dos 1", "Guía tres"]
 
 
 def test_output_has_only_the_translation_as_selectable_text(rewrite):
@@ -109,6 +189,10 @@ def test_text_inside_a_form_xobject_is_replaced(rewrite):
         pdf.save(wrapped)
 
     assert extract_text(rewrite(wrapped.getvalue(), str.upper)) == " ".join(PARAGRAPHS).upper()
+
+
+def test_pdf_with_blank_lines_before_its_header_is_translated(rewrite):
+    assert PDF_TITLE.upper() in extract_text(rewrite(b"\r\n" + create_two_column_pdf(), str.upper))
 
 
 def test_pdf_with_only_an_owner_password_is_translated(rewrite):

@@ -1,5 +1,8 @@
 import pytest
 
+from tolka.files.file_types import TXT
+from tolka.files.formats.detection import detect_mime
+
 SPANISH = "El niño comió piña en el jardín.\n¿Dónde está la estación? ¡Mañana costará 5 €!\n"
 JAPANESE = "今日は天気がとても良いです。\n駅までの道を教えてください。\n"
 
@@ -48,3 +51,11 @@ def test_hard_wrapped_sentence_keeps_its_line_count(rewrite):
 )
 def test_source_language_selects_the_code_page(read_paragraphs, language, text, encoding):
     assert read_paragraphs(text.encode(encoding), language) == [text]
+
+
+def test_short_text_is_not_mistaken_for_utf16(read_paragraphs):
+    assert read_paragraphs("Café".encode("cp1252"), "fr") == ["Café"]
+
+
+def test_text_with_a_drawn_table_is_detected_as_text():
+    assert detect_mime("┌──────┬──────┐\n│ Dose │ 5 mg │\n└──────┴──────┘\n".encode()) == TXT

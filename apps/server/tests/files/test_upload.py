@@ -1,3 +1,4 @@
+import gzip
 import io
 import zipfile
 
@@ -66,6 +67,7 @@ def test_file_name_is_safe_to_save(name, expected):
     [
         lambda: create_zip("xl/workbook.xml", "<workbook/>"),
         lambda: encode_image(draw_menu(), "GIF"),
+        lambda: gzip.compress(encode_image(draw_menu()), mtime=0),
         lambda: rb"{\rtf1 Hello}",
     ],
 )

@@ -11,6 +11,7 @@ from tolka.engines.ocr.base import OcrEngine
 from tolka.engines.translation.translator import NO_ENGINE, TranslationResult
 from tolka.files.failures import FailureCode, FileProcessingError
 from tolka.files.formats.base import Document, PageText
+from tolka.files.split_paragraphs import SplitParagraphs
 from tolka.models.files import FileJobStage
 from tolka.translation.service import UserTranslator
 
@@ -93,12 +94,17 @@ class DocumentPipeline:
         self, pages: list[PageText], source_lang: str, target_lang: str
     ) -> dict[str, TranslationResult]:
         semaphore = asyncio.Semaphore(CONCURRENT_BATCH_COUNT)
+        split_paragraphs = SplitParagraphs(pages)
 
         async def translate_batch(batch: list[PageText]) -> dict[str, TranslationResult]:
             texts = [text for page in batch for text in page.paragraphs + page.fragments]
+            sources = [split_paragraphs.get_whole_text(text) for text in texts]
             async with semaphore:
-                results = await self.translator.translate_batch(texts, source_lang, target_lang)
-            return dict(zip(texts, results, strict=True))
+                results = await self.translator.translate_batch(sources, source_lang, target_lang)
+            return {
+                text: split_paragraphs.get_part(text, result)
+                for text, result in zip(texts, results, strict=True)
+            }
 
         tasks = {
             start: asyncio.create_task(translate_batch(pages[start : start + PAGES_PER_BATCH]))

@@ -9,11 +9,17 @@ UNSPACED = r"\p{Han}\p{Hiragana}\p{Katakana}\p{Thai}\p{Lao}\p{Khmer}\p{Myanmar}�
 TOKEN = regex.compile(rf"\s*(?:(?=[{UNSPACED}])\X[、。，！？：；）」]*|[^\s{UNSPACED}]+)\s*")
 UNSPACED_CHARACTER = regex.compile(f"[{UNSPACED}]")
 LETTER = regex.compile(r"\p{L}")
+# Its value depends on the locale: 1,250 is 1250 in English and 1.25 in Spanish.
+AMBIGUOUS_NUMBER = regex.compile(r"\d[.,]\d{3}(?!\d)")
 RIGHT_TO_LEFT_LETTER = regex.compile(r"[\p{Bidi_Class=R}\p{Bidi_Class=AL}]")
 
 
 def has_letters(text: str) -> bool:
     return LETTER.search(text) is not None
+
+
+def needs_translation(text: str) -> bool:
+    return has_letters(text) or AMBIGUOUS_NUMBER.search(text) is not None
 
 
 def is_right_to_left(text: str) -> bool:

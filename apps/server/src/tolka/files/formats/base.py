@@ -18,6 +18,8 @@ class PageText:
     """In reading order. The job is charged for these."""
     fragments: list[str] = field(default_factory=list)
     """Further text whose translation the format needs to place the paragraphs' translations."""
+    continuations: dict[str, str] = field(default_factory=dict)
+    """Maps a paragraph to the one that it continues, from the previous column or page."""
 
 
 @dataclass(frozen=True)

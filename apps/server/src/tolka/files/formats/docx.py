@@ -10,7 +10,8 @@ from lxml import etree
 from tolka.engines.ocr.base import OcrEngine
 from tolka.files.failures import FailureCode, FileProcessingError
 from tolka.files.formats.base import PageText, SizeEstimate, Translations, paginate
-from tolka.files.formats.docx_runs import PARAGRAPH_TAGS, Element, Passage, read_passages
+from tolka.files.formats.docx_characters import Element, convert_markup_to_text
+from tolka.files.formats.docx_runs import PARAGRAPH_TAGS, Passage, read_passages
 from tolka.files.limits import MAX_UNZIPPED_BYTES, MAX_XML_BYTES, check_limit
 from tolka.files.scripts import is_right_to_left
 
@@ -45,6 +46,8 @@ class DocxDocument:
             self._parts = parse_parts(self._archive)
         except (zipfile.BadZipFile, zlib.error, EOFError, etree.XMLSyntaxError) as error:
             raise FileProcessingError(FailureCode.DAMAGED_FILE, "The DOCX is damaged.") from error
+        for root in self._parts.values():
+            convert_markup_to_text(root)
         passages = [
             passage
             for root in self._parts.values()

@@ -4,16 +4,13 @@ from collections import Counter
 from copy import deepcopy
 from dataclasses import dataclass
 from functools import cached_property
-from typing import Any
 
 from docx.oxml.ns import qn
 
 from tolka.files.formats.base import Translations
+from tolka.files.formats.docx_characters import Element
 from tolka.files.formats.span_alignment import Span, align_spans
-from tolka.files.scripts import has_letters
-
-# lxml has no type information.
-Element = Any
+from tolka.files.scripts import has_letters, needs_translation
 
 PARAGRAPH_TAGS = (qn("w:p"), qn("a:p"))
 TEXT_TAGS = (qn("w:t"), qn("a:t"))
@@ -22,8 +19,7 @@ PROPERTY_TAGS = (qn("w:rPr"), qn("a:rPr"))
 SEPARATOR_TAGS = (qn("w:tab"), qn("w:ptab"), qn("w:br"), qn("w:cr"), qn("a:br"))
 # These stay between the translations of the text before and after them.
 ANCHOR_TAGS = tuple(
-    qn(f"w:{name}")
-    for name in ("footnoteReference", "endnoteReference", "drawing", "sym", "noBreakHyphen")
+    qn(f"w:{name}") for name in ("footnoteReference", "endnoteReference", "drawing", "sym")
 )
 FIELD_MARK_TAG = qn("w:fldChar")
 LINK_TAGS = (qn("w:hyperlink"), qn("w:fldSimple"), qn("w:sdtContent"), qn("a:fld"))
@@ -159,4 +155,4 @@ def read_passages(paragraph: Element) -> list[Passage]:
             else:
                 groups.append(RunGroup([element], style, is_in_field or container.tag in LINK_TAGS))
             previous_container = container
-    return [passage for passage in passages if has_letters(passage.text)]
+    return [passage for passage in passages if needs_translation(passage.text)]

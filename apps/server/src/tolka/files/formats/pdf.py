@@ -1,12 +1,15 @@
 from collections.abc import Iterator
 from contextlib import closing, contextmanager
+from dataclasses import astuple
 
+import numpy as np
 import pypdfium2
 
-from tolka.engines.ocr.base import OcrEngine
+from tolka.engines.ocr.base import OcrEngine, Pixels
 from tolka.engines.ocr.preprocessing import convert_to_gray
 from tolka.files.failures import FailureCode, FileProcessingError
 from tolka.files.formats.base import PageText, SizeEstimate, Translations, check_ocr_language
+from tolka.files.formats.pdf_continuations import ContinuationFinder
 from tolka.files.formats.pdf_reading import (
     MAX_SCAN_CHARACTER_COUNT,
     PDFIUM_LOCK,
@@ -15,18 +18,20 @@ from tolka.files.formats.pdf_reading import (
     read_page_content,
     render_page,
 )
+from tolka.files.formats.pdf_rules import find_rules, is_underline
 from tolka.files.formats.pdf_writing import Overlay
 from tolka.files.layout.blocks import group_lines
 from tolka.files.layout.free_space import measure_free_space
-from tolka.files.layout.geometry import TextBlock, TextLine
+from tolka.files.layout.geometry import Box, Frame, TextBlock, TextLine
 from tolka.files.layout.ink import measure_lines
 from tolka.files.layout.typesetting import Typesetter
 from tolka.files.limits import MAX_PAGE_COUNT, check_limit
-from tolka.files.scripts import has_letters
+from tolka.files.scripts import needs_translation
 
 POINTS_PER_INCH = 72
 OCR_SCALE = 300 / POINTS_PER_INCH
 LAYOUT_SCALE = 1.5
+BACKGROUND_MARGIN = 3
 ESTIMATED_CHARACTERS_PER_SCAN = 1_500
 
 
@@ -43,6 +48,8 @@ class PdfDocument:
                 self._pdf.close()
         check_limit(FailureCode.TOO_MANY_PAGES, "page count", self.page_count, MAX_PAGE_COUNT)
         self._blocks_by_page: dict[int, list[TextBlock]] = {}
+        self._text_symbol_fonts: dict[int, frozenset[str]] = {}
+        self._continuation_finder = ContinuationFinder()
         self._typesetter = Typesetter(target_language)
         self._overlay = Overlay()
 
@@ -69,7 +76,11 @@ class PdfDocument:
         scanned_lines = self._recognize_page(index, ocr, language) if content.needs_ocr else []
         new_lines = [line for line in scanned_lines if not overlaps_any(line, content.lines)]
         blocks = self._blocks_by_page[index] = group_lines(content.lines + new_lines)
-        return PageText([block.text for block in blocks if has_letters(block.text)])
+        self._text_symbol_fonts[index] = content.text_symbol_fonts
+        return PageText(
+            [block.text for block in blocks if needs_translation(block.text)],
+            continuations=self._continuation_finder.find_continuations(blocks),
+        )
 
     def _recognize_page(self, index: int, ocr: OcrEngine, language: str | None) -> list[TextLine]:
         check_ocr_language(ocr, None)
@@ -86,7 +97,9 @@ class PdfDocument:
     def write_page(self, index: int, translations: Translations) -> None:
         with self._open_page(index) as page:
             pixels, scale = render_page(page, LAYOUT_SCALE)
-            self._overlay.add_page(index, page.get_size(), get_view_frame(page))
+            view = get_view_frame(page)
+            rules = find_rules(page, view)
+            self._overlay.add_page(index, page.get_size(), view)
         gray = convert_to_gray(pixels)
         runs = []
         for block in self._blocks_by_page.pop(index):
@@ -98,11 +111,23 @@ class PdfDocument:
             for line in block.lines:
                 box = line.get_box(line.frame).inflate(0.12 * line.font_size)
                 self._overlay.fill_box(line.frame, box, line.background_colors)
+                # An underline would mark whichever words the translation puts above it.
+                for rule in rules:
+                    if text != block.text and is_underline(rule, line):
+                        self._cover_rule(rule, pixels, scale)
         for run in runs:
             self._overlay.draw_run(run)
 
+    def _cover_rule(self, rule: Box, pixels: Pixels, scale: float) -> None:
+        area = rule.inflate(BACKGROUND_MARGIN)
+        left, top, right, bottom = (max(round(edge * scale), 0) for edge in astuple(area))
+        surroundings = pixels[top:bottom, left:right].reshape(-1, 3)
+        if surroundings.size:
+            red, green, blue = (int(channel) for channel in np.median(surroundings, axis=0))
+            self._overlay.fill_box(Frame(0, 0), rule.inflate(0.3), ((red, green, blue),))
+
     def save(self) -> bytes:
-        return self._overlay.apply(self._content, self._target_language)
+        return self._overlay.apply(self._content, self._target_language, self._text_symbol_fonts)
 
     def close(self) -> None:
         with PDFIUM_LOCK:

@@ -15,27 +15,26 @@ import regex
 
 from tolka.engines.ocr.base import Pixels
 from tolka.files.failures import FailureCode, FileProcessingError
-from tolka.files.layout.geometry import Color, Frame, Point, TextLine, Typeface
+from tolka.files.formats.pdf_fonts import (
+    decode_symbols,
+    has_sentence_symbol,
+    infer_typeface,
+    is_decorative_font,
+    read_font_name,
+)
+from tolka.files.formats.pdf_rules import find_rules
+from tolka.files.formats.symbols import SUPERSCRIPTS
+from tolka.files.layout.geometry import Box, Color, Frame, Point, TextLine, Typeface
 
 # PDFium is not thread-safe, even across documents. Hold this lock around every use.
 PDFIUM_LOCK = threading.RLock()
 
-# Bullets, check boxes and icons. Text in these fonts is neither read nor removed.
-SYMBOL_FONT = regex.compile(r"dings|dingbats|symbol|awesome|icons|emoji|cmex", regex.IGNORECASE)
-BOLD_FONT = regex.compile(r"bold|black|heavy|cmbx|-medi\b", regex.IGNORECASE)
-ITALIC_FONT = regex.compile(r"ital|oblique|cmti", regex.IGNORECASE)
-MONOSPACE_FONT = regex.compile(r"mono|nimbusmon|courier|consol|cmtt", regex.IGNORECASE)
-SERIF_FONT = regex.compile(
-    r"(?<!sans.?)serif|times|nimbusrom|roman|georgia|garamond|cambria|palatino|minion|cmr\d|cmbx|cmti",
-    regex.IGNORECASE,
-)
 MAX_RENDERED_PIXEL_COUNT = 9_000_000
 MIN_SCAN_COVERAGE = 0.5
 MAX_SCAN_CHARACTER_COUNT = 100
 MAX_UNMAPPED_RATIO = 0.3
 # A wider gap, in font sizes, separates table cells or columns.
 MAX_WORD_GAP = 1.0
-SUPERSCRIPTS = str.maketrans("0123456789+-−", "⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻")
 PRESENTATION_FORM = regex.compile("[\ufb00-\ufdff\ufe70-\ufefc]")
 RIGHT_TO_LEFT_WORD = regex.compile(r"[\p{Bidi_Class=R}\p{Bidi_Class=AL}\p{M}]+")
 LINE_END_HYPHENS = "\x02\xad\ufffe"
@@ -97,6 +96,7 @@ class Word:
 class LineBuilder:
     frame: Frame
     font_size: float
+    starts_cell: bool = False
     left: float = 0
     right: float = 0
     text: str = ""
@@ -109,6 +109,12 @@ class LineBuilder:
         is_on_baseline = abs(self.frame.to_local(*origin)[1]) < 0.55 * size
         is_parallel = abs(style.angle - self.frame.angle) < 0.05
         return is_on_baseline and is_parallel and gap < MAX_WORD_GAP * size
+
+    def has_border_before(self, origin: Point, borders: list[Box]) -> bool:
+        """Table cells can be as close as words, with only their border between them."""
+        x, y = origin
+        end, _ = self.frame.to_page(self.right, 0)
+        return any(end < box.center_x < x and box.top < y < box.bottom for box in borders)
 
     def add_word(self, word: Word, style: TextStyle, origin: Point, corners: list[Point]) -> None:
         positions = [self.frame.to_local(*corner)[0] for corner in corners]
@@ -137,6 +143,7 @@ class LineBuilder:
             font_size=style.font_size,
             typeface=style.typeface,
             color=style.color,
+            starts_cell=self.starts_cell,
         )
 
 
@@ -145,6 +152,8 @@ class PageContent:
     lines: list[TextLine]
     """The visible text."""
     needs_ocr: bool
+    text_symbol_fonts: frozenset[str]
+    """The symbol fonts whose characters are part of `lines`."""
 
 
 def get_address(pdf_object: object) -> int | None:
@@ -169,12 +178,42 @@ def read_page_content(page: pypdfium2.PdfPage) -> PageContent:
         graphic_count += page_object.type in (pdfium.FPDF_PAGEOBJ_IMAGE, pdfium.FPDF_PAGEOBJ_PATH)
 
     text_page = page.get_textpage()
-    lines = read_lines(text_page, get_view_frame(page), covered_texts)
+    words = list(split_words(text_page))
+    text_symbol_fonts = decode_symbol_words(text_page, words)
+    view = get_view_frame(page)
+    styles = read_styles(text_page, words, view, text_symbol_fonts) | dict.fromkeys(covered_texts)
+    borders = [rule for rule in find_rules(page, view) if rule.height > rule.width]
+    lines = read_lines(text_page, words, styles, view, borders)
     text_page.close()
     character_count = sum(len(line.text) for line in lines)
     is_mostly_image = image_area > MIN_SCAN_COVERAGE * width * height
     is_scan = is_mostly_image and character_count < MAX_SCAN_CHARACTER_COUNT
-    return PageContent(lines, needs_ocr=is_scan or (not lines and bool(graphic_count or texts)))
+    needs_ocr = is_scan or (not lines and bool(graphic_count or texts))
+    return PageContent(lines, needs_ocr, text_symbol_fonts)
+
+
+def decode_symbol_words(text_page: pypdfium2.PdfTextPage, words: list[Word]) -> frozenset[str]:
+    """Convert the words in a Symbol font to Unicode, and return the fonts that set such text."""
+    names = {read_font_name(text_page, w.first_index) for w in words if has_sentence_symbol(w.text)}
+    fonts = frozenset(name for name in names if "symbol" in name.lower())
+    for word in words if fonts else []:
+        if read_font_name(text_page, word.first_index) in fonts:
+            word.text = decode_symbols(word.text)
+    return fonts
+
+
+def read_styles(
+    text_page: pypdfium2.PdfTextPage,
+    words: list[Word],
+    view: Frame,
+    text_symbol_fonts: frozenset[str],
+) -> dict[int | None, TextStyle | None]:
+    """Return the style of each text object, by its address."""
+    indexes = {word.object_address: word.first_index for word in words if word.object_address}
+    return {
+        address: read_style(text_page, index, view, text_symbol_fonts)
+        for address, index in indexes.items()
+    }
 
 
 def split_words(text_page: pypdfium2.PdfTextPage) -> Iterator[Word]:
@@ -202,21 +241,26 @@ def split_words(text_page: pypdfium2.PdfTextPage) -> Iterator[Word]:
 
 
 def read_lines(
-    text_page: pypdfium2.PdfTextPage, view: Frame, covered_texts: set[int | None]
+    text_page: pypdfium2.PdfTextPage,
+    words: list[Word],
+    styles: dict[int | None, TextStyle | None],
+    view: Frame,
+    borders: list[Box],
 ) -> list[TextLine]:
     """Return no lines if the fonts lack a mapping to Unicode, so that the page goes to OCR."""
-    styles: dict[int | None, TextStyle | None] = dict.fromkeys([None, *covered_texts])
     builders: list[LineBuilder] = []
     unmapped_count = 0
-    for word in split_words(text_page):
-        if word.object_address not in styles:
-            styles[word.object_address] = read_style(text_page, word.first_index, view)
-        if (style := styles[word.object_address]) is None:
+    for word in words:
+        if (style := styles.get(word.object_address)) is None:
             continue
         unmapped_count += word.unmapped_count
         origin, corners = read_position(text_page, word, view)
         if not builders or not builders[-1].is_continued_by(style, origin, corners):
             builders.append(LineBuilder(Frame(*origin, style.angle), style.font_size))
+        elif builders[-1].has_border_before(origin, borders):
+            builders.append(
+                LineBuilder(Frame(*origin, style.angle), style.font_size, starts_cell=True)
+            )
         builders[-1].add_word(word, style, origin, corners)
     if unmapped_count > MAX_UNMAPPED_RATIO * text_page.count_chars():
         return []
@@ -236,30 +280,23 @@ def read_position(
     return view.to_local(x.value, -y.value), corners
 
 
-def read_style(text_page: pypdfium2.PdfTextPage, index: int, view: Frame) -> TextStyle | None:
-    """Return None for invisible text and for symbols."""
+def read_style(
+    text_page: pypdfium2.PdfTextPage, index: int, view: Frame, text_symbol_fonts: frozenset[str]
+) -> TextStyle | None:
+    """Return None for invisible text and for decorative fonts."""
     text_object = pdfium.FPDFText_GetTextObject(text_page.raw, index)
     red, green, blue, alpha = (ctypes.c_uint() for _ in range(4))
     pdfium.FPDFText_GetFillColor(text_page.raw, index, red, green, blue, alpha)
-    name_buffer = ctypes.create_string_buffer(256)
-    pdfium.FPDFText_GetFontInfo(text_page.raw, index, name_buffer, len(name_buffer), None)
-    font_name = name_buffer.value.decode("latin-1")
+    font_name = read_font_name(text_page, index)
     matrix = pdfium.FS_MATRIX()
     pdfium.FPDFText_GetMatrix(text_page.raw, index, matrix)
     font_size = pdfium.FPDFText_GetFontSize(text_page.raw, index) * math.hypot(matrix.c, matrix.d)
 
     render_mode = pdfium.FPDFTextObj_GetTextRenderMode(text_object)
     is_invisible = render_mode == pdfium.FPDF_TEXTRENDERMODE_INVISIBLE or alpha.value == 0
-    if is_invisible or font_size < 1 or SYMBOL_FONT.search(font_name):
+    if is_invisible or font_size < 1 or is_decorative_font(font_name, text_symbol_fonts):
         return None
-    typeface = Typeface(
-        family="monospace"
-        if MONOSPACE_FONT.search(font_name)
-        else ("serif" if SERIF_FONT.search(font_name) else "sans"),
-        is_bold=bool(BOLD_FONT.search(font_name)),
-        is_italic=bool(ITALIC_FONT.search(font_name)),
-    )
     angle = math.remainder(math.atan2(-matrix.b, matrix.a) - view.angle, math.tau)
     # Translucent text, such as a watermark, takes the colour that it has on white paper.
     r, g, b = (255 - (255 - channel.value) * alpha.value // 255 for channel in (red, green, blue))
-    return TextStyle(round(font_size, 1), round(angle, 3), typeface, (r, g, b))
+    return TextStyle(round(font_size, 1), round(angle, 3), infer_typeface(font_name), (r, g, b))

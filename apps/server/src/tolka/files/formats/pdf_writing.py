@@ -2,7 +2,7 @@
 
 import io
 import math
-from collections.abc import Iterator
+from collections.abc import Iterator, Mapping
 from dataclasses import replace
 from typing import Any
 
@@ -11,7 +11,7 @@ import regex
 from fpdf import FPDF
 
 from tolka.files.failures import FailureCode, FileProcessingError
-from tolka.files.formats.pdf_reading import SYMBOL_FONT
+from tolka.files.formats.pdf_fonts import is_decorative_font, normalize_font_name
 from tolka.files.layout.fonts import Font
 from tolka.files.layout.geometry import Box, Color, Frame
 from tolka.files.layout.typesetting import GlyphRun
@@ -62,7 +62,10 @@ class Overlay:
             else:
                 self._pdf.text(x, y, run.text)
 
-    def apply(self, source: bytes, language: str) -> bytes:
+    def apply(
+        self, source: bytes, language: str, text_symbol_fonts: Mapping[int, frozenset[str]]
+    ) -> bytes:
+        """`text_symbol_fonts` has the value of `PageContent` for each page index."""
         output = io.BytesIO()
         try:
             with (
@@ -73,8 +76,9 @@ class Overlay:
                 for overlay_page, (index, view) in zip(
                     overlay.pages, self._views.items(), strict=True
                 ):
-                    remove_page_text(document, document.pages[index], edited_forms)
-                    stamp_page(document, document.pages[index], overlay_page, view)
+                    page = document.pages[index]
+                    remove_page_text(document, page, edited_forms, text_symbol_fonts[index])
+                    stamp_page(document, page, overlay_page, view)
                 document.Root.Lang = language
                 # The structure tree refers to the removed text and can hold copies of it.
                 for key in ("/StructTreeRoot", "/MarkInfo"):
@@ -87,11 +91,16 @@ class Overlay:
 
 
 def remove_page_text(
-    document: pikepdf.Pdf, page: pikepdf.Page, edited_forms: set[tuple[int, int]]
+    document: pikepdf.Pdf,
+    page: pikepdf.Page,
+    edited_forms: set[tuple[int, int]],
+    text_symbol_fonts: frozenset[str],
 ) -> None:
-    page.obj.Contents = document.make_stream(remove_text(page.obj, page.resources))
+    page.obj.Contents = document.make_stream(
+        remove_text(page.obj, page.resources, text_symbol_fonts)
+    )
     for form in find_forms(page.resources, edited_forms):
-        form.write(remove_text(form, form.get("/Resources", page.resources)))
+        form.write(remove_text(form, form.get("/Resources", page.resources), text_symbol_fonts))
 
 
 def find_forms(
@@ -105,19 +114,21 @@ def find_forms(
             yield from find_forms(xobject.get("/Resources", pikepdf.Dictionary()), visited)
 
 
-def remove_text(owner: pikepdf.Object, resources: pikepdf.Object) -> bytes:
+def remove_text(
+    owner: pikepdf.Object, resources: pikepdf.Object, text_symbol_fonts: frozenset[str]
+) -> bytes:
     """Return the content stream without its text, leaving the graphics state as it found it."""
-    symbol_fonts = {
+    decorative_fonts = {
         name
         for name, font in resources.get("/Font", pikepdf.Dictionary()).items()
-        if SYMBOL_FONT.search(str(font.get("/BaseFont")))
+        if is_decorative_font(normalize_font_name(str(font.get("/BaseFont"))), text_symbol_fonts)
     }
     instructions: list[Any] = []
-    is_symbol_font, open_state_count = False, 0
+    is_decorative, open_state_count = False, 0
     for instruction in pikepdf.parse_content_stream(owner):
         operator, operands = str(instruction.operator), instruction.operands
         if operator == "Tf" and operands:
-            is_symbol_font = str(operands[0]) in symbol_fonts
+            is_decorative = str(operands[0]) in decorative_fonts
         open_state_count += (operator == "q") - (operator == "Q")
         if operator == "BDC" and operands:
             # Marked content can carry a copy of its text in /ActualText.
@@ -125,7 +136,7 @@ def remove_text(owner: pikepdf.Object, resources: pikepdf.Object) -> bytes:
                 instruction = pikepdf.ContentStreamInstruction(
                     [operands[0]], pikepdf.Operator("BMC")
                 )
-        elif operator in SHOW_TEXT_OPERATORS and not is_symbol_font:
+        elif operator in SHOW_TEXT_OPERATORS and not is_decorative:
             continue
         instructions.append(instruction)
     closing = b"\nQ" * (max(open_state_count, 0) + 1)

@@ -15,7 +15,7 @@ from tolka.files.layout.geometry import Box, TextBlock, TextLine
 from tolka.files.layout.ink import measure_lines
 from tolka.files.layout.typesetting import GlyphRun, Typesetter
 from tolka.files.limits import MAX_PIXEL_COUNT, check_limit
-from tolka.files.scripts import has_letters
+from tolka.files.scripts import needs_translation
 
 # Larger photos are scaled down to this many pixels, which still resolves a full page of print.
 MAX_WORKING_PIXEL_COUNT = 4_000_000
@@ -74,7 +74,7 @@ class PhotoDocument:
         check_ocr_language(ocr, language)
         pixels = np.asarray(self._image)
         lines = measure_lines(pixels, ocr.read_photo(pixels, language), language or "en")
-        self._blocks = [block for block in group_lines(lines) if has_letters(block.text)]
+        self._blocks = [block for block in group_lines(lines) if needs_translation(block.text)]
         return PageText([block.text for block in self._blocks])
 
     def write_page(self, index: int, translations: Translations) -> None:

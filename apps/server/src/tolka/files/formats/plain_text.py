@@ -7,12 +7,14 @@ from tolka.engines.ocr.base import OcrEngine
 from tolka.files.failures import FailureCode, FileProcessingError
 from tolka.files.formats.base import PageText, SizeEstimate, Translations, paginate
 from tolka.files.limits import MAX_CHARACTER_COUNT, check_limit
-from tolka.files.scripts import has_letters, split_proportionally
+from tolka.files.scripts import needs_translation, split_proportionally
 
 # Groups: indentation, content, trailing whitespace with the line ending.
 LINE = regex.compile(r"([^\S\r\n]*)((?:[^\r\n]*\S)?)([^\S\r\n]*(?:\r\n|\r|\n|\Z))")
 MIN_WRAPPED_LINE_LENGTH = 50
-UNICODE_ENCODINGS = ("ascii", "utf_8", "utf_16", "utf_16_le", "utf_16_be", "utf_32")
+UNICODE_ENCODINGS = ("ascii", "utf_8", "utf_16", "utf_32")
+# Any even number of bytes decodes as these, so they need the zero byte of a space or line end.
+UNMARKED_UTF_16_ENCODINGS = ("utf_16_le", "utf_16_be")
 # Western and Central European code pages look alike, so the language narrows the candidates.
 DEFAULT_CODE_PAGES = ("cp1252", "cp1251", "cp1256", "cp932", "gb18030", "big5", "cp949")
 CODE_PAGE_BY_LANGUAGE = {
@@ -35,6 +37,8 @@ def decode_text(content: bytes, language: str | None) -> str | None:
     """Return the text, or None if `content` is not text."""
     code_page = CODE_PAGE_BY_LANGUAGE.get(language or "")
     encodings = [*UNICODE_ENCODINGS, *([code_page] if code_page else DEFAULT_CODE_PAGES)]
+    if b"\0" in content:
+        encodings += UNMARKED_UTF_16_ENCODINGS
     match = charset_normalizer.from_bytes(content, cp_isolation=encodings).best()
     return None if match is None else str(match)
 
@@ -51,7 +55,7 @@ def group_wrapped_lines(lines: list[Line]) -> list[list[Line]]:
         elif line.content:
             paragraphs.append([line])
         previous_length = len(line.content)
-    return [paragraph for paragraph in paragraphs if has_letters(join_lines(paragraph))]
+    return [paragraph for paragraph in paragraphs if needs_translation(join_lines(paragraph))]
 
 
 def join_lines(paragraph: list[Line]) -> str:

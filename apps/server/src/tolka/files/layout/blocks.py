@@ -73,7 +73,8 @@ def is_next_word(left: TextLine, line: TextLine) -> bool:
     x, y = left.frame.to_local(line.frame.x, line.frame.y)
     size = min(left.font_size, line.font_size)
     return (
-        -size < x - left.width < MAX_WORD_GAP * size
+        not line.starts_cell
+        and -size < x - left.width < MAX_WORD_GAP * size
         and abs(y) < size / 2
         and max(left.font_size, line.font_size) < 1.5 * size
     )

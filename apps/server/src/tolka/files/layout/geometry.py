@@ -92,6 +92,8 @@ class TextLine:
     color: Color = (0, 0, 0)
     background_colors: tuple[Color, ...] = ()
     """For text that is part of a picture: the colours behind equal slices, from the left."""
+    starts_cell: bool = False
+    """True if a table border separates the line from the text on its left."""
 
     def get_box(self, frame: Frame) -> Box:
         """Return the line's extent in `frame`, which has about the same angle."""
