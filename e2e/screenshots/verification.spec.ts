@@ -54,6 +54,19 @@ test('romanization and differing values', async ({ page, signIn }) => {
   await captureScreen(page, 'text-values-differ');
 });
 
+test('right-to-left result with a Latin run', async ({ page, signIn }) => {
+  const translatedText = 'تناول Ibuprofen 200 mg كل 8 ساعات بعد الأكل.';
+  await page.route('**/translations', async route => {
+    const response = await route.fetch();
+    const changes = { targetLang: 'ar', translatedText };
+    await route.fulfill({ response, json: { ...(await response.json()), ...changes } });
+  });
+  await signIn();
+  await submitText(page, 'Take Ibuprofen 200 mg every 8 hours after eating.');
+  await expect(page.getByText(translatedText)).toBeVisible();
+  await captureScreen(page, 'text-right-to-left');
+});
+
 test('unsure detection', async ({ page, signIn }) => {
   await signIn();
   await page.getByRole('button', { name: /: English$/ }).click();

@@ -11,7 +11,7 @@ import {
   saveDocuments,
   types,
 } from '@react-native-documents/picker';
-import { Image } from 'react-native';
+import { Image, Platform } from 'react-native';
 import ImagePicker from 'react-native-image-crop-picker';
 
 import type { DeviceFiles, LocalFile } from '../deviceFiles';
@@ -44,6 +44,17 @@ async function resolveNullIfCancelled<Result>(dialog: Promise<Result>): Promise<
   }
 }
 
+async function getCropSizeOptions(photo: LocalFile) {
+  // Android stretches the crop to exactly `width` and `height`, which distorts its text.
+  if (Platform.OS === 'android') {
+    return { compressImageMaxWidth: MAX_PHOTO_SIDE, compressImageMaxHeight: MAX_PHOTO_SIDE };
+  }
+  // iOS fits the crop within them, by default 200 pixels, and starts the frame at their ratio.
+  const { width, height } = await Image.getSize(photo.uri);
+  const scale = Math.min(MAX_PHOTO_SIDE / Math.max(width, height), 1);
+  return { width: Math.round(width * scale), height: Math.round(height * scale) };
+}
+
 export const phoneDeviceFiles: DeviceFiles = {
   async pickDocument() {
     // On iOS, import mode returns a copy; on Android, a content URI.
@@ -67,15 +78,11 @@ export const phoneDeviceFiles: DeviceFiles = {
   },
 
   async cropPhoto(photo, labels) {
-    // The cropper's default output is 200 pixels square, and its frame starts at this ratio.
-    const { width, height } = await Image.getSize(photo.uri);
-    const scale = Math.min(MAX_PHOTO_SIDE / Math.max(width, height), 1);
     const image = await resolveNullIfCancelled(
       ImagePicker.openCropper({
         path: photo.uri,
         mediaType: 'photo',
-        width: Math.round(width * scale),
-        height: Math.round(height * scale),
+        ...(await getCropSizeOptions(photo)),
         freeStyleCropEnabled: true,
         forceJpg: true,
         compressImageQuality: JPEG_QUALITY,
@@ -84,6 +91,10 @@ export const phoneDeviceFiles: DeviceFiles = {
         cropperCancelText: labels.cancel,
       })
     );
+    if (image && Platform.OS === 'android') {
+      // The cropper leaves its uncompressed output in the cache. On iOS, `image` is in there.
+      await ImagePicker.clean().catch(() => {});
+    }
     return image && createLocalFile(image.path, 'photo.jpg', image.size);
   },
 
