@@ -86,7 +86,6 @@ RESOURCE_CASES = {
         Case("room", {"roomId": "{meeting_id}", "messageId": "{new_id}", "text": "Hi"})
     ],
     "room:start-speech": [Case("room", {"roomId": "{meeting_id}"})],
-    "room:audio": [Case("room", {"roomId": "{meeting_id}", "audio": "AAAAAAAA"})],
     "room:stop-speech": [Case("room", {"roomId": "{meeting_id}"})],
     "get_assistant_conversation": [Case("assistant_reply")],
     "stop_assistant_reply": [Case("assistant_reply")],

@@ -13,21 +13,23 @@ from tolka.models.auth import SignIn, SignInCode
 from tolka.models.contact import ContactInvitation
 from tolka.models.identity import LinkedIdentity
 from tolka.models.message import Conversation, ConversationMember
-from tolka.models.organization import OrganizationInvitation
 from tolka.models.user import User
+from tolka.organizations.membership import release_account, require_releasable
 from tolka.retention.holds import hold_account
 
 
 async def delete_account(context: AppContext, user: User) -> None:
-    # First, because the token cannot be decrypted afterwards. An outage deletes nothing.
+    async with context.database.read() as db_session:
+        await require_releasable(db_session, user)
+    # Before the deletion, which makes the token unreadable. An outage deletes nothing.
     await revoke_apple_tokens(context, user)
     async with context.database.begin() as db_session:
+        await release_account(db_session, context, user)
         announce_conversations_change(db_session, context, await list_memberships(db_session, user))
         for statement in (
             delete(LinkedIdentity).where(col(LinkedIdentity.user_id) == user.id),
             delete(SignInCode).where(col(SignInCode.email_hash) == hash_email(context, user.email)),
             delete(ContactInvitation).where(col(ContactInvitation.email) == user.email),
-            delete(OrganizationInvitation).where(col(OrganizationInvitation.email) == user.email),
         ):
             await db_session.exec(statement)
         if user.is_healthcare:

@@ -9,6 +9,7 @@ from tolka.billing.schemas import SubscriptionView
 from tolka.billing.subscriptions import get_subscription
 from tolka.context import Context, DbSession
 from tolka.core.errors import NotFoundError, declare_errors
+from tolka.organizations.errors import OwnerRequiredError
 
 router = APIRouter(tags=["accounts"])
 
@@ -32,7 +33,7 @@ async def update_profile(
     return await get_account(db_session, context, user)
 
 
-@router.delete("/me", status_code=204)
+@router.delete("/me", status_code=204, responses=declare_errors(OwnerRequiredError))
 async def delete_account(context: Context, user: CurrentUser) -> None:
     await deletion.delete_account(context, user)
 

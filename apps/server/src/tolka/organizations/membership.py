@@ -97,14 +97,22 @@ async def delete_organization(
     await db_session.delete(organization)
 
 
+async def require_releasable(db_session: AsyncSession, user: User) -> None:
+    """An owner's account can be deleted only when no other member depends on its plan."""
+    organization = await db_session.get(Organization, user.org_id) if user.org_id else None
+    if organization is None or organization.owner_id != user.id:
+        return
+    if len(await list_members(db_session, organization)) > 1:
+        raise OwnerRequiredError
+
+
 async def release_account(db_session: AsyncSession, context: AppContext, user: User) -> None:
-    """Precedes the deletion or hold of an account. An owner must be the only member left."""
+    """Precedes the deletion or hold of an account."""
+    await require_releasable(db_session, user)
     organization = await db_session.get(Organization, user.org_id) if user.org_id else None
     if organization and organization.owner_id != user.id:
         await remove_member(db_session, context, organization, user.id)
     elif organization:
-        if len(await list_members(db_session, organization)) > 1:
-            raise OwnerRequiredError
         await delete_organization(db_session, context, organization)
     await db_session.exec(
         delete(OrganizationInvitation).where(col(OrganizationInvitation.email) == user.email)
