@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Avatar, IconButton, ListRow, Row, Sheet } from '../design';
+import { Avatar, IconButton, ListGroup, ListRow, Row, Sheet } from '../design';
 import type { Contact } from '../protocol/types.gen';
 import { useContactActions } from './useContactActions';
 
@@ -37,20 +37,22 @@ export function ContactRow({ contact, onPress }: { contact: Contact; onPress: ()
         onPress={() => setIsMenuOpen(true)}
       />
       <Sheet visible={isMenuOpen} title={name} onClose={() => setIsMenuOpen(false)}>
-        {!contact.isColleague && (
+        <ListGroup>
+          {!contact.isColleague && (
+            <ListRow
+              icon={UserMinus}
+              tone="error"
+              title={t('contacts.remove.action')}
+              onPress={() => selectAction(actions.removeContact)}
+            />
+          )}
           <ListRow
-            icon={UserMinus}
+            icon={Ban}
             tone="error"
-            title={t('contacts.remove.action')}
-            onPress={() => selectAction(actions.removeContact)}
+            title={t('contacts.block.action', { name })}
+            onPress={() => selectAction(actions.blockPerson)}
           />
-        )}
-        <ListRow
-          icon={Ban}
-          tone="error"
-          title={t('contacts.block.action', { name })}
-          onPress={() => selectAction(actions.blockPerson)}
-        />
+        </ListGroup>
       </Sheet>
     </Row>
   );

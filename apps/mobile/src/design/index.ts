@@ -10,6 +10,7 @@ export { Header } from './Header';
 export { Icon, IconTile } from './Icon';
 export { IconButton } from './IconButton';
 export { Input } from './Input';
+export { Introduction } from './Introduction';
 export { ListGroup } from './ListGroup';
 export { ListRow } from './ListRow';
 export { Modal } from './Modal';

@@ -6,9 +6,8 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { DateTime } from 'luxon';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { IconButton, ListRow, Sheet, useToast } from '../design';
+import { IconButton, ListGroup, ListRow, Sheet, useToast } from '../design';
 import { useServices } from '../native/services';
 import type { SessionDetail } from '../protocol/types.gen';
 import { getSpeakerName } from './speakers';
@@ -57,7 +56,7 @@ export function ShareTranscriptButton({ session }: { session: SessionDetail }) {
         title={t('history.detail.shareTitle')}
         onClose={() => setIsSheetOpen(false)}
       >
-        <View>
+        <ListGroup>
           {FORMATS.map(({ format, icon }) => (
             <ListRow
               key={format}
@@ -67,7 +66,7 @@ export function ShareTranscriptButton({ session }: { session: SessionDetail }) {
               onPress={() => shareTranscript(format)}
             />
           ))}
-        </View>
+        </ListGroup>
       </Sheet>
     </>
   );

@@ -35,7 +35,7 @@ export function TabNavigator() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
 
-  return tabs.length === 0 ? null : (
+  return (
     <Tab.Navigator
       screenOptions={{
         headerShown: false,

@@ -1,5 +1,4 @@
 import { OrganizationProvider } from '../organization/OrganizationProvider';
-import type { SsoOffer } from '../organization/sso/authorization';
 import { AuditLogScreen } from '../screens/AuditLogScreen';
 import { OrganizationScreen } from '../screens/OrganizationScreen';
 import { SsoSettingsScreen } from '../screens/SsoSettingsScreen';
@@ -9,8 +8,6 @@ export type OrganizationParamList = {
   Organization: undefined;
   SsoSettings: undefined;
   AuditLog: undefined;
-  /** A screen of the sign-in navigator. */
-  SignInSso: SsoOffer & { email: string };
 };
 
 export const organizationRoutes: FeatureRoutes<OrganizationParamList> = {

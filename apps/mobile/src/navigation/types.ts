@@ -7,6 +7,7 @@ import type { ParseKeys } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ComponentType, PropsWithChildren } from 'react';
 
+import type { SsoOffer } from '../organization/sso/authorization';
 import type { AssistantParamList } from './assistantRoutes';
 import type { BillingParamList } from './billingRoutes';
 import type { CallsParamList } from './callsRoutes';
@@ -31,6 +32,7 @@ export type TabParamList = {
 export type RootStackParamList = {
   SignIn: undefined;
   SignInCode: { email: string };
+  SignInSso: SsoOffer & { email: string };
   FirstPlan: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 } & AssistantParamList &
@@ -67,7 +69,7 @@ export interface TabRoute {
 
 /** What one feature adds to the signed-in app. Screens draw their own header. */
 export interface FeatureRoutes<ParamList> {
-  screens: { [Name in keyof ParamList & keyof RootStackParamList]?: StackRoute<Name> };
+  screens: { [Name in keyof ParamList & keyof RootStackParamList]: StackRoute<Name> };
   tab?: TabRoute;
   /** Wraps the navigator while an account is signed in: listeners, shared state, overlays. */
   Provider?: ComponentType<PropsWithChildren>;

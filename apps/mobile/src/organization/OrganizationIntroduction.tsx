@@ -6,7 +6,7 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, IconTile, ListGroup, ListRow, Text } from '../design';
+import { Button, Introduction, ListGroup, ListRow } from '../design';
 import type { Account } from '../protocol/types.gen';
 import { AuditLogRow } from './AuditLogRow';
 import { NameSheet } from './NameSheet';
@@ -30,13 +30,13 @@ export function OrganizationIntroduction({ account }: { account: Account }) {
   return (
     <>
       <ReceivedInvitations />
-      <IconTile icon={Building} size={56} />
-      <Text role="heading" variant="title">
-        {t('organization.create.title')}
-      </Text>
-      <Text color="textSecondary">
-        {t(canCreate ? 'organization.create.message' : 'organization.create.upgradeMessage')}
-      </Text>
+      <Introduction
+        icon={Building}
+        title={t('organization.create.title')}
+        message={t(
+          canCreate ? 'organization.create.message' : 'organization.create.upgradeMessage'
+        )}
+      />
       <ListGroup>
         {BENEFITS.map(({ name, icon }) => (
           <ListRow

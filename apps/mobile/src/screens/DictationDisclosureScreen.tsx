@@ -6,7 +6,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useErrorMessage } from '../api/errors';
-import { Banner, Button, createStyles, IconTile, Row, Screen, spacing, Text } from '../design';
+import {
+  Banner,
+  Button,
+  createStyles,
+  IconTile,
+  Introduction,
+  Row,
+  Screen,
+  spacing,
+  Text,
+} from '../design';
 import { useUpdateOverlayPreference } from '../dictation/useDictation';
 import type { ScreenProps } from '../navigation/types';
 
@@ -52,10 +62,10 @@ export function DictationDisclosureScreen({ navigation }: ScreenProps<'Dictation
         </>
       }
     >
-      <Text variant="title" role="heading">
-        {t('dictation.disclosure.title')}
-      </Text>
-      <Text color="textSecondary">{t('dictation.disclosure.introduction')}</Text>
+      <Introduction
+        title={t('dictation.disclosure.title')}
+        message={t('dictation.disclosure.introduction')}
+      />
       {STATEMENTS.map(({ key, icon }) => (
         <Row key={key} gap="md" style={styles.statement}>
           <IconTile icon={icon} />

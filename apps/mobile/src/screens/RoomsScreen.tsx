@@ -7,7 +7,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useErrorMessage } from '../api/errors';
-import { Button, ListRow, Panel, Screen, SectionLabel, Text, TextField, useToast } from '../design';
+import {
+  Button,
+  Introduction,
+  ListRow,
+  Panel,
+  Screen,
+  SectionLabel,
+  TextField,
+  useToast,
+} from '../design';
 import { OwnLanguageChip } from '../meetings/OwnLanguageChip';
 import type { ScreenProps } from '../navigation/types';
 import { createRoomMutation, listRoomsOptions } from '../protocol/@tanstack/react-query.gen';
@@ -37,7 +46,7 @@ export function RoomsScreen({ navigation }: ScreenProps<'Rooms'>) {
 
   return (
     <Screen title={t('rooms.title')} onBack={navigation.goBack} actions={<OwnLanguageChip />}>
-      <Text color="textSecondary">{t('rooms.introduction')}</Text>
+      <Introduction icon={Users} title={t('rooms.headline')} message={t('rooms.introduction')} />
       <Panel>
         <TextField
           label={t('rooms.code')}

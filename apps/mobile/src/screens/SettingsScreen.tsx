@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import BookA from 'lucide-react-native/icons/book-a';
 import ChartBar from 'lucide-react-native/icons/chart-bar';
-import Mic from 'lucide-react-native/icons/mic';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -68,7 +68,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
               />
               {dictation && (
                 <ListRow
-                  icon={Mic}
+                  icon={MessageSquareText}
                   title={t('dictation.title')}
                   chevron
                   onPress={() => navigation.navigate('Dictation')}

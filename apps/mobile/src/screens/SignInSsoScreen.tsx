@@ -1,10 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import Building from 'lucide-react-native/icons/building';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useErrorMessage } from '../api/errors';
-import { Button, IconTile, Screen, spacing, Text, useToast } from '../design';
+import { Button, Introduction, Screen, Text, useToast } from '../design';
 import type { ScreenProps } from '../navigation/types';
 import { SsoSignInButton } from '../organization/sso/SsoSignInButton';
 import { requestCodeMutation } from '../protocol/@tanstack/react-query.gen';
@@ -36,18 +35,13 @@ export function SignInSsoScreen({ navigation, route }: ScreenProps<'SignInSso'>)
         </>
       }
     >
-      <IconTile icon={Building} size={56} />
-      <View style={styles.introduction}>
-        <Text role="heading" variant="title">
-          {t('sso.signIn.title', { name: organizationName })}
-        </Text>
-        <Text color="textSecondary">
-          {t(isRequired ? 'sso.signIn.required' : 'sso.signIn.optional')}
-        </Text>
+      <Introduction
+        icon={Building}
+        title={t('sso.signIn.title', { name: organizationName })}
+        message={t(isRequired ? 'sso.signIn.required' : 'sso.signIn.optional')}
+      >
         <Text variant="bodyStrong">{email}</Text>
-      </View>
+      </Introduction>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ introduction: { gap: spacing.sm, marginTop: spacing.xs } });

@@ -39,6 +39,7 @@ export function TranscribeScreen() {
               icon={Languages}
               title={t('voice.live.spokenLanguage')}
               value={getLanguageName(sourceLang)}
+              chevron
               onPress={() => setIsPickerVisible(true)}
             />
           </ListGroup>

@@ -1,7 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { View } from 'react-native';
 
-import { createStyles, Icon, IconTile, Panel, Row, spacing, Text } from '../design';
+import { createStyles, Icon, Introduction, Panel, Row, spacing, Text } from '../design';
 import type { Tone } from '../design';
 
 interface ContentsSummaryProps {
@@ -23,13 +22,7 @@ export function ContentsSummary({
   const styles = useStyles();
   return (
     <>
-      {icon && <IconTile icon={icon} tone={tone} size={56} />}
-      <View style={styles.introduction}>
-        <Text role="heading" variant="title">
-          {headline}
-        </Text>
-        <Text color="textSecondary">{introduction}</Text>
-      </View>
+      <Introduction icon={icon} tone={tone} title={headline} message={introduction} />
       <Panel style={styles.items}>
         {items.map(item => (
           <Row key={item.text} gap="md">
@@ -43,7 +36,6 @@ export function ContentsSummary({
 }
 
 const useStyles = createStyles(() => ({
-  introduction: { gap: spacing.xs, marginTop: spacing.sm },
   items: { gap: spacing.md },
   text: { flex: 1 },
 }));

@@ -1,6 +1,7 @@
 export const rooms = {
   title: 'Rooms',
   summary: 'Group meetings, each in their own language',
+  headline: 'Meet in every language',
   introduction:
     'Everyone speaks or types in their own language, and reads everyone else in it too.',
   code: 'Room code',

@@ -3,6 +3,7 @@ import type { rooms as english } from '../en/rooms';
 export const rooms: typeof english = {
   title: 'Salas',
   summary: 'Reuniones en grupo, cada uno en su idioma',
+  headline: 'Reúnete en cualquier idioma',
   introduction: 'Cada persona habla o escribe en su idioma y lee a los demás en ese mismo idioma.',
   code: 'Código de la sala',
   codePlaceholder: 'ABC 234',
