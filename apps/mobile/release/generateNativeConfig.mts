@@ -11,11 +11,18 @@ const INFO_PLIST_PATH = path.join(import.meta.dirname, '../ios/Tolka/Info.plist'
 const debugConfigSchema = z.object({ googleIosClientId: z.string() });
 
 const releaseConfigSchema = debugConfigSchema.extend({
-  apiUrl: z.url({
-    protocol: /^https$/,
-    hostname: z.regexes.domain,
-    error: 'must be an HTTPS URL with a domain name',
-  }),
+  apiUrl: z
+    .url({
+      protocol: /^https$/,
+      hostname: z.regexes.domain,
+      error: 'must be an HTTPS URL with a domain name',
+      abort: true,
+    })
+    // The app appends paths to it, and Socket.IO would take a path for a namespace.
+    .refine(
+      url => url.toLowerCase() === new URL(url).origin,
+      'must have no path and no trailing slash'
+    ),
   certificatePins: z
     .array(z.hash('sha256', { enc: 'base64', error: 'must be a base64 SHA-256 digest' }))
     .refine(pins => new Set(pins).size >= 2, 'must hold a current pin and a different backup pin'),

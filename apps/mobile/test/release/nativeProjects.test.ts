@@ -166,6 +166,7 @@ describe('the Android project', () => {
       readXml(`${ANDROID_MAIN}/res/xml/dictation_service.xml`)['accessibility-service']
     ).toEqual({
       accessibilityFeedbackType: 'feedbackGeneric',
+      accessibilityFlags: 'flagRetrieveInteractiveWindows',
       canRetrieveWindowContent: 'true',
       description: '@string/dictation_service_description',
       isAccessibilityTool: 'false',

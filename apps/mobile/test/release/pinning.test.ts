@@ -16,7 +16,7 @@ function generateConfig(target: string, overrides = {}) {
   const configPath = path.join(temporaryDirectory, 'config.json');
   const outputPath = path.join(temporaryDirectory, target);
   const config = {
-    apiUrl: 'https://API.example.org:8443/v1',
+    apiUrl: 'https://API.example.org:8443',
     certificatePins: PINS,
     googleIosClientId: '',
     ...overrides,
@@ -74,6 +74,8 @@ describe.each(['android-release', 'ios-release'])('%s', target => {
   test.each([
     ['no API address', { apiUrl: '' }, 'apiUrl must be an HTTPS URL'],
     ['an HTTP address', { apiUrl: 'http://api.example.org' }, 'apiUrl must be an HTTPS URL'],
+    ['a trailing slash', { apiUrl: 'https://api.example.org/' }, 'no trailing slash'],
+    ['a path', { apiUrl: 'https://api.example.org/v1' }, 'no path'],
     ['no pins', { certificatePins: [] }, 'backup pin'],
     ['the same pin twice', { certificatePins: [PINS[0], PINS[0]] }, 'backup pin'],
     ['a prefixed pin', { certificatePins: [PINS[0], `sha256/${PINS[1]}`] }, 'base64 SHA-256'],

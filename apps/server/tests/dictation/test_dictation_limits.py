@@ -20,6 +20,23 @@ async def test_healthcare_sign_in_cannot_dictate_after_eight_hours(bubble, clock
     assert (await bubble.dictate()).status_code == 401
 
 
+async def test_dictation_refused_at_the_idle_lock_leaves_the_lock_in_place(bubble, clock):
+    clock.advance(minutes=15)
+    await bubble.dictate()
+
+    assert (await bubble.dictate()).status_code == 423
+
+
+async def test_unlocking_the_app_restores_dictation(bubble, client, clock):
+    response = await bubble.account.client.post("/healthcare/unlock-key")
+    body = {"refreshToken": bubble.account.refresh_token, **response.json()}
+    clock.advance(minutes=15)
+
+    await client.post("/healthcare/unlock", json=body)
+
+    assert (await bubble.dictate()).status_code == 200
+
+
 async def test_dictated_speech_is_activity(bubble, clock):
     clock.advance(minutes=10)
     await bubble.dictate()

@@ -5,6 +5,15 @@ let isCallActive = false;
 /** During a call WebRTC owns the session, and changing its mode would end echo cancellation. */
 export function setCallActive(isActive: boolean): void {
   isCallActive = isActive;
+  if (!isActive) return;
+  // The library applies options only when they change, so this makes it restore them afterwards.
+  AudioManager.setAudioSessionOptions({
+    iosCategory: 'playAndRecord',
+    iosMode: 'voiceChat',
+    iosOptions: ['allowBluetoothHFP'],
+  });
+  // Otherwise every AudioContext reconfigures the session. `setAudioSessionOptions` reverts this.
+  AudioManager.disableSessionManagement();
 }
 
 /**

@@ -28,5 +28,6 @@ export const phoneSecureStorage: SecureStorage = {
   async removeItem(key) {
     await resetGenericPassword({ service: key });
   },
-  getAllKeys: () => getAllGenericPasswordServices(),
+  // Otherwise iOS asks for Face ID to list a biometric secret, and rejects if that is cancelled.
+  getAllKeys: () => getAllGenericPasswordServices({ skipUIAuth: true }),
 };

@@ -25,6 +25,7 @@ def get_sign_in_room(sign_in_id: UUID) -> str:
 class SocketHub:
     def __init__(self, settings: Settings, redis: Redis, *, write_only: bool) -> None:
         self._redis = redis
+        self._allowed_origins = [settings.public_url, *settings.allowed_origins]
         self._key_prefix = f"{settings.redis_prefix}:sockets"
         self._fan_out = RedisFanOutManager(redis, self._key_prefix, write_only=write_only)
         self.server = socketio.AsyncServer(
@@ -34,8 +35,7 @@ class SocketHub:
             # The default decoder drops an event with an integer of over 100 digits, with no ack.
             json=json,
             transports=["websocket"],
-            # React Native on Android sends the API's own origin.
-            cors_allowed_origins=[settings.public_url, *settings.allowed_origins],
+            cors_allowed_origins=self._is_origin_allowed,
         )
 
     async def emit_to_room(
@@ -71,6 +71,11 @@ class SocketHub:
 
     async def close(self) -> None:
         await self._fan_out.close()
+
+    def _is_origin_allowed(self, origin: str | None, environ: dict[str, str]) -> bool:
+        """React Native sends the address that it connects to, such as 10.0.2.2 in an emulator."""
+        host = environ.get("HTTP_HOST")
+        return origin in (*self._allowed_origins, f"http://{host}", f"https://{host}")
 
     def _get_index_key(self, sign_in_id: UUID) -> str:
         return f"{self._key_prefix}:{sign_in_id}"
