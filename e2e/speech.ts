@@ -15,7 +15,10 @@ export interface SpokenLine {
   text: string;
 }
 
-/** Writes a WAV in which `lines` are spoken one second apart, and returns its path. */
+/**
+ * Writes a WAV in which `lines` are spoken one second apart, and returns its path. Recognition
+ * varies with the recording's start time, so match only words that survive any offset.
+ */
 export function synthesizeSpeechFile(lines: SpokenLine[]): string {
   const filePath = test.info().outputPath('microphone.wav');
   mkdirSync(path.dirname(filePath), { recursive: true });

@@ -44,15 +44,15 @@ test('English speech held on the talk button comes back as Spanish text and audi
 });
 
 test('a tap records until the next tap', async ({ openDevice }) => {
-  const microphoneFile = synthesizeSpeechFile([{ text: 'The house is very small.' }]);
+  const microphoneFile = synthesizeSpeechFile([{ text: 'I would like a glass of water.' }]);
   const { page } = await openDevice({ microphoneFile });
   await getButton(page, 'Voice').click();
 
   await getButton(page, 'Speak English').click();
-  await expect(getVisibleText(page, /very small/)).toBeVisible();
+  await expect(getVisibleText(page, /glass of water/)).toBeVisible();
   await getButton(page, 'Finish speaking English').click();
 
-  await expect(getVisibleText(page, /casa es muy pequeña/)).toBeVisible();
+  await expect(getVisibleText(page, /vaso de agua/)).toBeVisible();
 });
 
 test('captions resume after a disconnect with no lost or doubled segment', async ({

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage } from '../api/errors';
+import { getErrorCode, useErrorMessage } from '../api/errors';
+import { isPaymentError } from '../billing/paymentErrors';
 import { Button, createStyles, Sheet, TextField } from '../design';
 import { countCharacters, MAX_TEXT_LENGTH } from '../translation/textLimits';
 import { useLanguages } from '../translation/useLanguages';
@@ -33,7 +34,8 @@ export function TypeSheet({ lang, visible, onVisibleChange, onSubmit }: TypeShee
       setDraft('');
     } catch (error) {
       setErrorMessage(getErrorMessage(error));
-      onVisibleChange(true);
+      // The pack offer has explained a payment error, and its modal is still closing.
+      if (!isPaymentError(getErrorCode(error))) onVisibleChange(true);
     }
   }
 

@@ -64,10 +64,11 @@ export function useSpeechStream() {
     return stream.result;
   }
 
-  function showError(error: unknown) {
-    showToast(getErrorMessage(error), 'error');
+  async function showError(error: unknown) {
     const code = getErrorCode(error);
-    if (isPaymentError(code)) void offerPack(getPackOfferReason(code));
+    // The pack offer would cover the toast, so the toast follows a declined offer.
+    if (isPaymentError(code) && (await offerPack(getPackOfferReason(code)))) return;
+    showToast(getErrorMessage(error), 'error');
   }
 
   /** Resolves when the recording has ended, or to null if it never began. */
@@ -87,7 +88,7 @@ export function useSpeechStream() {
       const result = await streamMicrophone(request, controller.signal);
       void refreshMe(queryClient);
       void refreshSessions(queryClient);
-      if (result.error) showError(result.error);
+      if (result.error) void showError(result.error);
       return result;
     } catch {
       showToast(t('voice.microphoneUnavailable'), 'error');

@@ -1,4 +1,8 @@
+import { notifyManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
+import { act } from 'react';
+
+declare const IS_REACT_ACT_ENVIRONMENT: boolean | undefined;
 
 jest.mock(
   'react-native-safe-area-context',
@@ -19,3 +23,6 @@ for (const name of [
 }
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// The fake API answers at any time, also outside `waitFor`, where React expects `act`.
+notifyManager.setNotifyFunction(notify => (IS_REACT_ACT_ENVIRONMENT ? act(notify) : notify()));

@@ -60,8 +60,11 @@ describe('a recording', () => {
 
     api.emit('stream:ended', createEnded({ reason: 'insufficient_tokens' }));
 
-    await screen.findByText(/your tokens ran out/, { includeHiddenElements: true });
-    expect(screen.getByText('Buenos días.', { includeHiddenElements: true })).toBeOnTheScreen();
+    await screen.findByText('Not enough tokens');
+    await pressButton('Close');
+
+    await screen.findByText(/your tokens ran out/);
+    expect(screen.getByText('Buenos días.')).toBeOnTheScreen();
   });
 
   it('keeps the display awake only while recording', async () => {

@@ -197,6 +197,20 @@ describe('a side without a recogniser', () => {
     expect(screen.getByRole('button', { name: 'Translate' })).toBeDisabled();
   });
 
+  it('keeps its text for later when the pack offer is declined', async () => {
+    const routes = { 'POST /speech/turns': createErrorResponse(402, 'insufficient_tokens') };
+    await renderSpeechScreen('Voice', { spanish, routes });
+    await typeSpanish('Gracias');
+
+    await screen.findByText('Not enough tokens');
+    await userEvent.press(screen.getByRole('button', { name: 'Close' }));
+    await userEvent.press(
+      await screen.findByRole('button', { name: 'Type in Spanish', disabled: false })
+    );
+
+    expect(screen.getByDisplayValue('Gracias')).toBeOnTheScreen();
+  });
+
   it('keeps its text when the translation fails', async () => {
     const routes = { 'POST /speech/turns': createErrorResponse(500, 'internal_error') };
     await renderSpeechScreen('Voice', { spanish, routes });
