@@ -71,7 +71,7 @@ async def grant_plan(
         balance_type, default_balance = BalanceType.TRIAL, subscription.total_tokens
     else:
         product = next(
-            product for product in context.settings.billing.plans if product.plan == plan
+            product for product in context.settings.billing.plans if Plan(product.plan) == plan
         )
         subscription = Subscription(
             user_id=user.id,
