@@ -4,12 +4,7 @@ import { useIsScreenLocked } from './screenLock';
 
 /** A native modal that steps aside while the app is locked, and returns afterwards. */
 export function Modal(props: ModalProps) {
-<<<<<<< Updated upstream
   // iOS drops a modal, such as the pack offer, that opens while another is still fading out.
   const animationType = Platform.OS === 'ios' && !props.visible ? 'none' : props.animationType;
-=======
-  // iOS refuses to present a modal during another's dismissal, so a dismissal is not animated.
-  const animationType = props.visible === false ? 'none' : props.animationType;
->>>>>>> Stashed changes
   return useIsScreenLocked() ? null : <NativeModal {...props} animationType={animationType} />;
 }
