@@ -14,6 +14,7 @@ from tests.files.samples import (
     load_font,
     tilt,
 )
+from tolka.engines.ocr.preprocessing import pad_to_aspect_ratio
 
 MENU_TEXT = [MENU_TITLE, *MENU_ITEMS]
 TITLE_AREA = (100, 80, 900, 210)
@@ -95,3 +96,15 @@ def test_words_detected_separately_form_one_line(read_paragraphs):
         ImageDraw.Draw(image).text((left, 100), word, "black", load_font(70))
 
     assert read_paragraphs(encode_image(image)) == ["Keep door closed"]
+
+
+def test_narrow_crop_is_read(read_paragraphs):
+    crop = draw_menu().crop((90, 280, 560, 960)).resize((235, 340))
+    receipt = Image.new("RGB", (235, 2000), crop.getpixel((0, 0)))
+    receipt.paste(crop)
+
+    assert read_paragraphs(encode_image(receipt)) == MENU_ITEMS
+
+
+def test_narrow_image_is_padded_for_the_detector():
+    assert pad_to_aspect_ratio(np.zeros((2000, 100, 3), np.uint8), 0.5).shape == (2000, 1000, 3)

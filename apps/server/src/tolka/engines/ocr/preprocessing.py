@@ -29,6 +29,19 @@ def crop_upright(pixels: Pixels, corners: Corners) -> Pixels:
     )
 
 
+def pad_to_aspect_ratio(pixels: Pixels, min_ratio: float) -> Pixels:
+    """Extend the shorter side to `min_ratio` of the longer. Positions stay the same."""
+    height, width = pixels.shape[:2]
+    min_length = round(max(height, width) * min_ratio)
+    bottom, right = max(min_length - height, 0), max(min_length - width, 0)
+    if not bottom and not right:
+        return pixels
+    color = np.median(pixels[::8, ::8], axis=(0, 1)).tolist()
+    return np.asarray(
+        cv2.copyMakeBorder(pixels, 0, bottom, 0, right, cv2.BORDER_CONSTANT, value=color)
+    )
+
+
 def convert_to_gray(pixels: Pixels) -> Pixels:
     return np.asarray(cv2.cvtColor(pixels, cv2.COLOR_RGB2GRAY))
 

@@ -1,5 +1,6 @@
 """PP-OCR's detector finds the lines in a photo, and Tesseract reads them."""
 
+import ctypes
 import os
 import shutil
 import subprocess
@@ -24,6 +25,7 @@ from tolka.engines.ocr.preprocessing import (
     LINE_PADDING,
     crop_upright,
     measure_corners,
+    pad_to_aspect_ratio,
     prepare_line,
     prepare_scan,
 )
@@ -33,6 +35,8 @@ CERTAIN_CONFIDENCE = 88
 SCRIPT_SAMPLE_LINE_COUNT = 4
 MAX_LOADED_PACKS = 3
 DETECTOR_MAX_SIDE = 1280
+# The detector enlarges the shorter side to this, which would take gigabytes for a narrow image.
+DETECTOR_MIN_SIDE = 736
 THREAD_COUNT = min(os.cpu_count() or 1, 4)
 
 # Tesseract separates the characters of these scripts with spaces.
@@ -48,6 +52,12 @@ def find_data_directory() -> str | None:
     listing = subprocess.run(["tesseract", "--list-langs"], capture_output=True, text=True).stdout
     match = regex.search(r'"(.+)"', listing)
     return match[1] if match else None
+
+
+def release_freed_memory() -> None:
+    """glibc keeps each thread's freed image buffers, which adds up to 1 GB over a long scan."""
+    if malloc_trim := getattr(ctypes.CDLL(None), "malloc_trim", None):
+        malloc_trim(0)
 
 
 class TesseractEngine:
@@ -75,6 +85,7 @@ class TesseractEngine:
             # Page mode drops whole lines of these scripts, and reports their words reversed.
             return self.read_photo(pixels, language)
         lines = self._executor.submit(self._read_whole_page, pixels, language).result()
+        release_freed_memory()
         return [line for line in lines if is_legible(line)]
 
     @cached_property
@@ -106,7 +117,9 @@ class TesseractEngine:
         return readers[language]
 
     def _detect_lines(self, pixels: Pixels) -> list[Corners]:
-        result = self._run_rapid_ocr(pixels, should_recognize=False)
+        padded = pad_to_aspect_ratio(pixels, DETECTOR_MIN_SIDE / DETECTOR_MAX_SIDE)
+        result = self._run_rapid_ocr(padded, should_recognize=False)
+        release_freed_memory()
         boxes = getattr(result, "boxes", None)
         return [] if boxes is None else list(np.asarray(boxes, np.float32))
 
