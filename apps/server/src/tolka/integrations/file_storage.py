@@ -3,6 +3,7 @@ import posixpath
 from contextlib import suppress
 
 import fsspec
+from fsspec.implementations.local import LocalFileSystem
 
 
 class FileStorage:
@@ -13,7 +14,10 @@ class FileStorage:
 
     async def write(self, key: str, content: bytes) -> None:
         path = posixpath.join(self._root, key)
-        await asyncio.to_thread(self._filesystem.makedirs, posixpath.dirname(path), exist_ok=True)
+        # On S3, `makedirs` would create a bucket whose name was mistyped.
+        if isinstance(self._filesystem, LocalFileSystem):
+            directory = posixpath.dirname(path)
+            await asyncio.to_thread(self._filesystem.makedirs, directory, exist_ok=True)
         await asyncio.to_thread(self._filesystem.pipe_file, path, content)
 
     async def read(self, key: str) -> bytes:
