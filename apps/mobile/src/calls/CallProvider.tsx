@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import {
   createContext,
@@ -42,7 +42,7 @@ export function useCalls(): Calls {
 export function CallProvider({ children }: PropsWithChildren) {
   const services = useServices();
   const { realtime, userId } = useAccount();
-  const navigation = useNavigation();
+  const navigation = use(NavigationContainerRefContext);
   const queryClient = useQueryClient();
   const isConnected = useIsConnected();
   const { language } = useOwnLanguage();
@@ -50,16 +50,20 @@ export function CallProvider({ children }: PropsWithChildren) {
   // Events can arrive before the render that follows `setSession`.
   const latestSession = useRef<CallSession | null>(null);
 
+  function showOpenCall(): void {
+    if (latestSession.current?.isOpen && navigation?.isReady()) navigation.navigate('Call');
+  }
+
   function openSession(state: CallState): CallSession {
     const opened = new CallSession(services, realtime, state);
     latestSession.current = opened;
     setSession(opened);
-    navigation.navigate('Call');
+    showOpenCall();
     return opened;
   }
 
   function startCall(peer: CallParty, hasVideo: boolean): void {
-    if (latestSession.current?.isOpen) return navigation.navigate('Call');
+    if (latestSession.current?.isOpen) return showOpenCall();
     const state = createCallState({ isOutgoing: true, hasVideo, peer, call: null });
     void openSession(state).join(language);
   }
@@ -91,6 +95,10 @@ export function CallProvider({ children }: PropsWithChildren) {
   useEffect(() => {
     if (isConnected) void catchUpOnCalls();
   }, [isConnected]);
+
+  // A call can ring at launch, before the navigator has mounted.
+  const handleNavigationReady = useEffectEvent(showOpenCall);
+  useEffect(() => navigation?.addListener('ready', () => handleNavigationReady()), [navigation]);
 
   useEffect(() => () => latestSession.current?.hangUp(), []);
 

@@ -1,11 +1,11 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { credentials } from '../../dev/fakeApi/defaults';
+import { createMe, credentials } from '../../dev/fakeApi/defaults';
 import type { AppServices } from '../../src/native/services';
 import type { CallView } from '../../src/protocol/types.gen';
 import { createFakeSpeechOutput } from '../support/audio';
 import { createCaption, MEETING_ID, PEER } from '../support/meetings';
-import { renderScreen } from '../support/render';
+import { renderApp, renderScreen } from '../support/render';
 import { createFakeWebRtc } from '../support/webRtc';
 
 const SELF = { id: credentials.userId, displayName: 'Ana', language: 'en' };
@@ -78,6 +78,21 @@ test('an incoming call plays the ringtone', async () => {
   const { services } = await receiveCall();
 
   expect(services.callAudio.setTone).toHaveBeenLastCalledWith('ringtone');
+});
+
+test('a call that rings while the account loads is shown afterwards', async () => {
+  const accountResponse = Promise.withResolvers<{ body: object }>();
+  const { services } = await renderApp({
+    routes: {
+      'GET /me': () => accountResponse.promise,
+      'GET /calls': { body: { items: [RINGING], nextCursor: null, unseenCount: 0 } },
+    },
+  });
+  await waitFor(() => expect(services.callAudio.setTone).toHaveBeenCalledWith('ringtone'));
+
+  accountResponse.resolve({ body: createMe() });
+
+  expect(await screen.findByText('Incoming call')).toBeOnTheScreen();
 });
 
 test('ringing stops when another device accepts', async () => {

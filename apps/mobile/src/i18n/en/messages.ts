@@ -79,7 +79,7 @@ export const messages = {
   details: {
     title: 'Details',
     open: '{{name}}, conversation details',
-    hint: 'Tap for encryption and details',
+    hint: 'Tap for details',
   },
   encryption: {
     title: 'End-to-end encryption',

@@ -82,7 +82,7 @@ export const messages: typeof english = {
   details: {
     title: 'Detalles',
     open: '{{name}}, detalles de la conversación',
-    hint: 'Toca para ver cifrado y detalles',
+    hint: 'Ver detalles',
   },
   encryption: {
     title: 'Cifrado de extremo a extremo',
