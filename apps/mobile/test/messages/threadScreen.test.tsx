@@ -21,7 +21,12 @@ import {
   type ConversationOverrides,
 } from './fixtures';
 
-const TRANSLATION = { text: 'Good morning', sourceLang: 'es', targetLang: 'en' };
+const TRANSLATION = {
+  text: 'Good morning',
+  sourceLang: 'es',
+  targetLang: 'en',
+  valuesPreserved: true,
+};
 
 function acceptMessage({ id, body = null, ciphertext = null }: SendMessageRequest) {
   return { data: createMessage(1, { id, body, ciphertext, senderId: MY_ID }) };

@@ -53,7 +53,7 @@ export function IncomingMessage({ thread, message, text }: IncomingMessageProps)
               {text}
             </Text>
           </View>
-          {translation.valuesPreserved === false && <ValuesWarning />}
+          {!translation.valuesPreserved && <ValuesWarning />}
         </>
       ) : (
         <Text language={thread.conversation.peer.language}>{text}</Text>

@@ -70,7 +70,7 @@ class MessageTranslation(ApiModel):
     text: str
     source_lang: str
     target_lang: str
-    values_preserved: bool = True
+    values_preserved: bool
 
 
 class MessageView(ApiModel):

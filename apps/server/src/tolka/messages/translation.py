@@ -55,7 +55,9 @@ async def translate_message(
     detection = await translator.detect_language(text, [membership.peer.language, target_lang])
     source_lang = detection.language if detection.is_confident else membership.peer.language
     if source_lang == target_lang or not any(character.isalpha() for character in text):
-        return MessageTranslation(text=text, source_lang=target_lang, target_lang=target_lang)
+        return MessageTranslation(
+            text=text, source_lang=target_lang, target_lang=target_lang, values_preserved=True
+        )
     translator.ensure_supported(source_lang, target_lang)
 
     async def run_translator() -> MessageTranslation:
