@@ -20,6 +20,8 @@ DETECTION_SAMPLE_LENGTH = 1_000
 PAGES_PER_BATCH = 10
 # An engine idles while one batch is segmented and checked, unless others are in flight.
 CONCURRENT_BATCH_COUNT = 3
+# One batch on a large model can outlast the time after which a silent job is given up.
+HEARTBEAT_INTERVAL_SECONDS = 1
 # An engine copies the words that it does not know, for instance those of another language.
 MAX_COPIED_RATIO = 0.85
 WORD = regex.compile(r"[\p{L}\p{M}]+")
@@ -113,8 +115,10 @@ class DocumentPipeline:
         all_results: dict[str, TranslationResult] = {}
         try:
             for start, task in tasks.items():
-                await self.report_progress(FileJobStage.TRANSLATING, start)
-                all_results |= await task
+                while not task.done():
+                    await self.report_progress(FileJobStage.TRANSLATING, start)
+                    await asyncio.wait([task], timeout=HEARTBEAT_INTERVAL_SECONDS)
+                all_results |= task.result()
         finally:
             for task in tasks.values():
                 task.cancel()
