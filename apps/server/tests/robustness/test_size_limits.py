@@ -1,5 +1,9 @@
+from uuid import uuid4
+
 import pytest
 
+from dev.identity_provider import create_dev_oidc_client
+from dev.organizations import enable_sso
 from dev.stream_client import StreamEventError, start_stream
 from tests.fixtures.waiting import wait_until
 from tests.robustness.operations import OPERATIONS, get_error
@@ -8,6 +12,7 @@ from tolka.core.body_limit import MAX_BODY_BYTES
 from tolka.core.sockets import MAX_PACKET_LENGTH
 from tolka.dictation.transcription import BYTES_PER_SECOND, MAX_DURATION_SECONDS
 from tolka.speech.schemas import MAX_CHUNK_BYTES
+from tolka.sso.domains import MAX_DOMAIN_COUNT
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 
@@ -90,6 +95,32 @@ async def test_audio_chunk_above_the_limit_is_refused(owner):
 
     with pytest.raises(StreamEventError, match="invalid_request"):
         await stream.send_chunk(0, bytes(MAX_CHUNK_BYTES + 2))
+
+
+async def test_stream_past_the_account_limit_is_refused(context, account, connect_socket):
+    for _ in range(context.settings.speech.max_streams_per_user):
+        await start_stream(await connect_socket(account))
+
+    with pytest.raises(StreamEventError, match="speech_capacity_exceeded"):
+        await start_stream(await connect_socket(account))
+
+
+async def test_domain_past_the_limit_is_refused(context, organization, replace_providers):
+    replace_providers(
+        oidc_client=create_dev_oidc_client(context.settings, context.providers.dns_resolver)
+    )
+    async with context.database.begin() as db_session:
+        record = await db_session.merge(organization.record)
+        await enable_sso(db_session, context, record, f"{uuid4().hex}.test")
+
+    responses = [
+        await organization.owner.client.post(
+            "/organization/sso/domains", json={"name": f"domain-{index}.test"}
+        )
+        for index in range(MAX_DOMAIN_COUNT)
+    ]
+
+    assert [r.json()["code"] for r in responses if r.is_error] == ["too_many_domains"]
 
 
 async def test_packet_above_the_limit_closes_the_socket(account, connect_socket):

@@ -1,8 +1,10 @@
 import pytest
+from sqlmodel import select
 
 from tests.fixtures.translation import ScriptedEngine, raise_engine_error
 from tolka.engines.translation.base import LanguagePair
 from tolka.engines.translation.translator import Translator
+from tolka.models.billing import TokenReservation
 
 
 async def translate(account, text, source_lang="en", target_lang="es"):
@@ -12,6 +14,18 @@ async def translate(account, text, source_lang="en", target_lang="es"):
 
 async def get_languages(account):
     return {item["code"]: item for item in (await account.client.get("/languages")).json()["items"]}
+
+
+async def test_translation_settles_its_reservation(context, account):
+    body = {"text": "Hello", "sourceLang": "en", "targetLang": "es"}
+
+    await account.client.post("/translations", json=body)
+
+    async with context.database.read() as db_session:
+        reservations = await db_session.exec(
+            select(TokenReservation).where(TokenReservation.user_id == account.user.id)
+        )
+    assert reservations.one().settled_at is not None
 
 
 async def test_translation_is_saved_as_a_session_with_its_engine(account):

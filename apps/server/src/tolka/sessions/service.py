@@ -76,15 +76,32 @@ async def create_session(
         tokens_used=tokens_used,
         created_at=context.get_time(),
     )
-    set_audit_target(session.id)
     if title:
         set_title(context, user, session, title)
-    # Updating the summary first lets a complete session be stored by one INSERT.
-    _update_summary(context, user, session, segments)
+    prepare_new_session(context, user, session, segments)
     db_session.add(session)
     await db_session.flush()
     await _insert_segments(db_session, context, user, session, segments)
     return session
+
+
+def prepare_new_session(
+    context: AppContext, user: User, session: TranslationSession, segments: Sequence[SegmentView]
+) -> None:
+    """Fills in the summary, so that one INSERT stores the complete session."""
+    set_audit_target(session.id)
+    _update_summary(context, user, session, segments)
+
+
+def build_segment_row(
+    cipher: ContentCipher, session_id: UUID, segment: SegmentView
+) -> dict[str, object]:
+    record_id = get_segment_record_id(session_id, segment.index)
+    return {
+        "session_id": session_id,
+        "index": segment.index,
+        "encrypted_content": cipher.encrypt_text(segment.model_dump_json(), record_id),
+    }
 
 
 async def append_segments(
@@ -154,15 +171,6 @@ async def _insert_segments(
     segments: Sequence[SegmentView],
 ) -> None:
     cipher = context.get_cipher(user)
-    rows = [
-        {
-            "session_id": session.id,
-            "index": segment.index,
-            "encrypted_content": cipher.encrypt_text(
-                segment.model_dump_json(), get_segment_record_id(session.id, segment.index)
-            ),
-        }
-        for segment in segments
-    ]
+    rows = [build_segment_row(cipher, session.id, segment) for segment in segments]
     if rows:
         await execute_statement(db_session, INSERT_SEGMENT, rows)

@@ -2,22 +2,24 @@
 
 import asyncio
 from collections.abc import Awaitable
-from uuid import uuid4
+from uuid import UUID, uuid4
 
-from sqlmodel import col, select
+from sqlalchemy import bindparam
+from sqlmodel import col, insert, select
 
 from tolka.billing.costs import compute_text_cost
-from tolka.billing.metering import hold_tokens, settle_reservation
+from tolka.billing.metering import SETTLE_EXACT_RESERVATION, hold_tokens
 from tolka.context import AppContext
+from tolka.core.database import execute_statement
 from tolka.core.errors import NotFoundError
 from tolka.engines.translation.romanization import ROMANIZED_LANGUAGES, romanize_text
 from tolka.engines.translation.translator import TranslationResult
 from tolka.models.billing import UsageMode
-from tolka.models.session import SessionMode, SessionStatus, TranslationSession
+from tolka.models.session import Segment, SessionMode, SessionStatus, TranslationSession
 from tolka.models.user import User
 from tolka.sessions.queries import get_owned_session, list_segments
 from tolka.sessions.schemas import SegmentView
-from tolka.sessions.service import create_session
+from tolka.sessions.service import build_segment_row, prepare_new_session
 from tolka.translation.errors import EmptyTextError, SameLanguageError, UncertainLanguageError
 from tolka.translation.schemas import (
     AUTO_DETECT,
@@ -29,6 +31,14 @@ from tolka.translation.schemas import (
 from tolka.translation.service import UserTranslator, get_user_translator
 
 RECENT_SESSION_COUNT = 20
+
+# The prefix keeps SQLAlchemy from taking a parameter for a column of the UPDATE.
+INSERT_SESSION, INSERT_SEGMENT = (
+    insert(table).values({name: bindparam(f"new_{name}") for name in table.model_fields})
+    for table in (TranslationSession, Segment)
+)
+# One statement is atomic in one round trip, where a transaction would take five.
+SETTLE_AND_SAVE = INSERT_SEGMENT.add_cte(SETTLE_EXACT_RESERVATION.cte(), INSERT_SESSION.cte())
 
 
 async def translate_text(
@@ -93,21 +103,19 @@ async def _charge_and_save(
             translated_text=result.text,
             values_preserved=result.values_preserved,
         )
-        async with context.database.begin() as db_session:
-            await settle_reservation(db_session, context, reservation.id, cost)
-            await create_session(
-                db_session,
-                context,
-                user,
-                session_id=session_id,
-                mode=SessionMode.TEXT,
-                source_lang=source_lang,
-                target_lang=target_lang,
-                status=SessionStatus.DONE,
-                engine=result.engine,
-                segments=[segment],
-                tokens_used=cost,
-            )
+        session = TranslationSession(
+            id=session_id,
+            user_id=user.id,
+            mode=SessionMode.TEXT,
+            source_lang=source_lang,
+            target_lang=target_lang,
+            status=SessionStatus.DONE,
+            phi=user.is_healthcare,
+            engine=result.engine,
+            tokens_used=cost,
+            created_at=context.get_time(),
+        )
+        await _settle_and_save(context, user, reservation.id, session, segment)
     return TranslationView(
         translated_text=result.text,
         source_lang=source_lang,
@@ -118,6 +126,27 @@ async def _charge_and_save(
         values_preserved=result.values_preserved,
         romanization=romanization,
     )
+
+
+async def _settle_and_save(
+    context: AppContext,
+    user: User,
+    reservation_id: UUID,
+    session: TranslationSession,
+    segment: SegmentView,
+) -> None:
+    prepare_new_session(context, user, session, [segment])
+    row_values = session.model_dump() | build_segment_row(
+        context.get_cipher(user), session.id, segment
+    )
+    parameters = {
+        "reservation_id": reservation_id,
+        "used_tokens": session.tokens_used,
+        "now": session.created_at,
+        **{f"new_{name}": value for name, value in row_values.items()},
+    }
+    async with context.database.read() as db_session:
+        await execute_statement(db_session, SETTLE_AND_SAVE, parameters)
 
 
 async def _detect_source_language(
