@@ -9,15 +9,22 @@ import Video from 'lucide-react-native/icons/video';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useErrorMessage } from '../api/errors';
-import { createStyles, IconButton, Row, spacing, Text, useToast } from '../design';
+import {
+  createStyles,
+  IconButton,
+  Row,
+  spacing,
+  Text,
+  useIsNarrowWindow,
+  useToast,
+} from '../design';
 import { useOwnLanguage } from '../meetings/useOwnLanguage';
 import type { CallSession } from './callSession';
 import type { CallState } from './callState';
 
-const NARROW_WINDOW_WIDTH = 360;
 const ANSWER_BUTTON_SIZE = 72;
 
 interface ControlsProps {
@@ -69,7 +76,7 @@ export function CallControls({ session, state }: ControlsProps) {
   const { t } = useTranslation();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
-  const size = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 48 : 56;
+  const size = useIsNarrowWindow() ? 48 : 56;
   const { call, isMuted, isSpeakerOn, localVideo, cameraFacing } = state;
   const hasCaptions = call?.hasCaptions ?? true;
 

@@ -11,8 +11,10 @@ interface AvatarProps {
 }
 
 function getInitials(name: string): string {
-  const words = name.trim().split(/\s+/).slice(0, 2);
-  return words.map(word => Array.from(word)[0]?.toUpperCase()).join('');
+  const [firstWord, ...otherWords] = name.trim().split(/\s+/);
+  return [firstWord, otherWords.at(-1)]
+    .map((word = '') => Array.from(word)[0]?.toUpperCase())
+    .join('');
 }
 
 export function Avatar({ name, size = 40, tone = 'primary' }: AvatarProps) {

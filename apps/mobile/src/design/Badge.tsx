@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Text } from './Text';
 import { createStyles, useTheme } from './theme';
-import { radius, tones, type Tone } from './tokens';
+import { LIMITED_FONT_SCALE, radius, tones, type Tone } from './tokens';
 
 interface BadgeProps {
   label: string | number;
@@ -17,7 +17,12 @@ export function Badge({ label, tone = 'primary', solid = false }: BadgeProps) {
   const { foreground, background } = tones[tone];
   return (
     <View style={[styles.badge, { backgroundColor: colors[solid ? foreground : background] }]}>
-      <Text variant="label" color={solid ? 'onPrimary' : foreground} numberOfLines={1}>
+      <Text
+        variant="label"
+        color={solid ? 'onPrimary' : foreground}
+        numberOfLines={1}
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+      >
         {label}
       </Text>
     </View>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { createStyles, useTheme } from './theme';
-import { radius, sizes, spacing, tones, type Tone } from './tokens';
+import { LIMITED_FONT_SCALE, radius, sizes, spacing, tones, type Tone } from './tokens';
 import { Touchable } from './Touchable';
 
 interface BannerProps {
@@ -40,13 +40,19 @@ export function Banner({
         aria-live="polite"
         variant="metaStrong"
         color={foreground}
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
         style={styles.message}
       >
         {message}
       </Text>
       {action && (
         <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <Text variant="metaStrong" color="text" align="right">
+          <Text
+            variant="metaStrong"
+            color="text"
+            align="right"
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          >
             {action.label}
           </Text>
         </Touchable>

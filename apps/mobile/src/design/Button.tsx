@@ -64,7 +64,7 @@ export function Button({
         style,
       ]}
     >
-      {loading && <ActivityIndicator size={iconSize} color={colors[foreground]} />}
+      {loading && <ActivityIndicator aria-hidden size={iconSize} color={colors[foreground]} />}
       {!loading && icon && <Icon icon={icon} color={foreground} size={iconSize} />}
       {!loading && leading}
       <Text

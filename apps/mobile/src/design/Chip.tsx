@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { createStyles, useTheme } from './theme';
-import { radius, sizes, spacing, tones, type Tone } from './tokens';
+import { LIMITED_FONT_SCALE, radius, sizes, spacing, tones, type Tone } from './tokens';
 import { Touchable } from './Touchable';
 
 interface ChipProps {
@@ -37,7 +37,13 @@ export function Chip({
   const pill = (
     <View style={[styles.pill, { backgroundColor: colors[background] }]}>
       {icon && <Icon icon={icon} color={foreground} size={sizes.smallIcon} />}
-      <Text variant="metaStrong" color={foreground} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="metaStrong"
+        color={foreground}
+        numberOfLines={1}
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
       {trailingIcon && <Icon icon={trailingIcon} color={foreground} size={sizes.smallIcon} />}

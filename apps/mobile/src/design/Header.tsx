@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { createStyles } from './theme';
-import { spacing } from './tokens';
+import { LIMITED_FONT_SCALE, spacing } from './tokens';
 
 export interface HeaderProps {
   /** A string becomes the heading; an element replaces it. */
@@ -29,8 +29,8 @@ export function Header({ title, onBack, actions }: HeaderProps) {
           <Text
             role="heading"
             variant={onBack ? 'header' : 'title'}
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
+            numberOfLines={onBack ? 2 : 1}
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
           >
             {title}
           </Text>

@@ -53,7 +53,7 @@ export function IconButton({
       style={[styles.base, styles[variant], { width: size, height: size }, style]}
     >
       {loading ? (
-        <ActivityIndicator size={20} color={colors[color]} />
+        <ActivityIndicator aria-hidden size={20} color={colors[color]} />
       ) : (
         <Icon icon={icon} color={color} filled={filled} size={Math.max(sizes.icon, size * 0.42)} />
       )}

@@ -24,7 +24,7 @@ export function Input({ variant = 'body', language, style, onChangeText, ...prop
       cursorColor={colors.primary}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       textAlignVertical={props.multiline ? 'top' : 'center'}
-      style={[typography[variant], styles.input, getDirectionStyle(language), style]}
+      style={[typography[variant], styles.input, getDirectionStyle(language, props.value), style]}
       onChangeText={text => {
         recordActivity();
         onChangeText?.(text);

@@ -20,7 +20,7 @@ export function Introduction({ icon, tone, title, message, children }: Introduct
   return (
     <View style={styles.introduction}>
       {icon && <IconTile icon={icon} tone={tone} size={56} />}
-      <Text role="heading" variant="title" maxFontSizeMultiplier={1.4} style={styles.title}>
+      <Text role="heading" variant="title" style={styles.title}>
         {title}
       </Text>
       <View>

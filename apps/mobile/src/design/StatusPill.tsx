@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Text } from './Text';
 import { createStyles, useTheme } from './theme';
-import { radius, spacing, tones, type Tone } from './tokens';
+import { LIMITED_FONT_SCALE, radius, spacing, tones, type Tone } from './tokens';
 
 interface StatusPillProps {
   label: string;
@@ -16,7 +16,13 @@ export function StatusPill({ label, tone = 'neutral' }: StatusPillProps) {
   return (
     <View style={styles.pill}>
       <View style={[styles.dot, { backgroundColor: colors[tones[tone].foreground] }]} />
-      <Text variant="metaStrong" color="textSecondary" numberOfLines={1} style={styles.label}>
+      <Text
+        variant="metaStrong"
+        color="textSecondary"
+        numberOfLines={1}
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

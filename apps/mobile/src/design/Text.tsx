@@ -2,7 +2,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import { getDirectionStyle } from './textDirection';
 import { useTheme } from './theme';
-import { fonts, typography, type ColorName, type TextVariant } from './tokens';
+import { fonts, LIMITED_FONT_SCALE, typography, type ColorName, type TextVariant } from './tokens';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -21,13 +21,16 @@ export function Text({
   ...props
 }: TextProps) {
   const { colors } = useTheme();
+  const isHeadline = variant === 'display' || variant === 'title';
+  const text = typeof props.children === 'string' ? props.children : undefined;
   return (
     <NativeText
       accessibilityLanguage={language}
+      maxFontSizeMultiplier={isHeadline ? LIMITED_FONT_SCALE : undefined}
       style={[
         typography[variant],
         { color: colors[color] },
-        getDirectionStyle(language),
+        getDirectionStyle(language, text),
         align && { textAlign: align },
         style,
       ]}

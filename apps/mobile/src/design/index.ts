@@ -32,6 +32,7 @@ export { createStyles, useTheme, type Theme, type ThemePreference } from './them
 export { useToast } from './ToastProvider';
 export {
   fonts,
+  LIMITED_FONT_SCALE,
   motion,
   radius,
   sizes,
@@ -43,3 +44,4 @@ export {
   type Tone,
 } from './tokens';
 export { Touchable } from './Touchable';
+export { useIsNarrowWindow } from './useIsNarrowWindow';

@@ -114,3 +114,6 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+/** The font scale limit for headlines, and for text in bars and pills that cannot scroll or wrap. */
+export const LIMITED_FONT_SCALE = 1.4;

@@ -3,7 +3,7 @@ import Info from 'lucide-react-native/icons/info';
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createStyles, Icon, Row, spacing, Text } from '../design';
+import { createStyles, Icon, LIMITED_FONT_SCALE, Row, spacing, Text } from '../design';
 
 const ROUTES_WITH_TRANSLATIONS = new Set([
   'Call',
@@ -29,7 +29,12 @@ export function MachineTranslationNotice() {
   return (
     <Row gap="sm" style={styles.notice}>
       <Icon icon={Info} color="textSecondary" size={14} />
-      <Text variant="meta" color="textSecondary" style={styles.message}>
+      <Text
+        variant="meta"
+        color="textSecondary"
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        style={styles.message}
+      >
         {t('healthcare.machineTranslation')}
       </Text>
     </Row>

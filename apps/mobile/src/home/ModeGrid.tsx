@@ -2,7 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { createStyles, IconTile, radius, spacing, Text, Touchable } from '../design';
+import {
+  createStyles,
+  IconTile,
+  radius,
+  spacing,
+  Text,
+  Touchable,
+  useIsNarrowWindow,
+} from '../design';
 import { modeIcons } from '../history/modeIcons';
 import { modeTiles } from './modeTiles';
 
@@ -13,8 +21,8 @@ export function ModeGrid() {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width < 360;
+  const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
 
   return (
     <View style={styles.grid}>
@@ -28,7 +36,7 @@ export function ModeGrid() {
             { minWidth: MIN_TILE_WIDTH * fontScale },
           ]}
         >
-          <IconTile icon={modeIcons[mode]} size={isNarrow ? 32 : 38} />
+          <IconTile icon={modeIcons[mode]} size={isNarrow ? 30 : 38} />
           <Text variant={isNarrow ? 'metaStrong' : 'bodyStrong'} style={styles.label}>
             {t(`history.mode.${mode}`)}
           </Text>
@@ -54,6 +62,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.panel,
     backgroundColor: colors.surface,
   },
-  narrowTile: { minHeight: 52, gap: spacing.sm, paddingHorizontal: 10 },
+  narrowTile: { minHeight: 52, gap: spacing.sm, paddingHorizontal: spacing.sm },
   label: { flex: 1 },
 }));

@@ -3,7 +3,7 @@ import Languages from 'lucide-react-native/icons/languages';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip } from '../design';
+import { Chip, useIsNarrowWindow } from '../design';
 import { LanguagePicker } from '../translation/LanguagePicker';
 import { useLanguages } from '../translation/useLanguages';
 import { useOwnLanguage } from './useOwnLanguage';
@@ -13,11 +13,12 @@ export function OwnLanguageChip() {
   const { language, setLanguage } = useOwnLanguage();
   const name = useLanguages().getLanguageName(language);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const isNarrow = useIsNarrowWindow();
   return (
     <>
       <Chip
         icon={Languages}
-        trailingIcon={ChevronDown}
+        trailingIcon={isNarrow ? undefined : ChevronDown}
         label={name}
         accessibilityLabel={`${t('calls.ownLanguage')}: ${name}`}
         onPress={() => setIsPickerOpen(true)}

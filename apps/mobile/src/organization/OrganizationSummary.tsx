@@ -21,7 +21,7 @@ export function OrganizationSummary({ organization, account }: OrganizationProps
       <Row gap="md">
         <IconTile icon={Building} size={48} />
         <View style={styles.name}>
-          <Text role="heading" variant="header">
+          <Text role="heading" variant="header" numberOfLines={2}>
             {organization.name}
           </Text>
           <Text variant="meta" color="textSecondary">

@@ -88,7 +88,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
     >
       <View style={styles.hero}>
         {windowHeight >= MIN_ORB_WINDOW_HEIGHT && <TalkOrb active icon={Languages} size={76} />}
-        <Text role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+        <Text role="heading" variant="display">
           {t('auth.headline')}
         </Text>
         <Text color="textSecondary">{t('auth.tagline')}</Text>

@@ -5,7 +5,7 @@ export const messages: typeof english = {
   new: 'Nuevo mensaje',
   search: 'Buscar conversaciones',
   noMatches: 'Ninguna conversación coincide',
-  encrypted: 'Cifrado de extremo a extremo',
+  encrypted: 'Chat cifrado',
   unread_one: '{{count, number}} mensaje sin leer',
   unread_other: '{{count, number}} mensajes sin leer',
   composer: 'Mensaje',

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Icon, sizes, spacing, Text, Touchable } from '../../design';
 
-const HEIGHT = 24;
+const LAYOUT_HEIGHT = 24;
 
 interface InlineActionProps {
   icon: LucideIcon;
@@ -14,7 +14,7 @@ interface InlineActionProps {
 /** A compact text button whose touch area extends to the full target size. */
 export function InlineAction({ icon, label, onPress }: InlineActionProps) {
   return (
-    <Touchable hitSlop={(sizes.touchTarget - HEIGHT) / 2} onPress={onPress} style={styles.action}>
+    <Touchable onPress={onPress} style={styles.action}>
       <Icon icon={icon} color="primary" size={sizes.smallIcon} />
       <Text variant="metaStrong" color="primary">
         {label}
@@ -24,5 +24,11 @@ export function InlineAction({ icon, label, onPress }: InlineActionProps) {
 }
 
 const styles = StyleSheet.create({
-  action: { minHeight: HEIGHT, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  action: {
+    minHeight: sizes.touchTarget,
+    marginVertical: (LAYOUT_HEIGHT - sizes.touchTarget) / 2,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
 });

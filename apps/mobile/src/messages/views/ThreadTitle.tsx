@@ -2,10 +2,17 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, Icon, Row, sizes, spacing, Text, Touchable } from '../../design';
+import {
+  Avatar,
+  Icon,
+  LIMITED_FONT_SCALE,
+  Row,
+  sizes,
+  spacing,
+  Text,
+  Touchable,
+} from '../../design';
 import { isEncrypted, type Thread } from '../thread';
-
-const MAX_FONT_SCALE = 1.4;
 
 export function ThreadTitle({ thread, onPress }: { thread: Thread; onPress: () => void }) {
   const { t } = useTranslation();
@@ -20,7 +27,7 @@ export function ThreadTitle({ thread, onPress }: { thread: Thread; onPress: () =
     >
       <Avatar name={displayName} />
       <View style={styles.text}>
-        <Text variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
           {displayName}
         </Text>
         <Row gap="xs">
@@ -29,7 +36,7 @@ export function ThreadTitle({ thread, onPress }: { thread: Thread; onPress: () =
             variant="meta"
             color={hasEncryption ? 'success' : 'textTertiary'}
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
             style={styles.text}
           >
             {hasEncryption ? t('messages.encrypted') : t('messages.details.hint')}
