@@ -1,6 +1,6 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { getDirectionStyle } from './textDirection';
+import { getDirectionMark, getDirectionStyle } from './textDirection';
 import { useTheme } from './theme';
 import { fonts, LIMITED_FONT_SCALE, typography, type ColorName, type TextVariant } from './tokens';
 
@@ -18,6 +18,7 @@ export function Text({
   align,
   language,
   style,
+  children,
   ...props
 }: TextProps) {
   const { colors } = useTheme();
@@ -35,7 +36,10 @@ export function Text({
         style,
       ]}
       {...props}
-    />
+    >
+      {getDirectionMark(language)}
+      {children}
+    </NativeText>
   );
 }
 

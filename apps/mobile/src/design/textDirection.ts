@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
 
 const RIGHT_TO_LEFT_TAG = /^(ar|ckb|dv|fa|he|ks|ps|sd|ug|ur|yi)(-|$)|-(Arab|Hebr)(-|$)/;
 const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
@@ -19,4 +19,12 @@ export function getDirectionStyle(language: string | undefined, text = ''): Text
     return undefined;
   }
   return { writingDirection: 'rtl', textAlign: 'right' };
+}
+
+/**
+ * Android ignores `writingDirection` and takes the direction of the first letter, which can be a
+ * Latin drug name. A leading right-to-left mark decides it there.
+ */
+export function getDirectionMark(language: string | undefined): string | null {
+  return Platform.OS === 'android' && getDirectionStyle(language) ? '\u200f' : null;
 }

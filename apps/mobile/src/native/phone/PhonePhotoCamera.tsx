@@ -1,6 +1,7 @@
-import { useImperativeHandle } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Camera, useCameraDevice, usePhotoOutput } from 'react-native-vision-camera';
+import type { CameraRef } from 'react-native-vision-camera';
 
 import type { PhotoCameraProps } from '../photoCamera';
 import { createLocalFile } from './deviceFiles';
@@ -9,6 +10,16 @@ export function PhonePhotoCamera({ ref, isActive, isTorchOn, onReady, onError }:
   const device = useCameraDevice('back');
   // The native format on iOS is HEIC, which the server does not take.
   const photoOutput = usePhotoOutput({ containerFormat: 'jpeg' });
+  const cameraRef = useRef<CameraRef>(null);
+  const [isRunning, setIsRunning] = useState(false);
+
+  // Android rejects a torch change while the camera starts or stops, or when another replaces it.
+  // The `torchMode` prop would pass that to `onError`, as a failure of the whole camera.
+  useEffect(() => {
+    if (isRunning) {
+      cameraRef.current?.controller?.setTorchMode(isTorchOn ? 'on' : 'off').catch(() => {});
+    }
+  }, [isRunning, isTorchOn]);
 
   useImperativeHandle(ref, () => ({
     async takePhoto() {
@@ -22,14 +33,18 @@ export function PhonePhotoCamera({ ref, isActive, isTorchOn, onReady, onError }:
   }
   return (
     <Camera
+      ref={cameraRef}
       style={StyleSheet.absoluteFill}
       device={device}
       outputs={[photoOutput]}
       isActive={isActive}
-      torchMode={device.hasTorch ? (isTorchOn ? 'on' : 'off') : undefined}
       enableNativeZoomGesture
       enableNativeTapToFocusGesture
-      onStarted={() => onReady({ hasTorch: device.hasTorch })}
+      onStarted={() => {
+        setIsRunning(true);
+        onReady({ hasTorch: device.hasTorch });
+      }}
+      onStopped={() => setIsRunning(false)}
       onError={onError}
     />
   );
