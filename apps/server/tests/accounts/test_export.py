@@ -1,13 +1,20 @@
 import json
 from io import BytesIO
+from unittest.mock import AsyncMock
 from zipfile import ZipFile
 
+import limits
 import pytest
 
+from dev.model_server import SAMPLE_REPLY
 from tests.fixtures.sessions import build_segment, save_session
+from tests.meetings.support import Member
 from tolka.exports import archive
 from tolka.exports.jobs import MAX_ATTEMPT_COUNT, resume_exports
+from tolka.exports.service import EXPORT_RATE_LIMIT
 from tolka.integrations.file_storage import FileStorage
+from tolka.models.session import SessionStatus
+from tolka.sessions.service import finish_session
 
 
 async def get_export(account):
@@ -51,6 +58,56 @@ async def test_export_holds_decrypted_media(populated, export_entries):
 
     [record] = json.loads(entries["data/stored_files.json"])
     assert entries[f"media/{record['id']}/lease.txt"] == "owner document"
+
+
+async def test_export_holds_the_glossary(account, export_entries):
+    entry = {"term": "ward", "translation": "sala", "sourceLang": "en", "targetLang": "es"}
+    (await account.client.post("/glossary", json=entry)).raise_for_status()
+
+    assert '"sala"' in (await export_entries(account))["data/glossaries.json"]
+
+
+async def test_export_holds_analytics(context, account, export_entries, run_queued_jobs):
+    segment = build_segment("The first shipment leaves Spain on Monday.")
+    session = await save_session(context, account, segment, status=SessionStatus.RECORDING)
+    async with context.database.begin() as db_session:
+        await finish_session(db_session, context, session, tokens_used=1)
+    await run_queued_jobs()
+
+    assert "Spain" in (await export_entries(account))["data/session_analytics.json"]
+
+
+async def test_export_holds_assistant_replies(assistant, account, export_entries):
+    await assistant.complete_reply("Hello")
+
+    [reply] = json.loads((await export_entries(account))["data/assistant_replies.json"])
+
+    assert reply["text"] == SAMPLE_REPLY
+
+
+async def test_export_holds_reports(assistant, account, export_entries):
+    reply = await assistant.complete_reply("Hello")
+    body = {"itemRef": reply["id"], "reason": "other", "note": "Wrong date"}
+    await account.client.post("/reports", json=body)
+
+    [report] = json.loads((await export_entries(account))["data/reports.json"])
+
+    assert report["content"]["note"] == "Wrong date"
+
+
+async def test_export_holds_only_own_captions_of_a_running_room(
+    sign_in, connect_socket, export_entries
+):
+    host, guest = await sign_in(), await sign_in()
+    room = (await host.client.post("/rooms")).json()
+    for account, text in ((host, "From the host."), (guest, "From the guest.")):
+        member = Member(account, await connect_socket(account))
+        await member.send("room:join", code=room["code"])
+        await member.type_message(room, text)
+
+    captions = (await export_entries(host))["data/meeting_captions.json"]
+
+    assert ("From the host." in captions, "From the guest." in captions) == (True, False)
 
 
 async def test_export_holds_nothing_private_to_a_contact(populated, export_entries):
@@ -118,6 +175,30 @@ async def test_notice_is_mailed_once(context, mail_sink, account, export_entries
 
     subjects = [message["Subject"] for message in mail_sink.messages[account.user.email]]
     assert subjects == ["Your Tolka export is ready"]
+
+
+async def test_notice_is_mailed_after_a_mail_outage(
+    context, mail_sink, account, export_entries, run_queued_jobs, monkeypatch
+):
+    with monkeypatch.context() as patch:
+        patch.setattr(mail_sink, "handle_DATA", AsyncMock(return_value="451 Try again later"))
+        await export_entries(account)
+    assert not mail_sink.messages[account.user.email]
+
+    await resume_exports(context)
+    await run_queued_jobs()
+
+    assert len(mail_sink.messages[account.user.email]) == 1
+
+
+async def test_request_past_the_daily_limit_keeps_the_last_export(account, export_entries):
+    for _ in range(limits.parse(EXPORT_RATE_LIMIT).amount):
+        await export_entries(account)
+
+    response = await account.client.post("/export")
+
+    assert response.status_code == 429
+    assert "data/users.json" in await download_entries(account)
 
 
 async def test_export_expires(clock, sign_in, account, export_entries):

@@ -18,6 +18,7 @@ class PlayServer:
         self.purchases = {}
         self.completions = []
         self.is_available = True
+        self.accepts_completions = True
         self.app = FastAPI()
         purchase_path = f"/applications/{PACKAGE_NAME}/purchases/{{kind:path}}/tokens/{{token}}"
         self.app.post("/token")(lambda: {"access_token": ACCESS_TOKEN, "expires_in": 3600})
@@ -33,6 +34,8 @@ class PlayServer:
         return purchase
 
     def complete_purchase(self, kind: str, token: str, action: str):
+        if not self.accepts_completions:
+            raise HTTPException(503)
         self.completions.append(f"{action} {kind}")
         self.purchases[token].update(
             consumptionState=1, acknowledgementState="ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED"

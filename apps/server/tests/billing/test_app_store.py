@@ -189,6 +189,84 @@ async def test_grace_period_extends_the_plan(sign_in, clock, store, buyer, plan)
     assert await get_plan_state(returning_buyer) == ("personal", "active", 10_000)
 
 
+async def test_grace_period_announced_after_the_period_end_restores_the_unspent_tokens(
+    context, sign_in, clock, store, buyer, plan
+):
+    await spend_tokens(context, buyer.user, 400)
+    clock.advance(days=30, minutes=1)
+    grace_period_end = plan["expiresDate"] + 6 * DAY_MS
+
+    for _ in range(2):
+        await store.send_notification(
+            "DID_FAIL_TO_RENEW", plan, gracePeriodExpiresDate=grace_period_end
+        )
+
+    returning_buyer = await sign_in(email=buyer.user.email)
+    assert await get_plan_state(returning_buyer) == ("personal", "active", 9_600)
+
+
+async def test_earlier_grace_period_does_not_shorten_a_renewal(sign_in, clock, store, buyer, plan):
+    grace_period_end = plan["expiresDate"] + 6 * DAY_MS
+    await store.send_notification(
+        "DID_RENEW", build_next_period(plan), gracePeriodExpiresDate=grace_period_end
+    )
+
+    clock.advance(days=45)
+
+    returning_buyer = await sign_in(email=buyer.user.email)
+    assert await get_plan_state(returning_buyer) == ("personal", "active", 10_000)
+
+
+async def test_delayed_cancellation_applies_after_a_newer_proof(store, buyer, plan):
+    signed_date = store.signed_date
+    store.signed_date += DAY_MS
+    await store.submit_purchase(buyer, plan)
+    store.signed_date = signed_date
+
+    await store.send_notification("DID_CHANGE_RENEWAL_STATUS", plan, autoRenewStatus=0)
+
+    assert await get_plan_state(buyer) == ("personal", "cancelled", 10_000)
+
+
+async def test_lapsed_series_goes_to_the_account_that_pays_for_it_next(sign_in, clock, store, plan):
+    clock.advance(days=40)
+    subscriber = await sign_in(plan=None)
+    period = build_next_period(
+        plan,
+        appAccountToken=str(subscriber.user.id),
+        purchaseDate=plan["purchaseDate"] + 40 * DAY_MS,
+    )
+
+    await store.submit_purchase(subscriber, period)
+
+    assert await get_plan_state(subscriber) == ("personal", "active", 10_000)
+
+
+async def test_running_series_cannot_move_to_another_account(store, plan, account):
+    upgrade = build_next_period(plan, productId="plan.pro", appAccountToken=str(account.user.id))
+
+    assert (await store.submit_purchase(account, upgrade)).json()["code"] == "foreign_purchase"
+
+
+async def test_refund_of_an_ended_period_leaves_the_current_one(store, buyer, plan):
+    await store.send_notification("DID_RENEW", build_next_period(plan))
+
+    await store.send_notification("REFUND", plan | {"revocationDate": get_time_ms()})
+
+    assert await get_plan_state(buyer) == ("personal", "active", 10_000)
+
+
+async def test_refund_after_the_plan_has_ended_leaves_packs(
+    sign_in, clock, store, buyer, plan, pack
+):
+    clock.advance(days=31)
+
+    await store.send_notification("REFUND", plan | {"revocationDate": get_time_ms()})
+
+    returning_buyer = await sign_in(email=buyer.user.email)
+    assert await get_plan_state(returning_buyer) == ("personal", "expired", 2_000)
+
+
 async def test_refund_ends_the_plan_despite_a_replay_of_its_old_proof(store, buyer, plan):
     old_proof = store.build_proof(plan)
     await store.send_notification("REFUND", plan | {"revocationDate": get_time_ms()})

@@ -12,6 +12,7 @@ from tests.billing.play_store import (
 from tests.billing.support import get_plan_state, spend_tokens
 from tests.fixtures.identity import encode_private_key
 from tests.fixtures.server import serve_app
+from tolka.billing.jobs import refresh_play_purchases
 from tolka.core.settings.stores import PlayStoreSettings
 from tolka.integrations.stores.play_store import NOTIFICATION_PATH, PlayStore
 
@@ -137,6 +138,74 @@ async def test_plan_change_ends_the_linked_subscription(play, send_push, buyer, 
     await send_push(build_subscription_push(plan_token))
 
     assert await get_plan_state(buyer) == ("pro", "active", 35_000)
+
+
+async def test_worker_retries_a_failed_acknowledgement(context, play, buyer):
+    play.accepts_completions = False
+    await submit_purchase(buyer, "plan.pro", play.add_subscription(buyer, "plan.pro"))
+    play.accepts_completions = True
+
+    await refresh_play_purchases(context)
+
+    assert play.completions == ["acknowledge subscriptions/plan.pro"]
+
+
+async def test_worker_finds_a_renewal_without_its_notification(
+    context, sign_in, clock, play, buyer, plan_token
+):
+    play.purchases[plan_token]["lineItems"] = [build_line_item("plan.personal", remaining_days=60)]
+    clock.advance(days=30, minutes=1)
+
+    await refresh_play_purchases(context)
+
+    returning_buyer = await sign_in(email=buyer.user.email)
+    assert await get_plan_state(returning_buyer) == ("personal", "active", 10_000)
+
+
+@pytest.mark.parametrize("keeps_order_id", [True, False])
+@pytest.mark.parametrize("token_order", [("old", "new"), ("new", "old")], ids=["old", "new"])
+async def test_deferred_downgrade_keeps_the_paid_period(
+    context, play, send_push, buyer, keeps_order_id, token_order
+):
+    old_token = play.add_subscription(buyer, "plan.pro")
+    await submit_purchase(buyer, "plan.pro", old_token)
+    await spend_tokens(context, buyer.user, 400)
+    [old_item] = play.purchases[old_token]["lineItems"]
+    line_items = [
+        old_item if keeps_order_id else build_line_item("plan.pro"),
+        {"productId": "plan.personal", "autoRenewingPlan": {"autoRenewEnabled": True}},
+    ]
+    new_token = play.add_subscription(
+        buyer, "plan.personal", linkedPurchaseToken=old_token, lineItems=line_items
+    )
+    play.purchases[old_token]["subscriptionState"] = "SUBSCRIPTION_STATE_EXPIRED"
+
+    for name in token_order:
+        await send_push(build_subscription_push({"old": old_token, "new": new_token}[name]))
+
+    assert await get_plan_state(buyer) == ("pro", "active", 34_600)
+
+
+@pytest.fixture
+async def resubscribed_token(context, play, buyer, plan_token):
+    await spend_tokens(context, buyer.user, 400)
+    token = play.add_subscription(buyer, "plan.personal", linkedPurchaseToken=plan_token)
+    (await submit_purchase(buyer, "plan.personal", token)).raise_for_status()
+    return token
+
+
+@pytest.mark.usefixtures("resubscribed_token")
+async def test_resubscribing_within_the_period_does_not_refill_it(buyer):
+    assert await get_plan_state(buyer) == ("personal", "active", 9_600)
+
+
+async def test_renewal_after_resubscribing_is_granted(play, send_push, buyer, resubscribed_token):
+    renewal = build_line_item("plan.personal", remaining_days=60)
+    play.purchases[resubscribed_token]["lineItems"] = [renewal]
+
+    await send_push(build_subscription_push(resubscribed_token))
+
+    assert await buyer.get_balance() == 10_000
 
 
 async def test_cancelled_plan_lasts_until_its_period_ends(play, send_push, buyer, plan_token):

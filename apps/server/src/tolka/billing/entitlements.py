@@ -12,7 +12,14 @@ from tolka.billing.ledger import change_balance, expire_period_tokens
 from tolka.billing.subscriptions import lock_subscription
 from tolka.context import AppContext
 from tolka.core.settings.billing import BillingSettings, PackProduct, PlanProduct
-from tolka.models.billing import BalanceType, LedgerReason, Plan, Subscription, SubscriptionStatus
+from tolka.models.billing import (
+    BalanceType,
+    LedgerEntry,
+    LedgerReason,
+    Plan,
+    Subscription,
+    SubscriptionStatus,
+)
 from tolka.models.purchase import Purchase
 
 
@@ -28,7 +35,7 @@ async def update_entitlement(
     ).all()
     match settings.find_product(changed_purchase.product_id):
         case PlanProduct():
-            _update_plan(db_session, settings, subscription, purchases, now)
+            await _update_plan(db_session, settings, subscription, purchases, now)
         case PackProduct() as pack:
             _update_pack(db_session, subscription, changed_purchase, pack, now)
     subscription.storage_quota_mb = _compute_storage_quota_mb(settings, subscription, purchases)
@@ -51,7 +58,7 @@ async def _lock_or_create_subscription(
     return subscription
 
 
-def _update_plan(
+async def _update_plan(
     db_session: AsyncSession,
     settings: BillingSettings,
     subscription: Subscription,
@@ -69,6 +76,8 @@ def _update_plan(
             and purchase.expires_at is not None
             and purchase.expires_at > now
         ):
+            if _is_period_extended(subscription, purchase, product):
+                await _restore_expired_tokens(db_session, subscription, now)
             subscription.period_end = purchase.expires_at
             _activate_plan(db_session, subscription, purchase, product, now)
             return
@@ -86,6 +95,34 @@ def _update_plan(
                 now,
             )
         expire_period_tokens(db_session, subscription, now)
+
+
+def _is_period_extended(
+    subscription: Subscription, purchase: Purchase, product: PlanProduct
+) -> bool:
+    """The stores announce a grace period only after the period that it extends has ended."""
+    return (
+        subscription.status == SubscriptionStatus.EXPIRED
+        and subscription.plan == product.plan
+        and purchase.ungranted_tokens == 0
+    )
+
+
+async def _restore_expired_tokens(
+    db_session: AsyncSession, subscription: Subscription, now: datetime
+) -> None:
+    """Returns the monthly tokens that expired at `subscription.period_end`."""
+    deltas = await db_session.exec(
+        select(LedgerEntry.delta).where(
+            LedgerEntry.user_id == subscription.user_id,
+            LedgerEntry.balance_type == BalanceType.MONTHLY,
+            LedgerEntry.reason == LedgerReason.EXPIRY,
+            LedgerEntry.at >= subscription.period_end,
+        )
+    )
+    change_balance(
+        db_session, subscription, BalanceType.MONTHLY, -sum(deltas), LedgerReason.GRANT, now
+    )
 
 
 def _activate_plan(

@@ -1,5 +1,7 @@
 """Records what a store has confirmed, and decides which account it belongs to."""
 
+from collections.abc import Sequence
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import func
@@ -33,22 +35,29 @@ async def apply_transaction(
     """`claimant` is the user who sent the proof, or None for a notification from the store."""
     product = get_product(context, transaction.product_id)
     await _lock_series(db_session, transaction.series_id)
-    owner_id = await _find_owner_id(db_session, store, transaction)
+    series = await _list_series(db_session, store, transaction)
+    owner_id = await _find_owner_id(db_session, series, transaction)
     if claimant is not None:
         if owner_id not in (None, claimant.id):
             raise ForeignPurchaseError
         owner_id = claimant.id
 
+    token_count = 0 if _is_carried_over(series, transaction) else product.granted_tokens
     purchase = await db_session.get(Purchase, (store, transaction.transaction_id)) or Purchase(
         store=store,
         transaction_id=transaction.transaction_id,
         series_id=transaction.series_id,
         product_id=transaction.product_id,
         quantity=transaction.quantity,
-        ungranted_tokens=product.granted_tokens * transaction.quantity,
+        ungranted_tokens=token_count * transaction.quantity,
         purchased_at=transaction.purchased_at,
         observed_at=transaction.observed_at,
     )
+    if purchase.series_id == transaction.replaced_series_id:
+        purchase.series_id = transaction.series_id
+    elif purchase.series_id != transaction.series_id:
+        # The payment has moved to a newer series, which reports its state from now on.
+        return purchase
     purchase.user_id = owner_id
     was_revoked = purchase.is_revoked
     if transaction.observed_at >= purchase.observed_at:
@@ -83,18 +92,35 @@ async def _lock_series(db_session: AsyncSession, series_id: str) -> None:
     await db_session.exec(select(func.pg_advisory_xact_lock(func.hashtext(f"series:{series_id}"))))
 
 
-async def _find_owner_id(
+async def _list_series(
     db_session: AsyncSession, store: Store, transaction: StoreTransaction
+) -> Sequence[Purchase]:
+    """Returns the stored payments of the series and of the one that it replaces, newest first."""
+    statement = select(Purchase).where(
+        Purchase.store == store,
+        col(Purchase.series_id).in_([transaction.series_id, transaction.replaced_series_id]),
+    )
+    return (await db_session.exec(statement.order_by(col(Purchase.purchased_at).desc()))).all()
+
+
+def _is_carried_over(series: Sequence[Purchase], transaction: StoreTransaction) -> bool:
+    """Play moves a paid period to a new series, with a free order, on a downgrade or re-signup."""
+    is_first_order = all(row.series_id != transaction.series_id for row in series)
+    return is_first_order and bool(series) and series[0].product_id == transaction.product_id
+
+
+async def _find_owner_id(
+    db_session: AsyncSession, series: Sequence[Purchase], transaction: StoreTransaction
 ) -> UUID | None:
     """Returns None if the buyer's account is deleted, or the purchase started outside the app."""
-    bound_user_ids = await db_session.exec(
-        select(Purchase.user_id).where(
-            Purchase.store == store,
-            col(Purchase.series_id).in_([transaction.series_id, transaction.replaced_series_id]),
-            col(Purchase.user_id).is_not(None),
-        )
-    )
-    for user_id in (*bound_user_ids, transaction.account_token):
+    candidate_ids = [
+        *(row.user_id for row in series if row.transaction_id == transaction.transaction_id),
+        *(row.user_id for row in series if _is_running(row, transaction.purchased_at)),
+        # Apple keeps the ID of a lapsed series when another account on the phone subscribes.
+        transaction.account_token,
+        *(row.user_id for row in series),
+    ]
+    for user_id in dict.fromkeys(candidate_ids):
         if (
             user_id is not None
             and await db_session.get(User, user_id) is not None
@@ -104,8 +130,14 @@ async def _find_owner_id(
     return None
 
 
+def _is_running(purchase: Purchase, at: datetime) -> bool:
+    return not purchase.is_revoked and purchase.expires_at is not None and purchase.expires_at > at
+
+
 def _copy_state(purchase: Purchase, transaction: StoreTransaction) -> None:
-    purchase.observed_at = transaction.observed_at
+    # A proof from the app has no renewal state, so it must not outdate a delayed notification.
+    if transaction.will_renew is not None or transaction.is_revoked != purchase.is_revoked:
+        purchase.observed_at = transaction.observed_at
     if transaction.is_revoked is not None:
         purchase.is_revoked = transaction.is_revoked
     if transaction.will_renew is not None:

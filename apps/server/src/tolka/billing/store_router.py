@@ -7,17 +7,21 @@ from pydantic import Base64Bytes, Field, ValidationError
 
 from tolka.auth.dependencies import BearerCredentials, CurrentUser
 from tolka.billing.errors import ForeignPurchaseError, UnknownProductError
-from tolka.billing.purchases import apply_transaction, get_product, revoke_purchase
+from tolka.billing.play_purchases import (
+    apply_play_notification,
+    apply_play_purchase,
+    fetch_play_purchase,
+    get_play_store,
+)
+from tolka.billing.purchases import apply_transaction
 from tolka.context import AppContext, Context
 from tolka.core.errors import InvalidRequestError, UnauthorizedError, declare_errors
 from tolka.core.schemas import ApiModel
-from tolka.core.settings.billing import PlanProduct
 from tolka.integrations.stores.app_store import AppStore
 from tolka.integrations.stores.base import InvalidProofError, StoreUnavailableError
 from tolka.integrations.stores.play_schemas import DeveloperNotification
-from tolka.integrations.stores.play_store import NOTIFICATION_PATH, PlayPurchase, PlayStore
+from tolka.integrations.stores.play_store import NOTIFICATION_PATH
 from tolka.models.purchase import Store
-from tolka.models.user import User
 
 PROOF_RATE_LIMIT = "60/minute"
 
@@ -84,48 +88,7 @@ async def receive_play_store_notification(
         await apply_play_notification(context, notification)
 
 
-async def apply_play_notification(context: AppContext, notification: DeveloperNotification) -> None:
-    if subscription := notification.subscription_notification:
-        play_purchase = await get_play_store(context).fetch_subscription(
-            subscription.purchase_token, context.get_time()
-        )
-        await apply_play_purchase(context, play_purchase)
-    elif product := notification.one_time_product_notification:
-        play_purchase = await fetch_play_purchase(context, product.sku, product.purchase_token)
-        await apply_play_purchase(context, play_purchase)
-    elif voided := notification.voided_purchase_notification:
-        async with context.database.begin() as db_session:
-            await revoke_purchase(
-                db_session, context, Store.PLAY_STORE, voided.purchase_token, voided.transaction_id
-            )
-
-
-async def fetch_play_purchase(context: AppContext, product_id: str, token: str) -> PlayPurchase:
-    play_store = get_play_store(context)
-    if isinstance(get_product(context, product_id), PlanProduct):
-        return await play_store.fetch_subscription(token, context.get_time())
-    return await play_store.fetch_product(product_id, token, context.get_time())
-
-
-async def apply_play_purchase(
-    context: AppContext, play_purchase: PlayPurchase, claimant: User | None = None
-) -> None:
-    async with context.database.begin() as db_session:
-        purchase = await apply_transaction(
-            db_session, context, Store.PLAY_STORE, play_purchase.transaction, claimant
-        )
-    # A purchase without an owner stays open, so that the app can still claim it.
-    if purchase.user_id is not None:
-        await get_play_store(context).complete_purchase(play_purchase)
-
-
 def get_app_store(context: AppContext) -> AppStore:
     if context.providers.app_store is None:
         raise StoreUnavailableError
     return context.providers.app_store
-
-
-def get_play_store(context: AppContext) -> PlayStore:
-    if context.providers.play_store is None:
-        raise StoreUnavailableError
-    return context.providers.play_store

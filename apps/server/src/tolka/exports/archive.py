@@ -28,14 +28,16 @@ Entry = tuple[str, bytes]
 async def generate_parts(context: AppContext, user: User) -> AsyncIterator[bytes]:
     buffer = BytesIO()
     archive = ZipFile(buffer, "w", ZIP_DEFLATED)
-    async for path, content in _generate_entries(context, user):
-        if buffer.tell() > PART_SIZE_BYTES:
-            archive.close()
-            yield buffer.getvalue()
-            buffer = BytesIO()
-            archive = ZipFile(buffer, "w", ZIP_DEFLATED)
-        await asyncio.to_thread(archive.writestr, path, content)
-    archive.close()
+    try:
+        async for path, content in _generate_entries(context, user):
+            if buffer.tell() > PART_SIZE_BYTES:
+                archive.close()
+                yield buffer.getvalue()
+                buffer = BytesIO()
+                archive = ZipFile(buffer, "w", ZIP_DEFLATED)
+            await asyncio.to_thread(archive.writestr, path, content)
+    finally:
+        archive.close()
     yield buffer.getvalue()
 
 

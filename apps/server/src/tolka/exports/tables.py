@@ -135,7 +135,11 @@ TABLE_EXPORTS: list[TableExport[Any]] = [
     TableExport(
         Report,
         lambda user: col(Report.user_id) == user.id,
-        {"encrypted_content": EncryptedColumn(get_report_record_id, is_json=True)},
+        {
+            "encrypted_content": EncryptedColumn(
+                lambda row: get_report_record_id(row.item_ref), is_json=True
+            )
+        },
     ),
     # Organization
     TableExport(Organization, lambda user: col(Organization.id) == user.org_id),

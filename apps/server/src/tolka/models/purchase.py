@@ -34,3 +34,5 @@ class Purchase(Table, table=True):
     will_renew: bool = True
     is_revoked: bool = False
     is_replaced: bool = False
+    # Play only: granted, and not yet acknowledged or consumed.
+    needs_completion: bool = False

@@ -92,6 +92,8 @@ def _decode_notification(
     if data.signedRenewalInfo is None:
         return transaction
     renewal = verifier.verify_and_decode_renewal_info(data.signedRenewalInfo)
-    if grace_period_end := renewal.gracePeriodExpiresDate:
-        transaction = replace(transaction, expires_at=parse_epoch_milliseconds(grace_period_end))
+    if renewal.gracePeriodExpiresDate and transaction.expires_at:
+        # A grace period of an earlier period must not shorten this one.
+        grace_period_end = parse_epoch_milliseconds(renewal.gracePeriodExpiresDate)
+        transaction = replace(transaction, expires_at=max(transaction.expires_at, grace_period_end))
     return replace(transaction, will_renew=renewal.autoRenewStatus == AutoRenewStatus.ON)

@@ -63,7 +63,7 @@ class PlayStore:
         response = await self._call_api("GET", f"subscriptionsv2/{_get_token_path(purchase_token)}")
         purchase = SubscriptionPurchase.model_validate_json(response.content)
         self._check_test_purchase(purchase.test_purchase is not None)
-        # A deferred plan change lists both plans, and the paid one expires last.
+        # A deferred plan change lists both plans. The new one is unpaid until the next renewal.
         paid_items = [
             (item.expiry_time, item.latest_successful_order_id, item)
             for item in purchase.line_items
