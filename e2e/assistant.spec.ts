@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { expect, test } from './fixtures';
 import { createTextSessions, openHistory } from './sessions';
 import { getButton, getVisibleText, interceptSocket, synthesizeSpeechFile } from './speech';
@@ -53,6 +55,20 @@ test('a cut reply is retried on another model', async ({ page, signIn }) => {
 
   await expect(page.getByRole('link', { name: 'Tatoeba' })).toBeVisible();
   await expect(getVisibleText(page, /^Stand-in mini$/)).toHaveCount(2);
+});
+
+test('a generated image is saved as a PNG file', async ({ page, signIn }) => {
+  await signIn();
+  await openAssistant(page);
+  await getButton(page, 'Image').click();
+  await sendPrompt(page, 'Hills');
+  const downloadEvent = page.waitForEvent('download');
+
+  await getButton(page, 'Save').click();
+
+  const download = await downloadEvent;
+  expect(download.suggestedFilename()).toBe('Tolka.png');
+  expect((await readFile(await download.path())).toString('ascii', 1, 4)).toBe('PNG');
 });
 
 test('a reply arrives while the socket is down', async ({ page, signIn }) => {

@@ -1,7 +1,11 @@
 import type { Billing, PurchaseOutcome } from '../native/billing';
-import type { Spec as NativeStore, StorePurchase } from '../native/specs/NativeStore';
+import type {
+  PurchaseResult,
+  Spec as NativeStore,
+  StorePurchase,
+} from '../native/specs/NativeStore';
 import { getAccount, getCatalog, submitPurchase } from '../protocol/sdk.gen';
-import type { Store } from '../protocol/types.gen';
+import type { PlanOffer, Store } from '../protocol/types.gen';
 import { ApiError, getErrorCode } from './errors';
 import { serverBilling } from './serverBilling';
 import { hasRenewingPlan } from './useMe';
@@ -40,18 +44,52 @@ export function createStoreBilling(nativeStore: NativeStore, store: Store): Bill
     return 'success';
   }
 
-  /** Returns the proof of the plan that `productId` replaces, or null if it replaces none. */
-  async function findReplacedProof(productId: string, ownedPurchases: StorePurchase[]) {
-    const planIds = (await getCatalog()).data.plans.map(plan => plan.productId);
-    if (!planIds.includes(productId)) {
-      return null;
+  async function completePurchase(call: Promise<PurchaseResult>): Promise<PurchaseOutcome> {
+    const { status, purchase } = await callStore(call);
+    if (purchase) {
+      return deliverPaidPurchase(purchase);
     }
-    const ownedPlan = ownedPurchases.find(purchase => planIds.includes(purchase.productId));
-    // The other store, or another store account, would keep charging for the current plan.
-    if (!ownedPlan && hasRenewingPlan((await getAccount()).data)) {
-      throw new ApiError('subscribed_elsewhere');
+    return status === 'pending' ? 'pending' : 'cancelled';
+  }
+
+  async function purchaseConsumable(productId: string, userId: string): Promise<PurchaseOutcome> {
+    const purchases = await callStore(nativeStore.getPurchases());
+    const unfinishedPurchase = purchases.find(purchase => purchase.productId === productId);
+    return unfinishedPurchase
+      ? deliverPaidPurchase(unfinishedPurchase)
+      : completePurchase(nativeStore.purchase(productId, userId, null, null));
+  }
+
+  async function purchasePlan(
+    { productId, monthlyTokens }: PlanOffer,
+    plans: PlanOffer[],
+    userId: string
+  ): Promise<PurchaseOutcome> {
+    const findPlan = (purchase?: StorePurchase) =>
+      plans.find(plan => plan.productId === purchase?.productId);
+    const ownedPurchase = (await callStore(nativeStore.getPurchases())).find(findPlan);
+    const ownedPlan = findPlan(ownedPurchase);
+    if (!ownedPurchase || !ownedPlan) {
+      // The other store, or another store account, would keep charging for the current plan.
+      if (hasRenewingPlan((await getAccount()).data)) {
+        throw new ApiError('subscribed_elsewhere');
+      }
+      return completePurchase(nativeStore.purchase(productId, userId, null, null));
     }
-    return ownedPlan?.proof ?? null;
+
+    // Grants a renewal that the server missed, and rejects another account's plan before a charge.
+    await deliverPurchase(ownedPurchase);
+    if (ownedPlan.productId === productId) {
+      return hasRenewingPlan((await getAccount()).data)
+        ? 'success'
+        : completePurchase(nativeStore.purchase(productId, userId, null, null));
+    }
+    const isDowngrade = monthlyTokens < ownedPlan.monthlyTokens;
+    const retainedProductId = isDowngrade ? ownedPlan.productId : null;
+    const outcome = await completePurchase(
+      nativeStore.purchase(productId, userId, ownedPurchase.proof, retainedProductId)
+    );
+    return outcome === 'success' && isDowngrade ? 'scheduled' : outcome;
   }
 
   return {
@@ -71,20 +109,9 @@ export function createStoreBilling(nativeStore: NativeStore, store: Store): Bill
     },
 
     async purchase(productId, userId) {
-      const ownedPurchases = await callStore(nativeStore.getPurchases());
-      const ownedPurchase = ownedPurchases.find(purchase => purchase.productId === productId);
-      const replacedProof = await findReplacedProof(productId, ownedPurchases);
-      // An unfinished pack is already paid for.
-      if (ownedPurchase && replacedProof === null) {
-        return deliverPaidPurchase(ownedPurchase);
-      }
-      const { status, purchase } = await callStore(
-        nativeStore.purchase(productId, userId, ownedPurchase ? null : replacedProof)
-      );
-      if (purchase) {
-        return deliverPaidPurchase(purchase);
-      }
-      return status === 'pending' ? 'pending' : 'cancelled';
+      const { plans } = (await getCatalog()).data;
+      const offer = plans.find(plan => plan.productId === productId);
+      return offer ? purchasePlan(offer, plans, userId) : purchaseConsumable(productId, userId);
     },
 
     async restore() {

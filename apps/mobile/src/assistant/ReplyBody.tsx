@@ -18,6 +18,7 @@ export function ReplyBody({ reply, prompt, onRetry }: ReplyBodyProps) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const isWaiting = reply.status === 'generating' && reply.text === '';
+  const retryAction = onRetry && { label: t('common.retry'), onPress: onRetry };
   const notes = [
     reply.status === 'stopped' && t('assistant.notes.stopped'),
     reply.reachedOutputLimit && t('assistant.notes.outputLimit'),
@@ -49,8 +50,11 @@ export function ReplyBody({ reply, prompt, onRetry }: ReplyBodyProps) {
           tone="error"
           icon={CircleAlert}
           message={getErrorMessage(new ApiError(reply.errorCode))}
-          action={onRetry && { label: t('common.retry'), onPress: onRetry }}
+          action={retryAction}
         />
+      )}
+      {retryAction && reply.status === 'done' && !reply.isCostExact && (
+        <Banner tone="neutral" message={t('assistant.notes.usageMissing')} action={retryAction} />
       )}
     </>
   );

@@ -33,7 +33,9 @@ export function usePlanActions(onPlanStarted: () => void) {
       }
     },
   });
-  const purchase = usePurchase(() => announcePlan(t('billing.plans.subscribed')));
+  const purchase = usePurchase(outcome =>
+    announcePlan(t(`billing.plans.${outcome === 'scheduled' ? 'scheduled' : 'subscribed'}`))
+  );
   const restoration = useMutation({
     mutationFn: async () => (await billing.restore()) && (await billing.getEntitlement()) !== null,
     async onSuccess(isRestored) {

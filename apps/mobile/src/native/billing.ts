@@ -1,6 +1,7 @@
 import type { Catalog, PlanOffer, SubscriptionView } from '../protocol/types.gen';
 
-export type PurchaseOutcome = 'success' | 'cancelled' | 'pending';
+/** `scheduled` is a downgrade, which takes effect at the next renewal. */
+export type PurchaseOutcome = 'success' | 'scheduled' | 'cancelled' | 'pending';
 
 export interface PricedCatalog extends Catalog {
   /** The price to show, in the buyer's currency, by product ID. */

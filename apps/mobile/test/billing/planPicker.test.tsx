@@ -52,6 +52,15 @@ test('subscribing buys the selected plan', async () => {
   expect(billing.purchasedProductIds).toEqual(['plan.enterprise']);
 });
 
+test('a downgrade says when it starts', async () => {
+  await renderScreen('PlanPicker', { services: { billing: new FakeBilling('scheduled') } });
+  await fireEvent.press(await screen.findByRole('radio', { name: /^Personal/ }));
+
+  await pressButton('Subscribe to Personal');
+
+  expect(await screen.findByText('Your new plan starts at your next renewal')).toBeOnTheScreen();
+});
+
 test('a restore that finds nothing says so', async () => {
   await renderApp({ me: withoutPlan });
 

@@ -79,12 +79,46 @@ test('an unfinished pack is delivered instead of being charged again', async () 
   expect(nativeStore.purchase).not.toHaveBeenCalled();
 });
 
-test('a plan change names the plan that it replaces', async () => {
+test('an upgrade replaces the current plan at once', async () => {
   const { billing, nativeStore } = await createBilling({ getPurchases: async () => [plan] });
 
-  await billing.purchase('plan.personal', userId);
+  expect(await billing.purchase('plan.enterprise', userId)).toBe('success');
+  expect(nativeStore.purchase).toHaveBeenCalledWith('plan.enterprise', userId, 'plan-proof', null);
+});
 
-  expect(nativeStore.purchase).toHaveBeenCalledWith('plan.personal', userId, 'plan-proof');
+test('a downgrade keeps the current plan until its renewal', async () => {
+  const { billing, nativeStore } = await createBilling({ getPurchases: async () => [plan] });
+
+  expect(await billing.purchase('plan.personal', userId)).toBe('scheduled');
+  expect(nativeStore.purchase).toHaveBeenCalledWith(
+    'plan.personal',
+    userId,
+    'plan-proof',
+    'plan.pro'
+  );
+});
+
+test('a renewal that the server missed is delivered instead of being bought again', async () => {
+  const { api, billing, nativeStore } = await createBilling(
+    { getPurchases: async () => [plan] },
+    { 'GET /me': { body: createMe() } }
+  );
+
+  expect(await billing.purchase('plan.pro', userId)).toBe('success');
+  expect(api.getRequests(SUBMIT_ROUTE)).toMatchObject([{ body: { proof: 'plan-proof' } }]);
+  expect(nativeStore.purchase).not.toHaveBeenCalled();
+});
+
+test('a change to another account’s plan is rejected before any charge', async () => {
+  const { billing, nativeStore } = await createBilling(
+    { getPurchases: async () => [plan] },
+    { [SUBMIT_ROUTE]: createErrorResponse(409, 'foreign_purchase') }
+  );
+
+  await expect(billing.purchase('plan.enterprise', userId)).rejects.toMatchObject({
+    code: 'foreign_purchase',
+  });
+  expect(nativeStore.purchase).not.toHaveBeenCalled();
 });
 
 test('a plan that renews in another store cannot be bought twice', async () => {

@@ -28,6 +28,7 @@ export const assistant = {
   notes: {
     stopped: 'You stopped this reply.',
     outputLimit: 'The reply reached its length limit. Ask the model to continue.',
+    usageMissing: 'The model didn’t report its usage, so this reply was charged by length.',
     earlier_turns: 'The earliest messages were too much for this model, so it didn’t read them.',
     transcript_end: 'The transcript is too long for this model, so it read only the beginning.',
   },

@@ -29,6 +29,7 @@ export const billing = {
     restore: 'Restore purchases',
     trialStarted: 'Your free trial has started',
     subscribed: 'Your plan is active',
+    scheduled: 'Your new plan starts at your next renewal',
     restored: 'Purchases restored',
     nothingToRestore: 'No purchases found for this store account.',
   },

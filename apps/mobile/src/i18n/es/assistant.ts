@@ -30,6 +30,7 @@ export const assistant: typeof english = {
   notes: {
     stopped: 'Detuviste esta respuesta.',
     outputLimit: 'La respuesta llegó a su límite de longitud. Pide al modelo que continúe.',
+    usageMissing: 'El modelo no informó de su uso, así que esta respuesta se cobró por longitud.',
     earlier_turns: 'Los primeros mensajes no cabían en este modelo, así que no los leyó.',
     transcript_end:
       'La transcripción es demasiado larga para este modelo, así que solo leyó el principio.',

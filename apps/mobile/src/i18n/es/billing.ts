@@ -31,6 +31,7 @@ export const billing: typeof english = {
     restore: 'Restaurar compras',
     trialStarted: 'Tu prueba gratis ha empezado',
     subscribed: 'Tu plan está activo',
+    scheduled: 'Tu nuevo plan empieza en la próxima renovación',
     restored: 'Compras restauradas',
     nothingToRestore: 'No hay compras en esta cuenta de la tienda.',
   },

@@ -29,12 +29,14 @@ export interface Spec extends TurboModule {
   getProducts(productIds: string[]): Promise<StoreProduct[]>;
   /**
    * `accountToken` is the user's store UUID. `replacedProof` is the proof of the subscription that
-   * this one replaces; StoreKit ignores it, because it derives that from the subscription group.
+   * this one replaces. `retainedProductId` is that subscription's product if it must run until its
+   * renewal. StoreKit ignores both, because it derives them from the subscription group.
    */
   purchase(
     productId: string,
     accountToken: string,
-    replacedProof: string | null
+    replacedProof: string | null,
+    retainedProductId: string | null
   ): Promise<PurchaseResult>;
   /** Active subscriptions and every unfinished purchase. Never prompts the user. */
   getPurchases(): Promise<StorePurchase[]>;
