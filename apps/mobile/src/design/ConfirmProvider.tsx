@@ -1,6 +1,6 @@
 import { createContext, useCallback, useContext, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { Button } from './Button';
@@ -57,16 +57,13 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
       {request && !isScreenLocked && (
         <Portal>
           <Dialog visible onDismiss={() => resolveRequest(false)} style={styles.dialog}>
-            <ScrollView
-              role="alertdialog"
-              aria-label={request.title}
-              style={styles.scroll}
-              contentContainerStyle={styles.content}
-            >
-              <Text role="heading" variant="header">
-                {request.title}
-              </Text>
-              {request.message ? <Text color="textSecondary">{request.message}</Text> : null}
+            <View role="alertdialog" aria-label={request.title} style={styles.content}>
+              <ScrollView contentContainerStyle={styles.text}>
+                <Text role="heading" variant="header">
+                  {request.title}
+                </Text>
+                {request.message ? <Text color="textSecondary">{request.message}</Text> : null}
+              </ScrollView>
               <Button
                 variant={request.destructive ? 'danger' : 'primary'}
                 label={request.confirmLabel}
@@ -78,7 +75,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
                 label={request.cancelLabel ?? t('common.cancel')}
                 onPress={() => resolveRequest(false)}
               />
-            </ScrollView>
+            </View>
           </Dialog>
         </Portal>
       )}
@@ -94,7 +91,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
-  scroll: { marginTop: 0 },
-  content: { gap: spacing.sm, padding: spacing.xl },
+  content: { flexShrink: 1, gap: spacing.sm, marginTop: 0, padding: spacing.xl },
+  text: { gap: spacing.sm },
   confirmButton: { marginTop: spacing.md },
 }));

@@ -89,7 +89,7 @@ export function IdleLockView({ email, onUnlockKey }: IdleLockViewProps) {
         <Text color="textSecondary" align="center">
           {t('healthcare.lock.message')}
         </Text>
-        <Text variant="bodyStrong" align="center">
+        <Text variant="bodyStrong" align="center" style={styles.email}>
           {email}
         </Text>
       </View>
@@ -99,4 +99,5 @@ export function IdleLockView({ email, onUnlockKey }: IdleLockViewProps) {
 
 const useStyles = createStyles(() => ({
   hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
+  email: { alignSelf: 'stretch' },
 }));

@@ -30,5 +30,7 @@ export function createI18n(languageTag: string): i18n {
     // React Native renders strings as text, so HTML escaping would show as entities.
     interpolation: { escapeValue: false },
   });
+  // Spanish does not capitalize a language's name inside a sentence.
+  instance.services.formatter?.add('lowercase', (value: string) => value.toLowerCase());
   return instance;
 }

@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { languageNames as spanishNames } from '../i18n/es/languageNames';
 import { listLanguagesOptions } from '../protocol/@tanstack/react-query.gen';
 import type { LanguageView } from '../protocol/types.gen';
 import { DETECT_LANGUAGE } from './useLanguagePair';
@@ -11,6 +12,13 @@ export type LanguageCapability = 'textSource' | 'textTarget' | 'speechIn' | 'spe
 const STALE_TIME_MS = 5 * 60_000;
 const NO_LANGUAGES: LanguageView[] = [];
 
+/** The server names and sorts languages in English. */
+function localizeToSpanish(languages: LanguageView[]): LanguageView[] {
+  return languages
+    .map(language => ({ ...language, name: spanishNames[language.code] ?? language.nativeName }))
+    .sort((first, second) => first.name.localeCompare(second.name, 'es'));
+}
+
 /** The languages that the server's installed engines serve for this account. */
 export function useLanguages() {
   const { t, i18n } = useTranslation();
@@ -19,8 +27,12 @@ export function useLanguages() {
     staleTime: STALE_TIME_MS,
     meta: { persist: true },
   });
-  const languages = query.data?.items ?? NO_LANGUAGES;
-  const nameField = i18n.resolvedLanguage === 'en' ? 'name' : 'nativeName';
+  const items = query.data?.items ?? NO_LANGUAGES;
+  const isSpanish = i18n.resolvedLanguage === 'es';
+  const languages = useMemo(
+    () => (isSpanish ? localizeToSpanish(items) : items),
+    [isSpanish, items]
+  );
 
   const getLanguage = useCallback(
     (code: string) => languages.find(language => language.code === code),
@@ -31,8 +43,8 @@ export function useLanguages() {
     (code: string) =>
       code === DETECT_LANGUAGE
         ? t('languages.detect')
-        : (getLanguage(code)?.[nameField] ?? code.toUpperCase()),
-    [getLanguage, nameField, t]
+        : (getLanguage(code)?.name ?? code.toUpperCase()),
+    [getLanguage, t]
   );
 
   return { query, languages, getLanguage, getLanguageName };

@@ -4,7 +4,7 @@ export const assistant: typeof english = {
   title: 'Asistente',
   caution: 'La IA puede equivocarse. Comprueba lo importante.',
   placeholder: {
-    chat: 'Pregunta lo que quieras',
+    chat: 'Pregunta algo',
     image: 'Describe una imagen',
   },
   send: 'Enviar',
@@ -68,30 +68,31 @@ export const assistant: typeof english = {
     general: {
       title: '¿En qué te ayudo?',
       write: {
-        hint: 'Un mensaje en {{target}}',
+        hint: 'Un mensaje en {{target, lowercase}}',
         prompt:
-          'Escribe un mensaje natural en {{target}}, con su significado en {{source}}, que diga: ',
+          'Escribe un mensaje natural en {{target, lowercase}}, con su significado en {{source, lowercase}}, que diga: ',
       },
       summarize: {
-        hint: 'Lo esencial en {{source}}',
-        prompt: 'Resume esto en {{source}} en unos pocos puntos: ',
+        hint: 'Lo esencial en {{source, lowercase}}',
+        prompt: 'Resume esto en {{source, lowercase}} en unos pocos puntos: ',
       },
       analyze: {
         hint: 'El tono y la gramática de un texto',
         prompt:
-          'Explica en {{source}} el tono, la gramática y los modismos de este texto en {{target}}: ',
+          'Explica en {{source, lowercase}} el tono, la gramática y los modismos de este texto en {{target, lowercase}}: ',
       },
       practice: {
-        hint: 'Una conversación en {{target}}',
+        hint: 'Una conversación en {{target, lowercase}}',
         prompt:
-          'Practiquemos {{target}}. Hazme una pregunta cada vez y corrige mis errores en {{source}}.',
+          'Practiquemos {{target}}. Hazme una pregunta cada vez y corrige mis errores en {{source, lowercase}}.',
       },
     },
     transcript: {
       title: 'Pregunta sobre esta transcripción',
       write: {
-        hint: 'Un seguimiento en {{target}}',
-        prompt: 'Escribe un breve mensaje de seguimiento de esta transcripción en {{target}}.',
+        hint: 'Un seguimiento en {{target, lowercase}}',
+        prompt:
+          'Escribe un breve mensaje de seguimiento de esta transcripción en {{target, lowercase}}.',
       },
       summarize: {
         hint: 'Lo esencial y los próximos pasos',
@@ -102,8 +103,9 @@ export const assistant: typeof english = {
         prompt: 'Describe el tono de esta transcripción y enumera las preguntas pendientes.',
       },
       practice: {
-        hint: 'Sus frases útiles en {{target}}',
-        prompt: 'Pregúntame frases útiles en {{target}} para esta transcripción, de una en una.',
+        hint: 'Sus frases útiles en {{target, lowercase}}',
+        prompt:
+          'Pregúntame frases útiles en {{target, lowercase}} para esta transcripción, de una en una.',
       },
     },
   },

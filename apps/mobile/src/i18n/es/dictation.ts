@@ -10,7 +10,8 @@ export const dictation: typeof english = {
   sample: { label: 'Notas', typed: 'Lista de la compra:', dictated: 'leche, huevos y café' },
   switchLabel: 'Mostrar la burbuja',
   language: 'Idioma del dictado',
-  languageUnavailable: 'Tolka no puede transcribir {{language}} con tu cuenta. Elige otro idioma.',
+  languageUnavailable:
+    'Tolka no puede transcribir {{language, lowercase}} con tu cuenta. Elige otro idioma.',
   turnedOff: 'La burbuja de dictado está desactivada',
   turnedOffOnPhone:
     'La burbuja está desactivada en este teléfono. Vuelve a intentarlo con conexión para desactivarla en todos.',
