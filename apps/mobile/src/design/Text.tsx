@@ -23,7 +23,7 @@ export function Text({
 }: TextProps) {
   const { colors } = useTheme();
   const isHeadline = variant === 'display' || variant === 'title';
-  const text = typeof props.children === 'string' ? props.children : undefined;
+  const text = typeof children === 'string' ? children : undefined;
   return (
     <NativeText
       accessibilityLanguage={language}
