@@ -41,6 +41,9 @@ MODES = {
 # Below the product of two neural legs, so that a neural pivot outranks a direct Apertium pair.
 QUALITY = 0.4
 PIPELINE_SIZE_BYTES = 150 * MEGABYTE
+# The stages of a pipeline run on separate cores, but idle while it drains at the end of a batch.
+# The second pipeline starts only when requests overlap.
+MAX_PIPELINE_COUNT = 2
 # Bounds the time for which a long document keeps other requests from the pipeline.
 BATCH_SIZE = 32
 
@@ -78,9 +81,10 @@ class ApertiumEngine:
         mode_path = self._mode_paths[pair]
         command = ["bash", "-c", PIPELINE_SCRIPT, str(mode_path)]
         translations = []
-        # The stages of one pipeline already run on separate cores.
         async with self._model_cache.use_model(
-            mode_path, PIPELINE_SIZE_BYTES, lambda: ProcessPool(command, max_process_count=1)
+            mode_path,
+            PIPELINE_SIZE_BYTES * MAX_PIPELINE_COUNT,
+            lambda: ProcessPool(command, MAX_PIPELINE_COUNT),
         ) as pipeline:
             for start in range(0, len(sentences), BATCH_SIZE):
                 batch = sentences[start : start + BATCH_SIZE]
