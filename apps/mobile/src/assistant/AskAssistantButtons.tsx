@@ -3,14 +3,14 @@ import ListCollapse from 'lucide-react-native/icons/list-collapse';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, Row } from '../design';
+import { Chip, ChipRow } from '../design';
 
 /** Opens a new assistant conversation about the transcript of a Session. */
 export function AskAssistantButtons({ sourceSessionId }: { sourceSessionId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Row wrap>
+    <ChipRow>
       <Chip
         icon={ListCollapse}
         tone="primary"
@@ -23,6 +23,6 @@ export function AskAssistantButtons({ sourceSessionId }: { sourceSessionId: stri
         label={t('assistant.askAboutThis')}
         onPress={() => navigation.navigate('AskAssistant', { sourceSessionId })}
       />
-    </Row>
+    </ChipRow>
   );
 }

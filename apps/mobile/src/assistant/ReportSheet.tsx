@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage } from '../api/errors';
-import { Banner, Button, Chip, Row, Sheet, Text, TextField, useToast } from '../design';
+import { Banner, Button, Chip, ChipRow, Sheet, Text, TextField, useToast } from '../design';
 import { createReportMutation } from '../protocol/@tanstack/react-query.gen';
 import type { ReplyView, ReportReason } from '../protocol/types.gen';
 import { zReportReason } from '../protocol/zod.gen';
@@ -45,7 +45,7 @@ export function ReportSheet({ reply, isPhi, onClose }: ReportSheetProps) {
       }
     >
       <Text color="textSecondary">{t('assistant.report.question')}</Text>
-      <Row wrap>
+      <ChipRow>
         {zReportReason.options.map(option => (
           <Chip
             key={option}
@@ -54,7 +54,7 @@ export function ReportSheet({ reply, isPhi, onClose }: ReportSheetProps) {
             onPress={() => setReason(option)}
           />
         ))}
-      </Row>
+      </ChipRow>
       <TextField
         multiline
         label={t('assistant.report.note')}

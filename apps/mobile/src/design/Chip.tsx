@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import { Icon } from './Icon';
+import { Row } from './Row';
 import { Text } from './Text';
 import { createStyles, useTheme } from './theme';
 import { LIMITED_FONT_SCALE, radius, sizes, spacing, tones, type Tone } from './tokens';
@@ -66,7 +67,14 @@ export function Chip({
   );
 }
 
+/** Wraps pressable chips, whose touch targets already separate the lines. */
+export function ChipRow({ style, ...props }: ViewProps) {
+  const styles = useStyles();
+  return <Row wrap style={[styles.row, style]} {...props} />;
+}
+
 const useStyles = createStyles(() => ({
+  row: { rowGap: 0 },
   target: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
   pill: {
     minHeight: 32,

@@ -6,7 +6,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, IconTile } from './Icon';
 import { Text } from './Text';
 import { createStyles } from './theme';
-import { spacing, type Tone } from './tokens';
+import { LIMITED_FONT_SCALE, spacing, type Tone } from './tokens';
 import { Touchable } from './Touchable';
 
 export interface ListRowProps {
@@ -67,7 +67,13 @@ export function ListRow({
         ) : null}
       </View>
       {value ? (
-        <Text variant="meta" color="textTertiary" align="right" style={styles.value}>
+        <Text
+          variant="meta"
+          color="textTertiary"
+          align="right"
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          style={styles.value}
+        >
           {value}
         </Text>
       ) : null}

@@ -2,7 +2,7 @@ export { Avatar } from './Avatar';
 export { Badge } from './Badge';
 export { Banner } from './Banner';
 export { Button } from './Button';
-export { Chip } from './Chip';
+export { Chip, ChipRow } from './Chip';
 export { useConfirm } from './ConfirmProvider';
 export { DesignProvider } from './DesignProvider';
 export { EmptyState, ErrorState } from './EmptyState';

@@ -84,7 +84,7 @@ export const assistant: typeof english = {
       practice: {
         hint: 'Una conversación en {{target, lowercase}}',
         prompt:
-          'Practiquemos {{target}}. Hazme una pregunta cada vez y corrige mis errores en {{source, lowercase}}.',
+          'Practiquemos {{target, lowercase}}. Hazme una pregunta cada vez y corrige mis errores en {{source, lowercase}}.',
       },
     },
     transcript: {

@@ -14,7 +14,7 @@ export const calls: typeof english = {
   startVideo: 'Videollamada con {{name}}',
   noContacts: {
     title: 'Aún no tienes a quién llamar',
-    message: 'Añade un contacto y hablad con subtítulos en directo en ambos idiomas.',
+    message: 'Añade un contacto y habla con subtítulos en directo en ambos idiomas.',
     action: 'Añadir un contacto',
   },
   noCalls: {

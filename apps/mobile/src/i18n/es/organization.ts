@@ -8,7 +8,7 @@ export const organization: typeof english = {
   sharedTokens: 'tokens compartidos disponibles',
   healthcare: 'Sanidad',
   planEnded:
-    'El plan Enterprise ha terminado. Hasta que el propietario lo renueve, cada miembro usa su propio plan y el inicio de sesión único está desactivado.',
+    'El plan Empresa ha terminado. Hasta que el propietario lo renueve, cada miembro usa su propio plan y el inicio de sesión único está desactivado.',
   privacy:
     'Los administradores ven quién hizo qué y cuándo. Nunca ven traducciones, archivos ni mensajes.',
   name: {
@@ -26,9 +26,9 @@ export const organization: typeof english = {
   },
   create: {
     title: 'Trae a tu equipo a Tolka',
-    message: 'Tu plan Enterprise incluye una organización. Créala e invita a tus compañeros.',
+    message: 'Tu plan Empresa incluye una organización. Créala e invita a tus compañeros.',
     upgradeMessage:
-      'Las organizaciones vienen con el plan Enterprise. Para unirte a una, pide a su administrador que invite a tu correo.',
+      'Las organizaciones vienen con el plan Empresa. Para unirte a una, pide a su administrador que invite a tu correo.',
     action: 'Crear organización',
     submit: 'Crear',
     benefits: {
@@ -109,7 +109,7 @@ export const organization: typeof english = {
     done: 'Se ha eliminado {{name}}',
   },
   errors: {
-    enterprise_required: 'Hace falta un plan Enterprise activo.',
+    enterprise_required: 'Hace falta un plan Empresa activo.',
     already_member: 'Esa persona ya es miembro.',
     in_organization: 'Ya estás en una organización. Sal de ella para unirte a otra.',
     owner_required:

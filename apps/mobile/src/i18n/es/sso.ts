@@ -2,7 +2,7 @@ import type { sso as english } from '../en/sso';
 
 export const sso: typeof english = {
   title: 'Inicio de sesión único',
-  hint: 'Entrad con las cuentas de la empresa',
+  hint: 'Acceso con las cuentas de la empresa',
   copy: 'Copiar {{label}}',
   stepDone: '{{title}}, hecho',
   waiting: 'Termina de iniciar sesión en el navegador. Después volverás aquí.',

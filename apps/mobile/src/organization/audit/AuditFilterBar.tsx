@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Chip, Row, spacing } from '../../design';
+import { Chip, ChipRow, spacing } from '../../design';
 import { zAuditAction } from '../../protocol/zod.gen';
 import { useOrganization } from '../useOrganization';
 import { ChoiceSheet } from './ChoiceSheet';
@@ -43,7 +43,7 @@ export function AuditFilterBar({ filter, onChange }: AuditFilterBarProps) {
   }
 
   return (
-    <Row wrap style={styles.bar}>
+    <ChipRow style={styles.bar}>
       {members &&
         renderChip('member', members.find(member => member.id === filter.userId)?.displayName)}
       {renderChip('action', filter.action && t(`audit.actions.${filter.action}`))}
@@ -83,7 +83,7 @@ export function AuditFilterBar({ filter, onChange }: AuditFilterBarProps) {
           onClose={closeSheet}
         />
       )}
-    </Row>
+    </ChipRow>
   );
 }
 

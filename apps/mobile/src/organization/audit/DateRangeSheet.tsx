@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Chip, Row, Sheet, TextField } from '../../design';
+import { Button, Chip, ChipRow, Sheet, TextField } from '../../design';
 import { getRecentRange, parseDay, type DateRange } from './dateRange';
 
 const PRESET_DAY_COUNTS = [1, 7, 30];
@@ -35,7 +35,7 @@ export function DateRangeSheet({ range, onSelect, onClose }: DateRangeSheetProps
       onClose={onClose}
       footer={<Button label={t('audit.filters.apply')} onPress={submitRange} />}
     >
-      <Row wrap>
+      <ChipRow>
         <Chip label={t('audit.filters.anyTime')} selected={!range} onPress={() => onSelect()} />
         {PRESET_DAY_COUNTS.map(count => (
           <Chip
@@ -44,7 +44,7 @@ export function DateRangeSheet({ range, onSelect, onClose }: DateRangeSheetProps
             onPress={() => onSelect(getRecentRange(count))}
           />
         ))}
-      </Row>
+      </ChipRow>
       {(['firstDay', 'lastDay'] as const).map(name => (
         <TextField
           key={name}
