@@ -37,7 +37,7 @@ export function Text({
       ]}
       {...props}
     >
-      {getDirectionMark(language)}
+      {getDirectionMark(language, text)}
       {children}
     </NativeText>
   );

@@ -25,6 +25,6 @@ export function getDirectionStyle(language: string | undefined, text = ''): Text
  * Android ignores `writingDirection` and takes the direction of the first letter, which can be a
  * Latin drug name. A leading right-to-left mark decides it there.
  */
-export function getDirectionMark(language: string | undefined): string | null {
-  return Platform.OS === 'android' && getDirectionStyle(language) ? '\u200f' : null;
+export function getDirectionMark(language: string | undefined, text = ''): string | null {
+  return Platform.OS === 'android' && getDirectionStyle(language, text) ? '\u200f' : null;
 }

@@ -6,12 +6,12 @@ import { Text } from '../../src/design/Text';
 afterEach(() => jest.restoreAllMocks());
 
 test.each([
-  ['ar', '\u200fIbuprofen'],
-  ['es', 'Ibuprofen'],
-])('sets the base direction on Android from the language %s', async (language, expected) => {
+  ['Ibuprofen كل يوم', '\u200fIbuprofen كل يوم'],
+  ['Ibuprofen', 'Ibuprofen'],
+])('marks %s as right-to-left on Android only if it has Arabic', async (text, expected) => {
   jest.replaceProperty(Platform, 'OS', 'android');
 
-  await render(<Text language={language}>Ibuprofen</Text>);
+  await render(<Text language="ar">{text}</Text>);
 
   expect(screen.getByText(expected)).toBeOnTheScreen();
 });
