@@ -16,9 +16,14 @@ require_available() {
   exit 0
 }
 
+# The launchers from conda-forge read CONDA_PREFIX, which only an activated environment sets.
+run_tool() {
+  CONDA_PREFIX=$(dirname "$(command -v "$1")")/.. "$@"
+}
+
 run_lint() {
   require_available ktlint command -v ktlint
-  ktlint 'app/src/**/*.kt'
+  run_tool ktlint 'app/src/**/*.kt'
 }
 
 run_tests() {
@@ -29,7 +34,7 @@ run_tests() {
   require_available "JUnit 4 (JUNIT_JAR=$junit_jar)" test -f "$junit_jar"
 
   rm -rf "$output_directory"
-  kotlinc -Werror -classpath "$junit_jar" -include-runtime -d "$output_directory/tests.jar" \
+  run_tool kotlinc -Werror -classpath "$junit_jar" -include-runtime -d "$output_directory/tests.jar" \
     "app/src/main/$package_path" "app/src/test/$package_path"
 
   local test_classes=()
