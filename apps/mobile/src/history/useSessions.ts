@@ -57,6 +57,10 @@ export function useSessions(filter: SessionFilter) {
     }
     // The recent page also lists sessions whose text was not downloaded before going offline.
     const knownSessions = [...(recentPage?.items ?? []), ...(cachedSessions ?? [])];
+    if (!recentPage && knownSessions.length === 0) {
+      // Nothing has loaded on this phone yet, which does not mean that the history is empty.
+      return undefined;
+    }
     const sessionsById = new Map(knownSessions.map(session => [session.id, session]));
     return filterSessions(sortNewestFirst([...sessionsById.values()]), filter);
   }, [cachedSessions, filter, isOnline, recentPage, remote.data]);

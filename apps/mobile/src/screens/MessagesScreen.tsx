@@ -8,11 +8,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { QueryState } from '../components/QueryState';
 import { useContacts } from '../contacts/useContacts';
 import {
   Banner,
   EmptyState,
-  ErrorState,
   IconButton,
   Screen,
   SearchField,
@@ -22,32 +22,40 @@ import {
 import { listActiveThreads, matchesSearch } from '../messages/conversationList';
 import { useMessenger, useThreadsState } from '../messages/MessengerProvider';
 import { ConversationRow } from '../messages/views/ConversationRow';
-import { useIsOnline } from '../state/connectivity';
 
 function NoConversations() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const messenger = useMessenger();
   const syncStatus = useThreadsState(state => state.syncStatus);
-  const isOnline = useIsOnline();
+  const sync = {
+    data: syncStatus === 'done' ? syncStatus : undefined,
+    isError: syncStatus === 'failed',
+    isFetching: syncStatus === 'pending',
+    refetch: () => messenger.requestSync(),
+  };
 
-  if (syncStatus === 'pending' && isOnline) {
-    return (
-      <View style={styles.gutter}>
-        <SkeletonList />
-      </View>
-    );
-  }
-  if (syncStatus === 'failed') {
-    return <ErrorState onRetry={() => messenger.requestSync()} />;
-  }
   return (
-    <EmptyState
-      icon={MessageCircle}
-      title={t('messages.empty.title')}
-      message={t('messages.empty.message')}
-      action={{ label: t('messages.empty.action'), onPress: () => navigation.navigate('Contacts') }}
-    />
+    <QueryState
+      query={sync}
+      skeleton={
+        <View style={styles.gutter}>
+          <SkeletonList />
+        </View>
+      }
+    >
+      {() => (
+        <EmptyState
+          icon={MessageCircle}
+          title={t('messages.empty.title')}
+          message={t('messages.empty.message')}
+          action={{
+            label: t('messages.empty.action'),
+            onPress: () => navigation.navigate('Contacts'),
+          }}
+        />
+      )}
+    </QueryState>
   );
 }
 
