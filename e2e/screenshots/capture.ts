@@ -1,16 +1,13 @@
 import path from 'node:path';
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { PHONE_VIEWPORT } from '../environment';
+import { findAccessibilityViolations } from './accessibility';
+import { emulateFontScale } from './fontScale';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
-
-// The default variant is last, so that the test continues in it.
-const VARIANTS = [
-  { suffix: 'light', colorScheme: 'light', viewport: PHONE_VIEWPORT },
-  { suffix: 'narrow', colorScheme: 'dark', viewport: { width: 320, height: 568 } },
-  { suffix: 'dark', colorScheme: 'dark', viewport: PHONE_VIEWPORT },
-] as const;
+const NARROW_VIEWPORT = { width: 320, height: 568 };
+const LARGE_FONT_SCALE = 2;
 
 async function waitForLayout(): Promise<void> {
   await document.fonts.ready;
@@ -20,15 +17,32 @@ async function waitForLayout(): Promise<void> {
   }
 }
 
-/** Saves the current state as screenshots/`name`-dark.png, -light.png and -narrow.png. */
+async function saveScreenshot(page: Page, fileStem: string): Promise<void> {
+  await page.evaluate(waitForLayout);
+  await page.screenshot({
+    path: path.join(OUTPUT_DIRECTORY, `${fileStem}.png`),
+    animations: 'disabled',
+  });
+}
+
+/**
+ * Saves the current state as screenshots/`name`-dark.png, -large-text.png, -narrow.png and
+ * -light.png, and fails the test softly if the state has an accessibility violation.
+ */
 export async function captureScreen(page: Page, name: string): Promise<void> {
-  for (const { suffix, colorScheme, viewport } of VARIANTS) {
-    await page.emulateMedia({ colorScheme });
-    await page.setViewportSize(viewport);
-    await page.evaluate(waitForLayout);
-    await page.screenshot({
-      path: path.join(OUTPUT_DIRECTORY, `${name}-${suffix}.png`),
-      animations: 'disabled',
-    });
-  }
+  await saveScreenshot(page, `${name}-dark`);
+
+  const restoreFontScale = await emulateFontScale(page, LARGE_FONT_SCALE);
+  await saveScreenshot(page, `${name}-large-text`);
+  await restoreFontScale();
+
+  await page.setViewportSize(NARROW_VIEWPORT);
+  await saveScreenshot(page, `${name}-narrow`);
+  await page.setViewportSize(PHONE_VIEWPORT);
+
+  await page.emulateMedia({ colorScheme: 'light' });
+  await saveScreenshot(page, `${name}-light`);
+  // The light theme has the lower contrast ratios.
+  expect.soft(await findAccessibilityViolations(page), name).toEqual([]);
+  await page.emulateMedia({ colorScheme: 'dark' });
 }
