@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
 
 import {
@@ -12,7 +12,11 @@ import {
 const SERVER_TIMEOUT_MS = 300_000;
 
 const executablePath =
-  process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
+  process.env.CHROMIUM_PATH ?? spawnSync('which', ['chromium'], { encoding: 'utf8' }).stdout.trim();
+if (!executablePath) {
+  console.error('Chromium was not found. Install it, or set CHROMIUM_PATH.');
+  process.exit(1);
+}
 
 export default defineConfig({
   fullyParallel: true,

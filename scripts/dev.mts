@@ -2,18 +2,15 @@
 import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 
-import concurrently from 'concurrently';
-
-const REQUIRED_NODE_VERSION = 24;
-
 function findMissingPrerequisite(): string | undefined {
-  if (Number.parseInt(process.versions.node, 10) < REQUIRED_NODE_VERSION) {
-    return `Node ${REQUIRED_NODE_VERSION} is required; this is ${process.version}.`;
+  if (!existsSync('node_modules/concurrently')) {
+    return "The app's packages are not installed. Run: npm ci";
   }
   if (spawnSync('poetry', ['--version']).error) {
     return 'Poetry was not found. Install Poetry 2: https://python-poetry.org/docs/';
   }
-  if (!existsSync('apps/server/.venv')) {
+  // Any `poetry run` creates an empty environment, so the directory alone proves nothing.
+  if (!existsSync('apps/server/.venv/bin/uvicorn')) {
     return "The server's packages are not installed. Run: poetry -C apps/server install";
   }
   return undefined;
@@ -33,6 +30,9 @@ const serviceCheck = spawnSync('poetry', ['run', 'python', '-m', 'dev.prerequisi
 if (serviceCheck.status !== 0) {
   process.exit(1);
 }
+
+// A static import would fail before the check for the app's packages.
+const { default: concurrently } = await import('concurrently');
 
 console.log(`Open Tolka at http://localhost:${process.env.PREVIEW_PORT ?? 5173}`);
 const { result } = concurrently(

@@ -1,14 +1,37 @@
 """Ends the dev entry with one line when something that it needs is missing."""
 
 import asyncio
+import shutil
 import socket
+import sys
 
 import asyncpg
 from redis.asyncio import Redis
 from redis.exceptions import RedisError
 
 from dev.database import prepare_database
-from dev.settings import API_PORT, BIND_ADDRESS, DATABASE_URL, REDIS_URL
+from dev.settings import API_PORT, BIND_ADDRESS, DATABASE_URL, MODELS_DIRECTORY, REDIS_URL
+from tolka.engines.translation.apertium import ApertiumEngine
+
+FEATURES_BY_OPTIONAL_PROGRAM = {
+    "espeak-ng": "the server's speech synthesis",
+    "tesseract": "translation of photos and scanned PDFs",
+}
+
+
+def require_translation_engine() -> None:
+    has_models = any((MODELS_DIRECTORY / name).is_dir() for name in ("firefox", "opus-mt"))
+    if not has_models and not ApertiumEngine().pairs:
+        raise SystemExit(
+            "Apertium was not found, or has no language pair. Install apertium-eng-spa, or run: "
+            "poetry -C apps/server run tolka models fetch es"
+        )
+
+
+def warn_about_missing_programs() -> None:
+    for program, feature in FEATURES_BY_OPTIONAL_PROGRAM.items():
+        if shutil.which(program) is None:
+            print(f"{program} was not found. Install it to enable {feature}.", file=sys.stderr)
 
 
 async def require_services() -> None:
@@ -35,5 +58,7 @@ def bind_api_socket() -> socket.socket:
 
 
 if __name__ == "__main__":
+    require_translation_engine()
     asyncio.run(require_services())
     bind_api_socket().close()
+    warn_about_missing_programs()

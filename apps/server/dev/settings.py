@@ -10,6 +10,7 @@ from tolka.core.settings import Settings
 SERVER_DIRECTORY = Path(__file__).parent.parent
 DATABASE_URL = os.environ.get("DATABASE_URL", "postgresql://localhost/tolka_dev")
 REDIS_URL = os.environ.get("REDIS_URL", "redis://localhost")
+MODELS_DIRECTORY = Path(os.environ.get("MODELS_DIRECTORY", SERVER_DIRECTORY / "models"))
 BIND_ADDRESS = os.environ.get("BIND_ADDRESS", "127.0.0.1")
 API_PORT = int(os.environ.get("API_PORT", "8000"))
 PREVIEW_PORT = int(os.environ.get("PREVIEW_PORT", "5173"))
@@ -30,7 +31,7 @@ def get_default_environment(smtp_port: int) -> dict[str, str]:
         "SECRET_KEY": "development-only-secret-key-0123456789",
         "MASTER_KEYS__1": b64encode(b"development-only-master-key-0123").decode(),
         "AUTH__SIGN_IN_RATE_LIMIT_PER_ADDRESS": "1000/minute",
-        "MODELS_DIRECTORY": str(SERVER_DIRECTORY / "models"),
+        "MODELS_DIRECTORY": str(MODELS_DIRECTORY),
         "TRANSLATION__APPROVED_ENGINES": '["firefox", "opus-mt", "apertium"]',
         "MAIL__HOST": "127.0.0.1",
         "MAIL__PORT": str(smtp_port),
