@@ -11,6 +11,7 @@ import {
   spacing,
   Text,
   Touchable,
+  useIsNarrowWindow,
 } from '../../design';
 import { isEncrypted, type Thread } from '../thread';
 
@@ -18,6 +19,7 @@ export function ThreadTitle({ thread, onPress }: { thread: Thread; onPress: () =
   const { t } = useTranslation();
   const { displayName } = thread.conversation.peer;
   const hasEncryption = isEncrypted(thread);
+  const isNarrow = useIsNarrowWindow();
 
   return (
     <Touchable
@@ -25,7 +27,7 @@ export function ThreadTitle({ thread, onPress }: { thread: Thread; onPress: () =
       onPress={onPress}
       style={styles.title}
     >
-      <Avatar name={displayName} />
+      {!isNarrow && <Avatar name={displayName} />}
       <View style={styles.text}>
         <Text variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
           {displayName}
