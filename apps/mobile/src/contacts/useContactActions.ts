@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../api/errors';
 import { useConfirm, useToast } from '../design';
 import * as api from '../protocol/sdk.gen';
-import type { Person } from '../protocol/types.gen';
+import type { BlockedPerson, Person } from '../protocol/types.gen';
 import { refreshContacts } from './useContacts';
 
 /** Each action refreshes the contact list and reports its own failure. */
@@ -37,7 +37,7 @@ export function useContactActions() {
       mutate(() => api.declineContactInvitation({ path: { invitation_id: id } })),
     cancelInvitation: (id: string) =>
       mutate(() => api.cancelContactInvitation({ path: { invitation_id: id } })),
-    unblockPerson: (person: Person) =>
+    unblockPerson: (person: BlockedPerson) =>
       mutate(() => api.unblockUser({ path: { user_id: person.id } })),
     async removeContact(person: Person): Promise<void> {
       if (await confirmAction('remove', person)) {

@@ -78,7 +78,6 @@ function ContactSections({ contacts, receivedInvitations, sentInvitations, block
               key={person.id}
               leading={<Avatar name={person.displayName} tone="neutral" />}
               title={person.displayName}
-              subtitle={person.email}
               numberOfLines={1}
               trailing={
                 <Button

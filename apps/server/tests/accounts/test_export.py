@@ -126,6 +126,13 @@ async def test_export_holds_nothing_private_to_a_contact(populated, export_entri
     ]
 
 
+async def test_export_omits_the_address_of_a_blocked_stranger(account, sign_in, export_entries):
+    stranger = await sign_in()
+    (await account.client.put(f"/contacts/blocks/{stranger.user.id}")).raise_for_status()
+
+    assert stranger.user.email not in "".join((await export_entries(account)).values())
+
+
 async def test_export_omits_the_data_key(account, export_entries):
     [profile] = json.loads((await export_entries(account))["data/users.json"])
 

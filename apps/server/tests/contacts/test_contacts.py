@@ -134,3 +134,12 @@ async def test_invitation_from_blocked_user_is_hidden(account, sign_in):
 
     assert (await send_invitation(blocked, account.user.email)).status_code == 204
     assert (await get_contact_list(account))["receivedInvitations"] == []
+
+
+async def test_blocking_a_stranger_does_not_reveal_their_address(account, sign_in):
+    stranger = await sign_in(display_name="Sam")
+
+    await account.client.put(f"/contacts/blocks/{stranger.user.id}")
+
+    blocked = (await get_contact_list(account))["blocked"]
+    assert blocked == [{"id": str(stranger.user.id), "displayName": "Sam"}]

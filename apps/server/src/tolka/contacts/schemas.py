@@ -16,6 +16,13 @@ class Contact(Person):
     is_colleague: bool = False
 
 
+class BlockedPerson(ApiModel):
+    """Has no address, because any user ID can be blocked, such as a stranger's in a room."""
+
+    id: UUID
+    display_name: str
+
+
 class ReceivedInvitation(ApiModel):
     id: UUID
     sender: Person
@@ -30,7 +37,7 @@ class ContactList(ApiModel):
     contacts: list[Contact]
     received_invitations: list[ReceivedInvitation]
     sent_invitations: list[SentInvitation]
-    blocked: list[Person]
+    blocked: list[BlockedPerson]
 
 
 class ContactInvitationRequest(ApiModel):

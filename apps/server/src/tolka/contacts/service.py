@@ -10,6 +10,7 @@ from tolka.contacts.events import announce_contacts_change
 from tolka.contacts.jobs import mail_contact_invitation
 from tolka.contacts.reachability import build_block_condition, build_reach_condition, can_reach
 from tolka.contacts.schemas import (
+    BlockedPerson,
     Contact,
     ContactList,
     Person,
@@ -79,7 +80,7 @@ async def list_contacts(db_session: AsyncSession, user: User) -> ContactList:
             for invitation, sender in received
         ],
         sent_invitations=[SentInvitation.model_validate(invitation) for invitation in sent],
-        blocked=[Person.model_validate(person) for person in blocked],
+        blocked=[BlockedPerson.model_validate(person) for person in blocked],
     )
 
 

@@ -13,7 +13,7 @@ from sqlmodel import col, select
 from tolka.context import AppContext
 from tolka.core.encryption import ContentCipher
 from tolka.models.base import Table
-from tolka.models.contact import ContactBlock, ContactLink
+from tolka.models.contact import ContactLink
 from tolka.models.message import ConversationMember
 from tolka.models.user import User
 
@@ -69,7 +69,6 @@ def is_own_conversation(conversation_id: UUID, user: User) -> ColumnElement[bool
 async def load_scope(context: AppContext, user: User) -> ExportScope:
     related_ids = (
         select(ContactLink.contact_id).where(ContactLink.user_id == user.id),
-        select(ContactBlock.blocked_id).where(ContactBlock.user_id == user.id),
         select(ConversationMember.user_id).where(
             is_own_conversation(ConversationMember.conversation_id, user)
         ),
