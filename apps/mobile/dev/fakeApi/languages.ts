@@ -1,6 +1,6 @@
 import type { LanguageView } from '../../src/protocol/types.gen';
 
-export function createLanguage(
+function createLanguage(
   fields: Pick<LanguageView, 'code' | 'name' | 'nativeName'> & Partial<LanguageView>
 ): LanguageView {
   return {

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Banner, createStyles, IconButton, Input, sizes, spacing, Text, useToast } from '../design';
-import { formatOffset } from '../history/format';
+import { formatOffset } from '../i18n/timeFormats';
 import { useServices } from '../native/services';
 import { useIsOnline } from '../state/connectivity';
 import { useLanguagePair } from '../translation/useLanguagePair';

@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
-import { useErrorMessage } from '../api/errors';
 import { QueryState } from '../components/QueryState';
+import { useErrorToast } from '../components/useErrorToast';
 import { IconButton, Row, spacing, useToast } from '../design';
 import { MediaFrame } from '../files/MediaFrame';
 import { readBytes } from '../api/readBytes';
@@ -43,19 +43,18 @@ export function ReplyImage({ replyId, prompt }: { replyId: string; prompt: strin
   const { t } = useTranslation();
   const { deviceFiles, sharing } = useServices();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const query = useQuery({
     queryKey: ['assistantImage', replyId],
     queryFn: () => downloadImage(replyId),
     staleTime: Infinity,
     gcTime: 30_000,
   });
-  const onError = (error: unknown) => showToast(getErrorMessage(error), 'error');
-  const share = useMutation({ mutationFn: sharing.shareFile, onError });
+  const share = useMutation({ mutationFn: sharing.shareFile, onError: showErrorToast });
   const save = useMutation({
     mutationFn: deviceFiles.saveFile,
     onSuccess: isSaved => isSaved && showToast(t('files.saved')),
-    onError,
+    onError: showErrorToast,
   });
   const label = t('assistant.imageOf', { prompt });
 

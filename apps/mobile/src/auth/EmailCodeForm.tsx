@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage } from '../api/errors';
+import { useErrorToast } from '../components/useErrorToast';
 import { Button, useToast } from '../design';
 import { useServices } from '../native/services';
 import { requestCodeMutation, verifyCodeMutation } from '../protocol/@tanstack/react-query.gen';
@@ -26,6 +27,7 @@ export function EmailCodeForm({ email, submitLabel, onSignedIn }: EmailCodeFormP
   const { haptics, locale, SignInAccessory } = useServices();
   const { auth } = useRuntime();
   const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const showToast = useToast();
   const [code, setCode] = useState('');
   const [resendDelaySeconds, restartCountdown] = useCountdown(RESEND_DELAY_SECONDS);
@@ -45,7 +47,7 @@ export function EmailCodeForm({ email, submitLabel, onSignedIn }: EmailCodeFormP
       restartCountdown();
       showToast(t('auth.code.resent'));
     },
-    onError: error => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
   });
 
   function verifyCode(enteredCode: string): void {

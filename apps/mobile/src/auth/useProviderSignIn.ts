@@ -1,7 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { useErrorMessage } from '../api/errors';
-import { useToast } from '../design';
+import { useErrorToast } from '../components/useErrorToast';
 import { useServices } from '../native/services';
 import { getSignInProvidersOptions } from '../protocol/@tanstack/react-query.gen';
 import { createNonce, signInWithApple, signInWithGoogle } from '../protocol/sdk.gen';
@@ -16,8 +15,7 @@ export function useProviderSignIn() {
   const { identityProviders, locale } = useServices();
   const { requestAppleCredential, requestGoogleIdToken } = identityProviders;
   const { auth } = useRuntime();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const isInBuild = {
     apple: requestAppleCredential !== null,
     google: requestGoogleIdToken !== null,
@@ -43,7 +41,7 @@ export function useProviderSignIn() {
   const signIn = useMutation({
     mutationFn: requestTokens,
     onSuccess: tokens => tokens && auth.signIn(tokens),
-    onError: error => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
   });
   const providers = (['apple', 'google'] as const).filter(
     provider => isInBuild[provider] && isOnServer?.[provider]

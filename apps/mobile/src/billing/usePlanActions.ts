@@ -1,8 +1,8 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage } from '../api/errors';
 import { refreshMe } from '../api/useMe';
+import { useErrorToast } from '../components/useErrorToast';
 import { useToast } from '../design';
 import { useServices } from '../native/services';
 import type { PlanOffer } from '../protocol/types.gen';
@@ -15,7 +15,7 @@ export function usePlanActions(onPlanStarted: () => void) {
   const { billing } = useServices();
   const queryClient = useQueryClient();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
 
   function announcePlan(message: string): void {
     showToast(message);
@@ -46,7 +46,7 @@ export function usePlanActions(onPlanStarted: () => void) {
         showToast(t('billing.plans.nothingToRestore'), 'error');
       }
     },
-    onError: error => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
   });
 
   return { trial, purchase, restoration };

@@ -11,7 +11,7 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useErrorMessage } from '../api/errors';
+import { useErrorToast } from '../components/useErrorToast';
 import {
   createStyles,
   IconButton,
@@ -75,7 +75,7 @@ export function IncomingCallControls({ session, state }: ControlsProps) {
 export function CallControls({ session, state }: ControlsProps) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const size = useIsNarrowWindow() ? 48 : 56;
   const { call, isMuted, isSpeakerOn, localVideo, cameraFacing } = state;
   const hasCaptions = call?.hasCaptions ?? true;
@@ -92,7 +92,7 @@ export function CallControls({ session, state }: ControlsProps) {
   }
 
   function toggleCaptions() {
-    session.setCaptionsOn(!hasCaptions).catch(error => showToast(getErrorMessage(error), 'error'));
+    session.setCaptionsOn(!hasCaptions).catch(showErrorToast);
   }
 
   return (

@@ -1,29 +1,15 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { ApiError, useErrorMessage } from '../api/errors';
+import { useElapsedMs } from '../components/useElapsedMs';
 import { Avatar, createStyles, Icon, radius, Row, spacing, StatusPill, Text } from '../design';
-import { formatOffset } from '../history/format';
+import { formatOffset } from '../i18n/timeFormats';
 import { useLanguages } from '../translation/useLanguages';
 import { getCallPhase, isCallOpen, type CallState } from './callState';
 
 const SHORT_WINDOW_HEIGHT = 700;
-
-function useElapsedMs(isRunning: boolean): number {
-  const [elapsedMs, setElapsedMs] = useState(0);
-  useEffect(() => {
-    if (!isRunning) return;
-    const startTime = Date.now();
-    const timer = setInterval(() => setElapsedMs(Date.now() - startTime), 1000);
-    return () => {
-      clearInterval(timer);
-      setElapsedMs(0);
-    };
-  }, [isRunning]);
-  return elapsedMs;
-}
 
 /** The other person and the call's status. Over video it shrinks to a panel. */
 export function CallIdentity({ state, isCompact }: { state: CallState; isCompact: boolean }) {

@@ -4,7 +4,7 @@ import PhoneOutgoing from 'lucide-react-native/icons/phone-outgoing';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../design';
-import { formatDuration, formatShortDate } from '../history/format';
+import { formatDuration, formatShortDate } from '../i18n/timeFormats';
 import type { CallView } from '../protocol/types.gen';
 import { useAccount } from '../state/account';
 import { useCalls } from './CallProvider';

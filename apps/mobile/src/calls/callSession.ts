@@ -11,7 +11,7 @@ import { CallMedia, fetchRtcConfiguration } from './callMedia';
 import { getCallPhase, isCallOpen, type CallPhase, type CallState } from './callState';
 
 /** Shorter than the 60 s for which the server keeps a disconnected participant. */
-export const CONNECT_TIMEOUT_MS = 40_000;
+const CONNECT_TIMEOUT_MS = 40_000;
 /** Longer than the server's ring timeout. It applies when the server's notice cannot arrive. */
 const RING_TIMEOUT_MS = 90_000;
 

@@ -1,8 +1,8 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage } from '../api/errors';
-import { useConfirm, useToast } from '../design';
+import { useErrorToast } from '../components/useErrorToast';
+import { useConfirm } from '../design';
 import * as api from '../protocol/sdk.gen';
 import type { BlockedPerson, Person } from '../protocol/types.gen';
 import { refreshContacts } from './useContacts';
@@ -12,11 +12,10 @@ export function useContactActions() {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const confirm = useConfirm();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const { mutate, isPending } = useMutation({
     mutationFn: (sendRequest: () => Promise<unknown>) => sendRequest(),
-    onError: error => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
     onSettled: () => refreshContacts(queryClient),
   });
 

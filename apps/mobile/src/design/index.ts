@@ -6,7 +6,6 @@ export { Chip, ChipRow } from './Chip';
 export { useConfirm } from './ConfirmProvider';
 export { DesignProvider } from './DesignProvider';
 export { EmptyState, ErrorState } from './EmptyState';
-export { Header } from './Header';
 export { Icon, IconTile } from './Icon';
 export { IconButton } from './IconButton';
 export { Input } from './Input';
@@ -28,7 +27,7 @@ export { SwitchRow } from './SwitchRow';
 export { TalkOrb } from './TalkOrb';
 export { Span, Text } from './Text';
 export { TextField } from './TextField';
-export { createStyles, useTheme, type Theme, type ThemePreference } from './theme';
+export { createStyles, useTheme } from './theme';
 export { useToast } from './ToastProvider';
 export {
   fonts,
@@ -37,8 +36,6 @@ export {
   radius,
   sizes,
   spacing,
-  tones,
-  typography,
   type ColorName,
   type TextVariant,
   type Tone,

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useErrorMessage } from '../api/errors';
-import { Button, Panel, ProgressBar, Row, Text, useToast } from '../design';
+import { useErrorToast } from '../components/useErrorToast';
+import { Button, Panel, ProgressBar, Row, Text } from '../design';
 import type { FileJobView } from '../protocol/types.gen';
 import { getJobProgress } from './jobProgress';
 import { useCancelJob } from './useFileJob';
@@ -57,8 +57,7 @@ export function UploadProgressPanel({ upload }: { upload: FileUpload }) {
 
 export function JobProgressPanel({ job }: { job: FileJobView }) {
   const { t } = useTranslation();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const cancelJob = useCancelJob();
   const hasPages = job.stage !== null && job.pageCount > 1;
   const page = Math.min(job.completedPageCount + 1, job.pageCount);
@@ -68,9 +67,7 @@ export function JobProgressPanel({ job }: { job: FileJobView }) {
       detail={hasPages ? t('files.pageOf', { page, pageCount: job.pageCount }) : undefined}
       progress={hasPages ? getJobProgress(job) : undefined}
       isCancelling={cancelJob.isPending}
-      onCancel={() =>
-        cancelJob.mutate(job.id, { onError: error => showToast(getErrorMessage(error), 'error') })
-      }
+      onCancel={() => cancelJob.mutate(job.id, { onError: showErrorToast })}
     />
   );
 }

@@ -2,8 +2,8 @@ import { base64 } from '@scure/base';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage } from '../api/errors';
 import { readBytes } from '../api/readBytes';
+import { useErrorToast } from '../components/useErrorToast';
 import { useToast } from '../design';
 import { useServices } from '../native/services';
 import type { SharedFile } from '../native/sharing';
@@ -46,8 +46,7 @@ export function useOutputActions(job: FileJobView) {
   const { t } = useTranslation();
   const { deviceFiles, sharing } = useServices();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
-  const onError = (error: unknown) => showToast(getErrorMessage(error), 'error');
+  const showErrorToast = useErrorToast();
 
   async function downloadOutput(): Promise<SharedFile> {
     const path = { job_id: job.id };
@@ -62,11 +61,11 @@ export function useOutputActions(job: FileJobView) {
   const save = useMutation({
     mutationFn: async () => deviceFiles.saveFile(await downloadOutput()),
     onSuccess: isSaved => isSaved && showToast(t('files.saved')),
-    onError,
+    onError: showErrorToast,
   });
   const share = useMutation({
     mutationFn: async () => sharing.shareFile(await downloadOutput()),
-    onError,
+    onError: showErrorToast,
   });
   return { save, share };
 }

@@ -1,7 +1,7 @@
 import { Duration } from 'luxon';
 
 // The server's `auth/limits.py` enforces the same values.
-export const IDLE_TIMEOUT_MS = Duration.fromObject({ minutes: 15 }).toMillis();
+const IDLE_TIMEOUT_MS = Duration.fromObject({ minutes: 15 }).toMillis();
 export const MAX_SIGN_IN_DURATION_MS = Duration.fromObject({ hours: 8 }).toMillis();
 
 /** A network time correction is smaller than this. A larger step back could extend a limit. */

@@ -4,8 +4,7 @@ import ScanFace from 'lucide-react-native/icons/scan-face';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { useErrorMessage } from '../api/errors';
-import { useToast } from '../design';
+import { useErrorToast } from '../components/useErrorToast';
 import { useServices } from '../native/services';
 import { createUnlockKey } from '../protocol/sdk.gen';
 import { useAccount } from '../state/account';
@@ -18,8 +17,7 @@ export function useBiometricUnlock() {
   const { t } = useTranslation();
   const { biometrics } = useServices();
   const { userId } = useAccount();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const [isEnabled, setIsEnabled] = usePreference('biometricUnlock', isEnabledSchema, false);
   const type = useQuery({ queryKey: ['biometryType'], queryFn: () => biometrics.getType() }).data;
   const prompt = { title: t('healthcare.biometrics.prompt'), cancel: t('common.cancel') };
@@ -34,7 +32,7 @@ export function useBiometricUnlock() {
       return biometrics.saveSecret(userId, unlockKey, prompt);
     },
     onSuccess: result => setIsEnabled(result),
-    onError: error => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
   });
 
   if (!type) {

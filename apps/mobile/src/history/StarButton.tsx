@@ -2,7 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage } from '../api/errors';
+import { useErrorToast } from '../components/useErrorToast';
 import { IconButton, useToast, type ColorName } from '../design';
 import { getPhrasebookQueryKey } from '../protocol/@tanstack/react-query.gen';
 import { starSegment, unstarSegment } from '../protocol/sdk.gen';
@@ -18,7 +18,7 @@ export function StarButton({ sessionId, segmentIndex, color = 'primary' }: StarB
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const phrases = usePhrasebook().data?.items ?? [];
   const isStarred = phrases.some(
     phrase => phrase.sessionId === sessionId && phrase.segment.index === segmentIndex
@@ -32,7 +32,7 @@ export function StarButton({ sessionId, segmentIndex, color = 'primary' }: StarB
     },
     onSuccess: (_, shouldStar) =>
       showToast(t(shouldStar ? 'history.phrasebook.added' : 'history.phrasebook.removed')),
-    onError: error => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
   });
 
   return (

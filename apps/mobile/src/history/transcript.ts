@@ -1,7 +1,7 @@
 import { Duration } from 'luxon';
 
+import { formatOffset } from '../i18n/timeFormats';
 import type { SegmentView } from '../protocol/types.gen';
-import { formatOffset } from './format';
 
 export type TranscriptFormat = 'txt' | 'srt' | 'vtt';
 

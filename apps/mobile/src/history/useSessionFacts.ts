@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { formatDuration } from '../i18n/timeFormats';
 import type { SessionSummary } from '../protocol/types.gen';
 import { DETECT_LANGUAGE } from '../translation/useLanguagePair';
 import { useLanguages } from '../translation/useLanguages';
-import { formatDuration } from './format';
 
 /** Returns the status unless it is done, the languages, and the duration if there is one. */
 export function useSessionFacts(session: SessionSummary): string[] {

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createStyles, SectionLabel, sizes, SkeletonList, Text, Touchable } from '../design';
-import { formatShortDate } from '../history/format';
 import { SessionRow } from '../history/SessionRow';
 import { useRecentSessions } from '../history/useSessions';
+import { formatShortDate } from '../i18n/timeFormats';
 
 const ROW_COUNT = 3;
 

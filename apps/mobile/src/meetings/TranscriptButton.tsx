@@ -3,7 +3,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage } from '../api/errors';
+import { useErrorToast } from '../components/useErrorToast';
 import { Button, useToast } from '../design';
 import { refreshSessions } from '../history/refreshSessions';
 import { saveMeetingTranscriptMutation } from '../protocol/@tanstack/react-query.gen';
@@ -14,7 +14,7 @@ export function TranscriptButton({ meetingId }: { meetingId: string }) {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const save = useMutation({
     ...saveMeetingTranscriptMutation(),
     onSuccess({ sessionId }) {
@@ -22,7 +22,7 @@ export function TranscriptButton({ meetingId }: { meetingId: string }) {
       void refreshSessions(queryClient);
       navigation.dispatch(StackActions.replace('SessionDetail', { sessionId }));
     },
-    onError: error => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
   });
 
   return (

@@ -1,20 +1,18 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { useErrorMessage } from '../api/errors';
 import { useMe } from '../api/useMe';
-import { useToast } from '../design';
+import { useErrorToast } from '../components/useErrorToast';
 import { getAccountQueryKey, updateProfileMutation } from '../protocol/@tanstack/react-query.gen';
 
 /** The account's language, which the user speaks and reads in calls and rooms. */
 export function useOwnLanguage() {
   const queryClient = useQueryClient();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const language = useMe().data?.language ?? 'en';
   const update = useMutation({
     ...updateProfileMutation(),
     onSuccess: account => queryClient.setQueryData(getAccountQueryKey(), account),
-    onError: error => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
   });
   return { language, setLanguage: (code: string) => update.mutate({ body: { language: code } }) };
 }

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 
-import { useErrorMessage } from '../api/errors';
-import { useToast } from '../design';
+import { useErrorToast } from '../components/useErrorToast';
 import { openConversation } from '../protocol/sdk.gen';
 import { useMessenger } from './MessengerProvider';
 
@@ -10,8 +9,7 @@ import { useMessenger } from './MessengerProvider';
 export function useOpenConversation() {
   const navigation = useNavigation();
   const { store } = useMessenger();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
 
   async function getConversationId(peerId: string): Promise<string> {
     const thread = store.listThreads().find(item => item.conversation.peer.userId === peerId);
@@ -26,6 +24,6 @@ export function useOpenConversation() {
   return useMutation({
     mutationFn: getConversationId,
     onSuccess: conversationId => navigation.navigate('Thread', { conversationId }),
-    onError: error => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
   });
 }

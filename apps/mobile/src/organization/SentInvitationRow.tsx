@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, ListRow } from '../design';
-import { formatShortDate } from '../history/format';
+import { formatShortDate } from '../i18n/timeFormats';
 import { cancelMemberInvitation } from '../protocol/sdk.gen';
 import type { MemberInvitation } from '../protocol/types.gen';
 import { useOrganizationAction } from './useOrganization';

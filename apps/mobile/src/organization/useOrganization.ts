@@ -1,7 +1,7 @@
 import { useMutation, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 
-import { useErrorMessage } from '../api/errors';
 import { refreshMe, useMe } from '../api/useMe';
+import { useErrorToast } from '../components/useErrorToast';
 import { useToast } from '../design';
 import {
   getOrganizationOptions,
@@ -35,11 +35,11 @@ export function useOrganization() {
 export function useOrganizationAction(successMessage?: string) {
   const queryClient = useQueryClient();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   return useMutation({
     mutationFn: (sendRequest: () => Promise<unknown>) => sendRequest(),
     onSuccess: () => successMessage && showToast(successMessage),
-    onError: error => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
     onSettled: () => refreshOrganization(queryClient),
   });
 }

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useErrorMessage } from '../api/errors';
+import { useErrorToast } from '../components/useErrorToast';
 import {
   Avatar,
   Badge,
@@ -19,7 +19,6 @@ import {
   spacing,
   SwitchRow,
   useConfirm,
-  useToast,
 } from '../design';
 import type { CaptionFeed } from '../meetings/captionFeed';
 import type { ClientEventName, RoomParticipant, RoomView } from '../protocol/types.gen';
@@ -48,8 +47,7 @@ export function ParticipantsSheet({
   const { userId } = useAccount();
   const { getLanguageName } = useLanguages();
   const confirm = useConfirm();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const shareCode = useShareRoomCode(room.code);
   const participants = useStore(session.store, state => state.participants);
   const partials = useStore(feed.store, log => log.partials);
@@ -58,7 +56,7 @@ export function ParticipantsSheet({
   function sendCommand(event: ClientEventName, fields?: object) {
     session.request(event, fields).catch(error => {
       onClose();
-      showToast(getErrorMessage(error), 'error');
+      showErrorToast(error);
     });
   }
 

@@ -4,8 +4,9 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 
-import { getErrorCode, useErrorMessage } from '../api/errors';
+import { getErrorCode } from '../api/errors';
 import { usePackOffer } from '../billing/packOffer';
+import { useErrorToast } from '../components/useErrorToast';
 import {
   Banner,
   createStyles,
@@ -18,7 +19,6 @@ import {
   TalkOrb,
   Text,
   Touchable,
-  useToast,
 } from '../design';
 import { isPaymentError } from '../billing/paymentErrors';
 import { useServices } from '../native/services';
@@ -40,8 +40,7 @@ export function RoomComposer({ session, roomId, language, isAttached }: RoomComp
   const { t } = useTranslation();
   const styles = useStyles();
   const { permissions } = useServices();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const offerPack = usePackOffer();
   const { getLanguage, getLanguageName } = useLanguages();
   const [draft, setDraft] = useState('');
@@ -54,7 +53,7 @@ export function RoomComposer({ session, roomId, language, isAttached }: RoomComp
   const text = draft.trim();
 
   function showError(error: unknown) {
-    showToast(getErrorMessage(error), 'error');
+    showErrorToast(error);
     const code = getErrorCode(error);
     if (isPaymentError(code)) void offerPack(getPackOfferReason(code));
   }

@@ -3,29 +3,25 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { QueryState } from '../components/QueryState';
 import { EmptyState, IconButton, ListRow, Row, Screen, SearchField } from '../design';
-import { formatShortDate } from '../history/format';
-import { useDebouncedValue } from '../history/useDebouncedValue';
+import { MAX_QUERY_LENGTH, useSearchQuery } from '../history/useSearchQuery';
 import { useSessions } from '../history/useSessions';
+import { formatShortDate } from '../i18n/timeFormats';
 import type { ScreenProps } from '../navigation/types';
 import type { SessionSummary } from '../protocol/types.gen';
 import { useIsOnline } from '../state/connectivity';
-
-const SEARCH_DELAY_MS = 200;
-const MAX_QUERY_LENGTH = 100;
 
 export function AssistantConversationsScreen({
   navigation,
 }: ScreenProps<'AssistantConversations'>) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const [searchText, setSearchText] = useState('');
-  const query = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
+  const { searchText, setSearchText, query } = useSearchQuery();
   const filter = useMemo(() => ({ query, mode: 'assistant' as const }), [query]);
   const { sessions, remote } = useSessions(filter);
 

@@ -4,19 +4,19 @@ import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage } from '../api/errors';
 import { QueryState } from '../components/QueryState';
+import { useErrorToast } from '../components/useErrorToast';
 import { IconButton, ListGroup, ListRow, Screen, Text, useConfirm, useToast } from '../design';
+import { formatDate, formatDateTime } from '../i18n/timeFormats';
 import type { ScreenProps } from '../navigation/types';
 import { listDevicesOptions, revokeDeviceMutation } from '../protocol/@tanstack/react-query.gen';
 import type { DeviceView } from '../protocol/types.gen';
-import { formatDate, formatDateTime } from '../settings/format';
 
 function OtherDeviceRow({ device, onRevoked }: { device: DeviceView; onRevoked: () => unknown }) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const name = device.name ?? t('settings.devices.unnamed');
   const revocation = useMutation({
     ...revokeDeviceMutation(),
@@ -24,7 +24,7 @@ function OtherDeviceRow({ device, onRevoked }: { device: DeviceView; onRevoked: 
       await onRevoked();
       showToast(t('settings.devices.revoked'));
     },
-    onError: error => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
   });
 
   async function confirmRevocation(): Promise<void> {

@@ -10,10 +10,11 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryState } from '../components/QueryState';
 import { Banner, Button, ListRow, Panel, ProgressBar, Screen, Text } from '../design';
+import { formatDate } from '../i18n/timeFormats';
 import type { ScreenProps } from '../navigation/types';
 import type { ExportView } from '../protocol/types.gen';
 import { ContentsSummary } from '../settings/ContentsSummary';
-import { formatDate, formatStorageSize } from '../settings/format';
+import { formatStorageSize } from '../settings/storageSize';
 import { useExport } from '../settings/useExport';
 
 interface ReadyPanelProps {

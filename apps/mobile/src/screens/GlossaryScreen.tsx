@@ -3,8 +3,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage } from '../api/errors';
 import { QueryState } from '../components/QueryState';
+import { useErrorToast } from '../components/useErrorToast';
 import { Button, EmptyState, Screen, useConfirm, useToast } from '../design';
 import type { ScreenProps } from '../navigation/types';
 import type { GlossaryEntryView } from '../protocol/types.gen';
@@ -22,7 +22,7 @@ export function GlossaryScreen({ navigation }: ScreenProps<'Glossary'>) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const { spokenLang, targetLang } = useLanguagePair();
   const glossaryQuery = useGlossary();
   const deleteMutation = useDeleteGlossaryEntry();
@@ -59,7 +59,7 @@ export function GlossaryScreen({ navigation }: ScreenProps<'Glossary'>) {
     if (isConfirmed) {
       deleteMutation.mutate(entry.id, {
         onSuccess: () => showToast(t('glossary.deleted')),
-        onError: error => showToast(getErrorMessage(error), 'error'),
+        onError: showErrorToast,
       });
     }
   }

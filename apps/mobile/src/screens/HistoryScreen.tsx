@@ -20,26 +20,22 @@ import {
   spacing,
 } from '../design';
 import { insertDayHeadings } from '../history/dayGroups';
-import { formatDay, formatTime } from '../history/format';
 import { ModeFilter } from '../history/ModeFilter';
 import { SessionRow } from '../history/SessionRow';
-import { useDebouncedValue } from '../history/useDebouncedValue';
+import { MAX_QUERY_LENGTH, useSearchQuery } from '../history/useSearchQuery';
 import { useSessions } from '../history/useSessions';
+import { formatDay, formatTime } from '../i18n/timeFormats';
 import type { ScreenProps } from '../navigation/types';
 import type { SessionMode } from '../protocol/types.gen';
 import { useIsOnline } from '../state/connectivity';
-
-const SEARCH_DELAY_MS = 200;
-const MAX_QUERY_LENGTH = 100;
 
 export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isOnline = useIsOnline();
-  const [searchText, setSearchText] = useState('');
+  const { searchText, setSearchText, query } = useSearchQuery();
   const [mode, setMode] = useState<SessionMode | null>(null);
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const query = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
   const filter = useMemo(() => ({ query, mode }), [query, mode]);
   const { sessions, remote } = useSessions(filter);
   const items = useMemo(() => sessions && insertDayHeadings(sessions), [sessions]);

@@ -6,17 +6,8 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useErrorMessage } from '../api/errors';
-import {
-  Button,
-  Introduction,
-  ListRow,
-  Panel,
-  Screen,
-  SectionLabel,
-  TextField,
-  useToast,
-} from '../design';
+import { useErrorToast } from '../components/useErrorToast';
+import { Button, Introduction, ListRow, Panel, Screen, SectionLabel, TextField } from '../design';
 import { OwnLanguageChip } from '../meetings/OwnLanguageChip';
 import type { ScreenProps } from '../navigation/types';
 import { createRoomMutation, listRoomsOptions } from '../protocol/@tanstack/react-query.gen';
@@ -24,15 +15,14 @@ import { formatRoomCode, normalizeRoomCode, ROOM_CODE_LENGTH } from '../rooms/ro
 
 export function RoomsScreen({ navigation }: ScreenProps<'Rooms'>) {
   const { t } = useTranslation();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const [input, setInput] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { data: rooms, refetch } = useQuery(listRoomsOptions());
   const creation = useMutation({
     ...createRoomMutation(),
     onSuccess: room => navigation.navigate('Room', { code: room.code }),
-    onError: error => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
   });
   const code = normalizeRoomCode(input);
   const isCodeComplete = code.length === ROOM_CODE_LENGTH;

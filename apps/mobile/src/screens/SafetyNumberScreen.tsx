@@ -5,6 +5,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useTextActions } from '../components/useTextActions';
 import {
   Button,
   IconButton,
@@ -16,30 +17,22 @@ import {
   spacing,
   StatusPill,
   Text,
-  useToast,
 } from '../design';
 import { useMessenger } from '../messages/MessengerProvider';
 import { getSafetyNumber, isVerified, markVerified } from '../messages/pinning';
 import type { Thread } from '../messages/thread';
 import { ThreadLoader } from '../messages/views/ThreadLoader';
-import { useServices } from '../native/services';
 import type { ScreenProps } from '../navigation/types';
 
 function SafetyNumberContent({ thread }: { thread: Thread }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const messenger = useMessenger();
-  const { clipboard } = useServices();
-  const showToast = useToast();
+  const { copyText } = useTextActions();
   const { id: conversationId, me, peer } = thread.conversation;
   const identityKey = messenger.getIdentityKey();
   const safetyNumber = getSafetyNumber(thread.conversation, identityKey);
   const hasVerified = isVerified(thread, identityKey);
-
-  async function copySafetyNumber(): Promise<void> {
-    await clipboard.setText(safetyNumber);
-    showToast(t('common.copied'));
-  }
 
   function toggleVerification(): void {
     messenger.store.update(conversationId, current =>
@@ -51,7 +44,9 @@ function SafetyNumberContent({ thread }: { thread: Thread }) {
     <Screen
       title={t('messages.safety.title')}
       onBack={navigation.goBack}
-      actions={<IconButton icon={Copy} label={t('common.copy')} onPress={copySafetyNumber} />}
+      actions={
+        <IconButton icon={Copy} label={t('common.copy')} onPress={() => copyText(safetyNumber)} />
+      }
       footer={
         <Button
           variant={hasVerified ? 'outline' : 'primary'}

@@ -2,8 +2,8 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useErrorMessage } from '../api/errors';
 import { QueryState } from '../components/QueryState';
+import { useErrorToast } from '../components/useErrorToast';
 import {
   createStyles,
   EmptyState,
@@ -27,7 +27,7 @@ export function SessionDetailScreen({ navigation, route }: ScreenProps<'SessionD
   const { t } = useTranslation();
   const confirm = useConfirm();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const query = useSessionDetail(sessionId);
   const deletion = useDeleteSession();
   const isHealthcare = useIsHealthcare();
@@ -52,7 +52,7 @@ export function SessionDetailScreen({ navigation, route }: ScreenProps<'SessionD
           showToast(t('history.detail.deleted'));
           navigation.goBack();
         },
-        onError: error => showToast(getErrorMessage(error), 'error'),
+        onError: showErrorToast,
       }
     );
   }

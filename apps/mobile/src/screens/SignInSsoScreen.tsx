@@ -2,21 +2,20 @@ import { useMutation } from '@tanstack/react-query';
 import Building from 'lucide-react-native/icons/building';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage } from '../api/errors';
-import { Button, Introduction, Screen, Text, useToast } from '../design';
+import { useErrorToast } from '../components/useErrorToast';
+import { Button, Introduction, Screen, Text } from '../design';
 import type { ScreenProps } from '../navigation/types';
 import { SsoSignInButton } from '../organization/sso/SsoSignInButton';
 import { requestCodeMutation } from '../protocol/@tanstack/react-query.gen';
 
 export function SignInSsoScreen({ navigation, route }: ScreenProps<'SignInSso'>) {
   const { t } = useTranslation();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const { email, organizationName, isRequired } = route.params;
   const codeRequest = useMutation({
     ...requestCodeMutation(),
     onSuccess: () => navigation.navigate('SignInCode', { email }),
-    onError: error => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
   });
 
   return (

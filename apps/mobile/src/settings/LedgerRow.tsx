@@ -5,8 +5,8 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, Text } from '../design';
+import { formatDateTime } from '../i18n/timeFormats';
 import type { LedgerEntryView } from '../protocol/types.gen';
-import { formatDateTime } from './format';
 import { getUsageModeName, usageModeIcons } from './usageModes';
 
 const REASON_ICONS = {

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { usePackOffer } from '../billing/packOffer';
 import { Badge, Button, createStyles, Panel, Row, spacing, Text } from '../design';
+import { formatDate } from '../i18n/timeFormats';
 import type { Account, SubscriptionView } from '../protocol/types.gen';
 import { BalanceBreakdown } from './BalanceBreakdown';
-import { formatDate } from './format';
 
 function PlanSummary({ subscription }: { subscription: SubscriptionView }) {
   const { t, i18n } = useTranslation();

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { usePackOffer } from '../billing/packOffer';
 import { ListRow, Text } from '../design';
 import { getStorageUsageOptions } from '../protocol/@tanstack/react-query.gen';
-import { formatStorageSize } from './format';
+import { formatStorageSize } from './storageSize';
 
 const NEARLY_FULL_RATIO = 0.9;
 

@@ -2,8 +2,8 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage } from '../api/errors';
 import { readBytes } from '../api/readBytes';
+import { useErrorToast } from '../components/useErrorToast';
 import { useToast } from '../design';
 import { exportEncryptedMessages } from '../messages/exportMessages';
 import { useServices } from '../native/services';
@@ -41,7 +41,7 @@ export function useExport() {
   const { cache } = useAccount();
   const queryClient = useQueryClient();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
 
   const latest = useQuery({
     ...getLatestExportOptions(),
@@ -51,7 +51,7 @@ export function useExport() {
   const request = useMutation({
     ...requestExportMutation(),
     onSuccess: queued => queryClient.setQueryData(getLatestExportQueryKey(), { export: queued }),
-    onError: error => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
   });
   const save = useMutation({
     async mutationFn({ ready, partIndex }: { ready: ExportView; partIndex: number }) {
@@ -69,7 +69,7 @@ export function useExport() {
     },
     onSuccess: isSaved => isSaved && showToast(t('settings.export.saved')),
     onError(error) {
-      showToast(getErrorMessage(error), 'error');
+      showErrorToast(error);
       latest.refetch();
     },
   });

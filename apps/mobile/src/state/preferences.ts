@@ -32,7 +32,7 @@ export function usePreference<Value>(
 }
 
 /** A setting of the phone. It is unencrypted and outlives a sign-out. */
-export function useDevicePreference<Value>(
+function useDevicePreference<Value>(
   key: string,
   schema: ZodType<Value>,
   defaultValue: NoInfer<Value>

@@ -1,8 +1,7 @@
 import { useCallback, useEffect, useId } from 'react';
 
-import { useErrorMessage } from '../api/errors';
 import { useMe } from '../api/useMe';
-import { useToast } from '../design';
+import { useErrorToast } from '../components/useErrorToast';
 import { useServices } from '../native/services';
 import { enqueuePlayback, stopPlayback, usePlayingId } from './playbackQueue';
 import { speakText } from './speakText';
@@ -17,8 +16,7 @@ export interface Utterance {
 /** Reads text aloud. Failures show a toast, and unmounting stops the caller's own playback. */
 export function useSpeechPlayback({ phi = false } = {}) {
   const { speechOutput } = useServices();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const offlineOnly = useMe().data?.accountType !== 'standard' || phi;
   const ownerId = useId();
   const playingId = usePlayingId();
@@ -30,10 +28,10 @@ export function useSpeechPlayback({ phi = false } = {}) {
         ownerId,
         play: signal =>
           speakText(speechOutput, { text, lang, offlineOnly, signal }).catch((error: unknown) => {
-            if (!signal.aborted) showToast(getErrorMessage(error), 'error');
+            if (!signal.aborted) showErrorToast(error);
           }),
       }),
-    [getErrorMessage, offlineOnly, ownerId, showToast, speechOutput]
+    [offlineOnly, ownerId, showErrorToast, speechOutput]
   );
 
   /** Replaces whatever is playing. */

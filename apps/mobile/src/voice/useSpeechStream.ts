@@ -4,10 +4,11 @@ import { useCallback, useReducer, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSharedValue } from 'react-native-reanimated';
 
-import { getErrorCode, useErrorMessage } from '../api/errors';
+import { getErrorCode } from '../api/errors';
 import { refreshMe } from '../api/useMe';
 import { usePackOffer } from '../billing/packOffer';
 import { isPaymentError } from '../billing/paymentErrors';
+import { useErrorToast } from '../components/useErrorToast';
 import { useToast } from '../design';
 import { refreshSessions } from '../history/refreshSessions';
 import { useServices } from '../native/services';
@@ -29,7 +30,7 @@ export function useSpeechStream() {
   const realtime = useRealtime();
   const queryClient = useQueryClient();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const offerPack = usePackOffer();
   const [state, dispatch] = useReducer(reduceStreamState, initialStreamState);
   // From 0 to 1. A shared value, because it changes with every chunk.
@@ -68,7 +69,7 @@ export function useSpeechStream() {
     const code = getErrorCode(error);
     // The pack offer would cover the toast, so the toast follows a declined offer.
     if (isPaymentError(code) && (await offerPack(getPackOfferReason(code)))) return;
-    showToast(getErrorMessage(error), 'error');
+    showErrorToast(error);
   }
 
   /** Resolves when the recording has ended, or to null if it never began. */

@@ -5,6 +5,7 @@ import type {
   AssistantModelList,
   ReplyView,
 } from '../../src/protocol/types.gen';
+import { pressButton } from '../support/interactions';
 import { renderScreen } from '../support/render';
 import { createSession } from '../support/sessions';
 
@@ -45,10 +46,6 @@ function renderChat(overrides: Partial<ReplyView> = {}) {
       'POST /assistant/replies': { body: conversation },
     },
   });
-}
-
-async function pressButton(name: string) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function leaveWithDraft() {

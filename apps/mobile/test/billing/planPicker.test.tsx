@@ -3,13 +3,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { catalog, createSubscription } from '../../dev/fakeApi/defaults';
 import { createErrorResponse } from '../../dev/fakeApi/server';
 import { FakeBilling } from '../../dev/FakeBilling';
+import { pressButton } from '../support/interactions';
 import { renderApp, renderScreen } from '../support/render';
 
 const withoutPlan = { subscription: null };
-
-async function pressButton(name: string) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 test('the trial starts with the selected plan', async () => {
   const { api } = await renderApp({

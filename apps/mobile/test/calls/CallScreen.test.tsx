@@ -1,9 +1,10 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createMe, credentials } from '../../dev/fakeApi/defaults';
 import type { AppServices } from '../../src/native/services';
 import type { CallView } from '../../src/protocol/types.gen';
 import { createFakeSpeechOutput } from '../support/audio';
+import { pressButton } from '../support/interactions';
 import { createCaption, MEETING_ID, PEER } from '../support/meetings';
 import { renderApp, renderScreen } from '../support/render';
 import { createFakeWebRtc } from '../support/webRtc';
@@ -28,10 +29,6 @@ const ACCEPTED: CallView = {
   revision: 2,
   acceptedAt: RINGING.createdAt,
 };
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function renderCallsTab(services: Partial<AppServices> = {}) {
   const webRtc = createFakeWebRtc();

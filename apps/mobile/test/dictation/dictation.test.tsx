@@ -1,9 +1,10 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../dev/fakeApi/server';
 import type { FakeRequest } from '../../dev/fakeApi/server';
 import type { OverlayPreferenceUpdate } from '../../src/protocol/types.gen';
+import { pressButton } from '../support/interactions';
 import { renderScreen } from '../support/render';
 import type { RenderOptions } from '../support/render';
 
@@ -48,10 +49,6 @@ async function renderDictation(
 
 async function setSwitch(value: boolean) {
   await fireEvent(await screen.findByLabelText('Show the bubble'), 'valueChange', value);
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 function returnToApp() {

@@ -1,23 +1,20 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../dev/fakeApi/server';
 import { MAX_FILE_BYTES } from '../../src/files/fileTypes';
 import { createFakeDeviceFiles, createLocalFile } from '../support/files';
+import { pressButton } from '../support/interactions';
 import { renderScreen } from '../support/render';
 import { createJob, JOB_ID, JOB_PATH } from './fixtures';
 
 const estimate = { body: createJob({ status: 'estimated', sessionId: null }) };
-
-async function press(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 test('shows the cost before the job starts', async () => {
   const { api } = await renderScreen('Document', {
     routes: { 'POST /files': estimate, [`GET ${JOB_PATH}`]: estimate },
   });
 
-  await press('Choose a file');
+  await pressButton('Choose a file');
 
   expect(await screen.findByText('340 tokens')).toBeOnTheScreen();
   expect(api.getRequests(`POST ${JOB_PATH}/start`)).toHaveLength(0);
@@ -29,7 +26,7 @@ test('refuses a file over 20 MB without uploading it', async () => {
     services: { deviceFiles: createFakeDeviceFiles({ pickDocument }) },
   });
 
-  await press('Choose a file');
+  await pressButton('Choose a file');
 
   expect(await screen.findByText(/over 20 MB/)).toBeOnTheScreen();
   expect(api.getRequests('POST /files')).toHaveLength(0);
@@ -40,16 +37,16 @@ test('offers storage when the quota is full', async () => {
     routes: { 'POST /files': createErrorResponse(413, 'storage_full') },
   });
 
-  await press('Choose a file');
+  await pressButton('Choose a file');
 
   expect(await screen.findByRole('button', { name: 'Get more storage' })).toBeOnTheScreen();
 });
 
 test('cancelling an upload returns to the start', async () => {
   await renderScreen('Document', { routes: { 'POST /files': { failure: 'hang' } } });
-  await press('Choose a file');
+  await pressButton('Choose a file');
 
-  await press('Cancel');
+  await pressButton('Cancel');
 
   expect(await screen.findByRole('button', { name: 'Choose a file' })).toBeOnTheScreen();
 });
@@ -76,7 +73,7 @@ test('cancelling a job shows the refund', async () => {
     },
   });
 
-  await press('Cancel');
+  await pressButton('Cancel');
 
   expect(await screen.findByText('Tokens refunded')).toBeOnTheScreen();
 });
@@ -97,7 +94,7 @@ test('shares the output under its translated name', async () => {
     },
   });
 
-  await press('Share');
+  await pressButton('Share');
 
   await waitFor(() =>
     expect(services.sharing.shareFile).toHaveBeenCalledWith({

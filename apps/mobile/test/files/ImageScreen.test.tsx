@@ -3,6 +3,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import type { RouteHandler } from '../../dev/fakeApi/server';
 import type { PermissionName } from '../../src/native/permissions';
 import { createFakeDeviceFiles } from '../support/files';
+import { pressButton } from '../support/interactions';
 import { renderScreen } from '../support/render';
 import { createJob, JOB_ID, JOB_PATH } from './fixtures';
 
@@ -13,10 +14,6 @@ const routes: Record<string, RouteHandler> = {
   [`GET ${JOB_PATH}/pages/0`]: ({ query }) => ({ body: new TextEncoder().encode(query.version) }),
 };
 
-async function press(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
 function denyPermission(deniedName: PermissionName) {
   const request = async (name: PermissionName) => (name === deniedName ? 'denied' : 'granted');
   return { permissions: { request, openSettings: jest.fn() } };
@@ -25,7 +22,7 @@ function denyPermission(deniedName: PermissionName) {
 test('uploads the cropped photo', async () => {
   const { api } = await renderScreen('Image', { routes });
 
-  await press('Take photo');
+  await pressButton('Take photo');
 
   await screen.findByLabelText('Picture of the translation');
   expect(api.getRequests('POST /files')[0]?.body).toContain('content of cropped-camera.jpg');
@@ -35,7 +32,7 @@ test('cancelling the crop deletes the photo and uploads nothing', async () => {
   const deviceFiles = createFakeDeviceFiles({ cropPhoto: async () => null });
   const { api } = await renderScreen('Image', { routes, services: { deviceFiles } });
 
-  await press('Take photo');
+  await pressButton('Take photo');
 
   await waitFor(() => expect(deviceFiles.discardFile).toHaveBeenCalledTimes(1));
   expect(api.getRequests('POST /files')).toHaveLength(0);
@@ -54,7 +51,7 @@ test('the toggle shows the original photo', async () => {
 test('a refused camera permission links to settings', async () => {
   const { services } = await renderScreen('Image', { services: denyPermission('camera') });
 
-  await press('Open settings');
+  await pressButton('Open settings');
 
   expect(services.permissions.openSettings).toHaveBeenCalled();
 });
@@ -62,7 +59,7 @@ test('a refused camera permission links to settings', async () => {
 test('the gallery works without the camera permission', async () => {
   await renderScreen('Image', { routes, services: denyPermission('camera') });
 
-  await press('Choose from gallery');
+  await pressButton('Choose from gallery');
 
   expect(await screen.findByLabelText('Picture of the translation')).toBeOnTheScreen();
 });
@@ -70,7 +67,7 @@ test('the gallery works without the camera permission', async () => {
 test('a refused photo permission is explained', async () => {
   await renderScreen('Image', { services: denyPermission('photos') });
 
-  await press('Choose from gallery');
+  await pressButton('Choose from gallery');
 
   expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
 });

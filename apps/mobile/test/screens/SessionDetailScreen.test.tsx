@@ -1,6 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../dev/fakeApi/server';
+import { pressButton } from '../support/interactions';
 import { renderScreen, type RenderOptions } from '../support/render';
 import { createFakeNetwork } from '../support/services';
 import { createSegment, createSession, createSessionRoutes } from '../support/sessions';
@@ -21,10 +22,6 @@ function openSession(routes: RenderOptions['routes'] = {}, options: RenderOption
       ...routes,
     },
   });
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('pending insights appear once the worker has finished', async () => {

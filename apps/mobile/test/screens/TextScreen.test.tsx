@@ -4,6 +4,7 @@ import { languages } from '../../dev/fakeApi/languages';
 import { createErrorResponse, type FakeResponse } from '../../dev/fakeApi/server';
 import type { TranslationView } from '../../src/protocol/types.gen';
 import { startTestApi } from '../support/api';
+import { pressButton } from '../support/interactions';
 import { renderScreen, type RenderOptions } from '../support/render';
 
 const TATOEBA_ROUTE = 'GET /en/api_v0/search';
@@ -35,10 +36,6 @@ async function openText({ text = 'good morning', tatoebaResponse, ...options }: 
     services: { tatoebaUrl: tatoeba.url },
   });
   return { ...environment, tatoeba, input: await screen.findByLabelText('Text to translate') };
-}
-
-function pressButton(name: string) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 async function translateText() {

@@ -1,15 +1,12 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createMe } from '../../dev/fakeApi/defaults';
 import { createErrorResponse } from '../../dev/fakeApi/server';
 import { CREDENTIALS_KEY } from '../../src/state/authStore';
+import { pressButton } from '../support/interactions';
 import { renderApp, renderScreen } from '../support/render';
 
 // `fireEvent` would wait for the pack offer's promise, which settles when the offer closes.
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 test('an account without a plan reaches export and deletion', async () => {
   await renderApp({ me: { subscription: null } });
 

@@ -5,7 +5,7 @@ function createFakeTrack(kind: 'audio' | 'video') {
   return { kind, enabled: true } as MediaStreamTrack;
 }
 
-export class FakePeerConnection {
+class FakePeerConnection {
   connectionState: RTCPeerConnectionState = 'new';
   readonly createOffer = jest.fn(async () => ({ type: 'offer', sdp: 'offer' }));
   readonly createAnswer = async () => ({ type: 'answer', sdp: 'answer' });

@@ -1,11 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { LanguagePairBar } from '../../src/translation/LanguagePairBar';
+import { pressButton } from '../support/interactions';
 import { renderComponent } from '../support/render';
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 function expectPair(source: string, target: string) {
   expect(screen.getByRole('button', { name: `Translate from: ${source}` })).toBeOnTheScreen();

@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../dev/fakeApi/server';
 import type { GlossaryEntryView } from '../../src/protocol/types.gen';
+import { pressButton } from '../support/interactions';
 import { renderScreen } from '../support/render';
 
 const entry: GlossaryEntryView = {
@@ -15,10 +16,6 @@ const ENTRY_PATH = `/glossary/${entry.id}`;
 
 function renderGlossary(items: GlossaryEntryView[]) {
   return renderScreen('Glossary', { routes: { 'GET /glossary': { body: { items } } } });
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function fillNewEntry() {

@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createErrorResponse, type RouteHandler } from '../../dev/fakeApi/server';
 import type { TranslationView } from '../../src/protocol/types.gen';
+import { pressButton } from '../support/interactions';
 import { renderScreen } from '../support/render';
 
 const translation: TranslationView = {
@@ -18,10 +19,6 @@ const uncertainResponse = {
   status: 409,
   body: { code: 'language_uncertain', message: '', candidates: ['en', 'fr'] },
 };
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function submitText(response: RouteHandler) {
   const { api } = await renderScreen('Text', {

@@ -1,13 +1,10 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { en } from '../../src/i18n/en';
 import { enqueuePlayback } from '../../src/voice/playbackQueue';
+import { pressButton } from '../support/interactions';
 import { createAudio, createEnded, createPartial, createSegment, STREAM_ID } from './fixtures';
 import { endOpenStream, renderSpeechScreen } from './renderSpeechScreen';
-
-async function pressButton(name: string): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
 
 async function startCaptions() {
   const context = await renderSpeechScreen('Captions');

@@ -2,12 +2,8 @@ export const history = {
   title: 'History',
   search: 'Search history',
   all: 'All',
-  today: 'Today',
-  yesterday: 'Yesterday',
   offline: 'You’re offline. Showing saved history.',
   speaker: 'Speaker {{label}}',
-  minutes: '{{count}} min',
-  seconds: '{{count}} s',
   mode: {
     voice: 'Voice',
     stream: 'Live captions',

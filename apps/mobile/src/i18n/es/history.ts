@@ -4,12 +4,8 @@ export const history: typeof english = {
   title: 'Historial',
   search: 'Buscar en el historial',
   all: 'Todo',
-  today: 'Hoy',
-  yesterday: 'Ayer',
   offline: 'Sin conexión. Se muestra el historial guardado.',
   speaker: 'Hablante {{label}}',
-  minutes: '{{count}} min',
-  seconds: '{{count}} s',
   mode: {
     voice: 'Voz',
     stream: 'Subtítulos',

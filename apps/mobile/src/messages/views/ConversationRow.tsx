@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Badge, Icon, Row, spacing, Text, Touchable } from '../../design';
-import { formatShortDate } from '../../history/format';
+import { formatShortDate } from '../../i18n/timeFormats';
 import { getLastActivity } from '../conversationList';
 import { countUnread } from '../receipts';
 import { getText, isEncrypted, isIncoming, type Thread, type ThreadMessage } from '../thread';

@@ -4,8 +4,8 @@ import Lock from 'lucide-react-native/icons/lock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage } from '../../api/errors';
-import { ListGroup, ListRow, SwitchRow, useConfirm, useToast } from '../../design';
+import { useErrorToast } from '../../components/useErrorToast';
+import { ListGroup, ListRow, SwitchRow, useConfirm } from '../../design';
 import { enableConversationEncryptionMutation } from '../../protocol/@tanstack/react-query.gen';
 import { useMessenger } from '../MessengerProvider';
 import { isVerified } from '../pinning';
@@ -16,8 +16,7 @@ export function EncryptionSettings({ thread }: { thread: Thread }) {
   const navigation = useNavigation();
   const messenger = useMessenger();
   const confirm = useConfirm();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const { id: conversationId, requiresEncryption } = thread.conversation;
   const hasEncryption = isEncrypted(thread);
   const hasVerified = isVerified(thread, messenger.getIdentityKey());
@@ -26,7 +25,7 @@ export function EncryptionSettings({ thread }: { thread: Thread }) {
   const encryption = useMutation({
     ...enableConversationEncryptionMutation(),
     onSuccess: conversation => messenger.store.setConversation(conversation),
-    onError: error => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
   });
 
   async function enableEncryption(): Promise<void> {

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useErrorMessage } from '../../api/errors';
 import { ValuesWarning } from '../../components/ValuesWarning';
 import { createStyles, Row, spacing, Text } from '../../design';
-import { formatTime } from '../../history/format';
+import { formatTime } from '../../i18n/timeFormats';
 import { useLanguages } from '../../translation/useLanguages';
 import type { Thread, ThreadMessage } from '../thread';
 import { useMessageTranslation } from '../useMessageTranslation';

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Row, sizes, spacing, Text } from '../../design';
-import { formatTime } from '../../history/format';
+import { formatTime } from '../../i18n/timeFormats';
 import type { DeliveryStatus } from '../receipts';
 import { Bubble } from './Bubble';
 

@@ -8,7 +8,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '../../design';
-import { formatDay } from '../../history/format';
+import { formatDay } from '../../i18n/timeFormats';
 import { useMessenger } from '../MessengerProvider';
 import { removeEntry } from '../outbox';
 import type { DeliveryStatus } from '../receipts';

@@ -4,9 +4,9 @@ import Languages from 'lucide-react-native/icons/languages';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage } from '../../api/errors';
 import { refreshMe, useMe } from '../../api/useMe';
-import { ListGroup, ListRow, SwitchRow, useToast } from '../../design';
+import { useErrorToast } from '../../components/useErrorToast';
+import { ListGroup, ListRow, SwitchRow } from '../../design';
 import { updateProfileMutation } from '../../protocol/@tanstack/react-query.gen';
 import { LanguagePicker } from '../../translation/LanguagePicker';
 import { useLanguages } from '../../translation/useLanguages';
@@ -18,8 +18,7 @@ export function TranslationSettings({ thread }: { thread: Thread }) {
   const { t } = useTranslation();
   const { store } = useMessenger();
   const queryClient = useQueryClient();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const requestConsent = useTranslationConsent(thread);
   const { getLanguageName } = useLanguages();
   const language = useMe().data?.language ?? thread.conversation.me.language;
@@ -29,7 +28,7 @@ export function TranslationSettings({ thread }: { thread: Thread }) {
   const profile = useMutation({
     ...updateProfileMutation(),
     onSuccess: () => refreshMe(queryClient),
-    onError: error => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
   });
 
   async function setAutoTranslate(autoTranslate: boolean): Promise<void> {

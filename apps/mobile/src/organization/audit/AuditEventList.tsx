@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { QueryState } from '../../components/QueryState';
 import { Banner, EmptyState, SectionLabel, SkeletonList, spacing } from '../../design';
-import { formatDay } from '../../history/format';
+import { formatDay } from '../../i18n/timeFormats';
 import type { AuditEventView } from '../../protocol/types.gen';
 import { AuditEventRow } from './AuditEventRow';
 import { AuditEventSheet } from './AuditEventSheet';

@@ -15,7 +15,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, type Tone } from '../../design';
-import { formatTime } from '../../history/format';
+import { formatTime } from '../../i18n/timeFormats';
 import type { AuditAction, AuditEventView } from '../../protocol/types.gen';
 import { describeEvent } from './describeEvent';
 

@@ -2,8 +2,7 @@ import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 import { DateTime } from 'luxon';
 
-import { useErrorMessage } from '../../api/errors';
-import { useToast } from '../../design';
+import { useErrorToast } from '../../components/useErrorToast';
 import { useServices } from '../../native/services';
 import { exportAuditEvents, listAuditEvents } from '../../protocol/sdk.gen';
 import type { AuditAction } from '../../protocol/types.gen';
@@ -38,8 +37,7 @@ export function useAuditEvents(filter: AuditFilter) {
 
 export function useAuditExport() {
   const { sharing } = useServices();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   return useMutation({
     async mutationFn(filter: AuditFilter) {
       const { data: csv } = await exportAuditEvents({
@@ -55,6 +53,6 @@ export function useAuditExport() {
         bytes: utf8ToBytes(csv.startsWith(BYTE_ORDER_MARK) ? csv : BYTE_ORDER_MARK + csv),
       });
     },
-    onError: error => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
   });
 }

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ApiError, useErrorMessage } from '../../api/errors';
 import { Banner, Button, Text, useToast } from '../../design';
+import { formatDate } from '../../i18n/timeFormats';
 import { useServices } from '../../native/services';
 import { startSsoTest } from '../../protocol/sdk.gen';
-import { formatDate } from '../../settings/format';
 import { refreshOrganization } from '../useOrganization';
 import { useSsoRedirect } from './useSsoRedirect';
 

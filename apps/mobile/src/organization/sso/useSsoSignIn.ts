@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
-import { ApiError, useErrorMessage } from '../../api/errors';
+import { ApiError } from '../../api/errors';
 import { getDeviceName } from '../../auth/deviceName';
-import { useToast } from '../../design';
+import { useErrorToast } from '../../components/useErrorToast';
 import { useServices } from '../../native/services';
 import { redeemSsoTicket } from '../../protocol/sdk.gen';
 import { useRuntime } from '../../state/runtime';
@@ -40,14 +40,13 @@ function useRedemption() {
 /** Finishes a sign-in whose redirect launched the app. */
 export function useSsoLaunch(): void {
   const { links } = useServices();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const redemption = useRedemption();
   const handleUrl = useEffectEvent((url: string | null) => {
     const parameters = parseSsoRedirect(links, url);
     if (parameters) {
       redemption.mutate(parameters, {
-        onError: error => showToast(getErrorMessage(error), 'error'),
+        onError: showErrorToast,
       });
     }
   });

@@ -5,6 +5,18 @@ export function formatTime(timestamp: string): string {
   return DateTime.fromISO(timestamp).toLocaleString(DateTime.TIME_SIMPLE);
 }
 
+export function formatDate(timestamp: string): string {
+  return DateTime.fromISO(timestamp).toLocaleString(DateTime.DATE_MED);
+}
+
+export function formatDateTime(timestamp: string): string {
+  return DateTime.fromISO(timestamp).toLocaleString({
+    month: 'short',
+    day: 'numeric',
+    ...DateTime.TIME_SIMPLE,
+  });
+}
+
 /** The time for today, else the date. */
 export function formatShortDate(timestamp: string): string {
   const date = DateTime.fromISO(timestamp);
@@ -16,10 +28,10 @@ export function formatShortDate(timestamp: string): string {
 export function formatDay(t: TFunction, timestamp: string, now: DateTime = DateTime.now()): string {
   const date = DateTime.fromISO(timestamp);
   if (date.hasSame(now, 'day')) {
-    return t('history.today');
+    return t('common.today');
   }
   if (date.hasSame(now.minus({ days: 1 }), 'day')) {
-    return t('history.yesterday');
+    return t('common.yesterday');
   }
   return date.toLocaleString(
     date.hasSame(now, 'year')
@@ -31,8 +43,8 @@ export function formatDay(t: TFunction, timestamp: string, now: DateTime = DateT
 export function formatDuration(t: TFunction, durationMs: number): string {
   const seconds = Math.ceil(durationMs / 1000);
   return seconds < 60
-    ? t('history.seconds', { count: seconds })
-    : t('history.minutes', { count: Math.round(seconds / 60) });
+    ? t('common.seconds', { count: seconds })
+    : t('common.minutes', { count: Math.round(seconds / 60) });
 }
 
 /** A position in a recording, such as 0:06 or 1:02:30. */

@@ -1,13 +1,8 @@
 import type { TFunction } from 'i18next';
-import { DateTime } from 'luxon';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 // The plans are sold in multiples of 1,000 MB.
 const MEGABYTES_PER_GIGABYTE = 1000;
-
-export function formatDate(timestamp: string): string {
-  return DateTime.fromISO(timestamp).toLocaleString(DateTime.DATE_MED);
-}
 
 export function formatStorageSize(t: TFunction, sizeBytes: number): string {
   // Rounds up, so that a small file does not show as 0 MB.
@@ -15,12 +10,4 @@ export function formatStorageSize(t: TFunction, sizeBytes: number): string {
   return megabytes < MEGABYTES_PER_GIGABYTE
     ? t('settings.storage.megabytes', { size: megabytes })
     : t('settings.storage.gigabytes', { size: megabytes / MEGABYTES_PER_GIGABYTE });
-}
-
-export function formatDateTime(timestamp: string): string {
-  return DateTime.fromISO(timestamp).toLocaleString({
-    month: 'short',
-    day: 'numeric',
-    ...DateTime.TIME_SIMPLE,
-  });
 }

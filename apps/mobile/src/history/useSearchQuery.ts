@@ -1,0 +1,16 @@
+import { useEffect, useState } from 'react';
+
+export const MAX_QUERY_LENGTH = 100;
+const DEBOUNCE_DELAY_MS = 200;
+
+/** The text of a session search field, and its trimmed and debounced value as `query`. */
+export function useSearchQuery() {
+  const [searchText, setSearchText] = useState('');
+  const [query, setQuery] = useState('');
+  const trimmedText = searchText.trim();
+  useEffect(() => {
+    const timer = setTimeout(() => setQuery(trimmedText), DEBOUNCE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [trimmedText]);
+  return { searchText, setSearchText, query };
+}
