@@ -1,8 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
 import { expect, test } from './fixtures';
-import { createTextSessions, openHistory } from './sessions';
-import { getButton, getVisibleText, interceptSocket, synthesizeSpeechFile } from './speech';
 import {
   createFaultPrompt,
   getComposer,
@@ -11,6 +9,9 @@ import {
   serveNoModels,
   waitForReply,
 } from './support/assistant';
+import { createTextSessions, openHistory } from './support/history';
+import { getButton, getVisibleText } from './support/locators';
+import { interceptSocket, synthesizeSpeechFile } from './support/speech';
 
 test('acceptance check 10: reporting a reply stores a Report and shows a toast', async ({
   page,

@@ -1,6 +1,6 @@
 import { expect, test } from './fixtures';
 import { openSettings, setBillingOutcome } from './support/settings';
-import { submitText } from './textScreen';
+import { submitText } from './support/text';
 
 const THOUSAND_CHARACTERS = 'The train is late.  '.repeat(50).replace(/ $/, '!');
 

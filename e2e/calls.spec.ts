@@ -1,6 +1,7 @@
 import { expect, test } from './fixtures';
-import { getButton, getVisibleText, interceptSocket, synthesizeSpeechFile } from './speech';
 import { acceptCall, openCallsTab, placeCall, waitForRemoteVideo } from './support/calls';
+import { getButton, getVisibleText } from './support/locators';
+import { interceptSocket, synthesizeSpeechFile } from './support/speech';
 
 const ADA = { displayName: 'Ada' };
 const BETO = { displayName: 'Beto', language: 'es' };

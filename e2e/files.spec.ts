@@ -1,8 +1,9 @@
 import { execFileSync } from 'node:child_process';
 import type { Page } from '@playwright/test';
 
-import { chooseFile, createTextFile, getSamplePath, pressButton } from './fileScreens';
 import { expect, test } from './fixtures';
+import { chooseFile, createTextFile, getSamplePath } from './support/files';
+import { pressButton } from './support/locators';
 
 async function startDocument(page: Page, file: Parameters<typeof chooseFile>[2]) {
   await pressButton(page, 'Document');

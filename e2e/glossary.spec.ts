@@ -1,5 +1,5 @@
 import { expect, test } from './fixtures';
-import { submitText } from './textScreen';
+import { submitText } from './support/text';
 
 test('a new glossary term changes the next translation of the same text', async ({
   page,

@@ -3,7 +3,6 @@ import type { Page } from '@playwright/test';
 
 import { DATABASE_URL } from './environment';
 import { expect, test } from './fixtures';
-import { createTextSessions, waitForCachedSessions } from './sessions';
 import {
   CLINICIAN,
   enableFaceId,
@@ -11,8 +10,10 @@ import {
   passMinutes,
   waitForHome,
 } from './support/healthcare';
-import { getVisibleText, goBack, linkContacts, openThread, sendMessage } from './support/messaging';
-import { submitText } from './textScreen';
+import { createTextSessions, waitForCachedSessions } from './support/history';
+import { getExactVisibleText } from './support/locators';
+import { goBack, linkContacts, openThread, sendMessage } from './support/messaging';
+import { submitText } from './support/text';
 
 const MARKER = 'Zanzibar';
 
@@ -111,7 +112,7 @@ test('encrypted messages flow again after unlocking with a code', async ({
 
   await sendMessage(patient.page, 'The fever is gone.');
 
-  await expect(getVisibleText(page, 'The fever is gone.')).toBeVisible();
+  await expect(getExactVisibleText(page, 'The fever is gone.')).toBeVisible();
 });
 
 test('signing in after eight hours finds the encrypted messages readable', async ({
@@ -126,7 +127,7 @@ test('signing in after eight hours finds the encrypted messages readable', async
   await openThread(patient.page, 'Ana');
   await openThread(page, 'Luis');
   await sendMessage(patient.page, 'The fever is gone.');
-  await expect(getVisibleText(page, 'The fever is gone.')).toBeVisible();
+  await expect(getExactVisibleText(page, 'The fever is gone.')).toBeVisible();
 
   await passMinutes(page, 8 * 60);
   await page.getByRole('textbox', { name: 'Email address' }).fill(clinician.email);
@@ -135,7 +136,7 @@ test('signing in after eight hours finds the encrypted messages readable', async
   await page.getByRole('textbox', { name: '6-digit code' }).fill(code);
   await openThread(page, 'Luis');
 
-  await expect(getVisibleText(page, 'The fever is gone.')).toBeVisible();
+  await expect(getExactVisibleText(page, 'The fever is gone.')).toBeVisible();
 });
 
 test('a marker phrase is nowhere in the phone’s storage or console', async ({
@@ -155,10 +156,10 @@ test('a marker phrase is nowhere in the phone’s storage or console', async ({
   await openThread(page, 'Luis');
   await sendMessage(page, `Sent to ${MARKER}`);
   await sendMessage(patient.page, `Received from ${MARKER}`);
-  await expect(getVisibleText(page, `Received from ${MARKER}`)).toBeVisible();
+  await expect(getExactVisibleText(page, `Received from ${MARKER}`)).toBeVisible();
   await page.context().setOffline(true);
   await sendMessage(page, `Queued for ${MARKER}`);
-  await expect(getVisibleText(page, `Queued for ${MARKER}`)).toBeVisible();
+  await expect(getExactVisibleText(page, `Queued for ${MARKER}`)).toBeVisible();
 
   const storedItems = await page.evaluate(() => Object.entries(localStorage).flat());
 

@@ -1,5 +1,5 @@
 import { expect, test } from './fixtures';
-import { createTextSessions, openHistory, waitForCachedSessions } from './sessions';
+import { createTextSessions, openHistory, waitForCachedSessions } from './support/history';
 
 const SHIPMENT = 'Great news. The first shipment leaves Spain on Monday.';
 const PHARMACY = 'Where is the pharmacy?';

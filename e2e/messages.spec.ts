@@ -1,8 +1,8 @@
 import { API_URL } from './environment';
 import { expect, test } from './fixtures';
 import { startHeadlessDevice } from './support/headlessDevice';
+import { getExactVisibleText } from './support/locators';
 import {
-  getVisibleText,
   goBack,
   linkContacts,
   openDetails,
@@ -46,8 +46,8 @@ test('an invited contact’s message arrives translated', async ({ page, signIn,
   await expect(luis.page.getByRole('img', { name: 'Delivered' })).toBeVisible();
 
   await page.getByRole('button', { name: 'Message Luis' }).click();
-  await expect(getVisibleText(page, /My brother/)).toBeVisible();
-  await expect(getVisibleText(page, SPANISH_TEXT)).toBeVisible();
+  await expect(getExactVisibleText(page, /My brother/)).toBeVisible();
+  await expect(getExactVisibleText(page, SPANISH_TEXT)).toBeVisible();
   await expect(luis.page.getByRole('img', { name: 'Read', exact: true })).toBeVisible();
 });
 
@@ -74,7 +74,7 @@ test('an encrypted conversation stays in step on three devices', async ({
 
   for (const device of [page, tablet.page, luis.page]) {
     for (const text of ['From the phone', 'From the tablet', SPANISH_TEXT]) {
-      await expect(getVisibleText(device, text)).toBeVisible();
+      await expect(getExactVisibleText(device, text)).toBeVisible();
     }
   }
   const [conversation] = (await (await ana.api.get('/conversations')).json()).items;
@@ -118,7 +118,7 @@ test('a reinstall with a message in flight tells both sides', async ({
   await expect(page.getByText('Luis’s devices changed')).toBeVisible();
 
   await page.getByRole('button', { name: 'Send again' }).click();
-  await expect(getVisibleText(reinstalled.page, 'Your results are ready')).toBeVisible();
+  await expect(getExactVisibleText(reinstalled.page, 'Your results are ready')).toBeVisible();
 });
 
 test('a long thread opens at its end and pages back to its start', async ({
@@ -142,13 +142,13 @@ test('a long thread opens at its end and pages back to its start', async ({
 
   await page.reload();
   await openThread(page, 'Luis');
-  await expect(getVisibleText(page, 'Line 160')).toBeInViewport();
-  await getVisibleText(page, 'Line 160').hover();
+  await expect(getExactVisibleText(page, 'Line 160')).toBeInViewport();
+  await getExactVisibleText(page, 'Line 160').hover();
   await expect(async () => {
     await page.mouse.wheel(0, -2000);
-    await expect(getVisibleText(page, 'Line 1')).toBeInViewport({ timeout: 200 });
+    await expect(getExactVisibleText(page, 'Line 1')).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [0] });
 
   await page.getByRole('button', { name: 'Go to newest message' }).click();
-  await expect(getVisibleText(page, 'Line 160')).toBeInViewport();
+  await expect(getExactVisibleText(page, 'Line 160')).toBeInViewport();
 });

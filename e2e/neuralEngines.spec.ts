@@ -1,23 +1,16 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
 import path from 'node:path';
 import type { Page } from '@playwright/test';
 
 import { API_URL, DATABASE_URL } from './environment';
 import { expect, test as base } from './fixtures';
-import { getButton, holdButton, synthesizeSpeechFile } from './speech';
+import { findFreePort } from './support/apiProcess';
+import { getButton } from './support/locators';
+import { holdButton, synthesizeSpeechFile } from './support/speech';
 
 const SERVER_DIRECTORY = path.resolve(__dirname, '../apps/server');
 const STARTUP_TIMEOUT_MS = 90_000;
-
-async function findFreePort(): Promise<number> {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), 'close');
-  return port;
-}
 
 /** A second API process on the same database, with Firefox Translations and without Apertium. */
 const test = base.extend<{ neuralApiUrl: string }>({

@@ -1,7 +1,8 @@
 import { expect, test } from './fixtures';
-import { getButton, getVisibleText, interceptSocket, synthesizeSpeechFile } from './speech';
 import { createRoom, joinRoom } from './support/calls';
+import { getButton, getVisibleText } from './support/locators';
 import { sendMessage } from './support/messaging';
+import { interceptSocket, synthesizeSpeechFile } from './support/speech';
 
 test('three participants in three languages share a room', async ({ openDevice }) => {
   const microphoneFile = synthesizeSpeechFile([{ text: 'I need a table for dinner.' }]);

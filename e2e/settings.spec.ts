@@ -3,8 +3,8 @@ import type { Page } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
 
 import { expect, test } from './fixtures';
+import { getExactVisibleText } from './support/locators';
 import {
-  getVisibleText,
   goBack,
   linkContacts,
   openMessagesTab,
@@ -76,7 +76,7 @@ test('the phone adds encrypted messages to the export', async ({ page, signIn, o
   await openThread(luis.page, 'Ana');
   await openThread(page, 'Luis');
   await sendMessage(luis.page, 'See you at nine');
-  await getVisibleText(page, 'See you at nine').waitFor();
+  await getExactVisibleText(page, 'See you at nine').waitFor();
   await luis.page.getByRole('img', { name: 'Read', exact: true }).waitFor();
   await goBack(page);
   await page.reload();

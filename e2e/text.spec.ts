@@ -1,6 +1,6 @@
 import { expect, test } from './fixtures';
-import { openHistory } from './sessions';
-import { submitText } from './textScreen';
+import { openHistory } from './support/history';
+import { submitText } from './support/text';
 
 test('acceptance check 3: "good morning" is translated, shown with examples and saved', async ({
   page,

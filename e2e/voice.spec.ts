@@ -1,13 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test, type TestAccount } from './fixtures';
-import {
-  getButton,
-  getVisibleText,
-  holdButton,
-  interceptSocket,
-  synthesizeSpeechFile,
-} from './speech';
+import { getButton, getVisibleText } from './support/locators';
+import { holdButton, interceptSocket, synthesizeSpeechFile } from './support/speech';
 
 async function getOnlySession({ api }: TestAccount) {
   const { items } = await (await api.get('/sessions')).json();

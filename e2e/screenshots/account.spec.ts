@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { expect, test } from '../fixtures';
-import { submitText } from '../textScreen';
+import { submitText } from '../support/text';
 import { captureScreen } from './capture';
 
 test('sign-in', async ({ page }) => {

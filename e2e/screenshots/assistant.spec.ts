@@ -1,6 +1,4 @@
 import { expect, test } from '../fixtures';
-import { createTextSessions, openHistory } from '../sessions';
-import { getButton, getVisibleText } from '../speech';
 import {
   createFaultPrompt,
   openAssistant,
@@ -8,6 +6,8 @@ import {
   serveNoModels,
   waitForReply,
 } from '../support/assistant';
+import { createTextSessions, openHistory } from '../support/history';
+import { getButton, getVisibleText } from '../support/locators';
 import { captureScreen } from './capture';
 
 test('assistant', async ({ page, signIn }) => {

@@ -1,5 +1,4 @@
 import { expect, test } from '../fixtures';
-import { getButton, getVisibleText, synthesizeSpeechFile } from '../speech';
 import {
   acceptCall,
   createRoom,
@@ -8,7 +7,9 @@ import {
   placeCall,
   waitForRemoteVideo,
 } from '../support/calls';
+import { getButton, getVisibleText } from '../support/locators';
 import { sendMessage } from '../support/messaging';
+import { synthesizeSpeechFile } from '../support/speech';
 import { captureScreen } from './capture';
 
 const ADA = { displayName: 'Ada Whitfield' };

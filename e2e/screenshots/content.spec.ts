@@ -1,13 +1,7 @@
 import { expect, test } from '../fixtures';
-import { getButton } from '../speech';
 import { acceptCall, openCallsTab, placeCall } from '../support/calls';
-import {
-  getVisibleText,
-  linkContacts,
-  openDetails,
-  openThread,
-  sendMessage,
-} from '../support/messaging';
+import { getButton, getExactVisibleText } from '../support/locators';
+import { linkContacts, openDetails, openThread, sendMessage } from '../support/messaging';
 import { addMember, createOrganization } from '../support/organization';
 import { openSettings } from '../support/settings';
 import { captureScreen } from './capture';
@@ -26,7 +20,7 @@ test('long names in settings', async ({ page, signIn, createAccount }) => {
   await captureScreen(page, 'long-name-settings');
 
   await page.getByRole('button', { name: /^Organisation/ }).click();
-  await expect(getVisibleText(page, LONG_WORD)).toBeVisible();
+  await expect(getExactVisibleText(page, LONG_WORD)).toBeVisible();
   await captureScreen(page, 'long-name-organization');
 });
 
@@ -55,11 +49,11 @@ test('long names and right-to-left text in messages', async ({
   await sendMessage(sender.page, LONG_WORD);
   await sendMessage(sender.page, ARABIC_TEXT);
   await openCallsTab(page);
-  await expect(getVisibleText(page, ARABIC_NAME)).toBeVisible();
+  await expect(getExactVisibleText(page, ARABIC_NAME)).toBeVisible();
   await captureScreen(page, 'long-name-calls');
 
   await openThread(page, LONG_NAME);
-  await expect(getVisibleText(page, ARABIC_TEXT)).toBeVisible();
+  await expect(getExactVisibleText(page, ARABIC_TEXT)).toBeVisible();
   await page.getByRole('textbox', { name: 'Message' }).fill('نعم، سأكون هناك.');
   await captureScreen(page, 'right-to-left-thread');
 

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { chooseFile, createTextFile, getSamplePath, pressButton } from '../fileScreens';
 import { expect, test } from '../fixtures';
+import { chooseFile, createTextFile, getSamplePath } from '../support/files';
+import { pressButton } from '../support/locators';
 import { captureScreen } from './capture';
 
 /** Shows the job as running until the returned function is called. */

@@ -1,5 +1,4 @@
 import { expect, test } from '../fixtures';
-import { createTextSessions, openHistory } from '../sessions';
 import {
   CLINICIAN,
   enableFaceId,
@@ -7,7 +6,8 @@ import {
   passMinutes,
   waitForHome,
 } from '../support/healthcare';
-import { submitText } from '../textScreen';
+import { createTextSessions, openHistory } from '../support/history';
+import { submitText } from '../support/text';
 import { captureScreen } from './capture';
 
 test.beforeEach(({ page }) => page.clock.install());

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { API_URL } from '../environment';
 import { expect, test } from '../fixtures';
-import { createTextSessions, openHistory } from '../sessions';
+import { createTextSessions, openHistory } from '../support/history';
 import { captureScreen } from './capture';
 
 const TURNS = [

@@ -1,6 +1,6 @@
 import { expect, test } from '../fixtures';
+import { getExactVisibleText } from '../support/locators';
 import {
-  getVisibleText,
   goBack,
   linkContacts,
   openDetails,
@@ -56,7 +56,7 @@ test('an encrypted conversation', async ({ page, signIn, openDevice, createAccou
   const maria = await openDevice({ email: account.email });
   await openThread(maria.page, 'Sam Carter');
   await sendMessage(page, 'Your appointment is on Thursday at ten.');
-  await expect(getVisibleText(maria.page, /appointment/)).toBeVisible();
+  await expect(getExactVisibleText(maria.page, /appointment/)).toBeVisible();
   await sendMessage(maria.page, 'Gracias. ¿Tengo que llevar algo?');
   await expect(page.getByRole('img', { name: 'Read', exact: true })).toBeVisible();
   await maria.page.close();

@@ -1,8 +1,9 @@
 // The scenes of docs/images/screens.png.
-import { chooseFile } from '../fileScreens';
 import { expect, test } from '../fixtures';
-import { createTextSessions } from '../sessions';
-import { getButton, getVisibleText, synthesizeSpeechFile } from '../speech';
+import { chooseFile } from '../support/files';
+import { createTextSessions } from '../support/history';
+import { getButton, getVisibleText } from '../support/locators';
+import { synthesizeSpeechFile } from '../support/speech';
 import { captureScreen } from './capture';
 
 const MENU_HTML = `

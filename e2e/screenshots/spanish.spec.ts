@@ -1,5 +1,5 @@
 import { expect, test } from '../fixtures';
-import { getButton } from '../speech';
+import { getButton } from '../support/locators';
 import { captureScreen } from './capture';
 
 // Spanish strings are the longest, so these screens are the first to break at 320 points.

@@ -2,7 +2,7 @@ import type { Locator, Page, Route } from '@playwright/test';
 
 import { API_URL } from '../environment';
 import { expect, test } from '../fixtures';
-import { getVisibleText } from '../speech';
+import { getVisibleText } from '../support/locators';
 import { captureScreen } from './capture';
 
 /** For each screen that loads data, the names of the tabs and buttons that lead to it from Home. */

@@ -1,5 +1,5 @@
 import { expect, test } from '../fixtures';
-import { createTextSessions } from '../sessions';
+import { createTextSessions } from '../support/history';
 import { captureScreen } from './capture';
 
 test('home and language picker', async ({ page, signIn }) => {

@@ -1,5 +1,5 @@
 import { expect, test } from '../fixtures';
-import { submitText } from '../textScreen';
+import { submitText } from '../support/text';
 import { captureScreen } from './capture';
 
 const GLOSSARY_ENTRIES = [

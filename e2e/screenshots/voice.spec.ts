@@ -1,11 +1,6 @@
 import { expect, test } from '../fixtures';
-import {
-  getButton,
-  getVisibleText,
-  interceptSocket,
-  synthesizeSpeechFile,
-  type SpokenLine,
-} from '../speech';
+import { getButton, getVisibleText } from '../support/locators';
+import { interceptSocket, synthesizeSpeechFile, type SpokenLine } from '../support/speech';
 import { captureScreen } from './capture';
 
 const MEETING: SpokenLine[] = [

@@ -8,7 +8,7 @@ import { expect } from '../fixtures';
 const HOST = '127.0.0.1';
 const STARTUP_TIMEOUT_MS = 120_000;
 
-async function findFreePort(): Promise<number> {
+export async function findFreePort(): Promise<number> {
   const server = createServer().listen(0, HOST);
   await once(server, 'listening');
   const { port } = server.address() as AddressInfo;

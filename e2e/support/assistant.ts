@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import { expect } from '../fixtures';
-import { getButton } from '../speech';
+import { getButton } from './locators';
 
 export async function openAssistant(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Assistant' }).click();

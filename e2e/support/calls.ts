@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, type Device } from '../fixtures';
-import { getButton, getVisibleText } from '../speech';
+import { getButton, getVisibleText } from './locators';
 import { linkContacts } from './messaging';
 
 export async function openCallsTab(page: Page): Promise<void> {
@@ -28,7 +28,7 @@ export async function waitForRemoteVideo(page: Page): Promise<void> {
   await expect.poll(() => video.evaluate(countFrames)).toBeGreaterThan(5);
 }
 
-export async function openRooms(page: Page): Promise<void> {
+async function openRooms(page: Page): Promise<void> {
   await openCallsTab(page);
   await page.getByRole('button', { name: /^Rooms/ }).click();
 }

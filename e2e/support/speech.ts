@@ -3,7 +3,7 @@ import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import type { Page, WebSocketRoute } from '@playwright/test';
 
-import { test } from './fixtures';
+import { test } from '../fixtures';
 
 const WAV_HEADER_BYTES = 44;
 const BYTES_PER_SECOND = 32_000;
@@ -35,15 +35,6 @@ export function synthesizeSpeechFile(lines: SpokenLine[]): string {
   header.writeUInt32LE(pcm.length, WAV_HEADER_BYTES - 4);
   writeFileSync(filePath, Buffer.concat([header, pcm]));
   return filePath;
-}
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-/** Ignores the screens that stay mounted beneath the open one. */
-export function getVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text).filter({ visible: true });
 }
 
 /** Presses the button and leaves the pointer down. */

@@ -1,19 +1,17 @@
 import path from 'node:path';
 import type { FileChooser, Page } from '@playwright/test';
 
+import { pressButton } from './locators';
+
 type ChosenFile = Parameters<FileChooser['setFiles']>[0];
 
 /** The samples were written by the functions in apps/server/tests/files/samples.py. */
 export function getSamplePath(name: string): string {
-  return path.join(__dirname, 'samples', name);
+  return path.join(__dirname, '../samples', name);
 }
 
 export function createTextFile(name: string, text: string): ChosenFile {
   return { name, mimeType: 'text/plain', buffer: Buffer.from(text) };
-}
-
-export function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 /** Presses the button that opens a picker, and picks `file`. */
