@@ -24,7 +24,7 @@ export interface ButtonProps {
   onPress: () => void;
   variant?: ButtonVariant;
   icon?: LucideIcon;
-  /** Takes the place of `icon`, as a brand's logo does. */
+  /** Replaces `icon`, as a brand's logo does. */
   leading?: ReactNode;
   compact?: boolean;
   loading?: boolean;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TalkOrb, Touchable } from '../design';
 import { SideLabel, useSideStyles, type SideProps } from './SideLabel';
 
-/** Takes the place of `TalkButton` for a language that has no recogniser. */
+/** Replaces `TalkButton` for a language that has no recogniser. */
 export function TypeButton({ onPress, ...side }: SideProps & { onPress: () => void }) {
   const { t } = useTranslation();
   const styles = useSideStyles();

@@ -6,7 +6,7 @@ import { ResendBuffer, type AudioChunk } from './resendBuffer';
 /** Shorter than the 30 s for which the server keeps a disconnected stream. */
 export const RECONNECT_TIMEOUT_MS = 25_000;
 export const MAX_UNACKNOWLEDGED_CHUNK_COUNT = 50;
-/** The server acknowledges a chunk on arrival, so a longer wait means a dead connection. */
+/** The server acknowledges a chunk on arrival, so a longer wait means a broken connection. */
 const AUDIO_ACK_TIMEOUT_MS = 8000;
 const RESUME_DELAY_MS = 500;
 /** The socket's own backoff grows too long for a recording that is waiting on it. */

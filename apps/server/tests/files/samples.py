@@ -71,7 +71,7 @@ def add_shadow(image):
     return Image.fromarray((np.asarray(image) * factors).astype(np.uint8))
 
 
-def tilt(image, degrees):
+def rotate_image(image, degrees):
     return image.rotate(degrees, Image.Resampling.BICUBIC, expand=True, fillcolor=(200, 195, 185))
 
 

@@ -17,7 +17,7 @@ from tests.files.samples import (
     create_two_column_pdf,
     encode_image,
     render_pdf,
-    tilt,
+    rotate_image,
 )
 from tests.fixtures.translation import ScriptedEngine
 from tolka.engines.translation.translator import Translator
@@ -203,7 +203,7 @@ def test_pdf_with_only_an_owner_password_is_translated(rewrite):
 
 @pytest.mark.parametrize("degrees", [0, 3, 12])
 def test_shadowed_and_tilted_scan_is_read(read_paragraphs, page_image, degrees):
-    scan = create_scanned_pdf(tilt(add_shadow(page_image), degrees))
+    scan = create_scanned_pdf(rotate_image(add_shadow(page_image), degrees))
 
     assert read_paragraphs(scan) == PARAGRAPHS
 

@@ -12,7 +12,7 @@ from tests.files.samples import (
     draw_street_scene,
     encode_image,
     load_font,
-    tilt,
+    rotate_image,
 )
 from tolka.engines.ocr.preprocessing import pad_to_aspect_ratio
 
@@ -41,7 +41,7 @@ def test_shadow_does_not_change_the_text(read_paragraphs):
 
 @pytest.mark.parametrize("degrees", [12, -12])
 def test_tilt_does_not_change_the_text(read_paragraphs, degrees):
-    assert read_paragraphs(encode_image(tilt(draw_menu(), degrees))) == MENU_TEXT
+    assert read_paragraphs(encode_image(rotate_image(draw_menu(), degrees))) == MENU_TEXT
 
 
 def test_dark_text_on_a_transparent_background_is_read(read_paragraphs):
@@ -65,7 +65,7 @@ def test_script_is_found_without_a_language(read_paragraphs, language, line):
 
 
 def test_output_shows_the_translation_instead_of_the_source(rewrite, read_paragraphs):
-    output = rewrite(encode_image(tilt(draw_menu(), 8)), lambda text: f"Our {text.lower()}")
+    output = rewrite(encode_image(rotate_image(draw_menu(), 8)), lambda text: f"Our {text.lower()}")
 
     assert read_paragraphs(output) == [f"Our {text.lower()}" for text in MENU_TEXT]
 

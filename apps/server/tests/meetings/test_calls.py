@@ -22,12 +22,12 @@ def build_start(callee):
     return {"calleeId": callee.id, "hasVideo": False, "language": "en"}
 
 
-async def ring(caller, callee):
+async def start_call(caller, callee):
     return await caller.send("call:start", **build_start(callee))
 
 
 async def establish_call(caller, callee):
-    call = await ring(caller, callee)
+    call = await start_call(caller, callee)
     return await callee.send("call:accept", callId=call["id"], language="es")
 
 
@@ -65,7 +65,7 @@ async def test_call_rings_on_every_device_of_the_callee(connect_contacts, connec
     caller, callee = await connect_contacts()
     second_device = await connect_member(email=callee.account.user.email)
 
-    call = await ring(caller, callee)
+    call = await start_call(caller, callee)
 
     assert await wait_for_status(callee, "ringing") == [call]
     assert await wait_for_status(second_device, "ringing") == [call]
@@ -83,7 +83,7 @@ async def test_only_one_device_can_accept(connect_contacts, connect_member):
 
 async def test_caller_learns_of_a_decline(connect_contacts):
     caller, callee = await connect_contacts()
-    call = await ring(caller, callee)
+    call = await start_call(caller, callee)
 
     await callee.send("call:decline", callId=call["id"])
 
@@ -97,12 +97,12 @@ async def test_callee_in_a_call_is_busy(context, connect_contacts, connect_membe
     async with context.database.begin() as db_session:
         await link_users(db_session, context, third.account.user, callee.account.user)
 
-    assert (await ring(third, callee))["status"] == "busy"
+    assert (await start_call(third, callee))["status"] == "busy"
 
 
 async def test_unanswered_call_is_missed(context, clock, connect_contacts):
     caller, callee = await connect_contacts()
-    await ring(caller, callee)
+    await start_call(caller, callee)
 
     clock.advance(seconds=46)
     await close_unanswered_calls(context)
@@ -113,7 +113,7 @@ async def test_unanswered_call_is_missed(context, clock, connect_contacts):
 
 async def test_missed_call_can_be_marked_seen(connect_contacts):
     caller, callee = await connect_contacts()
-    await caller.send("call:end", callId=(await ring(caller, callee))["id"])
+    await caller.send("call:end", callId=(await start_call(caller, callee))["id"])
 
     await callee.account.client.post("/calls/seen")
 

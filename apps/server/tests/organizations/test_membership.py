@@ -13,7 +13,7 @@ async def get_me(account):
     return (await account.client.get("/me")).json()
 
 
-async def invite(admin, email, **fields):
+async def invite_member(admin, email, **fields):
     return await admin.client.post("/organization/invitations", json={"email": email, **fields})
 
 
@@ -21,7 +21,7 @@ async def list_invitations(account):
     return (await account.client.get("/organization-invitations")).json()["items"]
 
 
-async def accept(account, invitation):
+async def accept_invitation(account, invitation):
     return await account.client.post(f"/organization-invitations/{invitation['id']}/accept")
 
 
@@ -59,17 +59,17 @@ async def test_concurrent_creations_make_one_organization(sign_in):
 
 
 async def test_accepted_invitation_grants_its_role(organization, account):
-    await invite(organization.owner, f"  {account.user.email.upper()} ", role="admin")
+    await invite_member(organization.owner, f"  {account.user.email.upper()} ", role="admin")
     [invitation] = await list_invitations(account)
 
-    await accept(account, invitation)
+    await accept_invitation(account, invitation)
 
     me = await get_me(account)
     assert (me["orgId"], me["role"]) == (str(organization.record.id), "admin")
 
 
 async def test_invitation_is_mailed(organization, mail_sink, run_queued_jobs):
-    await invite(organization.owner, "new.colleague@tolka.test")
+    await invite_member(organization.owner, "new.colleague@tolka.test")
 
     await run_queued_jobs()
 
@@ -78,51 +78,55 @@ async def test_invitation_is_mailed(organization, mail_sink, run_queued_jobs):
 
 
 async def test_second_invitation_replaces_the_first(organization, account):
-    await invite(organization.owner, account.user.email, role="admin")
+    await invite_member(organization.owner, account.user.email, role="admin")
 
-    await invite(organization.owner, account.user.email, role="member")
+    await invite_member(organization.owner, account.user.email, role="member")
 
     assert [invitation["role"] for invitation in await list_invitations(account)] == ["member"]
 
 
 async def test_expired_invitation_is_refused(organization, account, sign_in, clock):
-    invitation = (await invite(organization.owner, account.user.email)).json()
+    invitation = (await invite_member(organization.owner, account.user.email)).json()
 
     clock.advance(days=14)
 
-    assert (await accept(await sign_in(email=account.user.email), invitation)).status_code == 404
+    assert (
+        await accept_invitation(await sign_in(email=account.user.email), invitation)
+    ).status_code == 404
 
 
 async def test_declined_invitation_cannot_be_accepted(organization, account):
-    invitation = (await invite(organization.owner, account.user.email)).json()
+    invitation = (await invite_member(organization.owner, account.user.email)).json()
 
     await account.client.post(f"/organization-invitations/{invitation['id']}/decline")
 
-    assert (await accept(account, invitation)).status_code == 404
+    assert (await accept_invitation(account, invitation)).status_code == 404
 
 
 async def test_member_cannot_be_invited_again(organization, sign_in_member):
     member = await sign_in_member()
 
-    response = await invite(organization.owner, member.user.email)
+    response = await invite_member(organization.owner, member.user.email)
 
     assert response.json()["code"] == "already_member"
 
 
 async def test_account_joins_one_organization_only(sign_in_member, create_owned_organization):
     member = await sign_in_member()
-    invitation = (await invite((await create_owned_organization()).owner, member.user.email)).json()
+    invitation = (
+        await invite_member((await create_owned_organization()).owner, member.user.email)
+    ).json()
 
-    assert (await accept(member, invitation)).json()["code"] == "in_organization"
+    assert (await accept_invitation(member, invitation)).json()["code"] == "in_organization"
 
 
 async def test_joining_a_healthcare_organization_enables_healthcare(context, organization, account):
     async with context.database.begin() as db_session:
         record_agreement(db_session, context, organization.record.id, Authorization("ops", "BAA-1"))
-    await invite(organization.owner, account.user.email)
+    await invite_member(organization.owner, account.user.email)
     [invitation] = await list_invitations(account)
 
-    await accept(account, invitation)
+    await accept_invitation(account, invitation)
 
     assert invitation["isHealthcare"]
     assert (await get_me(account))["accountType"] == "healthcare"
@@ -172,7 +176,7 @@ async def test_revoked_role_applies_to_the_next_request(organization, sign_in_me
 
 async def test_removal_withdraws_the_admins_invitations(organization, sign_in_member, account):
     admin = await sign_in_member(Role.ADMIN)
-    await invite(admin, account.user.email, role="admin")
+    await invite_member(admin, account.user.email, role="admin")
 
     await organization.owner.client.delete(f"/organization/members/{admin.user.id}")
 
@@ -217,7 +221,7 @@ async def test_member_can_block_a_colleague(organization, sign_in_member):
 
 async def test_member_sees_neither_usage_nor_invitations(organization, sign_in_member):
     member = await sign_in_member()
-    await invite(organization.owner, "pending@tolka.test")
+    await invite_member(organization.owner, "pending@tolka.test")
 
     view = (await member.client.get("/organization")).json()
 

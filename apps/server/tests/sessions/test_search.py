@@ -6,7 +6,7 @@ from tolka.sessions.jobs import enqueue_unindexed_sessions
 from tolka.sessions.service import append_segments
 
 
-async def search(account, query, params=None, **body):
+async def search_sessions(account, query, params=None, **body):
     response = await account.client.post(
         "/sessions/search", params=params, json={"query": query, **body}
     )
@@ -14,7 +14,7 @@ async def search(account, query, params=None, **body):
 
 
 async def search_titles(account, query, **body):
-    return [item["title"] for item in (await search(account, query, **body))["items"]]
+    return [item["title"] for item in (await search_sessions(account, query, **body))["items"]]
 
 
 async def list_tokens(context, session):
@@ -49,15 +49,17 @@ async def test_search_filters_by_mode(context, account):
 async def test_search_pages_from_newest_to_oldest(context, account):
     for number in range(3):
         await save_session(context, account, build_segment(f"ticket {number}"))
-    first_page = await search(account, "ticket", {"limit": 2})
-    last_page = await search(account, "ticket", {"limit": 2, "cursor": first_page["nextCursor"]})
+    first_page = await search_sessions(account, "ticket", {"limit": 2})
+    last_page = await search_sessions(
+        account, "ticket", {"limit": 2, "cursor": first_page["nextCursor"]}
+    )
     titles = [item["title"] for item in first_page["items"] + last_page["items"]]
     assert (titles, last_page["nextCursor"]) == (["ticket 2", "ticket 1", "ticket 0"], None)
 
 
 async def test_search_finds_a_segment_appended_after_indexing(context, account):
     session = await save_session(context, account, build_segment("first"))
-    await search(account, "first")
+    await search_sessions(account, "first")
     async with context.database.begin() as db_session:
         session = await db_session.get_one(TranslationSession, session.id)
         segments = [build_segment("second", index=1)]
@@ -67,7 +69,7 @@ async def test_search_finds_a_segment_appended_after_indexing(context, account):
 
 async def test_search_omits_the_sessions_of_other_users(context, account, sign_in):
     await save_session(context, account, build_segment("private"))
-    await search(account, "private")
+    await search_sessions(account, "private")
     assert await search_titles(await sign_in(), "private") == []
 
 
@@ -88,6 +90,6 @@ async def test_worker_indexes_equal_text_differently_for_each_user(
 
 async def test_deleting_a_session_deletes_its_tokens(context, account):
     session = await save_session(context, account, build_segment("secret"))
-    await search(account, "secret")
+    await search_sessions(account, "secret")
     await account.client.delete(f"/sessions/{session.id}")
     assert await list_tokens(context, session) == set()

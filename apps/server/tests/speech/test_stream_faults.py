@@ -47,7 +47,7 @@ async def load_stream_row(context, stream):
         return await db_session.get(SpeechStream, UUID(stream.stream_id))
 
 
-async def test_resume_loses_and_doubles_no_segment(account, interrupted_stream, connect_socket):
+async def test_resume_loses_and_duplicates_no_segment(account, interrupted_stream, connect_socket):
     await interrupted_stream.socket.disconnect()
 
     await interrupted_stream.resume(await connect_socket(account))
@@ -56,7 +56,7 @@ async def test_resume_loses_and_doubles_no_segment(account, interrupted_stream, 
     assert await get_transcript(account, ended["sessionId"]) == [CHEST_PAIN, STATION, DINNER]
 
 
-async def test_resume_on_another_server_loses_and_doubles_no_segment(
+async def test_resume_on_another_server_loses_and_duplicates_no_segment(
     account, interrupted_stream, connect_socket, second_server_url
 ):
     await interrupted_stream.resume(await connect_socket(account, second_server_url))
@@ -145,7 +145,7 @@ async def test_dead_client_stream_is_saved_with_its_open_utterance(
     assert await get_transcript(account, stream.session_id) == [STATION]
 
 
-async def test_worker_saves_and_settles_the_stream_of_a_dead_server(
+async def test_worker_saves_and_settles_the_stream_of_a_crashed_server(
     account, interrupted_stream, context, clock
 ):
     clock.advance(minutes=1)

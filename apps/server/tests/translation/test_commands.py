@@ -102,7 +102,7 @@ def publish_opus_mt_models(mirror, language, **archive_options):
         )
 
 
-async def translate(models_directory, text, source_lang, target_lang):
+async def translate_text(models_directory, text, source_lang, target_lang):
     translator = create_translator(NEURAL_SETTINGS, models_directory)
     try:
         return await translator.translate(text, source_lang, target_lang)
@@ -114,21 +114,21 @@ async def test_fetched_firefox_model_translates(mirror, fetch_models, tmp_path):
     publish_firefox_model(mirror)
     publish_opus_mt_models(mirror, "pt")
     assert fetch_models("pt", "--no-speech").exit_code == 0
-    result = await translate(tmp_path, "I have chest pain", "en", "pt")
+    result = await translate_text(tmp_path, "I have chest pain", "en", "pt")
     assert (result.text, result.engine) == ("Eu tenho dor no peito", "firefox")
 
 
 async def test_fetched_opus_mt_model_is_converted_and_translates(mirror, fetch_models, tmp_path):
     publish_opus_mt_models(mirror, "sw")
     assert fetch_models("sw").exit_code == 0
-    result = await translate(tmp_path, "good morning", "en", "sw")
+    result = await translate_text(tmp_path, "good morning", "en", "sw")
     assert (set(result.text.split()), result.engine) == ({MARIAN_OUTPUT_WORD}, "opus-mt")
 
 
 async def test_opus_mt_model_with_a_plain_vocabulary_translates(mirror, fetch_models, tmp_path):
     publish_opus_mt_models(mirror, "sw", has_plain_vocabulary=True)
     fetch_models("sw")
-    assert MARIAN_OUTPUT_WORD in (await translate(tmp_path, "good morning", "en", "sw")).text
+    assert MARIAN_OUTPUT_WORD in (await translate_text(tmp_path, "good morning", "en", "sw")).text
 
 
 async def test_literals_survive_an_opus_mt_model_that_copies_nothing(
@@ -136,7 +136,7 @@ async def test_literals_survive_an_opus_mt_model_that_copies_nothing(
 ):
     publish_opus_mt_models(mirror, "sw")
     fetch_models("sw")
-    result = await translate(tmp_path, "good 5 mg morning ana@example.org 😆", "en", "sw")
+    result = await translate_text(tmp_path, "good 5 mg morning ana@example.org 😆", "en", "sw")
     words = [word for word in result.text.split() if word != MARIAN_OUTPUT_WORD]
     assert words == ["5", "mg", "ana@example.org", "😆"]
 
@@ -147,7 +147,7 @@ async def test_corrupt_opus_mt_model_is_an_engine_error(mirror, fetch_models, tm
     for path in tmp_path.glob("opus-mt/*/model.bin"):
         path.write_bytes(b"")
     with pytest.raises(TranslationEngineError):
-        await translate(tmp_path, "good morning", "en", "sw")
+        await translate_text(tmp_path, "good morning", "en", "sw")
 
 
 def test_vosk_archive_is_unpacked_into_the_language_directory(mirror, fetch_models, tmp_path):

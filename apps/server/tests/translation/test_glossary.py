@@ -21,24 +21,24 @@ async def list_entries(account):
     return (await account.client.get("/glossary")).json()["items"]
 
 
-async def translate(account, target_lang="es"):
+async def translate_sample(account, target_lang="es"):
     body = {"text": "I have chest pain", "sourceLang": "en", "targetLang": target_lang}
     return (await account.client.post("/translations", json=body)).json()["translatedText"]
 
 
 async def test_entry_fixes_the_translation_of_its_term(account):
     await add_entry(account)
-    assert (await translate(account)).endswith(" dolor torácico")
+    assert (await translate_sample(account)).endswith(" dolor torácico")
 
 
 async def test_entry_does_not_apply_to_another_pair(account):
     await add_entry(account)
-    assert "torácico" not in await translate(account, "ca")
+    assert "torácico" not in await translate_sample(account, "ca")
 
 
 async def test_entry_does_not_apply_to_another_user(account, sign_in):
     await add_entry(account)
-    assert "torácico" not in await translate(await sign_in())
+    assert "torácico" not in await translate_sample(await sign_in())
 
 
 async def test_entry_is_updated_in_place(account):

@@ -7,7 +7,7 @@ from tolka.engines.translation.translator import Translator
 from tolka.models.billing import TokenReservation
 
 
-async def translate(account, text, source_lang="en", target_lang="es"):
+async def post_translation(account, text, source_lang="en", target_lang="es"):
     body = {"text": text, "sourceLang": source_lang, "targetLang": target_lang}
     return await account.client.post("/translations", json=body)
 
@@ -29,7 +29,7 @@ async def test_translation_settles_its_reservation(context, account):
 
 
 async def test_translation_is_saved_as_a_session_with_its_engine(account):
-    result = (await translate(account, "good morning")).json()
+    result = (await post_translation(account, "good morning")).json()
     session = (await account.client.get(f"/sessions/{result['sessionId']}")).json()
     assert result["translatedText"] == session["segments"][0]["translatedText"] == "buenos días"
     assert (session["mode"], session["status"], session["engine"]) == ("text", "done", "apertium")
@@ -37,13 +37,13 @@ async def test_translation_is_saved_as_a_session_with_its_engine(account):
 
 async def test_translation_costs_one_token_per_started_hundred_characters(sign_in):
     account = await sign_in(token_balance=10)
-    assert (await translate(account, "a" * 101)).json()["tokensUsed"] == 2
+    assert (await post_translation(account, "a" * 101)).json()["tokensUsed"] == 2
     assert await account.get_balance() == 8
 
 
 async def test_low_balance_blocks_the_request(sign_in):
     account = await sign_in(token_balance=3)
-    response = await translate(account, "a" * 1000)
+    response = await post_translation(account, "a" * 1000)
     assert (response.status_code, response.json()["code"]) == (402, "insufficient_tokens")
     assert await account.get_balance() == 3
 
@@ -63,7 +63,7 @@ async def test_low_balance_blocks_the_request(sign_in):
 )
 async def test_bad_input_is_named_and_free(account, text, source_lang, target_lang, expected_code):
     balance = await account.get_balance()
-    response = await translate(account, text, source_lang, target_lang)
+    response = await post_translation(account, text, source_lang, target_lang)
     assert (response.status_code, response.json()["code"]) == (422, expected_code)
     assert await account.get_balance() == balance
 
@@ -71,46 +71,46 @@ async def test_bad_input_is_named_and_free(account, text, source_lang, target_la
 async def test_crashed_engine_costs_nothing(account, replace_providers):
     replace_providers(translator=Translator([ScriptedEngine(raise_engine_error)]))
     balance = await account.get_balance()
-    response = await translate(account, "hello")
+    response = await post_translation(account, "hello")
     assert (response.status_code, response.json()["code"]) == (503, "translation_failed")
     assert await account.get_balance() == balance
 
 
 async def test_text_with_nul_is_translated_and_stored(account):
-    result = (await translate(account, "dog\0house")).json()
+    result = (await post_translation(account, "dog\0house")).json()
     session = (await account.client.get(f"/sessions/{result['sessionId']}")).json()
     assert session["segments"][0]["translatedText"].lower() == "perro\0casa"
 
 
 async def test_source_language_is_detected(account):
-    response = await translate(account, "¿Dónde está la estación de tren?", "auto", "en")
+    response = await post_translation(account, "¿Dónde está la estación de tren?", "auto", "en")
     assert response.json()["sourceLang"] == "es"
 
 
 async def test_ambiguous_text_returns_candidates(account):
-    response = await translate(account, "No", "auto", "fr")
+    response = await post_translation(account, "No", "auto", "fr")
     assert (response.status_code, response.json()["code"]) == (409, "language_uncertain")
     assert {"en", "es", "it"} <= set(response.json()["candidates"])
 
 
 async def test_recent_source_language_decides_ambiguous_text(account):
-    await translate(account, "la casa", "it", "fr")
-    assert (await translate(account, "No", "auto", "fr")).json()["sourceLang"] == "it"
+    await post_translation(account, "la casa", "it", "fr")
+    assert (await post_translation(account, "No", "auto", "fr")).json()["sourceLang"] == "it"
 
 
 async def test_differing_values_are_marked(account, replace_providers):
     replace_providers(translator=Translator([ScriptedEngine(lambda text: f"{text} 7")]))
-    assert (await translate(account, "Take 5 mg")).json()["valuesPreserved"] is False
+    assert (await post_translation(account, "Take 5 mg")).json()["valuesPreserved"] is False
 
 
 async def test_cyrillic_result_has_a_romanization(account, replace_providers):
     engine = ScriptedEngine(lambda _: "Привет", pairs=[LanguagePair("en", "ru")])
     replace_providers(translator=Translator([engine]))
-    assert (await translate(account, "Hi", "en", "ru")).json()["romanization"] == "Privet"
+    assert (await post_translation(account, "Hi", "en", "ru")).json()["romanization"] == "Privet"
 
 
 async def test_back_translation_is_free(account):
-    session_id = (await translate(account, "the red house")).json()["sessionId"]
+    session_id = (await post_translation(account, "the red house")).json()["sessionId"]
     balance = await account.get_balance()
     response = await account.client.post("/translations/back", json={"sessionId": session_id})
     assert response.json() == {"text": "The red house", "language": "en"}
@@ -118,7 +118,7 @@ async def test_back_translation_is_free(account):
 
 
 async def test_back_translation_of_another_users_session_is_not_found(account, sign_in):
-    session_id = (await translate(account, "the red house")).json()["sessionId"]
+    session_id = (await post_translation(account, "the red house")).json()["sessionId"]
     other = await sign_in()
     response = await other.client.post("/translations/back", json={"sessionId": session_id})
     assert response.status_code == 404
@@ -127,7 +127,7 @@ async def test_back_translation_of_another_users_session_is_not_found(account, s
 async def test_healthcare_text_never_reaches_an_unapproved_engine(sign_in, replace_providers):
     engine = ScriptedEngine()
     replace_providers(translator=Translator([engine], approved_engine_names=[]))
-    response = await translate(await sign_in(account_type="healthcare"), "I have chest pain")
+    response = await post_translation(await sign_in(account_type="healthcare"), "I have chest pain")
     assert (response.json()["code"], engine.requests) == ("engine_not_approved", [])
 
 

@@ -35,7 +35,3 @@ _CATALOGUE = tomllib.loads(files(__package__).joinpath("languages.toml").read_te
 
 # Keyed by BCP 47 tag, in order of English name.
 LANGUAGES = {code: Language(code=code, **fields) for code, fields in _CATALOGUE.items()}
-
-
-def get_language(code: str) -> Language | None:
-    return LANGUAGES.get(code)

@@ -119,7 +119,7 @@ class SpeakerStream:
                     stored = await db_session.get_one(MeetingParticipant, self._participant.id)
                 if self._audience.phi != started_with_phi:
                     raise HealthcareParticipantError
-                # A participant can reconnect long before this socket is found to be dead.
+                # A participant can reconnect long before this socket's disconnect is detected.
                 if self._audience.has_ended or stored.socket_id != self._connection.socket_id:
                     self._speech.pipeline.close_input()
                     return

@@ -34,7 +34,7 @@ async def delete_or_hold_session(
 
 
 async def hold_account(db_session: AsyncSession, context: AppContext, user: User) -> datetime:
-    """Takes the place of deleting a healthcare account's row, and returns the purge time.
+    """Replaces the deletion of a healthcare account's row, and returns the purge time.
 
     The address is released, so signing in with it again creates a new, standard account.
     """

@@ -62,7 +62,7 @@ class AudioMeter:
     async def record_usage(
         self, db_session: AsyncSession, *, processed_ms: int, billable_ms: int
     ) -> None:
-        """Call at least once per `MS_PER_TOKEN`. `billable_ms` is charged if the process dies."""
+        """Call at least once per `MS_PER_TOKEN`. `billable_ms` is charged after a process crash."""
         needs_tokens = self.limit_ms - processed_ms < _RENEWAL_MARGIN_MS
         reservation = await renew_reservation(
             db_session,

@@ -7,9 +7,9 @@ from pydantic import BeforeValidator, Field, StringConstraints, WithJsonSchema, 
 from tolka.core.schemas import ApiModel, LanguageTag
 from tolka.models.speech import StreamEndReason
 from tolka.sessions.schemas import SegmentView
+from tolka.translation.schemas import MAX_TEXT_LENGTH
 
 MAX_CHUNK_BYTES = 32_000
-MAX_TEXT_LENGTH = 5_000
 # A translation can be longer than its source.
 MAX_SYNTHESIS_LENGTH = 2 * MAX_TEXT_LENGTH
 

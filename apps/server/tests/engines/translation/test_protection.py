@@ -11,91 +11,95 @@ from tolka.engines.translation.translator import TranslationOptions, Translator
 from tolka.engines.translation.values import has_same_values
 
 
-async def translate(engine, text, glossary=None):
+async def translate_text(engine, text, glossary=None):
     [pair] = engine.pairs
     return await Translator([engine]).translate(text, *pair, TranslationOptions(glossary or {}))
 
 
 async def test_correct_numbers_need_no_retry():
     engine = ScriptedEngine(str)
-    await translate(engine, "Take 2 tablets.")
+    await translate_text(engine, "Take 2 tablets.")
     assert engine.requests == ["Take 2 tablets."]
 
 
 async def test_changed_number_is_retried_with_protection():
-    result = await translate(ScriptedEngine(lambda text: text.replace("15", "50")), "Take 15 mg.")
+    result = await translate_text(
+        ScriptedEngine(lambda text: text.replace("15", "50")), "Take 15 mg."
+    )
     assert (result.text, result.values_preserved) == ("Take 15 mg.", True)
 
 
 async def test_changed_unit_is_retried_with_protection():
-    result = await translate(ScriptedEngine(lambda text: text.replace("mcg", "mg")), "Take 5 mcg.")
+    result = await translate_text(
+        ScriptedEngine(lambda text: text.replace("mcg", "mg")), "Take 5 mcg."
+    )
     assert result.text == "Take 5 mcg."
 
 
 async def test_invented_number_is_reported():
-    result = await translate(ScriptedEngine(lambda text: f"{text} 3 times"), "Take 15 mg")
+    result = await translate_text(ScriptedEngine(lambda text: f"{text} 3 times"), "Take 15 mg")
     assert not result.values_preserved
 
 
 async def test_swapped_numbers_are_retried_with_protection():
     engine = ScriptedEngine(lambda text: text.replace("2 pills every 8", "8 pills every 2"))
-    result = await translate(engine, "Take 2 pills every 8 hours.")
+    result = await translate_text(engine, "Take 2 pills every 8 hours.")
     assert (result.text, result.values_preserved) == ("Take 2 pills every 8 hours.", True)
 
 
 async def test_numbers_that_stay_swapped_are_reported():
     engine = ScriptedEngine(lambda text: re.sub(r"(\S+)( pills every )(\S+)", r"\3\2\1", text))
-    assert not (await translate(engine, "Take 2 pills every 8 hours.")).values_preserved
+    assert not (await translate_text(engine, "Take 2 pills every 8 hours.")).values_preserved
 
 
 async def test_numbers_that_move_with_their_words_are_accepted():
     engine = ScriptedEngine(lambda text: re.sub(r"(2 pills) (every 8 hours)", r"\2 \1", text))
-    result = await translate(engine, "Take 2 pills every 8 hours.")
+    result = await translate_text(engine, "Take 2 pills every 8 hours.")
     assert (result.text, result.values_preserved) == ("Take every 8 hours 2 pills.", True)
 
 
 async def test_literal_survives_an_engine_that_drops_placeholders():
     engine = ScriptedEngine(lambda text: re.sub(r"X\dX", "", text).upper())
-    result = await translate(engine, "write to ana@example.org today")
+    result = await translate_text(engine, "write to ana@example.org today")
     assert result.text == "WRITE TO ana@example.org TODAY"
 
 
 async def test_text_that_looks_like_a_placeholder_is_kept():
-    result = await translate(ScriptedEngine(), "model x2x at ana@example.org")
+    result = await translate_text(ScriptedEngine(), "model x2x at ana@example.org")
     assert result.text == "MODEL x2x AT ana@example.org"
 
 
 async def test_number_without_words_is_localized_without_an_engine():
     engine = ScriptedEngine()
-    assert (await translate(engine, "1,250")).text == "1250"
+    assert (await translate_text(engine, "1,250")).text == "1250"
     assert engine.requests == []
 
 
 async def test_glossary_matches_whole_words_only():
-    result = await translate(ScriptedEngine(), "a Cat in a catalogue", {"cat": "minino"})
+    result = await translate_text(ScriptedEngine(), "a Cat in a catalogue", {"cat": "minino"})
     assert result.text == "A minino IN A CATALOGUE"
 
 
 async def test_glossary_prefers_the_longest_term():
     glossary = {"chest": "pecho", "chest pain": "dolor torácico"}
-    assert (await translate(ScriptedEngine(), "chest pain", glossary)).text == "dolor torácico"
+    assert (await translate_text(ScriptedEngine(), "chest pain", glossary)).text == "dolor torácico"
 
 
 async def test_glossary_matches_inside_text_without_spaces():
     engine = ScriptedEngine(str, pairs=[LanguagePair("zh-Hans", "en")])
-    assert "chest pain" in (await translate(engine, "我有胸痛。", {"胸痛": "chest pain"})).text
+    assert "chest pain" in (await translate_text(engine, "我有胸痛。", {"胸痛": "chest pain"})).text
 
 
 async def test_sentences_from_chinese_are_joined_by_a_space():
     engine = ScriptedEngine(lambda _: "Yes.", pairs=[LanguagePair("zh-Hans", "en")])
-    assert (await translate(engine, "你好。我很好。")).text == "Yes. Yes."
+    assert (await translate_text(engine, "你好。我很好。")).text == "Yes. Yes."
 
 
 async def test_latin_run_in_arabic_keeps_its_order():
     engine = ScriptedEngine(
         lambda text: text.replace("200 mg", "mg 200"), pairs=[LanguagePair("ar", "en")]
     )
-    assert "Ibuprofen 200 mg" in (await translate(engine, "خذ Ibuprofen 200 mg يوميا")).text
+    assert "Ibuprofen 200 mg" in (await translate_text(engine, "خذ Ibuprofen 200 mg يوميا")).text
 
 
 @pytest.mark.parametrize(

@@ -1,4 +1,4 @@
-"""Greetings and replies that are too short for an n-gram model to place."""
+"""Greetings and replies that are too short for an n-gram model to classify."""
 
 COMMON_PHRASES = {
     "ca": "hola, bon dia, bona nit, gràcies, si us plau, adéu, sí, no",

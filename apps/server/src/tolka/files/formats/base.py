@@ -54,7 +54,7 @@ def check_ocr_language(ocr: OcrEngine, language: str | None) -> None:
         raise FileProcessingError(FailureCode.OCR_UNAVAILABLE, message)
 
 
-def paginate(items: list[Item], get_length: Callable[[Item], int]) -> list[list[Item]]:
+def split_into_pages(items: list[Item], get_length: Callable[[Item], int]) -> list[list[Item]]:
     pages: list[list[Item]] = [[]]
     character_count = 0
     for item in items:

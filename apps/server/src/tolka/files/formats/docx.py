@@ -9,7 +9,7 @@ from lxml import etree
 
 from tolka.engines.ocr.base import OcrEngine
 from tolka.files.failures import FailureCode, FileProcessingError
-from tolka.files.formats.base import PageText, SizeEstimate, Translations, paginate
+from tolka.files.formats.base import PageText, SizeEstimate, Translations, split_into_pages
 from tolka.files.formats.docx_characters import Element, convert_markup_to_text
 from tolka.files.formats.docx_runs import PARAGRAPH_TAGS, Passage, read_passages
 from tolka.files.limits import MAX_UNZIPPED_BYTES, MAX_XML_BYTES, check_limit
@@ -54,7 +54,7 @@ class DocxDocument:
             for paragraph in root.iter(*PARAGRAPH_TAGS)
             for passage in read_passages(paragraph)
         ]
-        self._pages = paginate(passages, count_characters)
+        self._pages = split_into_pages(passages, count_characters)
         self.page_count = len(self._pages)
 
     def estimate_size(self) -> SizeEstimate:

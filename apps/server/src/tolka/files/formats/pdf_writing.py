@@ -1,4 +1,4 @@
-"""Draws translations on overlay pages, and puts those in place of the source PDF's text."""
+"""Draws translations on overlay pages, and replaces the source PDF's text with them."""
 
 import io
 import math

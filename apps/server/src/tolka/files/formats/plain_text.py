@@ -5,7 +5,7 @@ import regex
 
 from tolka.engines.ocr.base import OcrEngine
 from tolka.files.failures import FailureCode, FileProcessingError
-from tolka.files.formats.base import PageText, SizeEstimate, Translations, paginate
+from tolka.files.formats.base import PageText, SizeEstimate, Translations, split_into_pages
 from tolka.files.limits import MAX_CHARACTER_COUNT, check_limit
 from tolka.files.scripts import needs_translation, split_proportionally
 
@@ -73,7 +73,7 @@ class PlainTextDocument:
         check_limit(FailureCode.TOO_MUCH_CONTENT, "character count", len(text), MAX_CHARACTER_COUNT)
         self._lines = [Line(*match.groups()) for match in LINE.finditer(text)]
         paragraphs = group_wrapped_lines(self._lines)
-        self._pages = paginate(paragraphs, lambda paragraph: len(join_lines(paragraph)))
+        self._pages = split_into_pages(paragraphs, lambda paragraph: len(join_lines(paragraph)))
         self.page_count = len(self._pages)
 
     def estimate_size(self) -> SizeEstimate:
