@@ -184,17 +184,37 @@ async def test_invalid_requests(clinician, connect_socket, search_for_marker):
     assert await search_for_marker() == []
 
 
-async def test_glossary_search_speech_and_export(clinician, search_for_marker):
-    requests = {
-        "/glossary": {"term": MARKER, "translation": MARKER, **PAIR},
-        "/translations": {"text": PHRASE, **PAIR},
-        "/sessions/search": {"query": MARKER},
-        "/speech/synthesis": {"text": PHRASE, "lang": "en"},
-        "/export": {},
-    }
+async def test_glossary_term(clinician, search_for_marker):
+    entry = {"term": MARKER, "translation": MARKER, **PAIR}
+    (await clinician.client.post("/glossary", json=entry)).raise_for_status()
 
-    for path, body in requests.items():
-        (await clinician.client.post(path, json=body)).raise_for_status()
+    (await clinician.client.post("/translations", json={"text": PHRASE, **PAIR})).raise_for_status()
+
+    assert await search_for_marker() == []
+
+
+async def test_search_query(clinician, search_for_marker):
+    (await clinician.client.post("/translations", json={"text": PHRASE, **PAIR})).raise_for_status()
+
+    (await clinician.client.post("/sessions/search", json={"query": MARKER})).raise_for_status()
+
+    assert await search_for_marker() == []
+
+
+async def test_speech_synthesis(clinician, search_for_marker):
+    body = {"text": PHRASE, "lang": "en"}
+
+    (await clinician.client.post("/speech/synthesis", json=body)).raise_for_status()
+
+    assert await search_for_marker() == []
+
+
+async def test_export(clinician, search_for_marker):
+    entry = {"term": MARKER, "translation": MARKER, **PAIR}
+    (await clinician.client.post("/glossary", json=entry)).raise_for_status()
+    (await clinician.client.post("/translations", json={"text": PHRASE, **PAIR})).raise_for_status()
+
+    (await clinician.client.post("/export", json={})).raise_for_status()
 
     assert await search_for_marker() == []
 
