@@ -1,4 +1,5 @@
 import { isAxiosError } from 'axios';
+import type { AxiosResponse } from 'axios';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -25,6 +26,13 @@ export class ApiError extends Error {
   }
 }
 
+/** A download asks for bytes, so its JSON error arrives undecoded. */
+function decodeErrorBody({ config, headers, data }: AxiosResponse): unknown {
+  return config.responseType === 'arraybuffer' && headers['content-type'] === 'application/json'
+    ? JSON.parse(new TextDecoder().decode(data as ArrayBuffer))
+    : data;
+}
+
 export function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) {
     return error;
@@ -39,7 +47,8 @@ export function toApiError(error: unknown): ApiError {
     const isTimeout = error.code === 'ECONNABORTED' || error.code === 'ETIMEDOUT';
     return new ApiError(isTimeout ? 'timeout' : 'network', error.message);
   }
-  const { status, data } = error.response;
+  const { status } = error.response;
+  const data = decodeErrorBody(error.response);
   const body = errorBodySchema.safeParse(data).data;
   return new ApiError(body?.code ?? 'unknown', body?.message ?? error.message, status, data);
 }

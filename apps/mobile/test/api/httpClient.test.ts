@@ -156,3 +156,11 @@ test('a request whose refresh meets the idle lock waits, and repeats after the u
 
   expect((await response).data).toBe('ok');
 });
+
+test('a failed download reports the error code of the server', async () => {
+  const { http } = await createClient({ 'GET /file': createErrorResponse(404, 'not_found') });
+
+  const download = http.get('/file', { responseType: 'arraybuffer' });
+
+  await expect(download).rejects.toMatchObject({ code: 'not_found' });
+});

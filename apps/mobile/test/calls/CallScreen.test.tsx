@@ -92,6 +92,20 @@ test('a call that rings while the account loads is shown afterwards', async () =
   expect(await screen.findByText('Incoming call')).toBeOnTheScreen();
 });
 
+test('an incoming call hides an open sheet', async () => {
+  const { api, waitForSocket } = await renderApp({
+    routes: { 'GET /calls': { body: { items: [], nextCursor: null, unseenCount: 0 } } },
+  });
+  await waitForSocket();
+  await pressButton('Translate to: Spanish');
+  await screen.findByRole('heading', { name: 'Translate to' });
+
+  api.emit('call:state', RINGING);
+
+  await screen.findByText('Incoming call');
+  expect(screen.queryByText('Translate to', { includeHiddenElements: true })).toBeNull();
+});
+
 test('ringing stops when another device accepts', async () => {
   const { api, services } = await receiveCall();
 

@@ -1,5 +1,6 @@
 import asyncio
 import json
+import os
 import signal
 from contextlib import suppress
 from dataclasses import replace
@@ -47,6 +48,7 @@ JOB_TABLES = [
     file_jobs,
     storage_jobs,
 ]
+NICENESS = 10
 POLL_INTERVAL_SECONDS = 0.05
 RECONNECT_DELAY_SECONDS = 1
 # How long running jobs may take after SIGTERM. The rest are cancelled and stay queued.
@@ -85,6 +87,8 @@ def create_worker(context: AppContext, *, burst: bool = False) -> Worker:
 
 async def run_worker(context: AppContext) -> None:
     """Runs jobs until SIGINT or SIGTERM."""
+    # On a shared machine, requests and live captions get the cores first. Engines inherit this.
+    os.nice(NICENESS)
     running_jobs: RunningJobs = {}
     polling = asyncio.create_task(poll_queue(context, running_jobs))
     lock_renewal = asyncio.create_task(renew_job_locks(context, running_jobs))
