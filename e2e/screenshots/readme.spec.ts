@@ -45,7 +45,7 @@ test('live captions', async ({ openDevice }) => {
   const microphoneFile = synthesizeSpeechFile([
     { voice: 'rms', text: 'We have three new customers.' },
     { voice: 'slt', text: 'The price is very good.' },
-    { voice: 'rms', text: 'The new office opens in June.' },
+    { voice: 'rms', text: 'Our company needs more time for the project.' },
     { voice: 'slt', text: 'Then we can sign the contract tomorrow.' },
   ]);
   const { page } = await openDevice({ microphoneFile });

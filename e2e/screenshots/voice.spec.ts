@@ -8,6 +8,7 @@ const MEETING: SpokenLine[] = [
   { voice: 'slt', text: 'The first order leaves the factory on Monday morning.' },
   { voice: 'rms', text: 'Good, and the second order should arrive before the end of the month.' },
   { voice: 'slt', text: 'Yes, our customers are very happy with the new product.' },
+  { voice: 'slt', text: 'I will send the documents to your office this afternoon.' },
   { voice: 'rms', text: 'Then we can sign the contract tomorrow.' },
 ];
 
