@@ -9,6 +9,7 @@ from sqlmodel import select
 from typer.testing import CliRunner
 
 from tests.fixtures.sessions import build_segment, save_session
+from tests.fixtures.waiting import wait_until
 from tolka.core.encryption import Keyring
 from tolka.healthcare.agreements import find_agreement
 from tolka.healthcare.commands import app
@@ -66,6 +67,14 @@ async def test_enable_flags_existing_sessions(context, account):
     await run_command("enable", account.user.email)
 
     assert (await account.client.get(f"/sessions/{session.id}")).json()["phi"]
+
+
+async def test_enable_closes_sockets_that_run_under_the_standard_rules(account, connect_socket):
+    socket = await connect_socket(account)
+
+    await run_command("enable", account.user.email)
+
+    await wait_until(lambda: not socket.connected)
 
 
 @pytest.mark.usefixtures("context")

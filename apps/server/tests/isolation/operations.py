@@ -137,6 +137,7 @@ ADMIN_OPERATIONS = {
     "delete_organization",
     "invite_member",
     "list_audit_events",
+    "list_audit_users",
     "export_audit_events",
     "get_sso_setup",
     "configure_sso",

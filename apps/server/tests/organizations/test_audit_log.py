@@ -131,3 +131,25 @@ async def test_export_keeps_an_ordinary_name(organization, sign_in_member):
     header, row = await export_rows(organization.owner, action="read")
 
     assert row[header.index("user_name")] == 'Núñez-Li, "Ana" 李'
+
+
+async def list_user_emails(account):
+    response = await account.client.get("/audit-events/users")
+    return {user["email"] for user in response.raise_for_status().json()["items"]}
+
+
+async def test_member_filter_offers_a_removed_member(organization, sign_in_member):
+    member = await sign_in_member()
+    await member.client.get("/sessions")
+
+    await organization.owner.client.delete(f"/organization/members/{member.user.id}")
+
+    assert member.user.email in await list_user_emails(organization.owner)
+
+
+async def test_member_filter_omits_another_organization(organization, create_owned_organization):
+    other = await create_owned_organization()
+    await other.owner.client.get("/sessions")
+    await organization.owner.client.get("/sessions")
+
+    assert await list_user_emails(organization.owner) == {organization.owner.user.email}

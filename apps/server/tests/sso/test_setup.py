@@ -174,3 +174,17 @@ async def test_domain_lapses_a_week_after_its_record_disappears(
     clock.advance(days=-day_count)
 
     assert (await admin.get_connection())["domains"][0]["isVerified"] == is_verified
+
+
+async def test_lapsed_domain_is_audited(
+    admin, organization, context, domain, clock, list_audit_events
+):
+    await admin.configure()
+    await admin.prove_domain(domain)
+    del context.providers.dns_resolver.text_records[f"_tolka.{domain}"]
+    clock.advance(days=8)
+
+    await recheck_sso_domains(context)
+
+    [event] = await list_audit_events(organization.owner, "expire_sso_domain")
+    assert event.action == "change_sso"

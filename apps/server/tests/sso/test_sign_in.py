@@ -3,6 +3,8 @@ import time
 import pytest
 
 from dev import identity_provider
+from tolka.audit.service import Authorization
+from tolka.healthcare.agreements import record_agreement
 from tolka.models.billing import Subscription
 
 
@@ -19,6 +21,12 @@ def override_claims(monkeypatch):
         )
 
     return apply_overrides
+
+
+@pytest.fixture
+async def healthcare_agreement(context, organization):
+    async with context.database.begin() as db_session:
+        record_agreement(db_session, context, organization.record.id, Authorization("ops", "BAA-1"))
 
 
 async def sign_in_with_code(client, mail_sink, email):
@@ -165,6 +173,49 @@ async def test_healthcare_account_needs_a_fresh_authentication(
     override_claims(auth_time=int(time.time()) - 3600)
 
     assert (await phone.sign_in(clinician.user.email)).json()["code"] == "sso_stale_authentication"
+
+
+@pytest.mark.usefixtures("member", "healthcare_agreement")
+async def test_stale_first_sign_in_to_a_healthcare_organization_is_refused(
+    phone, organization, domain, override_claims
+):
+    email = f"beto@{domain}"
+    await organization.owner.client.post("/organization/invitations", json={"email": email})
+
+    override_claims(auth_time=int(time.time()) - 3600)
+
+    assert (await phone.sign_in(email)).json()["code"] == "sso_stale_authentication"
+
+
+async def test_refused_ticket_is_audited(
+    phone, sign_in_member, domain, override_claims, list_audit_events
+):
+    clinician = await sign_in_member(email=f"doctor@{domain}", account_type="healthcare")
+    override_claims(auth_time=int(time.time()) - 3600)
+
+    await phone.sign_in(clinician.user.email)
+
+    [event] = await list_audit_events(clinician, "redeem_sso_ticket")
+    assert (event.action, event.error_code) == ("sign_in", "sso_stale_authentication")
+
+
+@pytest.mark.usefixtures("member")
+async def test_joining_at_the_first_sign_in_is_audited_as_an_accepted_invitation(
+    phone, organization, domain
+):
+    email = f"beto@{domain}"
+    await organization.owner.client.post("/organization/invitations", json={"email": email})
+
+    await phone.sign_in(email)
+
+    response = await organization.owner.client.get("/audit-events", params={"action": "invite"})
+    event = response.json()["items"][0]
+    assert (event["operation"], event["user"]["email"]) == ("accept_organization_invitation", email)
+
+
+@pytest.mark.usefixtures("member", "healthcare_agreement")
+async def test_offer_says_that_the_organization_is_healthcare(phone, domain):
+    assert (await phone.start(f"beto@{domain}")).json()["isHealthcare"]
 
 
 async def test_removal_ends_single_sign_on_access(phone, member, organization):

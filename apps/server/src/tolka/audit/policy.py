@@ -30,6 +30,9 @@ ACTIONS_BY_OPERATION = {
     "search_sessions": AuditAction.READ,
     "sign_out": AuditAction.SIGN_OUT,
     "unlock_sign_in": AuditAction.SIGN_IN,
+    # Refusals only. `start_sign_in` writes the event of a successful sign-in.
+    "verify_code": AuditAction.SIGN_IN,
+    "redeem_sso_ticket": AuditAction.SIGN_IN,
     "export_audit_events": AuditAction.EXPORT,
     "invite_member": AuditAction.INVITE,
     "cancel_member_invitation": AuditAction.INVITE,

@@ -2,6 +2,7 @@ from fastapi import APIRouter, Depends
 
 from tolka.auth import codes, service
 from tolka.auth.dependencies import CurrentPrincipal, limit_sign_in_attempts
+from tolka.auth.refusals import audit_refusal
 from tolka.auth.schemas import CodeRequest, CodeVerification, RefreshRequest, TokenPair
 from tolka.auth.sso_policy import SsoRequiredError
 from tolka.context import Context, DbSession
@@ -21,9 +22,10 @@ async def request_code(context: Context, body: CodeRequest) -> None:
     responses=declare_errors(codes.WrongCodeError, codes.ExpiredCodeError, SsoRequiredError),
 )
 async def verify_code(db_session: DbSession, context: Context, body: CodeVerification) -> TokenPair:
-    await codes.consume_code(context, body.email, body.code)
-    user = await service.get_or_create_user(db_session, context, body.email, body.language)
-    return await service.start_sign_in(db_session, context, user, body.device_name)
+    async with audit_refusal(context, body.email):
+        await codes.consume_code(context, body.email, body.code)
+        user = await service.get_or_create_user(db_session, context, body.email, body.language)
+        return await service.start_sign_in(db_session, context, user, body.device_name)
 
 
 @router.post("/refresh")

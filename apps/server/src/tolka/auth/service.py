@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import timedelta
 from functools import partial
@@ -121,8 +122,8 @@ async def rotate_tokens(context: AppContext, refresh_token: str) -> TokenPair:
         sign_in = await db_session.get(SignIn, claims.sid, with_for_update=True)
         if sign_in is None or sign_in.revoked_at is not None:
             raise UnauthorizedError
+        user = await db_session.get_one(User, sign_in.user_id)
         if claims.generation == sign_in.refresh_generation:
-            user = await db_session.get_one(User, sign_in.user_id)
             enforce_limits(user, sign_in, context.get_time())
             if not sign_in.is_sso and await is_sso_required(db_session, context, user):
                 raise UnauthorizedError(SsoRequiredError.default_message)
@@ -131,6 +132,9 @@ async def rotate_tokens(context: AppContext, refresh_token: str) -> TokenPair:
             return issue_tokens(context, sign_in)
         # Two parties hold tokens of this sign-in, and the server cannot tell which is its owner.
         revoke_sign_in(db_session, context, sign_in)
+        await record_event(
+            db_session, context, user, AuditAction.SIGN_OUT, "revoke_reused_sign_in", sign_in.id
+        )
     raise UnauthorizedError("refreshToken was already used, so its sign-in is revoked.")
 
 
@@ -138,3 +142,14 @@ def revoke_sign_in(db_session: AsyncSession, context: AppContext, sign_in: SignI
     sign_in.revoked_at = context.get_time()
     db_session.add(sign_in)
     run_after_commit(db_session, partial(context.sockets.disconnect_sign_in, sign_in.id))
+
+
+async def list_active_sign_ins(db_session: AsyncSession, user: User) -> Sequence[SignIn]:
+    statement = select(SignIn).where(SignIn.user_id == user.id, col(SignIn.revoked_at).is_(None))
+    return (await db_session.exec(statement)).all()
+
+
+async def disconnect_sockets(db_session: AsyncSession, context: AppContext, user: User) -> None:
+    """A socket caches its user, so it must authenticate again when `user`'s rules change."""
+    for sign_in in await list_active_sign_ins(db_session, user):
+        run_after_commit(db_session, partial(context.sockets.disconnect_sign_in, sign_in.id))

@@ -4,6 +4,7 @@ from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tolka.audit.service import Authorization, build_event
+from tolka.auth.service import disconnect_sockets
 from tolka.context import AppContext
 from tolka.models.audit import AuditAction
 from tolka.models.healthcare import HealthcareAgreement
@@ -40,6 +41,7 @@ async def enable_healthcare(
     """Also flags the account's existing sessions. Nothing turns healthcare mode off."""
     user.account_type = AccountType.HEALTHCARE
     db_session.add(user)
+    await disconnect_sockets(db_session, context, user)
     await db_session.exec(
         update(TranslationSession)
         .where(col(TranslationSession.user_id) == user.id)

@@ -78,6 +78,15 @@ async def fetch_audit_page(
     return Page(items=items, next_cursor=next_cursor)
 
 
+async def list_users(db_session: AsyncSession, query: AuditQuery) -> list[Person]:
+    """Returns the accounts that have an event in `query`, former members included."""
+    user_ids = query.with_only_columns(col(AuditEvent.user_id))
+    users = await db_session.exec(
+        select(User).where(col(User.id).in_(user_ids)).order_by(func.lower(User.display_name))
+    )
+    return [Person.model_validate(user) for user in users]
+
+
 async def require_exportable(db_session: AsyncSession, query: AuditQuery) -> None:
     bounded_query = query.limit(MAX_EXPORT_EVENT_COUNT + 1).subquery()
     event_count = (await db_session.exec(select(func.count()).select_from(bounded_query))).one()

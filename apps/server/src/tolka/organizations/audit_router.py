@@ -11,7 +11,7 @@ from tolka.core.pagination import DEFAULT_PAGE_LIMIT
 from tolka.core.schemas import Page
 from tolka.organizations import audit_log
 from tolka.organizations.errors import AuditExportTooLargeError
-from tolka.organizations.schemas import AuditEventView, AuditFilter
+from tolka.organizations.schemas import AuditEventView, AuditFilter, AuditUserList
 
 router = APIRouter(prefix="/audit-events", tags=["audit"], responses=declare_errors(ForbiddenError))
 
@@ -31,6 +31,12 @@ async def list_audit_events(
 ) -> Page[AuditEventView]:
     query = audit_log.build_audit_query(principal, request)
     return await audit_log.fetch_audit_page(db_session, query, request.cursor, request.limit)
+
+
+@router.get("/users")
+async def list_audit_users(db_session: DbSession, principal: CurrentPrincipal) -> AuditUserList:
+    query = audit_log.build_audit_query(principal, AuditFilter())
+    return AuditUserList(items=await audit_log.list_users(db_session, query))
 
 
 @router.get(

@@ -113,9 +113,10 @@ async def list_received_invitations(
 
 async def accept_invitation(
     db_session: AsyncSession, context: AppContext, invitation: OrganizationInvitation, user_id: UUID
-) -> None:
-    await add_member(db_session, context, invitation.org_id, user_id, invitation.role)
+) -> User:
+    member = await add_member(db_session, context, invitation.org_id, user_id, invitation.role)
     await db_session.delete(invitation)
+    return member
 
 
 async def delete_invitation(

@@ -1,19 +1,15 @@
 """Joining, leaving and roles. The owner is always an admin, so the last admin cannot leave."""
 
 from collections.abc import Sequence
-from functools import partial
 from uuid import UUID
 
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from tolka.audit.access import set_audited_user
-from tolka.auth.service import revoke_sign_in
+from tolka.auth.service import disconnect_sockets, list_active_sign_ins, revoke_sign_in
 from tolka.context import AppContext
-from tolka.core.database import run_after_commit
 from tolka.core.errors import NotFoundError
 from tolka.healthcare.agreements import enable_healthcare, find_agreement
-from tolka.models.auth import SignIn
 from tolka.models.organization import Organization, OrganizationInvitation, SsoIdentity
 from tolka.models.user import Role, User
 from tolka.organizations.errors import InOrganizationError, OwnerRequiredError
@@ -39,11 +35,6 @@ async def list_members(db_session: AsyncSession, organization: Organization) -> 
     return (await db_session.exec(select(User).where(User.org_id == organization.id))).all()
 
 
-async def list_active_sign_ins(db_session: AsyncSession, user: User) -> Sequence[SignIn]:
-    statement = select(SignIn).where(SignIn.user_id == user.id, col(SignIn.revoked_at).is_(None))
-    return (await db_session.exec(statement)).all()
-
-
 async def add_member(
     db_session: AsyncSession, context: AppContext, org_id: UUID, user_id: UUID, role: Role
 ) -> User:
@@ -52,12 +43,10 @@ async def add_member(
         raise InOrganizationError
     user.org_id = org_id
     user.role = role
-    set_audited_user(user)
     if not user.is_healthcare and (agreement := await find_agreement(db_session, org_id)):
         await enable_healthcare(db_session, context, user, agreement)
     await announce_membership_change(db_session, context, org_id)
-    for sign_in in await list_active_sign_ins(db_session, user):
-        _disconnect_sockets(db_session, context, sign_in)
+    await disconnect_sockets(db_session, context, user)
     return user
 
 
@@ -128,8 +117,7 @@ async def _end_membership(db_session: AsyncSession, context: AppContext, member:
     for sign_in in await list_active_sign_ins(db_session, member):
         if sign_in.is_sso:
             revoke_sign_in(db_session, context, sign_in)
-        else:
-            _disconnect_sockets(db_session, context, sign_in)
+    await disconnect_sockets(db_session, context, member)
 
 
 async def _delete_sent_invitations(db_session: AsyncSession, sender: User) -> None:
@@ -137,8 +125,3 @@ async def _delete_sent_invitations(db_session: AsyncSession, sender: User) -> No
     await db_session.exec(
         delete(OrganizationInvitation).where(col(OrganizationInvitation.sender_id) == sender.id)
     )
-
-
-def _disconnect_sockets(db_session: AsyncSession, context: AppContext, sign_in: SignIn) -> None:
-    """A socket caches its user, so it must authenticate again after a change of membership."""
-    run_after_commit(db_session, partial(context.sockets.disconnect_sign_in, sign_in.id))

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from tolka.audit.access import set_audit_target
+from tolka.audit.access import set_audit_target, set_audited_user
 from tolka.auth.dependencies import CurrentUser
 from tolka.context import Context, DbSession
 from tolka.core.errors import ForbiddenError, NotFoundError, declare_errors
@@ -137,7 +137,9 @@ async def accept_organization_invitation(
     db_session: DbSession, context: Context, user: CurrentUser, invitation_id: UUID
 ) -> None:
     invitation = await invitations.get_received_invitation(db_session, context, user, invitation_id)
-    await invitations.accept_invitation(db_session, context, invitation, user.id)
+    member = await invitations.accept_invitation(db_session, context, invitation, user.id)
+    # Puts the request's event in the organization's log.
+    set_audited_user(member)
 
 
 @router.post("/organization-invitations/{invitation_id}/decline", status_code=204)

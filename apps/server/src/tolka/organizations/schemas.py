@@ -66,6 +66,10 @@ class AuditFilter(ApiModel):
     until: Timestamp | None = None
 
 
+class AuditUserList(ApiModel):
+    items: list[Person]
+
+
 class AuditEventView(ApiModel):
     id: UUID
     user_id: UUID

@@ -5,6 +5,7 @@ from sqlalchemy import func
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from tolka.audit.access import set_audited_user
 from tolka.context import AppContext
 from tolka.healthcare.agreements import find_agreement
 from tolka.models.billing import TokenReservation, build_enterprise_condition
@@ -38,7 +39,9 @@ async def create_organization(
     organization = Organization(name=name, owner_id=owner_id, created_at=context.get_time())
     db_session.add(organization)
     await db_session.flush()
-    await add_member(db_session, context, organization.id, owner_id, Role.ADMIN)
+    owner = await add_member(db_session, context, organization.id, owner_id, Role.ADMIN)
+    # Puts the request's event in the new organization's log.
+    set_audited_user(owner)
     return organization
 
 

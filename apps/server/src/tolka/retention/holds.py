@@ -3,13 +3,12 @@
 from datetime import datetime, timedelta
 
 from sqlalchemy import or_
-from sqlmodel import col, delete, select
+from sqlmodel import col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tolka.auth.codes import hash_email
-from tolka.auth.service import revoke_sign_in
+from tolka.auth.service import list_active_sign_ins, revoke_sign_in
 from tolka.context import AppContext
-from tolka.models.auth import SignIn
 from tolka.models.contact import ContactInvitation, ContactLink
 from tolka.models.healthcare import AccountHold, UnlockKey
 from tolka.models.session import TranslationSession
@@ -47,10 +46,7 @@ async def hold_account(db_session: AsyncSession, context: AppContext, user: User
     db_session.add(hold)
     held_user.email = f"{user.id}@held.invalid"
 
-    active_sign_ins = await db_session.exec(
-        select(SignIn).where(SignIn.user_id == user.id, col(SignIn.revoked_at).is_(None))
-    )
-    for sign_in in active_sign_ins.all():
+    for sign_in in await list_active_sign_ins(db_session, user):
         revoke_sign_in(db_session, context, sign_in)
     for statement in (
         delete(UnlockKey).where(col(UnlockKey.user_id) == user.id),

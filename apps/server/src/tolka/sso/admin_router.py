@@ -111,7 +111,7 @@ async def start_sso_test(
     await context.rate_limiter.enforce_limit(LOOKUP_RATE_LIMIT, "SSO lookups", organization.id)
     connection = await connections.get_own_connection(db_session, organization)
     return await flow.start_attempt(
-        context, connection, organization, body.redirect_uri, tester_id=user.id
+        db_session, context, connection, organization, body.redirect_uri, tester_id=user.id
     )
 
 

@@ -5,14 +5,14 @@ from uuid import UUID, uuid4
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from tolka.auth.service import revoke_sign_in
+from tolka.auth.service import list_active_sign_ins, revoke_sign_in
 from tolka.auth.sso_policy import is_sso_required
 from tolka.context import AppContext
 from tolka.core.errors import NotFoundError
 from tolka.integrations.oidc import OidcRegistration, ProviderMetadata
 from tolka.models.organization import Organization, SsoConnection
 from tolka.models.user import User
-from tolka.organizations.membership import list_active_sign_ins, list_members
+from tolka.organizations.membership import list_members
 from tolka.sso.domains import describe_domain, list_domains
 from tolka.sso.errors import ClientSecretRequiredError, SsoNotTestedError
 from tolka.sso.schemas import SsoConfiguration, SsoConnectionView, SsoSetup

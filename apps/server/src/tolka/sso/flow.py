@@ -12,6 +12,7 @@ from tolka.audit.service import record_event
 from tolka.auth.sso_policy import find_connection
 from tolka.context import AppContext
 from tolka.core.errors import ApiError, InvalidRequestError
+from tolka.healthcare.agreements import find_agreement
 from tolka.integrations.oidc import CLOCK_SKEW_SECONDS, IdentityClaims
 from tolka.models.audit import AuditAction
 from tolka.models.organization import Organization, SsoConnection
@@ -23,6 +24,7 @@ from tolka.sso.schemas import SsoAuthorization
 
 
 async def start_attempt(
+    db_session: AsyncSession,
     context: AppContext,
     connection: SsoConnection,
     organization: Organization,
@@ -62,6 +64,7 @@ async def start_attempt(
         authorization_url=add_params_to_uri(connection.authorization_endpoint, parameters),
         organization_name=organization.name,
         is_required=connection.is_required,
+        is_healthcare=await find_agreement(db_session, organization.id) is not None,
     )
 
 

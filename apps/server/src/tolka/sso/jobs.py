@@ -2,12 +2,16 @@ import asyncio
 from contextlib import suppress
 from datetime import timedelta
 
-from sqlmodel import col, select, update
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
 
+from tolka.audit.service import record_event
 from tolka.context import AppContext
 from tolka.integrations.dns import DnsUnavailableError
 from tolka.job_table import JobTable
-from tolka.models.organization import SsoDomain
+from tolka.models.audit import AuditAction
+from tolka.models.organization import Organization, SsoConnection, SsoDomain
+from tolka.models.user import User
 from tolka.sso.domains import verify_domain
 
 jobs = JobTable()
@@ -32,8 +36,19 @@ async def recheck_sso_domains(context: AppContext) -> None:
 
     await asyncio.gather(*map(recheck_domain, domains))
     async with context.database.begin() as db_session:
-        await db_session.exec(
-            update(SsoDomain)
-            .where(col(SsoDomain.verified_at) <= context.get_time() - VERIFICATION_LIFETIME)
-            .values(verified_at=None)
+        await _expire_domains(db_session, context)
+
+
+async def _expire_domains(db_session: AsyncSession, context: AppContext) -> None:
+    rows = await db_session.exec(
+        select(SsoDomain, User)
+        .join(SsoConnection, col(SsoConnection.id) == SsoDomain.connection_id)
+        .join(Organization, col(Organization.id) == SsoConnection.org_id)
+        .join(User, col(User.id) == Organization.owner_id)
+        .where(col(SsoDomain.verified_at) <= context.get_time() - VERIFICATION_LIFETIME)
+    )
+    for domain, owner in rows.all():
+        domain.verified_at = None
+        await record_event(
+            db_session, context, owner, AuditAction.CHANGE_SSO, "expire_sso_domain", domain.id
         )

@@ -25,7 +25,12 @@ async def start_sso(db_session: DbSession, context: Context, body: SsoRequest) -
     if match is None or match[0].tested_at is None:
         raise errors.SsoNotAvailableError
     return await flow.start_attempt(
-        context, *match, body.redirect_uri, email=body.email, app_challenge=body.code_challenge
+        db_session,
+        context,
+        *match,
+        body.redirect_uri,
+        email=body.email,
+        app_challenge=body.code_challenge,
     )
 
 

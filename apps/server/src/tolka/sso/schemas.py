@@ -78,6 +78,8 @@ class SsoAuthorization(ApiModel):
     authorization_url: str
     organization_name: str
     is_required: bool
+    # An invited address that signs in becomes a healthcare account, which cannot be undone.
+    is_healthcare: bool
 
 
 class SsoTicketRedemption(ApiModel):

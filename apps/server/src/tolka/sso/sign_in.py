@@ -7,12 +7,14 @@ from pydantic import TypeAdapter, ValidationError
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from tolka.audit.access import set_audit_target
+from tolka.audit.service import record_event
+from tolka.auth.refusals import audit_refusal
 from tolka.auth.schemas import TokenPair
 from tolka.auth.service import get_or_create_user, start_sign_in
 from tolka.context import AppContext
 from tolka.core.schemas import DisplayName
 from tolka.integrations.oidc import IdentityClaims
+from tolka.models.audit import AuditAction
 from tolka.models.organization import OrganizationInvitation, SsoConnection, SsoIdentity
 from tolka.models.user import User
 from tolka.organizations.invitations import accept_invitation
@@ -35,15 +37,23 @@ async def redeem_ticket(
     ticket = await Ticket.consume(context, redemption.ticket)
     if create_s256_code_challenge(redemption.code_verifier) != ticket.app_challenge:
         raise SsoExpiredError
+    async with audit_refusal(context, ticket.claims.email):
+        user = await _resolve_user(db_session, context, ticket, redemption.language)
+    return await start_sign_in(db_session, context, user, redemption.device_name, is_sso=True)
+
+
+async def _resolve_user(
+    db_session: AsyncSession, context: AppContext, ticket: Ticket, language: str
+) -> User:
     claims = ticket.claims
     connection = await require_own_domain(db_session, context, ticket.connection_id, claims.email)
     if identity := await db_session.get(SsoIdentity, (connection.id, claims.sub)):
         user = await db_session.get_one(User, identity.user_id)
     else:
-        user = await _link_identity(db_session, context, connection, claims, redemption.language)
+        user = await _link_identity(db_session, context, connection, claims, language)
     if user.is_healthcare and not ticket.is_fresh:
         raise SsoStaleAuthenticationError
-    return await start_sign_in(db_session, context, user, redemption.device_name, is_sso=True)
+    return user
 
 
 async def _link_identity(
@@ -83,5 +93,6 @@ async def _accept_pending_invitation(
     invitation = invitations.first()
     if invitation is None:
         raise SsoNotInvitedError
-    set_audit_target(invitation.id)
-    await accept_invitation(db_session, context, invitation, user.id)
+    member = await accept_invitation(db_session, context, invitation, user.id)
+    operation = "accept_organization_invitation"
+    await record_event(db_session, context, member, AuditAction.INVITE, operation, invitation.id)
