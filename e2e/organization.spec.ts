@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { expect, test } from './fixtures';
+import { CLINICIAN, getLockHeading, passMinutes, waitForHome } from './support/healthcare';
 import {
   addDomain,
   addMember,
@@ -40,6 +41,31 @@ test('an admin sets up single sign-on, and an invited colleague signs in with it
 
   await openOrganization(page);
   await expect(page.getByText('Maria Ruiz (you)')).toBeVisible();
+});
+
+test('single sign-on lifts the Idle lock and returns to the same screen', async ({
+  page,
+  signIn,
+}) => {
+  await page.clock.install();
+  const domain = createDomain();
+  const clinician = await signIn({ ...CLINICIAN, plan: 'enterprise', email: `ana@${domain}` });
+  await createOrganization(clinician);
+  await page.reload();
+  await waitForHome(page);
+  await openOrganization(page);
+  await page.getByRole('button', { name: /^Single sign-on/ }).click();
+  await saveProvider(page, clinician);
+  await addDomain(page, domain);
+  await proveDomain(page, clinician);
+  await signInAtProvider(page, 'Run test', clinician.email);
+  await expect(page.getByText('On, optional')).toBeVisible();
+  await passMinutes(page, 15);
+  await expect(getLockHeading(page)).toBeVisible();
+
+  await signInAtProvider(page, 'Use single sign-on', clinician.email);
+
+  await expect(page.getByRole('switch', { name: /Require single sign-on/ })).toBeVisible();
 });
 
 test('an invited user joins without a plan, and needs one again after removal', async ({

@@ -47,6 +47,8 @@ export function createPreviewServices(apiUrl: string): AppServices {
     secureStorage: createPreviewStorage('keychain:'),
     sharing: previewSharing,
     speechOutput: previewSpeechOutput,
+    // A browser has no clock that outlives the page, other than the wall clock.
+    uptime: { getMilliseconds: () => Date.now() },
     webRtc: previewWebRtc,
   };
 }

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useConfirm, useToast } from '../design';
+import { preserveDeviceAccesses, sendDeviceAccesses } from '../healthcare/deviceAccessLog';
+import { useServices } from '../native/services';
 import { signOut } from '../protocol/sdk.gen';
 import { useAccount } from '../state/account';
 
@@ -12,6 +14,17 @@ export function useSignOut(): () => Promise<void> {
   const confirm = useConfirm();
   const showToast = useToast();
   const account = useAccount();
+  const { secureStorage } = useServices();
+
+  /** The phone is wiped even when the server is unreachable. */
+  async function endSignIn(): Promise<void> {
+    const options = { timeout: SIGN_OUT_TIMEOUT_MS };
+    await sendDeviceAccesses(account.cache, options).catch(() =>
+      preserveDeviceAccesses(account, secureStorage)
+    );
+    await signOut({ ...options, throwOnError: false });
+    await account.wipe();
+  }
 
   return async () => {
     const isConfirmed = await confirm({
@@ -21,9 +34,7 @@ export function useSignOut(): () => Promise<void> {
       destructive: true,
     });
     if (isConfirmed) {
-      // The phone is wiped even when the server is unreachable.
-      await signOut({ timeout: SIGN_OUT_TIMEOUT_MS, throwOnError: false });
-      await account.wipe().catch(() => showToast(t('common.errors.unknown'), 'error'));
+      await endSignIn().catch(() => showToast(t('common.errors.unknown'), 'error'));
     }
   };
 }

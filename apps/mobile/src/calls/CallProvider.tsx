@@ -20,6 +20,7 @@ import { useIsConnected, useRealtimeEvent } from '../realtime/useRealtime';
 import { useAccount } from '../state/account';
 import { CallSession } from './callSession';
 import { createCallState, type CallState } from './callState';
+import { useCallActivity } from './useCallActivity';
 import { refreshCalls } from './useRecentCalls';
 
 interface Calls {
@@ -53,6 +54,7 @@ export function CallProvider({ children }: PropsWithChildren) {
   function showOpenCall(): void {
     if (latestSession.current?.isOpen && navigation?.isReady()) navigation.navigate('Call');
   }
+  useCallActivity(session);
 
   function openSession(state: CallState): CallSession {
     const opened = new CallSession(services, realtime, state);

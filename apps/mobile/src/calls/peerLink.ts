@@ -40,6 +40,17 @@ export class PeerLink {
     return this.connection.connectionState === 'connected';
   }
 
+  /** The louder of the microphone and the received audio, from 0 to 1. */
+  async getAudioLevel(): Promise<number> {
+    // A connection that closes during the request rejects it.
+    const report = await this.connection.getStats().catch(() => null);
+    let level = 0;
+    report?.forEach(({ audioLevel = 0 }: { audioLevel?: number }) => {
+      level = Math.max(level, audioLevel);
+    });
+    return level;
+  }
+
   /** For the caller, once the call is accepted. */
   startOffering(): void {
     this.connection.addTransceiver(this.options.microphone, { direction: 'sendrecv' });

@@ -11,6 +11,7 @@ import { SegmentRow } from '../components/SegmentRow';
 import { useTextActions } from '../components/useTextActions';
 import { ValuesWarning } from '../components/ValuesWarning';
 import { Button, IconButton, Row, Screen, Sheet } from '../design';
+import { useMachineTranslationLabel } from '../healthcare/useMachineTranslationLabel';
 import type { FileJobView, FileVersion } from '../protocol/types.gen';
 import { ListenButton } from '../voice/ListenButton';
 import { JobSummary } from './JobSummary';
@@ -27,6 +28,7 @@ interface PhotoResultViewProps {
 export function PhotoResultView({ job, onBack, onRestart }: PhotoResultViewProps) {
   const { t } = useTranslation();
   const { copyText } = useTextActions();
+  const { labelText } = useMachineTranslationLabel();
   const segmentsQuery = useJobSegments(job);
   const { save, share } = useOutputActions(job);
   const [version, setVersion] = useState<FileVersion>('translated');
@@ -55,7 +57,7 @@ export function PhotoResultView({ job, onBack, onRestart }: PhotoResultViewProps
           icon={Copy}
           label={t('common.copy')}
           disabled={!text}
-          onPress={() => copyText(text)}
+          onPress={() => copyText(isOriginal ? text : labelText(text))}
         />
         <IconButton
           icon={Download}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { readBytes } from '../api/readBytes';
 import { useErrorToast } from '../components/useErrorToast';
 import { useToast } from '../design';
+import { useMachineTranslationLabel } from '../healthcare/useMachineTranslationLabel';
 import { useServices } from '../native/services';
 import type { SharedFile } from '../native/sharing';
 import { downloadFileOutput, getFilePageImage, getSession } from '../protocol/sdk.gen';
@@ -47,6 +48,7 @@ export function useOutputActions(job: FileJobView) {
   const { deviceFiles, sharing } = useServices();
   const showToast = useToast();
   const showErrorToast = useErrorToast();
+  const { labelFileName } = useMachineTranslationLabel();
 
   async function downloadOutput(): Promise<SharedFile> {
     const path = { job_id: job.id };
@@ -55,7 +57,8 @@ export function useOutputActions(job: FileJobView) {
       responseType: 'arraybuffer',
       timeout: 120_000,
     });
-    return { name: job.outputName ?? job.fileName, mimeType: job.mime, bytes: readBytes(response) };
+    const name = labelFileName(job.outputName ?? job.fileName);
+    return { name, mimeType: job.mime, bytes: readBytes(response) };
   }
 
   const save = useMutation({

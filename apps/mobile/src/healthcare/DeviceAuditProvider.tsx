@@ -8,7 +8,7 @@ import { ServicesContext, useServices, type AppServices } from '../native/servic
 import type { DeviceOperation } from '../protocol/types.gen';
 import { useAccount } from '../state/account';
 import { useIsOnline } from '../state/connectivity';
-import { saveDeviceAccess, sendDeviceAccesses } from './deviceAccessLog';
+import { restoreDeviceAccesses, saveDeviceAccess, sendDeviceAccesses } from './deviceAccessLog';
 
 /** These screens show what is on the phone without asking the server, even when online. */
 const CACHED_READS: Record<string, DeviceOperation> = {
@@ -32,12 +32,16 @@ const targetParamsSchema = z.object({
 /** Reports the accesses that cause no request: reads of the cache, sharing and copying. */
 export function DeviceAuditProvider({ children }: PropsWithChildren) {
   const services = useServices();
-  const { cache } = useAccount();
+  const account = useAccount();
+  const { cache } = account;
   const navigation = use(NavigationContainerRefContext);
   const isOnline = useIsOnline();
   const isLocked = useIsScreenLocked();
   const me = useMe().data;
-  const isAudited = me?.accountType === 'healthcare' || me?.subscription?.plan === 'enterprise';
+  const isAudited =
+    me?.accountType === 'healthcare' ||
+    Boolean(me?.orgId) ||
+    me?.subscription?.plan === 'enterprise';
 
   const recordAccess = useCallback(
     async (operation: DeviceOperation) => {
@@ -52,6 +56,13 @@ export function DeviceAuditProvider({ children }: PropsWithChildren) {
     },
     [cache, navigation]
   );
+
+  // Once only: during a sign-out it would move the preserved accesses back into the erased cache.
+  useEffect(() => {
+    restoreDeviceAccesses(account, services.secureStorage)
+      .then(() => sendDeviceAccesses(account.cache))
+      .catch(() => {});
+  }, [account, services]);
 
   useEffect(() => {
     if (isAudited && isOnline) {

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { useMe } from '../api/useMe';
 import { ActivityContext, useIsScreenLocked } from '../design';
+import { useServices } from '../native/services';
 import { zStreamFinal } from '../protocol/zod.gen';
 import { useRealtimeEvent } from '../realtime/useRealtime';
 import { useAccount } from '../state/account';
@@ -16,9 +17,13 @@ import { IdleLockView } from './IdleLockView';
 export function IdleLockGate({ children }: PropsWithChildren) {
   const runtime = useRuntime();
   const account = useAccount();
+  const { uptime } = useServices();
   const me = useMe().data;
   const isServerLocked = useStore(runtime.serverLock.store, state => state.isLocked);
-  const idleLock = useMemo(() => new IdleLock(runtime, account), [runtime, account]);
+  const idleLock = useMemo(
+    () => new IdleLock(runtime, account, uptime),
+    [runtime, account, uptime]
+  );
   // A 423 also reaches an account whose cached profile predates healthcare mode.
   const isEnforced = me?.accountType === 'healthcare' || isServerLocked;
   const isLocked = useStore(idleLock.store, state => state.isLocked) && isEnforced;

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { createStore } from 'zustand';
 
 import { getErrorCode } from '../api/errors';
+import type { Uptime } from '../native/uptime';
 import { replaceSignIn, reportActivity, unlockSignIn } from '../protocol/sdk.gen';
 import type { Account } from '../state/account';
 import type { AuthState } from '../state/authStore';
@@ -17,6 +18,7 @@ const PREFERENCE_KEY = 'idleLock';
 const savedStateSchema = z.object({
   signedInAt: z.number(),
   activeAt: z.number(),
+  activeUptime: z.number(),
   isLocked: z.boolean(),
 });
 
@@ -24,6 +26,8 @@ const savedStateSchema = z.object({
 export class IdleLock {
   readonly store;
   private activeAt: number;
+  /** `activeAt` by the uptime clock, which the user cannot set back. */
+  private activeUptime: number;
   private reportedActiveAt = 0;
   private reportTime = 0;
   /** Kept from a biometric unlock until the next lock, for a server that was unreachable then. */
@@ -31,17 +35,17 @@ export class IdleLock {
 
   constructor(
     private readonly runtime: Runtime,
-    private readonly account: Account
+    private readonly account: Account,
+    private readonly uptime: Uptime
   ) {
     const { signedInAt } = runtime.auth.store.getState();
     const saved = savedStateSchema.safeParse(account.preferences.getState()[PREFERENCE_KEY]).data;
     const state = saved?.signedInAt === signedInAt ? saved : null;
     const now = Date.now();
     this.activeAt = state?.activeAt ?? signedInAt;
+    this.activeUptime = state?.activeUptime ?? uptime.getMilliseconds() - (now - signedInAt);
     const isLocked =
-      state?.isLocked === true ||
-      isIdle(this.activeAt, now) ||
-      isPastDurationLimit(signedInAt, now);
+      state?.isLocked === true || this.hasTimedOut || isPastDurationLimit(signedInAt, now);
     this.store = createStore(() => ({ isLocked }));
   }
 
@@ -72,7 +76,7 @@ export class IdleLock {
   readonly recordActivity = (): void => {
     this.checkLimits();
     if (!this.isLocked) {
-      this.activeAt = Date.now();
+      this.restartTimeout();
       this.sendActivity();
     }
   };
@@ -92,13 +96,24 @@ export class IdleLock {
     return this.store.getState().isLocked;
   }
 
+  private get hasTimedOut(): boolean {
+    return (
+      isIdle(this.activeAt, Date.now()) || isIdle(this.activeUptime, this.uptime.getMilliseconds())
+    );
+  }
+
+  private restartTimeout(): void {
+    this.activeAt = Date.now();
+    this.activeUptime = this.uptime.getMilliseconds();
+  }
+
   private checkLimits(): void {
     const { auth } = this.runtime;
     const now = Date.now();
     if (isPastDurationLimit(auth.store.getState().signedInAt, now)) {
       this.lock();
       void auth.expire();
-    } else if (isIdle(this.activeAt, now)) {
+    } else if (this.hasTimedOut) {
       this.lock();
     } else if (!this.isLocked) {
       this.sendActivity();
@@ -160,7 +175,7 @@ export class IdleLock {
   }
 
   private unlock(): void {
-    this.activeAt = Date.now();
+    this.restartTimeout();
     this.store.setState({ isLocked: false });
     this.saveState();
     this.resumeRequests();
@@ -173,7 +188,9 @@ export class IdleLock {
 
   private saveState(): void {
     const { signedInAt } = this.runtime.auth.store.getState();
-    const { activeAt, isLocked } = this;
-    this.account.preferences.setState({ [PREFERENCE_KEY]: { signedInAt, activeAt, isLocked } });
+    const { activeAt, activeUptime, isLocked } = this;
+    this.account.preferences.setState({
+      [PREFERENCE_KEY]: { signedInAt, activeAt, activeUptime, isLocked },
+    });
   }
 }

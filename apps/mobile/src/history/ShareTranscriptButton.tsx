@@ -8,6 +8,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, ListGroup, ListRow, Sheet, useToast } from '../design';
+import { useMachineTranslationLabel } from '../healthcare/useMachineTranslationLabel';
 import { useServices } from '../native/services';
 import type { SessionDetail } from '../protocol/types.gen';
 import { getSpeakerName } from './speakers';
@@ -24,11 +25,15 @@ export function ShareTranscriptButton({ session }: { session: SessionDetail }) {
   const { t } = useTranslation();
   const { sharing } = useServices();
   const showToast = useToast();
+  const { label: translationLabel } = useMachineTranslationLabel();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   async function shareTranscript(format: TranscriptFormat) {
-    const transcript = formatTranscript(session.segments, format, label =>
-      getSpeakerName(t, label, session.speakerNames)
+    const transcript = formatTranscript(
+      session.segments,
+      format,
+      label => getSpeakerName(t, label, session.speakerNames),
+      translationLabel
     );
     const date = DateTime.fromISO(session.createdAt).toFormat('yyyy-MM-dd-HHmm');
     try {

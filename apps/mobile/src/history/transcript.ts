@@ -23,15 +23,22 @@ interface Cue {
   text: string;
 }
 
+/** `translationLabel` comes first, unless no segment is translated. */
 export function formatTranscript(
   segments: SegmentView[],
   format: TranscriptFormat,
-  getName: GetSpeakerName
+  getName: GetSpeakerName,
+  translationLabel?: string
 ): string {
+  const label = segments.some(segment => segment.translatedText) ? translationLabel : undefined;
   if (format === 'txt') {
-    return joinBlocks(segments.map(segment => formatTextBlock(segment, getName)));
+    const blocks = segments.map(segment => formatTextBlock(segment, getName));
+    return joinBlocks(label ? [label, ...blocks] : blocks);
   }
   const cues = segments.map(segment => createCue(segment, getName)).filter(cue => cue.text !== '');
+  if (label) {
+    cues.unshift({ startMs: 0, endMs: DEFAULT_CUE_DURATION_MS, speaker: null, text: label });
+  }
   return joinBlocks(
     format === 'srt' ? cues.map(formatSrtCue) : ['WEBVTT', ...cues.map(formatVttCue)]
   );

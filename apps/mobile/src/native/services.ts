@@ -21,6 +21,7 @@ import type { ScreenPrivacy } from './screenPrivacy';
 import type { SecureStorage } from './secureStorage';
 import type { Sharing } from './sharing';
 import type { SpeechOutput } from './speechOutput';
+import type { Uptime } from './uptime';
 import type { WebRtc } from './webRtc';
 
 export interface SignInAccessoryProps {
@@ -57,6 +58,7 @@ export interface AppServices {
   secureStorage: SecureStorage;
   sharing: Sharing;
   speechOutput: SpeechOutput;
+  uptime: Uptime;
   webRtc: WebRtc;
 }
 

@@ -1,9 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import Building from 'lucide-react-native/icons/building';
+import ShieldPlus from 'lucide-react-native/icons/shield-plus';
 import { useTranslation } from 'react-i18next';
 
 import { useErrorToast } from '../components/useErrorToast';
-import { Button, Introduction, Screen, Text } from '../design';
+import { Banner, Button, Introduction, Screen, Text } from '../design';
 import type { ScreenProps } from '../navigation/types';
 import { SsoSignInButton } from '../organization/sso/SsoSignInButton';
 import { requestCodeMutation } from '../protocol/@tanstack/react-query.gen';
@@ -11,7 +12,7 @@ import { requestCodeMutation } from '../protocol/@tanstack/react-query.gen';
 export function SignInSsoScreen({ navigation, route }: ScreenProps<'SignInSso'>) {
   const { t } = useTranslation();
   const showErrorToast = useErrorToast();
-  const { email, organizationName, isRequired } = route.params;
+  const { email, organizationName, isRequired, isHealthcare } = route.params;
   const codeRequest = useMutation({
     ...requestCodeMutation(),
     onSuccess: () => navigation.navigate('SignInCode', { email }),
@@ -41,6 +42,9 @@ export function SignInSsoScreen({ navigation, route }: ScreenProps<'SignInSso'>)
       >
         <Text variant="bodyStrong">{email}</Text>
       </Introduction>
+      {isHealthcare && (
+        <Banner icon={ShieldPlus} tone="warning" message={t('sso.signIn.healthcare')} />
+      )}
     </Screen>
   );
 }

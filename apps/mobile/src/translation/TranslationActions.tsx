@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { ShowSomeoneView } from '../components/ShowSomeoneView';
 import { useTextActions } from '../components/useTextActions';
 import { createStyles, IconButton, spacing } from '../design';
+import { useMachineTranslationLabel } from '../healthcare/useMachineTranslationLabel';
 import { StarButton } from '../history/StarButton';
 import { ListenButton } from '../voice/ListenButton';
 
@@ -30,6 +31,7 @@ export function TranslationActions({
   const { t } = useTranslation();
   const styles = useStyles();
   const { copyText, shareText } = useTextActions();
+  const { labelText } = useMachineTranslationLabel();
   const [isFullScreen, setIsFullScreen] = useState(false);
   const listenButton = (
     <ListenButton
@@ -55,13 +57,13 @@ export function TranslationActions({
         icon={Share2}
         color="primary"
         label={t('common.share')}
-        onPress={() => shareText(text)}
+        onPress={() => shareText(labelText(text))}
       />
       <IconButton
         icon={Copy}
         color="primary"
         label={t('common.copy')}
-        onPress={() => copyText(text)}
+        onPress={() => copyText(labelText(text))}
       />
       <ShowSomeoneView
         visible={isFullScreen}

@@ -48,11 +48,12 @@ test('concurrent 401 responses share one refresh and are retried', async () => {
 
 test('a second 401 ends the sign-in', async () => {
   const { api, auth, http } = await createClient({ 'GET /item': unauthorized });
+  const { signedInAt } = auth.store.getState();
 
   await expect(http.get('/item')).rejects.toMatchObject({ status: 401 });
 
   expect(api.getRequests('GET /item')).toHaveLength(2);
-  expect(auth.store.getState()).toMatchObject({ credentials: null, isExpired: true });
+  expect(auth.store.getState()).toEqual({ credentials: null, signedInAt, isExpired: true });
 });
 
 test('a refused refresh ends the sign-in', async () => {

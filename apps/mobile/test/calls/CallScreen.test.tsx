@@ -6,7 +6,7 @@ import type { CallView } from '../../src/protocol/types.gen';
 import { createFakeSpeechOutput } from '../support/audio';
 import { pressButton } from '../support/interactions';
 import { createCaption, MEETING_ID, PEER } from '../support/meetings';
-import { renderApp, renderScreen } from '../support/render';
+import { renderApp, renderScreen, type RenderOptions } from '../support/render';
 import { createFakeWebRtc } from '../support/webRtc';
 
 const SELF = { id: credentials.userId, displayName: 'Ana', language: 'en' };
@@ -30,12 +30,13 @@ const ACCEPTED: CallView = {
   acceptedAt: RINGING.createdAt,
 };
 
-async function renderCallsTab(services: Partial<AppServices> = {}) {
+async function renderCallsTab(services: Partial<AppServices> = {}, me?: RenderOptions['me']) {
   const webRtc = createFakeWebRtc();
   const contacts = [{ ...PEER, email: 'beto@example.org' }];
   const app = await renderScreen('Tabs', {
     params: { screen: 'Calls' },
     services: { webRtc, ...services },
+    me,
     routes: {
       'GET /contacts': {
         body: { contacts, receivedInvitations: [], sentInvitations: [], blocked: [] },
@@ -261,4 +262,28 @@ test('the end of a call frees the microphone and the audio mode', async () => {
   await screen.findByText('Call ended');
   expect(webRtc.closeTrack).toHaveBeenCalledTimes(1);
   expect(services.callAudio.stop).toHaveBeenCalled();
+});
+
+test.each([
+  { audioLevel: 0.3, isLocked: false },
+  { audioLevel: 0.001, isLocked: true },
+])('a healthcare call at audio level $audioLevel is locked: $isLocked', async expected => {
+  let uptimeMs = 0;
+  const uptime = { getMilliseconds: () => uptimeMs };
+  const { api, webRtc } = await renderCallsTab({ uptime }, { accountType: 'healthcare' });
+  api.emit('call:state', RINGING);
+  await pressButton('Accept');
+  await waitFor(() => expect(webRtc.connections).not.toEqual([]));
+  const link = webRtc.connections[0]!;
+  link.audioLevel = expected.audioLevel;
+
+  for (const minuteCount of [10, 20]) {
+    uptimeMs = minuteCount * 60_000;
+    link.getStats.mockClear();
+    await waitFor(() => expect(link.getStats).toHaveBeenCalled());
+  }
+
+  await waitFor(() =>
+    expect(screen.queryByText('Tolka is locked') !== null).toBe(expected.isLocked)
+  );
 });

@@ -104,3 +104,22 @@ test('shares the output under its translated name', async () => {
     })
   );
 });
+
+test('the name of a healthcare account’s output says that it is machine translation', async () => {
+  const { services } = await renderScreen('Document', {
+    params: { jobId: JOB_ID },
+    me: { accountType: 'healthcare' },
+    routes: {
+      [`GET ${JOB_PATH}`]: { body: createJob({ status: 'done', outputName: 'Q&A (es).pdf' }) },
+      [`GET ${JOB_PATH}/output`]: { body: new Uint8Array([37]) },
+    },
+  });
+
+  await press('Share');
+
+  await waitFor(() =>
+    expect(services.sharing.shareFile).toHaveBeenCalledWith(
+      expect.objectContaining({ name: 'Machine translation - Q&A (es).pdf' })
+    )
+  );
+});

@@ -96,6 +96,18 @@ test('setting the clock back and restarting does not lift the lock', async () =>
   expect(await screen.findByText(LOCK_TITLE)).toBeVisible();
 });
 
+test('setting the clock back while the app is closed does not postpone the lock', async () => {
+  let uptimeMs = 0;
+  const { restartApp } = await renderClinician({
+    services: { uptime: { getMilliseconds: () => uptimeMs } },
+  });
+  uptimeMs = 16 * 60_000;
+
+  await restartApp();
+
+  expect(await screen.findByText(LOCK_TITLE)).toBeVisible();
+});
+
 test('a 423 from the server locks the app', async () => {
   await renderScreen('Healthcare', {
     me: { accountType: 'healthcare' },
@@ -125,7 +137,12 @@ test('an emailed code unlocks and replaces the locked sign-in', async () => {
 });
 
 test('single sign-on unlocks', async () => {
-  const offer = { authorizationUrl: 'https://idp.test', organizationName: 'A', isRequired: true };
+  const offer = {
+    authorizationUrl: 'https://idp.test',
+    organizationName: 'A',
+    isRequired: true,
+    isHealthcare: true,
+  };
   const { services } = await renderClinician({
     routes: { 'POST /auth/sso': { body: offer }, 'POST /auth/sso/redeem': { body: credentials } },
   });

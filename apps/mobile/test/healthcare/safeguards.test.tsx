@@ -1,8 +1,10 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { createMe } from '../../dev/fakeApi/defaults';
 import type { FakeApi } from '../../dev/fakeApi/server';
 import { formatPurgeDate } from '../../src/healthcare/retention';
 import type { DeviceAccessReport, SessionDetail } from '../../src/protocol/types.gen';
+import { CREDENTIALS_KEY } from '../../src/state/authStore';
 import { renderScreen, type RenderOptions } from '../support/render';
 import { createFakeNetwork } from '../support/services';
 
@@ -46,6 +48,15 @@ async function renderSession({ routes, ...options }: RenderOptions = {}) {
   return app;
 }
 
+async function signOutFromSession(): Promise<void> {
+  await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Settings' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
+  await screen.findByText('Sign out of Tolka?');
+  await fireEvent.press(screen.getAllByText('Sign out').at(-1)!);
+  await screen.findByLabelText('Email address');
+}
+
 function getLastReportedAccesses(api: FakeApi) {
   return (api.getRequests(REPORT_ROUTE).at(-1)?.body as DeviceAccessReport | undefined)?.items;
 }
@@ -84,6 +95,49 @@ test('copying a translation is reported', async () => {
   );
 });
 
+test('an access that is unsent at sign-out is reported after the next sign-in', async () => {
+  const { api, services, restartApp } = await renderSession({
+    routes: { [REPORT_ROUTE]: { failure: 'reset' } },
+  });
+  const storedSignIn = await services.secureStorage.getItem(CREDENTIALS_KEY);
+  await userEvent.press(await screen.findByRole('button', { name: 'Copy' }));
+  await screen.findByText('Copied');
+  await signOutFromSession();
+
+  api.setRoute(REPORT_ROUTE, { status: 204 });
+  const failedReportCount = api.getRequests(REPORT_ROUTE).length;
+  await services.secureStorage.setItem(CREDENTIALS_KEY, storedSignIn!);
+  await restartApp();
+
+  await waitFor(() =>
+    expect(api.getRequests(REPORT_ROUTE)[failedReportCount]?.body).toEqual({
+      items: expect.arrayContaining([expect.objectContaining({ operation: 'copy_content' })]),
+    })
+  );
+});
+
+test('a copied translation carries the machine translation label', async () => {
+  const { services } = await renderSession();
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Copy' }));
+
+  await waitFor(async () =>
+    expect(await services.clipboard.getText()).toBe(
+      'Dolor de pecho\n\nMachine translation. Check key details.'
+    )
+  );
+});
+
+test('a shared transcript starts with the machine translation label', async () => {
+  const { services } = await renderSession();
+
+  await userEvent.press(screen.getByRole('button', { name: 'Share transcript' }));
+
+  await waitFor(() => expect(services.sharing.shareFile).toHaveBeenCalled());
+  const [file] = jest.mocked(services.sharing.shareFile).mock.lastCall!;
+  expect(Buffer.from(file.bytes).toString()).toMatch(LABEL);
+});
+
 test('deleting a health record names its purge date', async () => {
   await renderSession();
 
@@ -102,4 +156,14 @@ test('a standard account sees no machine translation label', async () => {
   await renderSession({ me: { accountType: 'standard' } });
 
   expect(screen.queryByText(LABEL)).toBeNull();
+});
+
+test('an open app enters healthcare mode when the server closes its socket', async () => {
+  const { api, waitForSocket } = await renderSession({ me: { accountType: 'standard' } });
+  await waitForSocket();
+
+  api.setRoute('GET /me', { body: createMe({ accountType: 'healthcare' }) });
+  api.socketServer.disconnectSockets();
+
+  expect(await screen.findByText(LABEL)).toBeVisible();
 });

@@ -33,3 +33,13 @@ test.each([
   const segment = createSegment({ translatedText: '<b>a</b> & b\r\n\r\n--> c' });
   expect(formatTranscript([segment], format, getName)).toContain(`000\n${expected}`);
 });
+
+test.each(['txt', 'srt', 'vtt'] as const)('%s carries the translation label', format => {
+  expect(formatTranscript(segments, format, getName, 'By machine')).toContain('By machine\n\n');
+});
+
+test('a transcript without translations has no translation label', () => {
+  const untranslated = segments.map(segment => ({ ...segment, translatedText: '' }));
+
+  expect(formatTranscript(untranslated, 'txt', getName, 'By machine')).not.toContain('By machine');
+});

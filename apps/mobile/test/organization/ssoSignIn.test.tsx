@@ -8,7 +8,7 @@ import { renderApp } from '../support/render';
 const AUTHORIZATION_URL = 'https://login.test/authorize';
 
 /** Enters a work address and opens the provider. */
-async function openProvider() {
+async function openProvider({ isHealthcare = false } = {}) {
   const listeners = new Set<(url: string) => void>();
   const links: Links = {
     ssoRedirectUri: 'com.tolka.app:/sso',
@@ -28,6 +28,7 @@ async function openProvider() {
           authorizationUrl: AUTHORIZATION_URL,
           organizationName: 'Northwind',
           isRequired: false,
+          isHealthcare,
         },
       },
       'POST /auth/sso/redeem': { body: credentials },
@@ -84,4 +85,10 @@ test('an email code stays available while the browser is open', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Email me a code instead' }));
 
   expect(await screen.findByLabelText('6-digit code')).toBeOnTheScreen();
+});
+
+test('a healthcare organization says that joining makes a healthcare account', async () => {
+  await openProvider({ isHealthcare: true });
+
+  expect(screen.getByText(/a healthcare account for good/)).toBeOnTheScreen();
 });

@@ -63,6 +63,7 @@ export function createTestServices(overrides: Partial<AppServices> = {}): AppSer
     secureStorage: createMemoryStorage(),
     sharing: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
     speechOutput: createFakeSpeechOutput(),
+    uptime: { getMilliseconds: () => Date.now() },
     webRtc: createFakeWebRtc(),
     ...overrides,
   };

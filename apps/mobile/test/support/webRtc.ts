@@ -7,6 +7,8 @@ function createFakeTrack(kind: 'audio' | 'video') {
 
 class FakePeerConnection {
   connectionState: RTCPeerConnectionState = 'new';
+  audioLevel = 0;
+  readonly getStats = jest.fn(async () => new Map([['audio', { audioLevel: this.audioLevel }]]));
   readonly createOffer = jest.fn(async () => ({ type: 'offer', sdp: 'offer' }));
   readonly createAnswer = async () => ({ type: 'answer', sdp: 'answer' });
   readonly setLocalDescription = async () => {};

@@ -187,6 +187,7 @@ async def test_stale_first_sign_in_to_a_healthcare_organization_is_refused(
     assert (await phone.sign_in(email)).json()["code"] == "sso_stale_authentication"
 
 
+@pytest.mark.usefixtures("member")
 async def test_refused_ticket_is_audited(
     phone, sign_in_member, domain, override_claims, list_audit_events
 ):

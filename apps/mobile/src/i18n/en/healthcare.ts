@@ -1,6 +1,7 @@
 export const healthcare = {
   title: 'Healthcare mode',
   machineTranslation: 'Machine translation. Check key details.',
+  machineTranslationFile: 'Machine translation - {{name}}',
   holdMessage:
     'It disappears from all your devices now. As a health record, it is kept encrypted until {{date}} and then erased.',
   lock: {

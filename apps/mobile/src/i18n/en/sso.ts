@@ -13,6 +13,8 @@ export const sso = {
     title: 'Sign in with {{name}}',
     optional: 'Your organisation lets you use your work account.',
     required: 'Members of your organisation must use their work account.',
+    healthcare:
+      'New here? Signing in accepts your invitation and makes yours a healthcare account for good: it locks when idle, and its records are kept for six years.',
     action: 'Use single sign-on',
     useCode: 'Email me a code instead',
   },

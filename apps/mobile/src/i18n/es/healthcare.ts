@@ -3,6 +3,7 @@ import type { healthcare as english } from '../en/healthcare';
 export const healthcare: typeof english = {
   title: 'Modo sanitario',
   machineTranslation: 'Traducción automática. Revisa los datos clave.',
+  machineTranslationFile: 'Traducción automática - {{name}}',
   holdMessage:
     'Desaparece ahora de todos tus dispositivos. Al ser un registro de salud, se conserva cifrado hasta el {{date}} y después se borra.',
   lock: {

@@ -15,6 +15,8 @@ export const sso: typeof english = {
     title: 'Inicia sesión con {{name}}',
     optional: 'Tu organización te permite usar tu cuenta de trabajo.',
     required: 'Los miembros de tu organización deben usar su cuenta de trabajo.',
+    healthcare:
+      '¿Es tu primera vez? Al iniciar sesión aceptas la invitación y tu cuenta pasa a ser sanitaria para siempre: se bloquea por inactividad y sus registros se conservan seis años.',
     action: 'Usar el inicio de sesión único',
     useCode: 'Prefiero un código por correo',
   },

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useErrorMessage } from '../../api/errors';
 import { ValuesWarning } from '../../components/ValuesWarning';
 import { createStyles, Row, spacing, Text } from '../../design';
+import { useMachineTranslationLabel } from '../../healthcare/useMachineTranslationLabel';
 import { formatTime } from '../../i18n/timeFormats';
 import { useLanguages } from '../../translation/useLanguages';
 import type { Thread, ThreadMessage } from '../thread';
@@ -23,6 +24,7 @@ export function IncomingMessage({ thread, message, text }: IncomingMessageProps)
   const styles = useStyles();
   const getErrorMessage = useErrorMessage();
   const { getLanguageName } = useLanguages();
+  const { labelText } = useMachineTranslationLabel();
   const { translation, isOffered, isTranslating, error, requestTranslation } =
     useMessageTranslation(thread, message);
 
@@ -44,7 +46,7 @@ export function IncomingMessage({ thread, message, text }: IncomingMessageProps)
   }
 
   return (
-    <Bubble isOutgoing={false} copyText={translation?.text ?? text}>
+    <Bubble isOutgoing={false} copyText={translation ? labelText(translation.text) : text}>
       {translation ? (
         <>
           <Text language={translation.targetLang}>{translation.text}</Text>

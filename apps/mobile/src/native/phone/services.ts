@@ -3,6 +3,7 @@ import 'react-native-get-random-values';
 import type { AppServices } from '../services';
 import { phoneBilling } from './billing';
 import NativeScreenPrivacy from '../specs/NativeScreenPrivacy';
+import NativeUptime from '../specs/NativeUptime';
 import { phoneBiometrics } from './biometrics';
 import { phoneCallAudio } from './callAudio';
 import { phoneClipboard } from './clipboard';
@@ -48,6 +49,7 @@ export function createPhoneServices(apiUrl: string): AppServices {
     secureStorage: phoneSecureStorage,
     sharing: phoneSharing,
     speechOutput: phoneSpeechOutput,
+    uptime: NativeUptime,
     webRtc: phoneWebRtc,
   };
 }

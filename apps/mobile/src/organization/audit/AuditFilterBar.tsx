@@ -5,11 +5,10 @@ import { StyleSheet } from 'react-native';
 
 import { Chip, ChipRow, spacing } from '../../design';
 import { zAuditAction } from '../../protocol/zod.gen';
-import { useOrganization } from '../useOrganization';
 import { ChoiceSheet } from './ChoiceSheet';
 import { formatRange } from './dateRange';
 import { DateRangeSheet } from './DateRangeSheet';
-import type { AuditFilter } from './useAuditLog';
+import { useAuditUsers, type AuditFilter } from './useAuditLog';
 
 type FilterName = 'member' | 'action' | 'date';
 
@@ -20,7 +19,7 @@ interface AuditFilterBarProps {
 
 export function AuditFilterBar({ filter, onChange }: AuditFilterBarProps) {
   const { t } = useTranslation();
-  const members = useOrganization().data?.members;
+  const members = useAuditUsers().data;
   const [openFilter, setOpenFilter] = useState<FilterName | null>(null);
   const closeSheet = () => setOpenFilter(null);
 

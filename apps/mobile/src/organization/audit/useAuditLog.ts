@@ -1,10 +1,11 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
-import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { DateTime } from 'luxon';
 
+import { useMe } from '../../api/useMe';
 import { useErrorToast } from '../../components/useErrorToast';
 import { useServices } from '../../native/services';
-import { exportAuditEvents, listAuditEvents } from '../../protocol/sdk.gen';
+import { exportAuditEvents, listAuditEvents, listAuditUsers } from '../../protocol/sdk.gen';
 import type { AuditAction } from '../../protocol/types.gen';
 import { toTimeBounds, type DateRange } from './dateRange';
 
@@ -31,6 +32,17 @@ export function useAuditEvents(filter: AuditFilter) {
     initialPageParam: null as string | null,
     getNextPageParam: page => page.nextCursor,
     select: ({ pages }) => pages.flatMap(page => page.items),
+    gcTime: 0,
+  });
+}
+
+/** Everyone in the organization's log, removed members included. No data without an organization. */
+export function useAuditUsers() {
+  const orgId = useMe().data?.orgId;
+  return useQuery({
+    queryKey: ['auditUsers', orgId],
+    queryFn: async () => (await listAuditUsers()).data.items,
+    enabled: Boolean(orgId),
     gcTime: 0,
   });
 }

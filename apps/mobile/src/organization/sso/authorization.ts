@@ -4,7 +4,7 @@ import { startSso } from '../../protocol/sdk.gen';
 import type { SsoAuthorization } from '../../protocol/types.gen';
 import { computeCodeChallenge, createCodeVerifier } from './pkce';
 
-export type SsoOffer = Pick<SsoAuthorization, 'organizationName' | 'isRequired'>;
+export type SsoOffer = Pick<SsoAuthorization, 'organizationName' | 'isRequired' | 'isHealthcare'>;
 
 export async function requestAuthorization(links: Links, email: string) {
   const codeVerifier = createCodeVerifier();
@@ -21,8 +21,8 @@ export async function requestAuthorization(links: Links, email: string) {
 /** Resolves to null if the domain of `email` has no single sign-on. */
 export async function detectSso(links: Links, email: string): Promise<SsoOffer | null> {
   try {
-    const { organizationName, isRequired } = await requestAuthorization(links, email);
-    return { organizationName, isRequired };
+    const { organizationName, isRequired, isHealthcare } = await requestAuthorization(links, email);
+    return { organizationName, isRequired, isHealthcare };
   } catch (error) {
     if (getErrorCode(error) === 'sso_not_available') {
       return null;
