@@ -115,7 +115,7 @@ test('the name of a healthcare account’s output says that it is machine transl
     },
   });
 
-  await press('Share');
+  await pressButton('Share');
 
   await waitFor(() =>
     expect(services.sharing.shareFile).toHaveBeenCalledWith(
