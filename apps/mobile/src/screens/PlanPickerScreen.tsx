@@ -26,7 +26,10 @@ export function PlanPickerScreen({ navigation, route }: ScreenProps<'FirstPlan' 
   const subscription = useMe().data?.subscription;
   const goBack = route.name === 'PlanPicker' ? navigation.goBack : undefined;
   const { trial, purchase, restoration } = usePlanActions(() => goBack?.());
-  const [selectedPlan, setSelectedPlan] = useState<PlanOffer['plan']>('pro');
+  // The initial selection is never a downgrade.
+  const [selectedPlan, setSelectedPlan] = useState<PlanOffer['plan']>(
+    subscription?.plan === 'enterprise' ? 'enterprise' : 'pro'
+  );
 
   const currentPlan = subscription?.status === 'active' ? subscription.plan : null;
   const isTrialOffered = !subscription && catalog.data?.isTrialAvailable === true;

@@ -38,6 +38,14 @@ test('the current plan cannot be bought again', async () => {
   expect(await screen.findByRole('button', { name: 'You’re on Pro' })).toBeDisabled();
 });
 
+test('an Enterprise account is not offered a downgrade by default', async () => {
+  await renderScreen('PlanPicker', {
+    me: { subscription: createSubscription({ plan: 'enterprise' }) },
+  });
+
+  expect(await screen.findByRole('button', { name: 'You’re on Enterprise' })).toBeDisabled();
+});
+
 test('subscribing buys the selected plan', async () => {
   const billing = new FakeBilling();
   await renderScreen('PlanPicker', { services: { billing } });
