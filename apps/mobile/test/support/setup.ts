@@ -1,8 +1,4 @@
-import { notifyManager } from '@tanstack/react-query';
 import { cleanup, configure } from '@testing-library/react-native/pure';
-import { act } from 'react';
-
-declare const IS_REACT_ACT_ENVIRONMENT: boolean | undefined;
 
 jest.mock(
   'react-native-safe-area-context',
@@ -27,6 +23,3 @@ configure({ asyncUtilTimeout: 15_000 });
 // Testing Library's own hook yields to the event loop before it unmounts, so a timer of the tab
 // navigator can update state outside `act`. Importing from `/pure` registers this hook first.
 afterEach(() => cleanup());
-
-// The fake API answers at any time, also outside `waitFor`, where React expects `act`.
-notifyManager.setNotifyFunction(notify => (IS_REACT_ACT_ENVIRONMENT ? act(notify) : notify()));
