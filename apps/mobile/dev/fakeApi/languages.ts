@@ -1,6 +1,6 @@
 import type { LanguageView } from '../../src/protocol/types.gen';
 
-function createLanguage(
+export function createLanguage(
   fields: Pick<LanguageView, 'code' | 'name' | 'nativeName'> & Partial<LanguageView>
 ): LanguageView {
   return {

@@ -1,8 +1,7 @@
 import { concatBytes } from '@noble/hashes/utils.js';
-import { useFocusEffect } from '@react-navigation/native';
 import { base64 } from '@scure/base';
 import { useQueryClient } from '@tanstack/react-query';
-import { useCallback, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSharedValue } from 'react-native-reanimated';
 
@@ -13,6 +12,7 @@ import { BYTES_PER_SECOND } from '../native/microphone';
 import { useServices } from '../native/services';
 import { transcribeAssistantDictation } from '../protocol/sdk.gen';
 import { measureLevel } from '../voice/pcm';
+import { useStopController } from '../voice/useStopController';
 
 // The server's limit for one dictation.
 const MAX_RECORDING_BYTES = 60 * BYTES_PER_SECOND;
@@ -30,10 +30,7 @@ export function useComposerDictation(language: string, onText: (text: string) =>
   const [status, setStatus] = useState<DictationStatus>('idle');
   const [recordedSeconds, setRecordedSeconds] = useState(0);
   const level = useSharedValue(0);
-  const stopController = useRef<AbortController | null>(null);
-
-  const stop = useCallback(() => stopController.current?.abort(), []);
-  useFocusEffect(useCallback(() => stop, [stop]));
+  const { stopController, stop } = useStopController();
 
   async function recordAudio(stopRequested: Promise<unknown>): Promise<Uint8Array> {
     const chunks: Uint8Array[] = [];

@@ -1,5 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { ApiError } from '../api/errors';
@@ -7,6 +6,7 @@ import { useServices } from '../native/services';
 import { useRealtime } from '../realtime/useRealtime';
 import { measureLevel, replaceWithSilence } from '../voice/pcm';
 import { isPlaybackAudible, stopPlayback } from '../voice/playbackQueue';
+import { useStopController } from '../voice/useStopController';
 import type { RoomSession } from './roomSession';
 import { RoomSpeech } from './roomSpeech';
 
@@ -24,11 +24,7 @@ export function useRoomMicrophone({ session, roomId, onError }: RoomMicrophoneOp
   const [status, setStatus] = useState<'idle' | 'recording' | 'finishing'>('idle');
   const [isPermissionDenied, setIsPermissionDenied] = useState(false);
   const level = useSharedValue(0);
-  const stopController = useRef<AbortController | null>(null);
-
-  const stop = useCallback(() => stopController.current?.abort(), []);
-
-  useFocusEffect(useCallback(() => stop, [stop]));
+  const { stopController, stop } = useStopController();
 
   async function streamMicrophone(signal: AbortSignal): Promise<void> {
     const stopRequested = new Promise(resolve => signal.addEventListener('abort', resolve));

@@ -1,6 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { useCallback, useReducer, useRef } from 'react';
+import { useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSharedValue } from 'react-native-reanimated';
 
@@ -19,6 +18,7 @@ import { measureLevel, replaceWithSilence } from './pcm';
 import { isPlaybackAudible, stopPlayback } from './playbackQueue';
 import { SpeechStream, type StreamResult } from './speechStream';
 import { initialStreamState, reduceStreamState } from './streamState';
+import { useStopController } from './useStopController';
 
 /**
  * Records the microphone into the server's speech pipeline. It asks for permission, keeps the
@@ -35,11 +35,7 @@ export function useSpeechStream() {
   const [state, dispatch] = useReducer(reduceStreamState, initialStreamState);
   // From 0 to 1. A shared value, because it changes with every chunk.
   const level = useSharedValue(0);
-  const stopController = useRef<AbortController | null>(null);
-
-  const stop = useCallback(() => stopController.current?.abort(), []);
-
-  useFocusEffect(useCallback(() => stop, [stop]));
+  const { stopController, stop } = useStopController();
 
   async function streamMicrophone(request: StreamStart, stopSignal: AbortSignal) {
     const stopRequested = new Promise(resolve => stopSignal.addEventListener('abort', resolve));

@@ -1,5 +1,6 @@
 import { act, waitFor } from '@testing-library/react-native';
 
+import { createLanguage } from '../../dev/fakeApi/languages';
 import type { DeviceVoice } from '../../src/native/speechOutput';
 import type { LanguageView } from '../../src/protocol/types.gen';
 import type { FinalSegment } from '../../src/voice/captions';
@@ -13,22 +14,6 @@ interface SpeechScreenOptions extends RenderOptions {
   voices?: DeviceVoice[];
   /** The final segments that the server sends when the stream stops. */
   segments?: FinalSegment[];
-}
-
-function createLanguage(code: string, name: string, nativeName: string): LanguageView {
-  return {
-    code,
-    name,
-    nativeName,
-    direction: 'ltr',
-    experimental: false,
-    textSource: true,
-    textTarget: true,
-    speechIn: true,
-    speechOut: true,
-    camera: true,
-    awaitingApproval: false,
-  };
 }
 
 let endCurrentStream: (() => Promise<void>) | undefined;
@@ -49,8 +34,20 @@ export async function renderSpeechScreen(
   const microphone = createFakeMicrophone();
   const speechOutput = createFakeSpeechOutput(voices);
   const items = [
-    { ...createLanguage('en', 'English', 'English'), ...english },
-    { ...createLanguage('es', 'Spanish', 'Español'), ...spanish },
+    createLanguage({
+      code: 'en',
+      name: 'English',
+      nativeName: 'English',
+      speechIn: true,
+      ...english,
+    }),
+    createLanguage({
+      code: 'es',
+      name: 'Spanish',
+      nativeName: 'Español',
+      speechIn: true,
+      ...spanish,
+    }),
   ];
   const { api, services, waitForSocket } = await renderScreen(name, {
     ...options,
