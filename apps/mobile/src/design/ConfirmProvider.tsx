@@ -1,7 +1,7 @@
 import { createContext, useCallback, useContext, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, View } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { Modal, Portal } from 'react-native-paper';
 
 import { Button } from './Button';
 import { useIsScreenLocked } from './screenLock';
@@ -56,7 +56,13 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
       {children}
       {request && !isScreenLocked && (
         <Portal>
-          <Dialog visible onDismiss={() => resolveRequest(false)} style={styles.dialog}>
+          {/* Paper's Dialog cannot translate the label of its backdrop. */}
+          <Modal
+            visible
+            overlayAccessibilityLabel={t('common.close')}
+            onDismiss={() => resolveRequest(false)}
+            contentContainerStyle={styles.dialog}
+          >
             <View role="alertdialog" aria-label={request.title} style={styles.content}>
               <ScrollView contentContainerStyle={styles.text}>
                 <Text role="heading" variant="header">
@@ -76,7 +82,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
                 onPress={() => resolveRequest(false)}
               />
             </View>
-          </Dialog>
+          </Modal>
         </Portal>
       )}
     </ConfirmContext>
@@ -86,12 +92,13 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
 const useStyles = createStyles(({ colors }) => ({
   dialog: {
     maxHeight: '85%',
+    marginHorizontal: spacing.xl,
     borderWidth: 1,
     borderColor: colors.outline,
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
-  content: { flexShrink: 1, gap: spacing.sm, marginTop: 0, padding: spacing.xl },
+  content: { flexShrink: 1, gap: spacing.sm, padding: spacing.xl },
   text: { gap: spacing.sm },
   confirmButton: { marginTop: spacing.md },
 }));
