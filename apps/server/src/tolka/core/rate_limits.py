@@ -1,9 +1,13 @@
+from functools import cache
+
 from limits import parse
 from limits.aio.storage import RedisStorage
 from limits.aio.strategies import FixedWindowRateLimiter
 from redis.asyncio import Redis
 
 from tolka.core.errors import RateLimitedError
+
+parse_limit = cache(parse)
 
 
 class RateLimiter:
@@ -20,7 +24,7 @@ class RateLimiter:
     async def try_consume(
         self, limit: str, operation: str, subject: object, count: int = 1
     ) -> bool:
-        return await self._limiter.hit(parse(limit), operation, str(subject), cost=count)
+        return await self._limiter.hit(parse_limit(limit), operation, str(subject), cost=count)
 
     async def enforce_limit(self, limit: str, operation: str, subject: object) -> None:
         """Counts one `operation` by `subject` against `limit`, such as "30/minute"."""

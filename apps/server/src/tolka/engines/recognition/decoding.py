@@ -1,6 +1,7 @@
 """Parts that the recognisers share."""
 
 import asyncio
+import os
 from collections.abc import Callable, Coroutine
 from concurrent.futures import ThreadPoolExecutor
 from typing import TypeVar
@@ -9,6 +10,15 @@ from tolka.engines.audio import Samples
 from tolka.engines.recognition.base import RecognitionEngineError
 
 ResultT = TypeVar("ResultT")
+
+# Below the event loop and above the worker, so that a decode does not delay short requests.
+DECODER_NICENESS = 5
+
+
+def lower_thread_priority() -> None:
+    """Linux applies this to the calling thread alone."""
+    current_niceness = os.getpriority(os.PRIO_PROCESS, 0)
+    os.setpriority(os.PRIO_PROCESS, 0, max(current_niceness, DECODER_NICENESS))
 
 
 class DecoderThreadPool:
@@ -19,7 +29,9 @@ class DecoderThreadPool:
 
     def __init__(self, thread_count: int) -> None:
         self._thread_count = thread_count
-        self._executor = ThreadPoolExecutor(thread_count, thread_name_prefix="recognition")
+        self._executor = ThreadPoolExecutor(
+            thread_count, thread_name_prefix="recognition", initializer=lower_thread_priority
+        )
         self._pending_count = 0
 
     @property
