@@ -45,7 +45,7 @@ PIPELINE_SIZE_BYTES = 150 * MEGABYTE
 # The second pipeline starts only when requests overlap.
 MAX_PIPELINE_COUNT = 2
 # Bounds the time for which a long document keeps other requests from the pipeline.
-BATCH_SIZE = 32
+BATCH_SIZE = 128
 
 # $1 of a mode is the generator's option: -n leaves unknown words unmarked.
 PIPELINE_SCRIPT = 'mode=$(apertium-wblank-mode -z "$0") && set -- -n && eval "$mode"'
