@@ -1,6 +1,7 @@
 import { expect, test } from './fixtures';
 import { openSettings, setBillingOutcome } from './support/settings';
 import { submitText } from './support/text';
+import { getVisibleText } from './support/locators';
 
 const THOUSAND_CHARACTERS = 'The train is late.  '.repeat(50).replace(/ $/, '!');
 
@@ -23,7 +24,7 @@ test('buying a pack completes the blocked translation', async ({ page, signIn })
 
   await page.getByRole('button', { name: 'Buy for $2.99' }).click();
 
-  await expect(page.getByText(/^El tren/)).toBeVisible();
+  await expect(getVisibleText(page, /^El tren/)).toBeVisible();
   expect((await (await api.get('/me')).json()).subscription.tokenBalance).toBe(3 + 2000 - 10);
 });
 

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from './fixtures';
 import { chooseFile, createTextFile, getSamplePath } from './support/files';
-import { pressButton } from './support/locators';
+import { getVisibleText, pressButton } from './support/locators';
 
 async function startDocument(page: Page, file: Parameters<typeof chooseFile>[2]) {
   await pressButton(page, 'Document');
@@ -19,7 +19,7 @@ test('a photo from the gallery comes back with its text translated', async ({ pa
 
   await expect(page.getByRole('img', { name: 'Picture of the translation' }).first()).toBeVisible();
   await pressButton(page, 'Show as text');
-  await expect(page.getByText('Pollo con arroz')).toBeVisible();
+  await expect(getVisibleText(page, 'Pollo con arroz')).toBeVisible();
 });
 
 test('a DOCX downloads as a translated DOCX', async ({ page, signIn }) => {

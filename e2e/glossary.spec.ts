@@ -1,5 +1,6 @@
 import { expect, test } from './fixtures';
 import { submitText } from './support/text';
+import { getVisibleText } from './support/locators';
 
 test('a new glossary term changes the next translation of the same text', async ({
   page,
@@ -18,5 +19,5 @@ test('a new glossary term changes the next translation of the same text', async 
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: 'Translate', exact: true }).click();
 
-  await expect(page.getByText('dolor torácico')).toBeVisible();
+  await expect(getVisibleText(page, 'dolor torácico')).toBeVisible();
 });

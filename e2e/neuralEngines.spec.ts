@@ -6,7 +6,7 @@ import type { Page } from '@playwright/test';
 import { API_URL, DATABASE_URL } from './environment';
 import { expect, test as base } from './fixtures';
 import { findFreePort } from './support/apiProcess';
-import { getButton } from './support/locators';
+import { getButton, getVisibleText } from './support/locators';
 import { holdButton, synthesizeSpeechFile } from './support/speech';
 
 const SERVER_DIRECTORY = path.resolve(__dirname, '../apps/server');
@@ -61,10 +61,10 @@ test('on neural engines alone, spoken "I have chest pain" comes back with "peito
   await getButton(page, 'Voice').click();
 
   await holdButton(page, 'Speak English');
-  await expect(page.getByText(/chest pain/)).toBeVisible();
+  await expect(getVisibleText(page, /chest pain/)).toBeVisible();
   await page.mouse.up();
 
-  await expect(page.getByText(/peito/)).toBeVisible();
+  await expect(getVisibleText(page, /peito/)).toBeVisible();
   await expect
     .poll(async () => (await (await account.api.get('/sessions')).json()).items)
     .toMatchObject([{ mode: 'voice', engine: 'firefox' }]);
