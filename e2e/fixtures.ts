@@ -33,7 +33,7 @@ export interface Device {
   account: TestAccount;
 }
 
-interface Fixtures {
+export interface Fixtures {
   createAccount(options?: AccountOptions): Promise<TestAccount>;
   /** Creates an account and opens the app, signed in, on the test's `page`. */
   signIn(options?: AccountOptions): Promise<TestAccount>;
