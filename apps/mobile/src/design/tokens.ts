@@ -76,8 +76,8 @@ export const sizes = { touchTarget: 44, control: 52, icon: 22, smallIcon: 16 } a
 
 export const opacity = { pressed: 0.65, disabled: 0.4 } as const;
 
-/** Durations in milliseconds, and the control points of the easing curve. */
-export const motion = { fast: 120, normal: 200, slow: 320, bezier: [0.22, 1, 0.36, 1] } as const;
+/** Durations in milliseconds. */
+export const motion = { fast: 120, normal: 200 } as const;
 
 /** Each name is both the file name (Android) and the PostScript name (iOS) of a bundled font. */
 export const fonts = {
