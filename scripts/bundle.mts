@@ -8,8 +8,11 @@ const APP_DIRECTORY = path.resolve(import.meta.dirname, '../apps/mobile');
 const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../build/bundle');
 const NON_RELEASE_DIRECTORIES = ['dev', 'test'].map(name => path.join(APP_DIRECTORY, name, '/'));
 
+// React Native depends on the compiler version that matches its runtime.
+const appRequire = createRequire(path.join(APP_DIRECTORY, 'package.json'));
+const reactNativeRequire = createRequire(appRequire.resolve('react-native/package.json'));
 const HERMES_COMPILER = path.join(
-  path.dirname(createRequire(import.meta.url).resolve('hermes-compiler/package.json')),
+  path.dirname(reactNativeRequire.resolve('hermes-compiler/package.json')),
   'hermesc',
   process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin',
   'hermesc'
