@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconTile, Panel, Row, Text } from '../design';
-import { formatFileSize } from './fileTypes';
+import { formatByteSize } from '../i18n/byteSize';
 
 interface FileCardProps {
   name: string;
@@ -17,7 +17,7 @@ export function FileCard({ name, sizeBytes, pageCount, action }: FileCardProps) 
   const { t } = useTranslation();
   const details = [
     pageCount !== undefined && t('files.pages', { count: pageCount }),
-    sizeBytes !== null && formatFileSize(t, sizeBytes),
+    sizeBytes !== null && formatByteSize(t, sizeBytes),
   ];
   return (
     <Panel>

@@ -1,5 +1,3 @@
-import type { TFunction } from 'i18next';
-
 export const MAX_FILE_BYTES = 20 * 1024 * 1024;
 
 const PDF = 'application/pdf';
@@ -11,11 +9,4 @@ export function isPdf(mime: string): boolean {
 /** DOCX and TXT have no fixed pages to draw, so they are previewed as text. */
 export function hasPageImages(mime: string): boolean {
   return isPdf(mime) || mime.startsWith('image/');
-}
-
-export function formatFileSize(t: TFunction, sizeBytes: number): string {
-  const kilobytes = Math.ceil(sizeBytes / 1024);
-  return kilobytes < 1000
-    ? t('files.kilobytes', { size: kilobytes })
-    : t('files.megabytes', { size: Math.round((kilobytes / 1024) * 10) / 10 });
 }

@@ -10,11 +10,11 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryState } from '../components/QueryState';
 import { Banner, Button, ListRow, Panel, ProgressBar, Screen, Text } from '../design';
+import { formatByteSize } from '../i18n/byteSize';
 import { formatDate } from '../i18n/timeFormats';
 import type { ScreenProps } from '../navigation/types';
 import type { ExportView } from '../protocol/types.gen';
 import { ContentsSummary } from '../settings/ContentsSummary';
-import { formatStorageSize } from '../settings/storageSize';
 import { useExport } from '../settings/useExport';
 
 interface ReadyPanelProps {
@@ -32,7 +32,7 @@ function ReadyPanel({ ready, save }: ReadyPanelProps) {
         tone="success"
         title={t('settings.export.ready')}
         subtitle={t('settings.export.readyMessage', {
-          size: formatStorageSize(t, sizeBytes),
+          size: formatByteSize(t, sizeBytes),
           date: expiresAt && formatDate(expiresAt),
         })}
       />

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { usePackOffer } from '../billing/packOffer';
 import { ListRow, Text } from '../design';
+import { formatByteSize } from '../i18n/byteSize';
 import { getStorageUsageOptions } from '../protocol/@tanstack/react-query.gen';
-import { formatStorageSize } from './storageSize';
 
 const NEARLY_FULL_RATIO = 0.9;
 
@@ -31,8 +31,8 @@ export function StorageRow() {
       subtitle={
         usage &&
         t('settings.storage.used', {
-          used: formatStorageSize(t, usage.usedBytes),
-          quota: formatStorageSize(t, usage.quotaBytes),
+          used: formatByteSize(t, usage.usedBytes),
+          quota: formatByteSize(t, usage.quotaBytes),
         })
       }
       trailing={

@@ -19,6 +19,9 @@ export const common = {
   yesterday: 'Yesterday',
   minutes: '{{count}} min',
   seconds: '{{count}} s',
+  kilobytes: '{{size, number}} KB',
+  megabytes: '{{size, number(maximumFractionDigits: 1)}} MB',
+  gigabytes: '{{size, number(maximumFractionDigits: 1)}} GB',
   offline: 'You’re offline. Saved items are still available.',
   crash: {
     title: 'Something went wrong',

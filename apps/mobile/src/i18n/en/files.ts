@@ -5,8 +5,6 @@ export const files = {
   uploading: 'Uploading',
   checking: 'Checking the file',
   percent: '{{value}}%',
-  kilobytes: '{{size, number}} KB',
-  megabytes: '{{size, number}} MB',
   pages_one: '{{count, number}} page',
   pages_other: '{{count, number}} pages',
   pageOf: 'Page {{page, number}} of {{pageCount, number}}',

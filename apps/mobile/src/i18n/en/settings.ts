@@ -36,8 +36,6 @@ export const settings = {
     title: 'Storage',
     used: '{{used}} of {{quota}} used',
     add: 'Add',
-    megabytes: '{{size, number(maximumFractionDigits: 1)}} MB',
-    gigabytes: '{{size, number(maximumFractionDigits: 1)}} GB',
   },
   usage: {
     title: 'Usage',

@@ -21,6 +21,9 @@ export const common: typeof english = {
   yesterday: 'Ayer',
   minutes: '{{count}} min',
   seconds: '{{count}} s',
+  kilobytes: '{{size, number}} KB',
+  megabytes: '{{size, number(maximumFractionDigits: 1)}} MB',
+  gigabytes: '{{size, number(maximumFractionDigits: 1)}} GB',
   offline: 'Sin conexión. Lo guardado sigue disponible.',
   crash: {
     title: 'Algo ha fallado',

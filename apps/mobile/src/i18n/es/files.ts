@@ -7,8 +7,6 @@ export const files: typeof english = {
   uploading: 'Subiendo',
   checking: 'Comprobando el archivo',
   percent: '{{value}} %',
-  kilobytes: '{{size, number}} KB',
-  megabytes: '{{size, number}} MB',
   pages_one: '{{count, number}} página',
   pages_other: '{{count, number}} páginas',
   pageOf: 'Página {{page, number}} de {{pageCount, number}}',

@@ -38,8 +38,6 @@ export const settings: typeof english = {
     title: 'Almacenamiento',
     used: '{{used}} de {{quota}} en uso',
     add: 'Añadir',
-    megabytes: '{{size, number(maximumFractionDigits: 1)}} MB',
-    gigabytes: '{{size, number(maximumFractionDigits: 1)}} GB',
   },
   usage: {
     title: 'Consumo',
