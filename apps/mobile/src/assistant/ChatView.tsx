@@ -12,7 +12,7 @@ import { QueryState } from '../components/QueryState';
 import { Banner, Chip, EmptyState, Row, Screen, SkeletonList, spacing, Text } from '../design';
 import type { ModelCapability, SessionSummary } from '../protocol/types.gen';
 import { useLanguagePair } from '../translation/useLanguagePair';
-import { Composer } from './Composer';
+import { PromptComposer } from './PromptComposer';
 import { ModelPicker } from './ModelPicker';
 import { Starters } from './Starters';
 import { TurnList } from './TurnList';
@@ -139,7 +139,7 @@ export function ChatView(props: ChatViewProps) {
           </Text>
         )}
       </Row>
-      <Composer
+      <PromptComposer
         draft={draft}
         placeholder={t(`assistant.placeholder.${kind}`)}
         isSending={send.isPending}

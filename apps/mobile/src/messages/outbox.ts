@@ -1,6 +1,6 @@
 import type { OutboxEntry, Thread } from './thread';
 
-/** In UTF-16 code units, which are never fewer than the code points that the server counts. */
+/** In code points, as the server counts. */
 export const MAX_MESSAGE_LENGTH = 4000;
 
 export function enqueueEntry(thread: Thread, entry: OutboxEntry): Thread {

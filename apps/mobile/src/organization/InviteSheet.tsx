@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { parseEmail } from '../auth/signInInput';
 import { SwitchRow, useToast } from '../design';
 import { inviteMember } from '../protocol/sdk.gen';
-import { FieldSheet } from './FieldSheet';
+import { OrganizationFieldSheet } from './OrganizationFieldSheet';
 
 export function InviteSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const showToast = useToast();
   const [isAdmin, setIsAdmin] = useState(false);
   return (
-    <FieldSheet
+    <OrganizationFieldSheet
       title={t('organization.invite.action')}
       submitLabel={t('organization.invite.submit')}
       field={{
@@ -33,6 +33,6 @@ export function InviteSheet({ onClose }: { onClose: () => void }) {
         value={isAdmin}
         onValueChange={setIsAdmin}
       />
-    </FieldSheet>
+    </OrganizationFieldSheet>
   );
 }

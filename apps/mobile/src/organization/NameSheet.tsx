@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { createOrganization, renameOrganization } from '../protocol/sdk.gen';
 import { zOrganizationProfile } from '../protocol/zod.gen';
-import { FieldSheet } from './FieldSheet';
+import { OrganizationFieldSheet } from './OrganizationFieldSheet';
 
 function parseName(input: string): string | null {
   return zOrganizationProfile.shape.name.safeParse(input.trim()).data ?? null;
@@ -13,7 +13,7 @@ export function NameSheet({ currentName, onClose }: { currentName?: string; onCl
   const { t } = useTranslation();
   const saveProfile = currentName ? renameOrganization : createOrganization;
   return (
-    <FieldSheet
+    <OrganizationFieldSheet
       title={t(currentName ? 'organization.rename' : 'organization.create.action')}
       submitLabel={t(currentName ? 'common.save' : 'organization.create.submit')}
       field={{ label: t('organization.name.label'), autoCapitalize: 'words' }}

@@ -1,4 +1,3 @@
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,21 +5,10 @@ import { v4 as createUuid } from 'uuid';
 
 import { getErrorCode } from '../api/errors';
 import { usePackOffer } from '../billing/packOffer';
-import { useErrorToast } from '../components/useErrorToast';
-import {
-  Banner,
-  createStyles,
-  IconButton,
-  Input,
-  radius,
-  Row,
-  sizes,
-  spacing,
-  TalkOrb,
-  Text,
-  Touchable,
-} from '../design';
 import { isPaymentError } from '../billing/paymentErrors';
+import { Composer, COMPOSER_HEIGHT } from '../components/Composer';
+import { useErrorToast } from '../components/useErrorToast';
+import { Banner, createStyles, TalkOrb, Text, Touchable } from '../design';
 import { useServices } from '../native/services';
 import { getPackOfferReason } from '../state/packOfferStore';
 import { useLanguages } from '../translation/useLanguages';
@@ -74,6 +62,17 @@ export function RoomComposer({ session, roomId, language, isAttached }: RoomComp
     }
   }
 
+  const talkButton = (
+    <Touchable
+      aria-label={t(microphone.isRecording ? 'rooms.stopSpeaking' : 'rooms.speak')}
+      disabled={microphone.isFinishing || (!isAttached && !microphone.isRecording)}
+      onPress={microphone.isRecording ? microphone.stop : microphone.start}
+      style={styles.orb}
+    >
+      <TalkOrb active={microphone.isRecording} level={microphone.level} size={COMPOSER_HEIGHT} />
+    </Touchable>
+  );
+
   return (
     <>
       {microphone.isPermissionDenied && (
@@ -89,65 +88,31 @@ export function RoomComposer({ session, roomId, language, isAttached }: RoomComp
           {t('rooms.typeOnly', { language: languageName })}
         </Text>
       )}
-      <Row>
-        <Input
-          multiline
-          aria-label={t('rooms.message')}
-          placeholder={t(microphone.isRecording ? 'rooms.listening' : 'rooms.typeIn', {
-            language: languageName,
-          })}
-          language={language}
-          maxLength={MAX_MESSAGE_LENGTH}
-          value={draft}
-          onChangeText={setDraft}
-          style={styles.input}
-        />
-        {(text !== '' || !canSpeak) && (
-          <IconButton
-            icon={ArrowUp}
-            variant="primary"
-            size={sizes.control}
-            label={t('rooms.send')}
-            loading={isSending}
-            disabled={text === '' || !isAttached}
-            onPress={sendDraft}
-          />
-        )}
-        {canSpeak && (text === '' || microphone.isRecording) && (
-          <Touchable
-            aria-label={t(microphone.isRecording ? 'rooms.stopSpeaking' : 'rooms.speak')}
-            disabled={microphone.isFinishing || (!isAttached && !microphone.isRecording)}
-            onPress={microphone.isRecording ? microphone.stop : microphone.start}
-            style={styles.orb}
-          >
-            <TalkOrb
-              active={microphone.isRecording}
-              level={microphone.level}
-              size={sizes.control}
-            />
-          </Touchable>
-        )}
-      </Row>
+      <Composer
+        label={t('rooms.message')}
+        placeholder={t(microphone.isRecording ? 'rooms.listening' : 'rooms.typeIn', {
+          language: languageName,
+        })}
+        language={language}
+        value={draft}
+        maxLength={MAX_MESSAGE_LENGTH}
+        onChangeText={setDraft}
+        sendLabel={t('rooms.send')}
+        onSend={sendDraft}
+        isSending={isSending}
+        isSendDisabled={!isAttached}
+        isSendHidden={canSpeak && text === ''}
+        actions={canSpeak && (text === '' || microphone.isRecording) && talkButton}
+      />
     </>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  input: {
-    flex: 1,
-    minHeight: sizes.control,
-    maxHeight: 140,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 14,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    borderRadius: radius.sheet,
-    backgroundColor: colors.surface,
-  },
+const useStyles = createStyles(() => ({
   // The rings draw outside the button, so that the row keeps its height.
   orb: {
-    width: sizes.control,
-    height: sizes.control,
+    width: COMPOSER_HEIGHT,
+    height: COMPOSER_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
   },

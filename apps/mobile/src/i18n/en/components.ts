@@ -6,6 +6,8 @@ export const components = {
   offlineMessage: 'This will load when you’re connected again.',
   showSomeone: 'Show full screen',
   flipText: 'Turn towards the other person',
+  tooLong_one: '1 character too long. A message holds up to {{limit, number}}.',
+  tooLong_other: '{{count, number}} characters too long. A message holds up to {{limit, number}}.',
   permission: {
     microphone: {
       title: 'Tolka can’t hear you',

@@ -18,8 +18,6 @@ export const messages = {
   saveFailed: 'Couldn’t save the message on this phone. Free up some space and keep Tolka open.',
   peerCouldNotOpen:
     '{{name}} couldn’t open this. They may have a new phone or have reinstalled Tolka.',
-  tooLong_one: '1 character too long. A message holds up to {{limit, number}}.',
-  tooLong_other: '{{count, number}} characters too long. A message holds up to {{limit, number}}.',
   unreachable: 'You can’t message {{name}} because you’re no longer contacts.',
   readingLanguage: 'Read messages in',
   empty: {

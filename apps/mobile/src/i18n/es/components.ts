@@ -8,6 +8,8 @@ export const components: typeof english = {
   offlineMessage: 'Se cargará cuando vuelvas a tener conexión.',
   showSomeone: 'Mostrar a pantalla completa',
   flipText: 'Girar hacia la otra persona',
+  tooLong_one: 'Sobra 1 carácter. Un mensaje admite hasta {{limit, number}}.',
+  tooLong_other: 'Sobran {{count, number}} caracteres. Un mensaje admite hasta {{limit, number}}.',
   permission: {
     microphone: {
       title: 'Tolka no puede oírte',

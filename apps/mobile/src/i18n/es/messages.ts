@@ -21,8 +21,6 @@ export const messages: typeof english = {
     'No se pudo guardar el mensaje en este teléfono. Libera espacio y mantén Tolka abierta.',
   peerCouldNotOpen:
     '{{name}} no pudo abrirlo. Puede que tenga otro teléfono o que haya reinstalado Tolka.',
-  tooLong_one: 'Sobra 1 carácter. Un mensaje admite hasta {{limit, number}}.',
-  tooLong_other: 'Sobran {{count, number}} caracteres. Un mensaje admite hasta {{limit, number}}.',
   unreachable: 'No puedes escribir a {{name}} porque ya no está en tus contactos.',
   readingLanguage: 'Leer los mensajes en',
   empty: {

@@ -8,7 +8,7 @@ import { z } from 'zod';
 import { Badge, Button, IconButton, Row, Text, useConfirm } from '../../design';
 import { addSsoDomain, deleteSsoDomain, verifySsoDomain } from '../../protocol/sdk.gen';
 import type { SsoDomainView } from '../../protocol/types.gen';
-import { FieldSheet } from '../FieldSheet';
+import { OrganizationFieldSheet } from '../OrganizationFieldSheet';
 import { useOrganizationAction } from '../useOrganization';
 import { CopyField } from './CopyField';
 
@@ -94,7 +94,7 @@ export function DomainList({ domains }: { domains: SsoDomainView[] }) {
         onPress={() => setIsAdding(true)}
       />
       {isAdding && (
-        <FieldSheet
+        <OrganizationFieldSheet
           title={t('sso.domains.add')}
           submitLabel={t('common.continue')}
           field={{

@@ -1,17 +1,16 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 
 import { useErrorMessage } from '../api/errors';
 import { Button, Sheet, TextField } from '../design';
-import { refreshOrganization } from './useOrganization';
 
-interface FieldSheetProps {
+export interface FieldSheetProps {
   title: string;
   submitLabel: string;
   field: ComponentProps<typeof TextField>;
   initialValue?: string;
-  /** Returns the clean value, or null to show `invalidMessage`. */
-  parseValue: (input: string) => string | null;
+  /** Returns the value to save, or null to show `invalidMessage`. The default rejects blank input. */
+  parseValue?: (input: string) => string | null;
   invalidMessage: string;
   saveValue: (value: string) => Promise<unknown>;
   onSaved?: () => void;
@@ -19,18 +18,30 @@ interface FieldSheetProps {
   children?: ReactNode;
 }
 
+function parseRequiredText(input: string): string | null {
+  return input.trim() || null;
+}
+
 /** A form of one text field. It stays open, with the text and the error, if saving fails. */
-export function FieldSheet(props: FieldSheetProps) {
-  const { title, submitLabel, field, initialValue = '', onSaved, onClose, children } = props;
-  const queryClient = useQueryClient();
+export function FieldSheet({
+  title,
+  submitLabel,
+  field,
+  initialValue = '',
+  parseValue = parseRequiredText,
+  invalidMessage,
+  saveValue,
+  onSaved,
+  onClose,
+  children,
+}: FieldSheetProps) {
   const getErrorMessage = useErrorMessage();
   const [input, setInput] = useState(initialValue);
   const [error, setError] = useState<string | null>(null);
 
   const saving = useMutation({
-    mutationFn: props.saveValue,
-    async onSuccess() {
-      await refreshOrganization(queryClient);
+    mutationFn: saveValue,
+    onSuccess() {
       onClose();
       onSaved?.();
     },
@@ -43,8 +54,8 @@ export function FieldSheet(props: FieldSheetProps) {
   }
 
   function submitInput(): void {
-    const value = props.parseValue(input);
-    setError(value ? null : props.invalidMessage);
+    const value = parseValue(input);
+    setError(value ? null : invalidMessage);
     if (value && !saving.isPending) {
       saving.mutate(value);
     }
