@@ -22,7 +22,6 @@ const nativeLibraries = {
     '@react-native-clipboard/*',
     '@react-native-community/netinfo',
     '@react-native-documents/*',
-    '@react-native-google-signin/*',
     'react-native-audio-*',
     'react-native-get-random-values',
     'react-native-haptic-feedback',

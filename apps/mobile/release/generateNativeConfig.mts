@@ -8,9 +8,14 @@ import { z } from 'zod';
 
 const INFO_PLIST_PATH = path.join(import.meta.dirname, '../ios/Tolka/Info.plist');
 
-const debugConfigSchema = z.object({ googleIosClientId: z.string() });
+const debugConfigSchema = z
+  .object({ googleIosClientId: z.string(), googleWebClientId: z.string() })
+  .refine(config => config.googleIosClientId === '' || config.googleWebClientId !== '', {
+    path: ['googleWebClientId'],
+    error: 'must be set if googleIosClientId is set',
+  });
 
-const releaseConfigSchema = debugConfigSchema.extend({
+const releaseConfigSchema = debugConfigSchema.safeExtend({
   apiUrl: z
     .url({
       protocol: /^https$/,

@@ -1,6 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { useErrorToast } from '../components/useErrorToast';
+import type { IdentityProviders } from '../native/identityProviders';
 import { useServices } from '../native/services';
 import { getSignInProvidersOptions } from '../protocol/@tanstack/react-query.gen';
 import { createNonce, signInWithApple, signInWithGoogle } from '../protocol/sdk.gen';
@@ -8,33 +9,44 @@ import type { SignInProviders, TokenPair } from '../protocol/types.gen';
 import { useRuntime } from '../state/runtime';
 import { getSignInDetails } from './signInDetails';
 
-export type ProviderName = keyof SignInProviders;
+const PROVIDER_NAMES = ['apple', 'google'] as const;
 
-/** `providers` lists those that both this build and the server are configured for. */
+type ProviderName = (typeof PROVIDER_NAMES)[number];
+
+/** A provider's dialog is null unless both this build and the server are configured for it. */
+function selectDialogs(build: IdentityProviders, server: SignInProviders | undefined) {
+  const { requestAppleCredential, requestAppleWebCredential, requestGoogleIdToken } = build;
+  const webClient = server?.appleWebClient;
+  const appleWebDialog =
+    requestAppleWebCredential && webClient
+      ? (nonce: string) => requestAppleWebCredential(nonce, webClient)
+      : null;
+  return {
+    apple: server?.apple ? (requestAppleCredential ?? appleWebDialog) : null,
+    google: server?.google ? requestGoogleIdToken : null,
+  };
+}
+
 export function useProviderSignIn() {
   const { identityProviders, locale } = useServices();
-  const { requestAppleCredential, requestGoogleIdToken } = identityProviders;
   const { auth } = useRuntime();
   const showErrorToast = useErrorToast();
-  const isInBuild = {
-    apple: requestAppleCredential !== null,
-    google: requestGoogleIdToken !== null,
-  };
-  const isOnServer = useQuery({
+  const serverProviders = useQuery({
     ...getSignInProvidersOptions(),
-    enabled: isInBuild.apple || isInBuild.google,
-  }).data;
+    enabled: Object.values(identityProviders).some(Boolean),
+  });
+  const dialogs = selectDialogs(identityProviders, serverProviders.data);
 
   async function requestTokens(provider: ProviderName): Promise<TokenPair | null> {
-    const details = getSignInDetails(locale);
+    const { nonce } = (await createNonce()).data;
+    const details = { nonce, ...getSignInDetails(locale) };
     if (provider === 'google') {
-      const idToken = await requestGoogleIdToken?.();
+      const idToken = await dialogs.google?.(nonce);
       return idToken ? (await signInWithGoogle({ body: { idToken, ...details } })).data : null;
     }
-    const { nonce } = (await createNonce()).data;
-    const credential = await requestAppleCredential?.(nonce);
+    const credential = await dialogs.apple?.(nonce);
     return credential
-      ? (await signInWithApple({ body: { ...credential, nonce, ...details } })).data
+      ? (await signInWithApple({ body: { ...credential, ...details } })).data
       : null;
   }
 
@@ -43,8 +55,5 @@ export function useProviderSignIn() {
     onSuccess: tokens => tokens && auth.signIn(tokens),
     onError: showErrorToast,
   });
-  const providers = (['apple', 'google'] as const).filter(
-    provider => isInBuild[provider] && isOnServer?.[provider]
-  );
-  return { providers, signIn };
+  return { providers: PROVIDER_NAMES.filter(name => dialogs[name]), signIn };
 }

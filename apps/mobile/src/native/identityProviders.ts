@@ -1,16 +1,25 @@
 export interface AppleCredential {
   idToken: string;
   authorizationCode: string;
-  /** Present on the first authorisation only. */
+  /** Present on the first authorization only. */
   name: string | null;
 }
 
+export interface AppleWebClient {
+  clientId: string;
+  redirectUri: string;
+}
+
 /**
- * A provider is null where this build cannot use it. Each function shows the provider's own
- * dialog, and resolves to null when the user dismisses it.
+ * A function is null where this build cannot use it. Each shows the provider's own dialog, and
+ * resolves to null when the user dismisses it.
  */
 export interface IdentityProviders {
-  /** The ID token carries the SHA-256 of `nonce`. */
+  /** Uses the iOS dialog. The ID token carries the SHA-256 of `nonce`. */
   requestAppleCredential: ((nonce: string) => Promise<AppleCredential | null>) | null;
-  requestGoogleIdToken: (() => Promise<string | null>) | null;
+  /** Uses Apple's web page. The ID token carries the SHA-256 of `nonce`. */
+  requestAppleWebCredential:
+    ((nonce: string, client: AppleWebClient) => Promise<AppleCredential | null>) | null;
+  /** The ID token carries `nonce` unchanged. */
+  requestGoogleIdToken: ((nonce: string) => Promise<string | null>) | null;
 }

@@ -19,6 +19,7 @@ function generateConfig(target: string, overrides = {}) {
     apiUrl: 'https://API.example.org:8443',
     certificatePins: PINS,
     googleIosClientId: '',
+    googleWebClientId: '34-cd.apps.googleusercontent.com',
     ...overrides,
   };
   writeFileSync(configPath, JSON.stringify(config));
@@ -76,6 +77,11 @@ describe.each(['android-release', 'ios-release'])('%s', target => {
     ['an HTTP address', { apiUrl: 'http://api.example.org' }, 'apiUrl must be an HTTPS URL'],
     ['a trailing slash', { apiUrl: 'https://api.example.org/' }, 'no trailing slash'],
     ['a path', { apiUrl: 'https://api.example.org/v1' }, 'no path'],
+    [
+      'an iOS Google client without the web client',
+      { googleIosClientId: '12-ab.apps.googleusercontent.com', googleWebClientId: '' },
+      'googleWebClientId must be set',
+    ],
     ['no pins', { certificatePins: [] }, 'backup pin'],
     ['the same pin twice', { certificatePins: [PINS[0], PINS[0]] }, 'backup pin'],
     ['a prefixed pin', { certificatePins: [PINS[0], `sha256/${PINS[1]}`] }, 'base64 SHA-256'],

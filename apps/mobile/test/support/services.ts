@@ -46,7 +46,11 @@ export function createTestServices(overrides: Partial<AppServices> = {}): AppSer
     dictation: null,
     deviceFiles: createFakeDeviceFiles(),
     haptics: { trigger: jest.fn() },
-    identityProviders: { requestAppleCredential: null, requestGoogleIdToken: null },
+    identityProviders: {
+      requestAppleCredential: null,
+      requestAppleWebCredential: null,
+      requestGoogleIdToken: null,
+    },
     keepAwake: { setEnabled: jest.fn() },
     keyValueStorage: createMemoryStorage(),
     links: {

@@ -1,9 +1,11 @@
 import pytest
 from sqlalchemy import Text, cast, exists, literal_column, or_, select
-from sqlmodel import SQLModel
+from sqlmodel import SQLModel, col, update
 
+from tests.fixtures.identity import BUNDLE_ID, SERVICES_ID
 from tests.fixtures.waiting import wait_until
 from tolka.models.healthcare import AccountHold
+from tolka.models.identity import LinkedIdentity
 from tolka.storage.jobs import erase_released_files
 from tolka.storage.service import get_storage_key
 
@@ -88,20 +90,43 @@ async def test_healthcare_account_is_held(context, sign_in):
 
 
 @pytest.fixture
-async def apple_code(client, account, build_sign_in_request):
-    body = await build_sign_in_request("apple", email=account.user.email)
-    (await client.post("/auth/apple", json=body)).raise_for_status()
-    return body["authorizationCode"]
+def link_apple_identity(client, account, build_sign_in_request):
+    """The result signs `account` in with Apple, and returns Apple's refresh token."""
+
+    async def sign_in_with_apple(client_id=BUNDLE_ID):
+        body = await build_sign_in_request("apple", email=account.user.email, aud=client_id)
+        (await client.post("/auth/apple", json=body)).raise_for_status()
+        return f"refresh-{body['authorizationCode']}"
+
+    return sign_in_with_apple
 
 
-async def test_apple_token_is_revoked(account, identity_server, apple_code):
+@pytest.mark.parametrize("client_id", [BUNDLE_ID, SERVICES_ID])
+async def test_apple_token_is_revoked(account, identity_server, link_apple_identity, client_id):
+    refresh_token = await link_apple_identity(client_id)
+
     await account.client.delete("/me")
 
-    assert f"refresh-{apple_code}" in identity_server.revoked_tokens
+    assert refresh_token in identity_server.revoked_tokens
 
 
-@pytest.mark.usefixtures("apple_code")
-async def test_apple_outage_deletes_nothing(account, identity_server, monkeypatch):
+async def test_apple_token_stored_without_a_client_id_is_revoked(
+    context, account, identity_server, link_apple_identity
+):
+    refresh_token = await link_apple_identity()
+    async with context.database.begin() as db_session:
+        is_own_identity = col(LinkedIdentity.user_id) == account.user.id
+        await db_session.exec(update(LinkedIdentity).where(is_own_identity).values(client_id=None))
+
+    await account.client.delete("/me")
+
+    assert refresh_token in identity_server.revoked_tokens
+
+
+async def test_apple_outage_deletes_nothing(
+    account, identity_server, link_apple_identity, monkeypatch
+):
+    await link_apple_identity()
     monkeypatch.setattr(identity_server, "revocation_status", 503)
 
     response = await account.client.delete("/me")

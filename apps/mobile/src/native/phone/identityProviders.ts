@@ -1,9 +1,20 @@
-import { appleAuth } from '@invertase/react-native-apple-authentication';
-import { GoogleSignin } from '@react-native-google-signin/google-signin';
+import { appleAuth, appleAuthAndroid } from '@invertase/react-native-apple-authentication';
 import { Platform } from 'react-native';
+import { GoogleOneTapSignIn, isCancelledResponse } from 'react-native-nitro-google-signin';
 
 import { googleIosClientId, googleWebClientId } from '../../../release/config.json';
-import type { AppleCredential, IdentityProviders } from '../identityProviders';
+import type { AppleCredential, AppleWebClient, IdentityProviders } from '../identityProviders';
+
+function createAppleCredential(
+  idToken: string | null | undefined,
+  authorizationCode: string | null,
+  nameParts: (string | null | undefined)[]
+): AppleCredential {
+  if (!idToken || !authorizationCode) {
+    throw new Error('Apple returned no ID token or no authorization code');
+  }
+  return { idToken, authorizationCode, name: nameParts.filter(Boolean).join(' ') || null };
+}
 
 async function requestAppleCredential(nonce: string): Promise<AppleCredential | null> {
   try {
@@ -12,11 +23,8 @@ async function requestAppleCredential(nonce: string): Promise<AppleCredential | 
       requestedScopes: [appleAuth.Scope.FULL_NAME, appleAuth.Scope.EMAIL],
       nonce,
     });
-    if (!identityToken || !authorizationCode) {
-      throw new Error('Apple returned no identityToken or no authorizationCode');
-    }
-    const name = [fullName?.givenName, fullName?.familyName].filter(Boolean).join(' ');
-    return { idToken: identityToken, authorizationCode, name: name || null };
+    const nameParts = [fullName?.givenName, fullName?.familyName];
+    return createAppleCredential(identityToken, authorizationCode, nameParts);
   } catch (error) {
     if ((error as { code?: string }).code === appleAuth.Error.CANCELED) {
       return null;
@@ -25,21 +33,46 @@ async function requestAppleCredential(nonce: string): Promise<AppleCredential | 
   }
 }
 
-async function requestGoogleIdToken(): Promise<string | null> {
-  GoogleSignin.configure({
-    webClientId: googleWebClientId || undefined,
-    iosClientId: googleIosClientId || undefined,
+async function requestAppleWebCredential(
+  nonce: string,
+  client: AppleWebClient
+): Promise<AppleCredential | null> {
+  appleAuthAndroid.configure({ ...client, nonce, scope: appleAuthAndroid.Scope.ALL });
+  try {
+    const { id_token: idToken, code, user } = await appleAuthAndroid.signIn();
+    return createAppleCredential(idToken, code, [user?.name?.firstName, user?.name?.lastName]);
+  } catch (error) {
+    // The Android module reports a cancellation in `message`, not in `code`.
+    if ((error as Error).message === appleAuthAndroid.Error.SIGNIN_CANCELLED) {
+      return null;
+    }
+    throw error;
+  }
+}
+
+async function requestGoogleIdToken(nonce: string): Promise<string | null> {
+  GoogleOneTapSignIn.configure({
+    webClientId: googleWebClientId,
+    iosClientId: googleIosClientId,
+    nonce,
   });
-  await GoogleSignin.hasPlayServices({ showPlayServicesUpdateDialog: true });
-  const { data } = await GoogleSignin.signIn();
-  // The server accepts each token once, so the next sign-in must not reuse Google's session.
-  await GoogleSignin.signOut();
-  return data?.idToken ?? null;
+  await GoogleOneTapSignIn.checkPlayServices();
+  const response = await GoogleOneTapSignIn.presentExplicitSignIn();
+  if (isCancelledResponse(response)) {
+    return null;
+  }
+  if (!response.data) {
+    throw new Error(`Google returned no ID token: ${response.type}`);
+  }
+  // Erases the library's stored copy of the profile and tokens, which the app never reads.
+  await GoogleOneTapSignIn.signOut();
+  return response.data.idToken;
 }
 
 const googleClientId = Platform.OS === 'ios' ? googleIosClientId : googleWebClientId;
 
 export const phoneIdentityProviders: IdentityProviders = {
   requestAppleCredential: appleAuth.isSupported ? requestAppleCredential : null,
+  requestAppleWebCredential: appleAuthAndroid.isSupported ? requestAppleWebCredential : null,
   requestGoogleIdToken: googleClientId ? requestGoogleIdToken : null,
 };

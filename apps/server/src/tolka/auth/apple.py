@@ -32,7 +32,7 @@ async def sign_in_with_apple(context: AppContext, request: AppleSignInRequest) -
     if claims.nonce != sha256(request.nonce.encode()).hexdigest():
         raise InvalidIdTokenError
     await consume_nonce(context, request.nonce)
-    refresh_token = await apple.exchange_code(request.authorization_code)
+    refresh_token = await apple.exchange_code(claims.aud, request.authorization_code)
     async with context.database.begin() as db_session:
         user = await get_or_link_user(
             db_session,
@@ -44,6 +44,7 @@ async def sign_in_with_apple(context: AppContext, request: AppleSignInRequest) -
             language=request.language,
         )
         identity = await db_session.get_one(LinkedIdentity, (IdentityProvider.APPLE, claims.sub))
+        identity.client_id = claims.aud
         identity.encrypted_refresh_token = context.get_cipher(user).encrypt_text(
             refresh_token, identity.subject
         )
@@ -60,6 +61,5 @@ async def revoke_apple_tokens(context: AppContext, user: User) -> None:
     cipher = context.get_cipher(user)
     for identity in identities:
         if identity.encrypted_refresh_token is not None:
-            await apple.revoke_token(
-                cipher.decrypt_text(identity.encrypted_refresh_token, identity.subject)
-            )
+            refresh_token = cipher.decrypt_text(identity.encrypted_refresh_token, identity.subject)
+            await apple.revoke_token(identity.client_id, refresh_token)

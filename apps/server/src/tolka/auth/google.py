@@ -1,6 +1,3 @@
-from datetime import timedelta
-from hashlib import sha256
-
 from pydantic import Field
 
 from tolka.auth.identities import consume_nonce, get_or_link_user
@@ -15,14 +12,11 @@ from tolka.integrations.identity.base import (
 )
 from tolka.models.identity import IdentityProvider
 
-# Covers the verifier's clock skew.
-REPLAY_MARGIN = timedelta(minutes=1)
-
 
 class GoogleSignInRequest(ApiModel):
     id_token: str = Field(max_length=10_000)
-    # From `POST /auth/nonce`. Optional, because the phone's Google library cannot pass one.
-    nonce: str | None = Field(default=None, max_length=100)
+    # From `POST /auth/nonce`. The token carries it unchanged.
+    nonce: str = Field(max_length=100)
     device_name: DisplayName | None = None
     language: LanguageTag = "en"
 
@@ -31,11 +25,9 @@ async def sign_in_with_google(context: AppContext, request: GoogleSignInRequest)
     if context.providers.google_identity is None:
         raise IdentityProviderError
     claims = await context.providers.google_identity.verify_token(request.id_token)
-    if request.nonce is not None:
-        if claims.nonce != request.nonce:
-            raise InvalidIdTokenError
-        await consume_nonce(context, request.nonce)
-    await _consume_token(context, request.id_token, claims)
+    if claims.nonce != request.nonce:
+        raise InvalidIdTokenError
+    await consume_nonce(context, request.nonce)
     async with context.database.begin() as db_session:
         user = await get_or_link_user(
             db_session,
@@ -53,16 +45,3 @@ def _get_verified_email(claims: IdTokenClaims) -> str | None:
     """Google knows who owns an address now only if it hosts the mailbox."""
     is_hosted = claims.hd is not None or (claims.email or "").lower().endswith("@gmail.com")
     return claims.email if claims.email_verified and is_hosted else None
-
-
-async def _consume_token(context: AppContext, id_token: str, claims: IdTokenClaims) -> None:
-    # Base64 allows several spellings of one signature, so only the signed part is hashed.
-    digest = sha256(id_token.rpartition(".")[0].encode()).hexdigest()
-    is_first_use = await context.redis.set(
-        f"{context.settings.redis_prefix}:used-id-tokens:{digest}",
-        1,
-        nx=True,
-        exat=claims.exp + REPLAY_MARGIN.seconds,
-    )
-    if not is_first_use:
-        raise InvalidIdTokenError("idToken was already used.")

@@ -27,7 +27,7 @@ class UnverifiedEmailError(ForbiddenError):
 
 
 async def issue_nonce(context: AppContext) -> str:
-    nonce = secrets.token_urlsafe()
+    nonce = secrets.token_hex()
     await context.redis.set(_get_nonce_key(context, nonce), 1, ex=NONCE_LIFETIME)
     return nonce
 
@@ -53,12 +53,11 @@ async def get_or_link_user(
     # An account made for an unverified address would later be shared with the address's owner.
     if verified_email is None:
         raise UnverifiedEmailError
-    now = context.get_time()
     email = normalize_email_address(verified_email)
-    user = await get_or_create_user(db_session, context, email, language)
-    if user.created_at >= now:
-        user.display_name = _parse_display_name(name) or user.display_name
-    identity = LinkedIdentity(provider=provider, subject=subject, user_id=user.id, created_at=now)
+    user = await get_or_create_user(db_session, context, email, language, _parse_display_name(name))
+    identity = LinkedIdentity(
+        provider=provider, subject=subject, user_id=user.id, created_at=context.get_time()
+    )
     await db_session.exec(
         insert(LinkedIdentity).values(identity.model_dump()).on_conflict_do_nothing()
     )

@@ -12,8 +12,15 @@ from tolka.core.schemas import ApiModel
 router = APIRouter(prefix="/auth", tags=["auth"])
 
 
+class AppleWebClient(ApiModel):
+    client_id: str
+    redirect_uri: str
+
+
 class SignInProviders(ApiModel):
     apple: bool
+    # Set if a client without Apple's native dialog can sign in through Apple's web page.
+    apple_web_client: AppleWebClient | None = None
     google: bool
 
 
@@ -23,8 +30,11 @@ class Nonce(ApiModel):
 
 @router.get("/providers")
 async def get_sign_in_providers(context: Context) -> SignInProviders:
+    apple_identity = context.providers.apple_identity
+    web_client = apple_identity.web_client if apple_identity else None
     return SignInProviders(
-        apple=context.providers.apple_identity is not None,
+        apple=apple_identity is not None,
+        apple_web_client=AppleWebClient(**web_client.model_dump()) if web_client else None,
         google=context.providers.google_identity is not None,
     )
 

@@ -42,13 +42,18 @@ class Principal:
 
 
 async def get_or_create_user(
-    db_session: AsyncSession, context: AppContext, email: str, language: str = "en"
+    db_session: AsyncSession,
+    context: AppContext,
+    email: str,
+    language: str = "en",
+    display_name: str | None = None,
 ) -> User:
+    """`language` and `display_name` apply only to a new user."""
     user_id = uuid4()
     new_user = User(
         id=user_id,
         email=email,
-        display_name=email.partition("@")[0],
+        display_name=display_name or email.partition("@")[0],
         language=language,
         wrapped_data_key=context.keyring.generate_wrapped_key(user_id),
         created_at=context.get_time(),

@@ -20,4 +20,6 @@ class LinkedIdentity(Table, table=True):
     user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", index=True)
     # Apple only. Kept to be revoked when the account is deleted.
     encrypted_refresh_token: bytes | None = None
+    # The client that the refresh token was issued to. Null stands for the bundle ID.
+    client_id: str | None = None
     created_at: datetime

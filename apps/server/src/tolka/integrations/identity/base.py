@@ -18,7 +18,6 @@ class IdentityProviderError(UnavailableError):
 
 class IdTokenClaims(BaseModel):
     sub: str
-    exp: int
     nonce: str | None = None
     email: str | None = None
     # Apple may send the string "true" or "false", which pydantic parses.
