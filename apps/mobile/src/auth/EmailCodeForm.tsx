@@ -23,7 +23,7 @@ interface EmailCodeFormProps {
 }
 
 export function EmailCodeForm({ email, submitLabel, onSignedIn }: EmailCodeFormProps) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { haptics, locale, SignInAccessory } = useServices();
   const { auth } = useRuntime();
   const getErrorMessage = useErrorMessage();
@@ -89,7 +89,7 @@ export function EmailCodeForm({ email, submitLabel, onSignedIn }: EmailCodeFormP
         }
         disabled={resendDelaySeconds > 0}
         loading={resend.isPending}
-        onPress={() => resend.mutate({ body: { email } })}
+        onPress={() => resend.mutate({ body: { email, language: i18n.language } })}
       />
       {SignInAccessory && <SignInAccessory email={email} onFill={changeCode} />}
     </>

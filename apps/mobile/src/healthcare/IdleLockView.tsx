@@ -21,7 +21,7 @@ interface IdleLockViewProps {
 }
 
 export function IdleLockView({ email, onUnlockKey }: IdleLockViewProps) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const styles = useStyles();
   const { auth } = useRuntime();
   const isOnline = useIsOnline();
@@ -75,7 +75,7 @@ export function IdleLockView({ email, onUnlockKey }: IdleLockViewProps) {
             label={t('healthcare.lock.sendCode')}
             disabled={!isOnline}
             loading={codeRequest.isPending}
-            onPress={() => codeRequest.mutate({ body: { email } })}
+            onPress={() => codeRequest.mutate({ body: { email, language: i18n.language } })}
           />
           <Button variant="text" label={t('healthcare.lock.switchAccount')} onPress={auth.expire} />
         </>

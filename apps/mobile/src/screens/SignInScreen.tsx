@@ -21,7 +21,7 @@ import { useRuntime } from '../state/runtime';
 const MIN_ORB_WINDOW_HEIGHT = 700;
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const styles = useStyles();
   const windowHeight = useWindowDimensions().height;
   const { links, SignInAccessory } = useServices();
@@ -37,7 +37,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       if (ssoOffer) {
         navigation.navigate('SignInSso', { email, ...ssoOffer });
       } else {
-        await requestCode({ body: { email } });
+        await requestCode({ body: { email, language: i18n.language } });
         navigation.navigate('SignInCode', { email });
       }
     },

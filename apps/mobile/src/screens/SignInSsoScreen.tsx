@@ -10,7 +10,7 @@ import { SsoSignInButton } from '../organization/sso/SsoSignInButton';
 import { requestCodeMutation } from '../protocol/@tanstack/react-query.gen';
 
 export function SignInSsoScreen({ navigation, route }: ScreenProps<'SignInSso'>) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const showErrorToast = useErrorToast();
   const { email, organizationName, isRequired, isHealthcare } = route.params;
   const codeRequest = useMutation({
@@ -30,7 +30,7 @@ export function SignInSsoScreen({ navigation, route }: ScreenProps<'SignInSso'>)
             variant="text"
             label={t('sso.signIn.useCode')}
             loading={codeRequest.isPending}
-            onPress={() => codeRequest.mutate({ body: { email } })}
+            onPress={() => codeRequest.mutate({ body: { email, language: i18n.language } })}
           />
         </>
       }

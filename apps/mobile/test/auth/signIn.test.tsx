@@ -85,6 +85,21 @@ test('a Spanish phone shows Sign-in in Spanish', async () => {
   expect(await screen.findByRole('button', { name: 'Continuar con el correo' })).toBeVisible();
 });
 
+test('a Spanish phone asks for the code in Spanish', async () => {
+  const { api } = await renderApp({
+    isSignedIn: false,
+    services: { locale: { getLanguageTags: () => ['es-MX'] } },
+  });
+  await fireEvent.changeText(await screen.findByLabelText('Correo electrónico'), 'ana@example.org');
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Continuar con el correo' }));
+
+  await screen.findByText('Revisa tu correo');
+  expect(api.getRequests('POST /auth/code/request')).toMatchObject([
+    { body: { language: 'es-MX' } },
+  ]);
+});
+
 test('an expired sign-in locks the app and keeps the cache key', async () => {
   const unauthorized = createErrorResponse(401, 'unauthorized');
   const { services } = await renderApp({

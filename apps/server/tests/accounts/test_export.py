@@ -184,6 +184,15 @@ async def test_notice_is_mailed_once(context, mail_sink, account, export_entries
     assert subjects == ["Your Tolka export is ready"]
 
 
+async def test_notice_is_in_the_language_of_the_account(mail_sink, sign_in, export_entries):
+    account = await sign_in(language="es")
+
+    await export_entries(account)
+
+    [notice] = mail_sink.messages[account.user.email]
+    assert notice["Subject"] == "Tu exportación de Tolka está lista"
+
+
 async def test_notice_is_mailed_after_a_mail_outage(
     context, mail_sink, account, export_entries, run_queued_jobs, monkeypatch
 ):

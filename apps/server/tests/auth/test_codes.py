@@ -33,6 +33,18 @@ async def test_mailed_code_creates_an_account_without_a_plan(client, email, code
     assert (account["email"], account["subscription"]) == (email, None)
 
 
+@pytest.mark.parametrize(
+    ("language", "expected_ending"),
+    [("es-MX", "es tu código de Tolka"), ("fr", "is your Tolka code")],
+)
+async def test_mail_is_in_the_requested_language_or_english(
+    client, mail_sink, email, language, expected_ending
+):
+    await client.post("/auth/code/request", json={"email": email, "language": language})
+
+    assert mail_sink.messages[email][0]["Subject"].endswith(expected_ending)
+
+
 async def test_email_is_accepted_with_spaces_and_capitals(client, email, code):
     response = await verify_code(client, f"  {email.upper()} ", code)
 
@@ -69,7 +81,7 @@ async def test_code_expires_after_ten_minutes(client, email, code, clock):
     assert (await verify_code(client, email, code)).json()["code"] == "expired_code"
 
 
-async def test_code_is_void_after_five_wrong_attempts(client, email, code):
+async def test_code_is_invalid_after_five_wrong_attempts(client, email, code):
     for _ in range(5):
         await verify_code(client, email, "wrong")
 

@@ -5,6 +5,7 @@ import secrets
 
 from sqlalchemy.dialects.postgresql import insert
 
+from tolka.accounts.mail_templates import SIGN_IN_CODE, render_mail
 from tolka.context import AppContext
 from tolka.core.encryption import compute_keyed_hash
 from tolka.core.errors import ApiError
@@ -31,7 +32,7 @@ def hash_code(context: AppContext, email: str, code: str) -> str:
     return compute_keyed_hash(context.settings.secret_key, "code", f"{email}:{code}")
 
 
-async def send_code(context: AppContext, email: str) -> None:
+async def send_code(context: AppContext, email: str, language: str) -> None:
     """Replaces the previous code of `email`."""
     settings = context.settings.auth
     email_hash = hash_email(context, email)
@@ -51,12 +52,8 @@ async def send_code(context: AppContext, email: str) -> None:
             .on_conflict_do_update(index_elements=["email_hash"], set_=values)
         )
     lifetime_minutes = int(settings.code_lifetime.total_seconds() // 60)
-    await context.providers.mailer.send_mail(
-        email,
-        f"{code} is your Tolka code",
-        f"Your Tolka code is {code}.\n\nIt works once, for the next {lifetime_minutes} minutes. "
-        "If you didn't ask for it, you can ignore this email.",
-    )
+    mail = render_mail(SIGN_IN_CODE, language, code=code, minutes=lifetime_minutes)
+    await context.providers.mailer.send_mail(email, mail.subject, mail.body)
 
 
 async def consume_code(context: AppContext, email: str, code: str) -> None:

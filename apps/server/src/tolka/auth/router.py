@@ -13,7 +13,7 @@ router = APIRouter(prefix="/auth", tags=["auth"])
 
 @router.post("/code/request", status_code=204, dependencies=[Depends(limit_sign_in_attempts)])
 async def request_code(context: Context, body: CodeRequest) -> None:
-    await codes.send_code(context, body.email)
+    await codes.send_code(context, body.email, body.language)
 
 
 @router.post(

@@ -16,6 +16,8 @@ EnteredCode = Annotated[str, Field(max_length=32), AfterValidator(remove_separat
 
 class CodeRequest(ApiModel):
     email: EmailAddress
+    # The language of the mail.
+    language: LanguageTag = "en"
 
 
 class CodeVerification(ApiModel):

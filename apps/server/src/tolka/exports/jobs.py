@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import and_, or_
 from sqlmodel import col, select, update
 
+from tolka.accounts.mail_templates import EXPORT_READY, render_mail
 from tolka.context import AppContext
 from tolka.exports.archive import ZIP_MIME, generate_parts
 from tolka.job_table import JobTable
@@ -35,13 +36,8 @@ async def prepare_export(context: AppContext, export_id: UUID) -> None:
         return
     if export.status == ExportStatus.QUEUED:
         await _store_archive(context, user, export_id)
-    await context.providers.mailer.send_mail(
-        user.email,
-        "Your Tolka export is ready",
-        "To save it, open Tolka and go to Settings, then Export my data. "
-        f"It's available for {EXPORT_LIFETIME.days} days.\n\n"
-        "If you didn't ask for it, check the devices in Settings and sign out any you don't know.",
-    )
+    mail = render_mail(EXPORT_READY, user.language, days=EXPORT_LIFETIME.days)
+    await context.providers.mailer.send_mail(user.email, mail.subject, mail.body)
     await _update_export(context, export_id, is_notice_sent=True)
 
 
