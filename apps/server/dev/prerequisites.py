@@ -1,6 +1,7 @@
 """Ends the dev entry with one line when something that it needs is missing."""
 
 import asyncio
+import importlib
 import shutil
 import socket
 import sys
@@ -15,6 +16,7 @@ from tolka.engines.translation.apertium import ApertiumEngine
 
 FEATURES_BY_OPTIONAL_PROGRAM = {
     "espeak-ng": "the server's speech synthesis",
+    "fc-match": "translated photos and PDFs (it is part of fontconfig)",
     "tesseract": "translation of photos and scanned PDFs",
 }
 
@@ -26,6 +28,15 @@ def require_translation_engine() -> None:
             "Apertium was not found, or has no language pair. Install apertium-eng-spa, or run: "
             "poetry -C apps/server run tolka models fetch es"
         )
+
+
+def require_opencv() -> None:
+    try:
+        importlib.import_module("cv2")
+    except ImportError as error:
+        raise SystemExit(
+            f"Cannot load OpenCV. Install libgl1 and libglib2.0-0. ({error})"
+        ) from None
 
 
 def warn_about_missing_programs() -> None:
@@ -59,6 +70,7 @@ def bind_api_socket() -> socket.socket:
 
 if __name__ == "__main__":
     require_translation_engine()
+    require_opencv()
     asyncio.run(require_services())
     bind_api_socket().close()
     warn_about_missing_programs()
