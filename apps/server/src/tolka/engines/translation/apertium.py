@@ -112,7 +112,8 @@ class ApertiumEngine:
 
 def _encode_request(sentence: str) -> str:
     spaced = COUNT_COMPOUND.sub(lambda match: match[0].replace("-", " - "), sentence)
-    return RESERVED_CHARACTER.sub(r"\\\1", spaced)
+    # The dictionaries match a phrase such as "at least" only across single plain spaces.
+    return RESERVED_CHARACTER.sub(r"\\\1", " ".join(spaced.split()))
 
 
 def _decode_response(response: str) -> str:

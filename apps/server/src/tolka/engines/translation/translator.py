@@ -1,6 +1,7 @@
 """The one translation function: segment, protect literals, route, translate, restore."""
 
 import asyncio
+import unicodedata
 from collections.abc import Collection, Mapping, Sequence
 from dataclasses import dataclass, field
 
@@ -117,7 +118,8 @@ class Translator:
 
 async def _segment_texts(texts: Sequence[str], language: str) -> list[list[Span]]:
     def segment_all() -> list[list[Span]]:
-        return [segment_text(text, language) for text in texts]
+        # macOS writes an accent as a separate character, at which an engine splits the word.
+        return [segment_text(unicodedata.normalize("NFC", text), language) for text in texts]
 
     if sum(map(len, texts)) <= MAX_INLINE_CHARACTER_COUNT:
         return segment_all()
