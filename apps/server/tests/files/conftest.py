@@ -13,18 +13,18 @@ def ocr():
 
 @pytest.fixture
 def read_paragraphs(ocr):
-    def read(content, language="en"):
+    def read_first_page(content, language="en"):
         with closing(open_document(content, detect_mime(content), language, "es")) as document:
             return document.read_page(0, ocr, language).paragraphs
 
-    return read
+    return read_first_page
 
 
 @pytest.fixture
-def rewrite(ocr):
+def rewrite_file(ocr):
     """Writes a one-page file with `translate` applied to each text, and returns the output."""
 
-    def rewrite_file(content, translate, target_language="es"):
+    def rewrite_content(content, translate, target_language="es"):
         with closing(
             open_document(content, detect_mime(content), None, target_language)
         ) as document:
@@ -33,11 +33,11 @@ def rewrite(ocr):
             document.write_page(0, {text: translate(text) for text in texts})
             return document.save()
 
-    return rewrite_file
+    return rewrite_content
 
 
 @pytest.fixture
-def upload(account):
+def upload_file(account):
     async def post_file(content, name="file.txt", client=account.client, **fields):
         data = {"sourceLang": "en", "targetLang": "es", **fields}
         return await client.post("/files", data=data, files={"file": (name, content)})
@@ -54,11 +54,11 @@ def get_job(account):
 
 
 @pytest.fixture
-def translate_file(upload, get_job, run_queued_jobs):
+def translate_file(upload_file, get_job, run_queued_jobs):
     """Uploads a file, runs the worker and returns the finished job."""
 
     async def run_job(content, name="file.txt", **fields):
-        job = (await upload(content, name, **fields)).raise_for_status().json()
+        job = (await upload_file(content, name, **fields)).raise_for_status().json()
         await run_queued_jobs()
         return await get_job(job["id"])
 

@@ -1,6 +1,8 @@
 import io
 import re
+from functools import partial
 from pathlib import Path
+from unicodedata import normalize
 from uuid import UUID
 
 import docx
@@ -54,8 +56,8 @@ async def get_blob_paths(context, job):
 
 
 @pytest.fixture
-async def queued_job_id(upload):
-    return UUID((await upload(TEXT)).json()["id"])
+async def queued_job_id(upload_file):
+    return UUID((await upload_file(TEXT)).json()["id"])
 
 
 async def test_acceptance_check_12_job_that_fails_in_processing_is_refunded(
@@ -170,11 +172,11 @@ async def test_file_already_in_the_target_language_fails(translate_file):
 
 
 async def test_photo_with_more_text_than_the_balance_covers_is_refunded(
-    upload, sign_in, run_queued_jobs
+    upload_file, sign_in, run_queued_jobs
 ):
     account = await sign_in(token_balance=4)
     photo = encode_image(render_pdf(create_two_column_pdf(), scale=2))
-    job_id = (await upload(photo, client=account.client)).json()["id"]
+    job_id = (await upload_file(photo, client=account.client)).json()["id"]
 
     await run_queued_jobs()
 
@@ -188,9 +190,9 @@ async def test_scan_is_charged_for_the_text_found_rather_than_the_estimate(trans
     assert (job["estimatedTokens"], job["tokensUsed"]) == (15, 5)
 
 
-async def test_starting_an_estimate_twice_reserves_once(upload, account):
+async def test_starting_an_estimate_twice_reserves_once(upload_file, account):
     balance = await account.get_balance()
-    job_id = (await upload(TEXT, estimateOnly="true")).json()["id"]
+    job_id = (await upload_file(TEXT, estimateOnly="true")).json()["id"]
 
     for _ in range(2):
         await account.client.post(f"/files/{job_id}/start", json=LANGUAGES)
@@ -316,3 +318,18 @@ async def test_sweep_erases_only_the_blobs_of_a_deleted_session(translate_file, 
     await erase_released_files(context)
 
     assert [path.exists() for path in paths] == [False, False, True, True]
+
+
+@pytest.mark.parametrize(
+    "respell",
+    [partial(normalize, "NFD"), lambda text: text.replace(" ", "\N{NO-BREAK SPACE}")],
+    ids=["decomposed accents", "no-break spaces"],
+)
+async def test_equivalent_spelling_gives_the_same_translation(translate_file, account, respell):
+    async def translate_text(text):
+        job = await translate_file(text.encode(), sourceLang="es", targetLang="en")
+        return (await account.client.get(f"/files/{job['id']}/output")).text
+
+    text = "Sin embargo, el niño comió piña en el jardín."
+
+    assert await translate_text(respell(text)) == await translate_text(text)

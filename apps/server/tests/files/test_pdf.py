@@ -24,7 +24,7 @@ from tolka.engines.translation.translator import Translator
 from tolka.files.failures import FailureCode, FileProcessingError
 from tolka.files.formats.pdf import PdfDocument
 from tolka.files.formats.pdf_reading import open_pdf
-from tolka.files.layout.fonts import FontStack
+from tolka.files.layout.fonts import FontStack, match_font
 from tolka.files.layout.geometry import Typeface
 from tolka.files.layout.typesetting import split_in_visual_order
 from tolka.files.pipeline import DocumentPipeline
@@ -33,6 +33,10 @@ from tolka.translation.service import UserTranslator
 PARAGRAPHS = [PDF_TITLE, *LEFT_COLUMN, *RIGHT_COLUMN]
 SENTENCE_START = "While you take this medicine every day you must not"
 SENTENCE_END = "drive a car or use machines."
+CHINESE_LINES = [
+    "出发之前请至少提前六个星期去看医生因为有些",
+    "疫苗需要接种好几次而且每天服药期间绝对不要",
+]
 
 
 def extract_text(content, index=0):
@@ -62,6 +66,23 @@ def create_split_sentence_pdf(*, is_on_next_page):
     return bytes(pdf.output())
 
 
+def create_column_pdf(language, *columns):
+    """Each column is a list of lines. The first ends at the foot of the page."""
+    font = match_font(Typeface(), language, columns[0][0][0])
+    pdf = create_page()
+    pdf.add_font("script", fname=font.path, collection_font_number=font.index)
+    pdf.set_font("script", size=11)
+    for (left, top), lines in zip([(40, 700), (320, 100)], columns, strict=True):
+        for index, line in enumerate(lines):
+            pdf.text(left, top + 15 * index, line)
+    return bytes(pdf.output())
+
+
+def find_continuations(content, ocr):
+    with closing(PdfDocument(content, "es")) as document:
+        return document.read_page(0, ocr, None).continuations
+
+
 async def translate_pdf(content, engine, ocr):
     translator = UserTranslator(Translator([engine]), approved_only=False)
     with closing(PdfDocument(content, "es")) as document:
@@ -80,9 +101,7 @@ def test_two_columns_are_read_in_order_as_whole_paragraphs(read_paragraphs):
 
 def test_table_rows_with_prices_stay_separate(read_paragraphs):
     items = ["Grilled chicken with rice, beans and a green salad", "Fish of the day with bread"]
-    pdf = FPDF(unit="pt")
-    pdf.add_page()
-    pdf.set_font("helvetica", size=11)
+    pdf = create_page()
     for index, item in enumerate(items):
         pdf.text(40, 100 + 14 * index, item)
         pdf.text(400, 100 + 14 * index, "12.50")
@@ -107,23 +126,23 @@ def test_close_table_cells_are_separated_by_their_border(read_paragraphs):
     assert read_paragraphs(bytes(pdf.output())) == ["Dose", "Price"]
 
 
-def test_letter_in_the_symbol_font_stays_in_its_unit(rewrite):
+def test_letter_in_the_symbol_font_stays_in_its_unit(rewrite_file):
     pdf = create_page()
     for font, text in (("helvetica", "Give 5 "), ("symbol", "m"), ("helvetica", "g now")):
         pdf.set_font(font)
         pdf.write(text=text)
 
-    output = rewrite(bytes(pdf.output()), lambda text: f"{text}!")
+    output = rewrite_file(bytes(pdf.output()), lambda text: f"{text}!")
 
     assert normalize("NFKC", extract_text(output)) == "Give 5 μg now!"
 
 
-def test_underline_of_replaced_text_is_covered(rewrite):
+def test_underline_of_replaced_text_is_covered(rewrite_file):
     pdf = create_page()
     pdf.set_font(style="U")
     pdf.text(40, 100, "Our web site")
 
-    assert np.asarray(render_pdf(rewrite(bytes(pdf.output()), lambda _: ""), 2)).min() > 240
+    assert np.asarray(render_pdf(rewrite_file(bytes(pdf.output()), lambda _: ""), 2)).min() > 240
 
 
 @pytest.mark.parametrize("is_on_next_page", [False, True])
@@ -135,6 +154,33 @@ async def test_sentence_across_a_column_or_page_is_translated_whole(ocr, is_on_n
     assert set(engine.requests) - {"Guide"} == {f"{SENTENCE_START} {SENTENCE_END}"}
 
 
+@pytest.mark.parametrize(
+    ("language", "first_column", "next_column"),
+    [
+        ("zh-Hans", CHINESE_LINES, ["开车或者操作机器。"]),
+        ("ko", ["여행을 떠나기 적어도 여섯 주 전에 의사를 찾아가고 약을"] * 2, ["드십시오."]),
+        ("en", [SENTENCE_START, "drive a car, and in one week you may take at most"], ["20 mg."]),
+    ],
+)
+def test_continuation_without_letter_case_is_found(ocr, language, first_column, next_column):
+    content = create_column_pdf(language, first_column, next_column)
+
+    assert list(find_continuations(content, ocr)) == next_column
+
+
+@pytest.mark.parametrize(
+    ("first_column", "next_column"),
+    [
+        ([CHINESE_LINES[0], f"{CHINESE_LINES[1]}。"], ["请多喝水。"]),
+        (CHINESE_LINES, ["旅行健康指南"]),
+        (CHINESE_LINES[:1], ["请多喝水。"]),
+    ],
+    ids=["finished sentence", "heading", "single line"],
+)
+def test_separate_text_without_letter_case_is_not_joined(ocr, first_column, next_column):
+    assert find_continuations(create_column_pdf("zh-Hans", first_column, next_column), ocr) == {}
+
+
 async def test_translation_of_a_split_sentence_is_shared_between_its_pages(ocr):
     engine = ScriptedEngine(lambda text: "uno dos tres" if SENTENCE_END in text else "Guía")
 
@@ -143,37 +189,53 @@ async def test_translation_of_a_split_sentence_is_shared_between_its_pages(ocr):
     assert [extract_text(output, index) for index in (0, 1)] == ["uno dos 1", "Guía tres"]
 
 
-def test_output_has_only_the_translation_as_selectable_text(rewrite):
-    output = rewrite(create_two_column_pdf(), str.upper)
+def test_output_has_only_the_translation_as_selectable_text(rewrite_file):
+    output = rewrite_file(create_two_column_pdf(), str.upper)
 
     assert extract_text(output) == " ".join(PARAGRAPHS).upper()
 
 
-def test_picture_is_unchanged(rewrite):
+def test_keywords_label_the_output_as_machine_translation(rewrite_file):
+    with pikepdf.open(io.BytesIO(rewrite_file(create_two_column_pdf(), str.upper))) as output:
+        assert output.docinfo.Keywords == "Machine translation"
+
+
+def test_label_is_added_to_existing_xmp_keywords(rewrite_file):
+    source = io.BytesIO()
+    with pikepdf.open(io.BytesIO(create_two_column_pdf())) as pdf:
+        with pdf.open_metadata() as xmp:
+            xmp["pdf:Keywords"] = "travel"
+        pdf.save(source)
+
+    with pikepdf.open(io.BytesIO(rewrite_file(source.getvalue(), str.upper))) as output:
+        assert output.open_metadata()["pdf:Keywords"] == "Machine translation; travel"
+
+
+def test_picture_is_unchanged(rewrite_file):
     source = create_two_column_pdf()
     picture_area = (30, 290, 170, 390)
 
-    output = rewrite(source, str.upper)
+    output = rewrite_file(source, str.upper)
 
     assert render_pdf(output).crop(picture_area) == render_pdf(source).crop(picture_area)
 
 
-def test_long_translation_stays_in_its_column(rewrite):
-    output = rewrite(create_two_column_pdf(), lambda text: f"{text} {text}")
+def test_long_translation_stays_in_its_column(rewrite_file):
+    output = rewrite_file(create_two_column_pdf(), lambda text: f"{text} {text}")
 
     gutter = np.asarray(render_pdf(output).crop((290, 105, 308, 290)))
     assert gutter.min() == 255
 
 
 @pytest.mark.parametrize("rotation", [90, 180, 270])
-def test_text_keeps_its_position_on_a_rotated_and_cropped_page(rewrite, rotation):
+def test_text_keeps_its_position_on_a_rotated_and_cropped_page(rewrite_file, rotation):
     rotated = io.BytesIO()
     with pikepdf.open(io.BytesIO(create_two_column_pdf())) as pdf:
         pdf.pages[0].obj.Rotate = rotation
         pdf.pages[0].obj.CropBox = [20, 560, 580, 820]
         pdf.save(rotated)
 
-    output = rewrite(rotated.getvalue(), str)
+    output = rewrite_file(rotated.getvalue(), str)
 
     source_center, output_center = (
         np.argwhere(np.asarray(render_pdf(content).convert("L")) < 128).mean(axis=0)
@@ -182,21 +244,23 @@ def test_text_keeps_its_position_on_a_rotated_and_cropped_page(rewrite, rotation
     assert output_center == pytest.approx(source_center, abs=12)
 
 
-def test_text_inside_a_form_xobject_is_replaced(rewrite):
+def test_text_inside_a_form_xobject_is_replaced(rewrite_file):
     wrapped = io.BytesIO()
     with pikepdf.open(io.BytesIO(create_two_column_pdf())) as source, pikepdf.new() as pdf:
         pdf.add_blank_page(page_size=(595, 842)).add_overlay(source.pages[0])
         pdf.save(wrapped)
 
-    assert extract_text(rewrite(wrapped.getvalue(), str.upper)) == " ".join(PARAGRAPHS).upper()
+    assert extract_text(rewrite_file(wrapped.getvalue(), str.upper)) == " ".join(PARAGRAPHS).upper()
 
 
-def test_pdf_with_blank_lines_before_its_header_is_translated(rewrite):
-    assert PDF_TITLE.upper() in extract_text(rewrite(b"\r\n" + create_two_column_pdf(), str.upper))
+def test_pdf_with_blank_lines_before_its_header_is_translated(rewrite_file):
+    assert PDF_TITLE.upper() in extract_text(
+        rewrite_file(b"\r\n" + create_two_column_pdf(), str.upper)
+    )
 
 
-def test_pdf_with_only_an_owner_password_is_translated(rewrite):
-    output = rewrite(create_two_column_pdf(owner_password="owner"), str.upper)
+def test_pdf_with_only_an_owner_password_is_translated(rewrite_file):
+    output = rewrite_file(create_two_column_pdf(owner_password="owner"), str.upper)
 
     assert PDF_TITLE.upper() in extract_text(output)
 
@@ -208,8 +272,8 @@ def test_shadowed_and_tilted_scan_is_read(read_paragraphs, page_image, degrees):
     assert read_paragraphs(scan) == PARAGRAPHS
 
 
-def test_text_layer_of_a_scan_does_not_remain(rewrite, page_image):
-    output = rewrite(create_scanned_pdf(page_image, text_layer=LEFT_COLUMN[0]), str.upper)
+def test_text_layer_of_a_scan_does_not_remain(rewrite_file, page_image):
+    output = rewrite_file(create_scanned_pdf(page_image, text_layer=LEFT_COLUMN[0]), str.upper)
 
     assert extract_text(output) == " ".join(PARAGRAPHS).upper()
 
@@ -225,8 +289,8 @@ def test_picture_page_needs_no_ocr_model_for_the_language(read_paragraphs, page_
     assert read_paragraphs(create_scanned_pdf(page_image.crop((0, 800, 800, 1300))), "haw") == []
 
 
-def test_scanned_text_is_covered(rewrite, page_image):
-    output = rewrite(create_scanned_pdf(page_image), lambda _: "")
+def test_scanned_text_is_covered(rewrite_file, page_image):
+    output = rewrite_file(create_scanned_pdf(page_image), lambda _: "")
 
     assert np.asarray(render_pdf(output, 2).crop((0, 0, 1190, 560))).min() > 200
 
@@ -234,16 +298,16 @@ def test_scanned_text_is_covered(rewrite, page_image):
 @pytest.mark.parametrize(
     ("language", "title"), [("ar", "دليل الصحة للسفر"), ("zh-Hans", "旅行健康指南")]
 )
-def test_rendered_script_is_read_back_by_ocr(rewrite, read_paragraphs, language, title):
-    output = rewrite(create_two_column_pdf(), replace_title(title), language)
+def test_rendered_script_is_read_back_by_ocr(rewrite_file, read_paragraphs, language, title):
+    output = rewrite_file(create_two_column_pdf(), replace_title(title), language)
 
     title_area = render_pdf(output, 2).crop((200, 0, 1000, 400))
     assert read_paragraphs(encode_image(title_area, "PNG"), language) == [title]
 
 
-def test_devanagari_conjunct_is_shaped_into_one_narrow_glyph(rewrite):
+def test_devanagari_conjunct_is_shaped_into_one_narrow_glyph(rewrite_file):
     def measure_ink_width(title):
-        output = rewrite(create_two_column_pdf(), replace_title(title), "hi")
+        output = rewrite_file(create_two_column_pdf(), replace_title(title), "hi")
         ink = np.asarray(render_pdf(output, 2).convert("L"))[:400] < 128
         return np.ptp(np.nonzero(ink)[1])
 
@@ -260,10 +324,10 @@ def test_latin_run_keeps_its_order_inside_arabic():
     ]
 
 
-def test_letter_that_no_font_has_fails_instead_of_drawing_a_box(rewrite):
+def test_letter_that_no_font_has_fails_instead_of_drawing_a_box(rewrite_file):
     khitan_letter = "\U00018b00"
 
     with pytest.raises(FileProcessingError) as raised:
-        rewrite(create_two_column_pdf(), lambda _: khitan_letter)
+        rewrite_file(create_two_column_pdf(), lambda _: khitan_letter)
 
     assert raised.value.code == FailureCode.FONT_UNAVAILABLE

@@ -64,14 +64,16 @@ def test_script_is_found_without_a_language(read_paragraphs, language, line):
     assert read_paragraphs(encode_image(scene), None) == [line]
 
 
-def test_output_shows_the_translation_instead_of_the_source(rewrite, read_paragraphs):
-    output = rewrite(encode_image(rotate_image(draw_menu(), 8)), lambda text: f"Our {text.lower()}")
+def test_output_shows_the_translation_instead_of_the_source(rewrite_file, read_paragraphs):
+    output = rewrite_file(
+        encode_image(rotate_image(draw_menu(), 8)), lambda text: f"Our {text.lower()}"
+    )
 
     assert read_paragraphs(output) == [f"Our {text.lower()}" for text in MENU_TEXT]
 
 
-def test_translation_has_the_position_and_color_of_the_source(rewrite):
-    output = rewrite(encode_image(draw_menu(), "PNG"), lambda _: "Menu lunch")
+def test_translation_has_the_position_and_color_of_the_source(rewrite_file):
+    output = rewrite_file(encode_image(draw_menu(), "PNG"), lambda _: "Menu lunch")
 
     source_title, output_title = (
         np.asarray(image.crop(TITLE_AREA)) for image in (draw_menu(), decode_image(output))
@@ -84,8 +86,8 @@ def test_translation_has_the_position_and_color_of_the_source(rewrite):
     assert output_ink.max(axis=0) == pytest.approx(source_ink.max(axis=0), abs=10)
 
 
-def test_prices_are_left_untouched(rewrite):
-    output = rewrite(encode_image(draw_menu(), "PNG"), lambda text: f"{text} {text}")
+def test_prices_are_left_untouched(rewrite_file):
+    output = rewrite_file(encode_image(draw_menu(), "PNG"), lambda text: f"{text} {text}")
 
     assert decode_image(output).crop(PRICE_AREA).tobytes() == draw_menu().crop(PRICE_AREA).tobytes()
 

@@ -22,15 +22,15 @@ JAPANESE = "今日は天気がとても良いです。\n駅までの道を教え
         (JAPANESE, "shift_jis"),
     ],
 )
-def test_common_encodings_give_the_same_result_as_utf8(rewrite, text, encoding):
-    assert rewrite(text.encode(encoding), str.upper) == text.upper().encode()
+def test_common_encodings_give_the_same_result_as_utf8(rewrite_file, text, encoding):
+    assert rewrite_file(text.encode(encoding), str.upper) == text.upper().encode()
 
 
 @pytest.mark.parametrize("ending", ["\n", "\r\n", "\r"])
-def test_line_endings_blank_lines_and_indentation_are_kept(rewrite, ending):
+def test_line_endings_blank_lines_and_indentation_are_kept(rewrite_file, ending):
     text = ending.join(["Shopping", "", "  - bread  ", "\t- milk", "", "12.50"])
 
-    assert rewrite(text.encode(), str.upper).decode() == text.upper()
+    assert rewrite_file(text.encode(), str.upper).decode() == text.upper()
 
 
 def test_hard_wrapped_sentence_is_read_whole(read_paragraphs):
@@ -39,10 +39,10 @@ def test_hard_wrapped_sentence_is_read_whole(read_paragraphs):
     assert read_paragraphs("\n".join(lines).encode()) == [f"{lines[0]} {lines[1]}", "Thanks"]
 
 
-def test_hard_wrapped_sentence_keeps_its_line_count(rewrite):
+def test_hard_wrapped_sentence_keeps_its_line_count(rewrite_file):
     text = "Visit your doctor at least six weeks before the long\njourney starts in May.\n"
 
-    assert rewrite(text.encode(), str.upper).decode() == text.upper()
+    assert rewrite_file(text.encode(), str.upper).decode() == text.upper()
 
 
 @pytest.mark.parametrize(

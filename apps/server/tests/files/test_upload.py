@@ -47,9 +47,9 @@ def create_zip(name, content):
     ],
 )
 async def test_type_comes_from_the_content(
-    upload, create_content, name, expected_mime, expected_name
+    upload_file, create_content, name, expected_mime, expected_name
 ):
-    job = (await upload(create_content(), name, estimateOnly="true")).json()
+    job = (await upload_file(create_content(), name, estimateOnly="true")).json()
 
     assert (job["mime"], job["fileName"]) == (expected_mime, expected_name)
 
@@ -71,12 +71,12 @@ def test_file_name_is_safe_to_save(name, expected):
         lambda: rb"{\rtf1 Hello}",
     ],
 )
-async def test_other_types_are_refused(upload, create_content):
-    assert get_error(await upload(create_content())) == (415, "unsupported_file")
+async def test_other_types_are_refused(upload_file, create_content):
+    assert get_error(await upload_file(create_content())) == (415, "unsupported_file")
 
 
-async def test_file_over_20_mb_is_refused(upload):
-    assert get_error(await upload(b"a" * (MAX_FILE_BYTES + 1))) == (413, "file_too_large")
+async def test_file_over_20_mb_is_refused(upload_file):
+    assert get_error(await upload_file(b"a" * (MAX_FILE_BYTES + 1))) == (413, "file_too_large")
 
 
 async def test_size_limit_applies_to_a_body_with_no_declared_length(account):
@@ -101,30 +101,30 @@ async def test_size_limit_applies_to_a_body_with_no_declared_length(account):
         (lambda: b"a " * (MAX_CHARACTER_COUNT // 2 + 1), "too_much_content"),
     ],
 )
-async def test_file_past_a_limit_is_refused(upload, create_content, code):
-    assert get_error(await upload(create_content())) == (422, code)
+async def test_file_past_a_limit_is_refused(upload_file, create_content, code):
+    assert get_error(await upload_file(create_content())) == (422, code)
 
 
-async def test_upload_past_the_quota_is_refused(upload, account, context):
+async def test_upload_past_the_quota_is_refused(upload_file, account, context):
     async with context.database.begin() as db_session:
         await db_session.exec(
             update(Subscription).filter_by(user_id=account.user.id).values(storage_quota_mb=0)
         )
 
-    assert get_error(await upload(TEXT)) == (413, "storage_full")
+    assert get_error(await upload_file(TEXT)) == (413, "storage_full")
 
 
-async def test_upload_above_the_balance_is_refused_and_uses_no_storage(upload, sign_in):
+async def test_upload_above_the_balance_is_refused_and_uses_no_storage(upload_file, sign_in):
     account = await sign_in(token_balance=1)
 
-    response = await upload(TEXT * 20, client=account.client)
+    response = await upload_file(TEXT * 20, client=account.client)
 
     assert get_error(response) == (402, "insufficient_tokens")
     assert (await account.client.get("/storage")).json()["usedBytes"] == 0
 
 
-async def test_same_source_and_target_language_is_refused(upload):
-    assert get_error(await upload(TEXT, targetLang="en")) == (422, "same_language")
+async def test_same_source_and_target_language_is_refused(upload_file):
+    assert get_error(await upload_file(TEXT, targetLang="en")) == (422, "same_language")
 
 
 async def test_missing_language_is_reported(account):
@@ -133,19 +133,19 @@ async def test_missing_language_is_reported(account):
     assert get_error(response) == (422, "invalid_request")
 
 
-async def test_estimate_reports_the_cost_and_charges_nothing(upload, account):
+async def test_estimate_reports_the_cost_and_charges_nothing(upload_file, account):
     balance = await account.get_balance()
 
-    job = (await upload(b"a" * 250, estimateOnly="true")).json()
+    job = (await upload_file(b"a" * 250, estimateOnly="true")).json()
 
     assert (job["status"], job["estimatedTokens"]) == ("estimated", 3)
     assert await account.get_balance() == balance
 
 
-async def test_estimate_names_the_cause_for_an_unreadable_file(upload):
+async def test_estimate_names_the_cause_for_an_unreadable_file(upload_file):
     content = create_two_column_pdf(owner_password="owner", user_password="user")
 
-    assert get_error(await upload(content, estimateOnly="true")) == (422, "password_protected")
+    assert get_error(await upload_file(content, estimateOnly="true")) == (422, "password_protected")
 
 
 @pytest.mark.parametrize("version", ["original", "translated"])

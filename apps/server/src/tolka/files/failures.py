@@ -27,3 +27,8 @@ class FileProcessingError(Exception):
     def __init__(self, code: FailureCode, message: str) -> None:
         super().__init__(message)
         self.code = code
+
+
+class NoTextFoundError(FileProcessingError):
+    def __init__(self) -> None:
+        super().__init__(FailureCode.NO_TEXT_FOUND, "The file contains no text.")

@@ -7,7 +7,7 @@ from PIL import Image
 
 from tolka.core.errors import NotFoundError
 from tolka.files.errors import UnsupportedFileError
-from tolka.files.failures import FailureCode, FileProcessingError
+from tolka.files.failures import FailureCode, FileProcessingError, NoTextFoundError
 from tolka.files.file_types import JPEG, PDF, PHOTO_TYPES
 from tolka.files.formats.base import SizeEstimate
 from tolka.files.formats.detection import detect_mime, open_document
@@ -25,7 +25,7 @@ class InspectedFile:
     mime: str
     page_count: int
     estimate: SizeEstimate
-    problem: FileProcessingError | None = None
+    error: FileProcessingError | None = None
 
 
 def inspect_file(content: bytes, source_lang: str, target_lang: str) -> InspectedFile:
@@ -41,7 +41,7 @@ def inspect_file(content: bytes, source_lang: str, target_lang: str) -> Inspecte
         count = estimate.character_count
         check_limit(FailureCode.TOO_MUCH_CONTENT, "character count", count, MAX_CHARACTER_COUNT)
         if count == 0:
-            raise FileProcessingError(FailureCode.NO_TEXT_FOUND, "The file contains no text.")
+            raise NoTextFoundError
         return InspectedFile(content, mime, document.page_count, estimate)
     except FileProcessingError as error:
         return InspectedFile(content, mime, 1, SizeEstimate(1, is_exact=False), error)

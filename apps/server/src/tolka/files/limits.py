@@ -1,4 +1,4 @@
-"""Limits on one file. docs/files.md states the same values."""
+"""Limits on one file. docs/limits.md states the same values."""
 
 from tolka.files.failures import FailureCode, FileProcessingError
 

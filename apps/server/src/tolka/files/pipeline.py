@@ -9,7 +9,7 @@ import regex
 
 from tolka.engines.ocr.base import OcrEngine
 from tolka.engines.translation.translator import NO_ENGINE, TranslationResult
-from tolka.files.failures import FailureCode, FileProcessingError
+from tolka.files.failures import FailureCode, FileProcessingError, NoTextFoundError
 from tolka.files.formats.base import Document, PageText
 from tolka.files.split_paragraphs import SplitParagraphs
 from tolka.models.files import FileJobStage
@@ -61,7 +61,7 @@ class DocumentPipeline:
             if len(sample) >= DETECTION_SAMPLE_LENGTH:
                 break
         if not sample:
-            raise FileProcessingError(FailureCode.NO_TEXT_FOUND, "The file contains no text.")
+            raise NoTextFoundError
         detection = await self.translator.detect_language(sample, preferred)
         if not detection.is_confident:
             message = "The language of the text is ambiguous."
@@ -76,7 +76,7 @@ class DocumentPipeline:
                 await asyncio.to_thread(self.document.read_page, index, self.ocr, ocr_language)
             )
         if not any(page.paragraphs for page in pages):
-            raise FileProcessingError(FailureCode.NO_TEXT_FOUND, "The file contains no text.")
+            raise NoTextFoundError
         return pages
 
     async def translate_pages(

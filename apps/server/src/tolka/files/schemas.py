@@ -7,16 +7,14 @@ from tolka.files.failures import FailureCode
 from tolka.models.files import FileJobStage, FileJobStatus
 
 
-class UploadOptions(ApiModel):
-    source_lang: LanguageTag
-    target_lang: LanguageTag
-    # When true, the job only reports its cost until POST /files/{id}/start.
-    estimate_only: bool = False
-
-
 class JobLanguages(ApiModel):
     source_lang: LanguageTag
     target_lang: LanguageTag
+
+
+class UploadOptions(JobLanguages):
+    # When true, the job only reports its cost until POST /files/{id}/start.
+    estimate_only: bool = False
 
 
 class FileVersion(StrEnum):

@@ -57,8 +57,8 @@ async def create_job(context: AppContext, user: User, upload: Upload) -> FileJob
     inspected = await asyncio.to_thread(
         inspect_file, upload.content, options.source_lang, options.target_lang
     )
-    if inspected.problem and (options.estimate_only or inspected.problem.code in LIMIT_CODES):
-        raise FileRefusedError(inspected.problem)
+    if inspected.error and (options.estimate_only or inspected.error.code in LIMIT_CODES):
+        raise FileRefusedError(inspected.error)
 
     file_name = normalize_file_name(upload.file_name, inspected.mime)
     source_file = await storage.save_file(

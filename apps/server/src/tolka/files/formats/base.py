@@ -7,6 +7,7 @@ from tolka.files.failures import FailureCode, FileProcessingError
 
 # DOCX and TXT have no fixed pages, so their text is divided into pages of about this length.
 CHARACTERS_PER_PAGE = 3_000
+TRANSLATION_KEYWORD = "Machine translation"
 
 Translations = Mapping[str, str]
 Item = TypeVar("Item")
@@ -52,6 +53,13 @@ def check_ocr_language(ocr: OcrEngine, language: str | None) -> None:
     if not ocr.languages or (language is not None and language not in ocr.languages):
         message = f"No OCR model is installed for the language {language or 'auto'}."
         raise FileProcessingError(FailureCode.OCR_UNAVAILABLE, message)
+
+
+def add_translation_keyword(keywords: str) -> str:
+    """Return the Keywords property for an output, given that of its source."""
+    if TRANSLATION_KEYWORD in keywords:
+        return keywords
+    return f"{TRANSLATION_KEYWORD}; {keywords}" if keywords else TRANSLATION_KEYWORD
 
 
 def split_into_pages(items: list[Item], get_length: Callable[[Item], int]) -> list[list[Item]]:

@@ -11,6 +11,7 @@ from tolka.engines.ocr.base import OcrEngine
 from tolka.files.failures import FailureCode, FileProcessingError
 from tolka.files.formats.base import PageText, SizeEstimate, Translations, split_into_pages
 from tolka.files.formats.docx_characters import Element, convert_markup_to_text
+from tolka.files.formats.docx_metadata import label_as_machine_translation
 from tolka.files.formats.docx_runs import PARAGRAPH_TAGS, Passage, read_passages
 from tolka.files.limits import MAX_UNZIPPED_BYTES, MAX_XML_BYTES, check_limit
 from tolka.files.scripts import is_right_to_left
@@ -22,6 +23,9 @@ TEXT_PART = regex.compile(
     r"|diagrams/data|diagrams/drawing)\d*\.xml"
 )
 STYLES_PART = "word/styles.xml"
+XML_PART = regex.compile(r"\.(xml|rels)$")
+# zipfile raises KeyError for a missing member.
+DAMAGED_PACKAGE_ERRORS = (zipfile.BadZipFile, zlib.error, EOFError, KeyError, etree.XMLSyntaxError)
 # The schema fixes the order of paragraph properties; these come after w:bidi.
 BIDI_SUCCESSORS = [
     f"w:{name}"
@@ -34,7 +38,7 @@ BIDI_SUCCESSORS = [
 
 
 class DocxDocument:
-    """Edits the text elements in place and copies every other part of the package unchanged."""
+    """Edits the text and the keywords in place, and copies the rest of the package unchanged."""
 
     def __init__(self, content: bytes, target_language: str) -> None:
         # Word wraps an encrypted package in an OLE container.
@@ -44,7 +48,8 @@ class DocxDocument:
         try:
             self._archive = zipfile.ZipFile(io.BytesIO(content))
             self._parts = parse_parts(self._archive)
-        except (zipfile.BadZipFile, zlib.error, EOFError, etree.XMLSyntaxError) as error:
+            self._metadata_parts = label_as_machine_translation(self._archive)
+        except DAMAGED_PACKAGE_ERRORS as error:
             raise FileProcessingError(FailureCode.DAMAGED_FILE, "The DOCX is damaged.") from error
         for root in self._parts.values():
             convert_markup_to_text(root)
@@ -76,15 +81,19 @@ class DocxDocument:
                 set_direction(passage.paragraph, is_rtl)
 
     def save(self) -> bytes:
+        for root in self._parts.values():
+            set_proofing_language(root, self._target_language)
+        edited_contents = {
+            name: etree.tostring(root, encoding="UTF-8", standalone=True)
+            for name, root in (self._parts | self._metadata_parts).items()
+        }
         output = io.BytesIO()
         with zipfile.ZipFile(output, "w") as archive:
             for member in self._archive.infolist():
-                if (root := self._parts.get(member.filename)) is not None:
-                    set_proofing_language(root, self._target_language)
-                    content = etree.tostring(root, encoding="UTF-8", standalone=True)
-                else:
-                    content = self._archive.read(member)
+                content = edited_contents.pop(member.filename, None) or self._archive.read(member)
                 archive.writestr(member.filename, content, member.compress_type)
+            for new_name, content in edited_contents.items():
+                archive.writestr(new_name, content)
         return output.getvalue()
 
     def close(self) -> None:
@@ -98,12 +107,16 @@ def count_characters(passage: Passage) -> int:
 def parse_parts(archive: zipfile.ZipFile) -> dict[str, Element]:
     """Parse the parts that hold text or styles, the body first."""
     members = archive.infolist()
-    editable = [m for m in members if TEXT_PART.fullmatch(m.filename) or m.filename == STYLES_PART]
+    editable = [
+        member
+        for member in members
+        if TEXT_PART.fullmatch(member.filename) or member.filename == STYLES_PART
+    ]
     # zipfile reads no more than a member's declared size, so these sums bound the memory used.
     unzipped_size = sum(member.file_size for member in members)
     check_limit(FailureCode.TOO_MUCH_CONTENT, "unzipped size", unzipped_size, MAX_UNZIPPED_BYTES)
-    xml_size = sum(member.file_size for member in editable)
-    check_limit(FailureCode.TOO_MUCH_CONTENT, "size of the text parts", xml_size, MAX_XML_BYTES)
+    xml_size = sum(member.file_size for member in members if XML_PART.search(member.filename))
+    check_limit(FailureCode.TOO_MUCH_CONTENT, "size of the XML parts", xml_size, MAX_XML_BYTES)
     editable.sort(key=lambda member: not MAIN_PART.fullmatch(member.filename))
     return {member.filename: parse_xml(archive.read(member)) for member in editable}
 

@@ -6,7 +6,9 @@ from tolka.files.layout.blocks import LIST_MARKER, MAX_FONT_SIZE_RATIO, MIN_PROS
 from tolka.files.layout.geometry import TextBlock
 
 MAX_CELL_LINE_COUNT = 8
-UNFINISHED_SENTENCE = regex.compile(r"[\p{L}\d,-]$")
+UNFINISHED_SENTENCE = regex.compile(r"[\p{L}\p{M}\d,،，、-]$")
+FINISHED_SENTENCE = regex.compile(r"\p{Sentence_Terminal}$")
+UNCASED_START = regex.compile(r"[\p{Lo}\d]")
 # The last line of a paragraph that wraps is nearly as wide as its longest.
 MIN_FULL_LINE_RATIO = 0.8
 
@@ -49,12 +51,20 @@ def is_continued_by(previous: TextBlock, block: TextBlock) -> bool:
         is_prose(previous)
         and previous.lines[-1].width > MIN_FULL_LINE_RATIO * previous.longest_line.width
         and UNFINISHED_SENTENCE.search(previous.text) is not None
-        and block.text[0].islower()
+        and can_start_mid_sentence(previous, block)
         and not LIST_MARKER.match(block.text)
         and block.longest_line.typeface == previous.longest_line.typeface
         and max(sizes) < MAX_FONT_SIZE_RATIO * min(sizes)
         and not shares_row(previous, block)
     )
+
+
+def can_start_mid_sentence(previous: TextBlock, block: TextBlock) -> bool:
+    if not UNCASED_START.match(block.text):
+        return block.text[0].islower()
+    # Without letter case, only the layout tells prose from a running header or a menu item.
+    is_sentence_part = len(block.lines) > 1 or FINISHED_SENTENCE.search(block.text) is not None
+    return len(previous.lines) > 1 and is_sentence_part
 
 
 def shares_row(previous: TextBlock, block: TextBlock) -> bool:

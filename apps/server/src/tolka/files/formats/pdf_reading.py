@@ -194,7 +194,8 @@ def read_page_content(page: pypdfium2.PdfPage) -> PageContent:
 
 def decode_symbol_words(text_page: pypdfium2.PdfTextPage, words: list[Word]) -> frozenset[str]:
     """Convert the words in a Symbol font to Unicode, and return the fonts that set such text."""
-    names = {read_font_name(text_page, w.first_index) for w in words if has_sentence_symbol(w.text)}
+    symbol_words = (word for word in words if has_sentence_symbol(word.text))
+    names = {read_font_name(text_page, word.first_index) for word in symbol_words}
     fonts = frozenset(name for name in names if "symbol" in name.lower())
     for word in words if fonts else []:
         if read_font_name(text_page, word.first_index) in fonts:

@@ -11,6 +11,7 @@ import regex
 from fpdf import FPDF
 
 from tolka.files.failures import FailureCode, FileProcessingError
+from tolka.files.formats.base import add_translation_keyword
 from tolka.files.formats.pdf_fonts import is_decorative_font, normalize_font_name
 from tolka.files.layout.fonts import Font
 from tolka.files.layout.geometry import Box, Color, Frame
@@ -80,6 +81,7 @@ class Overlay:
                     remove_page_text(document, page, edited_forms, text_symbol_fonts[index])
                     stamp_page(document, page, overlay_page, view)
                 document.Root.Lang = language
+                label_as_machine_translation(document)
                 # The structure tree refers to the removed text and can hold copies of it.
                 for key in ("/StructTreeRoot", "/MarkInfo"):
                     if key in document.Root:
@@ -88,6 +90,15 @@ class Overlay:
         except pikepdf.PdfError as error:
             raise FileProcessingError(FailureCode.DAMAGED_FILE, "The PDF is damaged.") from error
         return output.getvalue()
+
+
+def label_as_machine_translation(document: pikepdf.Pdf) -> None:
+    """Set the keywords in both places, since readers prefer XMP to the information dictionary."""
+    keywords = str(document.docinfo.get("/Keywords", ""))
+    document.docinfo["/Keywords"] = add_translation_keyword(keywords)
+    if "/Metadata" in document.Root:
+        with document.open_metadata(set_pikepdf_as_editor=False, update_docinfo=False) as xmp:
+            xmp["pdf:Keywords"] = add_translation_keyword(xmp.get("pdf:Keywords") or keywords)
 
 
 def remove_page_text(

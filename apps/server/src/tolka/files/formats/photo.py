@@ -8,6 +8,7 @@ from PIL import Image, ImageDraw, ImageFont, ImageOps
 from tolka.engines.ocr.base import OcrEngine, Pixels
 from tolka.engines.ocr.preprocessing import convert_to_gray
 from tolka.files.failures import FailureCode, FileProcessingError
+from tolka.files.file_types import PNG
 from tolka.files.formats.base import PageText, SizeEstimate, Translations, check_ocr_language
 from tolka.files.layout.blocks import group_lines
 from tolka.files.layout.free_space import measure_free_space
@@ -49,7 +50,7 @@ def load_photo(content: bytes) -> Image.Image:
 
 def encode_photo(image: Image.Image, mime: str) -> bytes:
     output = io.BytesIO()
-    if mime == "image/png":
+    if mime == PNG:
         image.save(output, "PNG", compress_level=2)
     else:
         image.save(output, "JPEG", quality=JPEG_QUALITY)

@@ -22,7 +22,7 @@ MAX_WORD_GAP = 0.85
 MAX_LINE_PITCH = 1.7
 MAX_DOUBLE_SPACED_PITCH = 2.5
 
-PlacedBlock = tuple[Box, TextBlock]
+BoxedBlock = tuple[Box, TextBlock]
 
 
 def group_lines(lines: list[TextLine]) -> list[TextBlock]:
@@ -38,14 +38,14 @@ def group_lines(lines: list[TextLine]) -> list[TextBlock]:
             group_above.append(line)
         else:
             groups.append([line])
-    placed_blocks = [
+    boxed_blocks = [
         (
             enclose_boxes([line.get_box(page_frame) for line in group]),
             TextBlock(group, join_wrapped_lines([line.text for line in group])),
         )
         for group in groups
     ]
-    return sort_in_reading_order(placed_blocks)
+    return sort_in_reading_order(boxed_blocks)
 
 
 def merge_split_lines(lines: list[TextLine], page_frame: Frame) -> list[TextLine]:
@@ -124,11 +124,11 @@ def is_continuation(group: list[TextLine], line: TextLine) -> bool:
 
 
 def split_at_gaps(
-    blocks: list[PlacedBlock], get_extent: Callable[[Box], tuple[float, float]]
-) -> list[list[PlacedBlock]]:
-    parts: list[list[PlacedBlock]] = []
+    blocks: list[BoxedBlock], get_extent: Callable[[Box], tuple[float, float]]
+) -> list[list[BoxedBlock]]:
+    parts: list[list[BoxedBlock]] = []
     part_end = -math.inf
-    for box, block in sorted(blocks, key=lambda placed: get_extent(placed[0])):
+    for box, block in sorted(blocks, key=lambda item: get_extent(item[0])):
         start, end = get_extent(box)
         if start >= part_end:
             parts.append([])
@@ -137,11 +137,11 @@ def split_at_gaps(
     return parts
 
 
-def split_columns(blocks: list[PlacedBlock]) -> list[list[PlacedBlock]]:
+def split_columns(blocks: list[BoxedBlock]) -> list[list[BoxedBlock]]:
     return split_at_gaps(blocks, lambda box: (box.left, box.right))
 
 
-def sort_in_reading_order(blocks: list[PlacedBlock]) -> list[TextBlock]:
+def sort_in_reading_order(blocks: list[BoxedBlock]) -> list[TextBlock]:
     """Cut the page recursively into columns, or into bands where a block spans the columns."""
     parts = split_columns(blocks)
     if len(parts) == 1:

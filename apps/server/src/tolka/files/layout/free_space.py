@@ -43,9 +43,9 @@ def measure_free_space(block: TextBlock, gray: Pixels, pixels_per_unit: float) -
         clear_count = int(has_edge.argmax()) if has_edge.any() else len(has_edge)
         return clear_count * size / SAMPLES_PER_FONT_SIZE
 
-    reach = SEARCH_WIDTH * size
-    left_area = Box(box.left - gap - reach, box.top, box.left - gap / 2, box.bottom)
-    right_area = Box(box.right + gap / 2, box.top, box.right + gap + reach, box.bottom)
+    search_width = SEARCH_WIDTH * size
+    left_area = Box(box.left - gap - search_width, box.top, box.left - gap / 2, box.bottom)
+    right_area = Box(box.right + gap / 2, box.top, box.right + gap + search_width, box.bottom)
     area_below = Box(box.left, box.bottom, box.right, box.bottom + SEARCH_HEIGHT * size)
     return FreeSpace(
         left=measure_run(left_area, axis=1, is_reversed=True),

@@ -50,11 +50,11 @@ def find_ink(crop: Pixels) -> Pixels:
     height = mask.shape[0]
     tops = statistics[:, cv2.CC_STAT_TOP]
     bottoms = tops + statistics[:, cv2.CC_STAT_HEIGHT]
-    is_foreign = ((tops == 0) & (centroids[:, 1] < 0.2 * height)) | (
+    is_cut_off = ((tops == 0) & (centroids[:, 1] < 0.2 * height)) | (
         (bottoms == height) & (centroids[:, 1] > 0.8 * height)
     )
-    is_speck = statistics[:, cv2.CC_STAT_AREA] < (height / 20) ** 2
-    return np.where((is_foreign | is_speck)[labels], 0, mask).astype(np.uint8)
+    is_noise = statistics[:, cv2.CC_STAT_AREA] < (height / 20) ** 2
+    return np.where((is_cut_off | is_noise)[labels], 0, mask).astype(np.uint8)
 
 
 def get_median_color(samples: Pixels) -> Color:

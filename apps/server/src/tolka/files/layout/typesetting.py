@@ -73,8 +73,8 @@ class Typesetter:
                 (piece, font, is_piece_rtl, font.measure_width(piece) * font_size)
                 for piece, font, is_piece_rtl in split_in_visual_order(line, fonts, is_rtl)
             ]
-            slack = box.width - sum(width for *_, width in pieces)
-            x = box.left + slack * {"left": 0, "center": 0.5, "right": 1}[alignment]
+            unused_width = box.width - sum(width for *_, width in pieces)
+            x = box.left + unused_width * {"left": 0, "center": 0.5, "right": 1}[alignment]
             for piece, font, is_piece_rtl, width in pieces:
                 origin = block.frame.to_page(x, first_baseline + line_index * pitch)
                 frame = Frame(*origin, block.frame.angle)
