@@ -9,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { useErrorMessage } from '../api/errors';
 import { useMe } from '../api/useMe';
 import { QueryState } from '../components/QueryState';
-import { Banner, Chip, EmptyState, Row, Screen, SkeletonList, spacing, Text } from '../design';
+import { Banner, Chip, ChipRow, EmptyState, Row, Screen, SkeletonList, spacing } from '../design';
 import type { ModelCapability, SessionSummary } from '../protocol/types.gen';
 import { useLanguagePair } from '../translation/useLanguagePair';
 import { PromptComposer } from './PromptComposer';
@@ -46,6 +46,7 @@ export function ChatView(props: ChatViewProps) {
   const isPhi = isHealthcare || (conversation?.session ?? sourceSession)?.phi === true;
   const { query: modelQuery, selectedModel, ...catalog } = useModels(isPhi);
   const [draft, setDraft] = useState(initialPrompt ?? '');
+  const [insertedStarter, setInsertedStarter] = useState('');
   const [prefersImage, setPrefersImage] = useState(false);
   const capabilities = selectedModel?.capabilities ?? [];
   const isLoaded = conversation !== undefined && modelQuery.data !== undefined;
@@ -85,6 +86,13 @@ export function ChatView(props: ChatViewProps) {
     if (isReady) sendInitialPrompt();
   }, [isReady]);
 
+  /** Replaces the previous starter, and keeps what the user typed. */
+  function insertStarter(prompt: string) {
+    setPrefersImage(false);
+    setDraft(prompt + draft.replace(insertedStarter, ''));
+    setInsertedStarter(prompt);
+  }
+
   function renderContent() {
     if (turns.length > 0) {
       const canRegenerate = isReady && generatingReplyId === null && !send.isPending;
@@ -102,43 +110,33 @@ export function ChatView(props: ChatViewProps) {
         />
       );
     }
-    return (
-      <Starters
-        hasTranscript={Boolean(sourceSession)}
-        onSelect={prompt => {
-          setPrefersImage(false);
-          setDraft(current => prompt + current);
-        }}
-      />
-    );
+    return <Starters hasTranscript={Boolean(sourceSession)} onSelect={insertStarter} />;
   }
 
+  const imageCost = t('common.tokens', { count: modelQuery.data?.imageTokens ?? 0 });
   const footer = isReady && (
     <View style={styles.footer}>
       {error ? <Banner tone="error" message={getErrorMessage(error)} /> : null}
-      <Row>
-        <View style={styles.shrink}>
-          <ModelPicker
-            models={catalog.models}
-            selectedModel={selectedModel}
-            isPhi={isPhi}
-            onSelect={catalog.selectModel}
-          />
-        </View>
+      <ChipRow>
+        <ModelPicker
+          models={catalog.models}
+          selectedModel={selectedModel}
+          isPhi={isPhi}
+          onSelect={catalog.selectModel}
+        />
         {capabilities.includes('image') && (
           <Chip
             icon={ImageIcon}
-            label={t('assistant.imageMode')}
+            label={
+              kind === 'image'
+                ? t('assistant.imageModeWithCost', { cost: imageCost })
+                : t('assistant.imageMode')
+            }
             selected={kind === 'image'}
             onPress={() => setPrefersImage(!prefersImage)}
           />
         )}
-        {kind === 'image' && (
-          <Text variant="meta" color="textTertiary" numberOfLines={1}>
-            {t('common.tokens', { count: modelQuery.data.imageTokens })}
-          </Text>
-        )}
-      </Row>
+      </ChipRow>
       <PromptComposer
         draft={draft}
         placeholder={t(`assistant.placeholder.${kind}`)}
@@ -188,7 +186,6 @@ export function ChatView(props: ChatViewProps) {
 
 const styles = StyleSheet.create({
   footer: { gap: spacing.xs },
-  shrink: { flexShrink: 1 },
   gutter: { paddingHorizontal: spacing.gutter },
   source: { paddingBottom: spacing.md },
 });

@@ -2,7 +2,7 @@ import { lexer, type MarkedToken, type Token, type Tokens } from 'marked';
 import { memo, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { createStyles, radius, spacing, Text } from '../design';
+import { createStyles, detectDirectionStyle, radius, spacing, Text } from '../design';
 import { MarkdownInline, MONOSPACE_FONT } from './MarkdownInline';
 
 const MIN_CELL_WIDTH = 90;
@@ -31,7 +31,7 @@ function Block({ token }: { token: MarkedToken }) {
       return <View style={styles.rule} />;
     case 'heading':
       return (
-        <Text selectable role="heading" variant="header">
+        <Text selectable role="heading" variant="header" style={detectDirectionStyle(token.text)}>
           <MarkdownInline tokens={token.tokens} />
         </Text>
       );
@@ -55,7 +55,7 @@ function Block({ token }: { token: MarkedToken }) {
       return <Table table={token} />;
     default:
       return (
-        <Text selectable>
+        <Text selectable style={detectDirectionStyle(token.raw)}>
           <MarkdownInline tokens={[token]} />
         </Text>
       );
@@ -72,7 +72,10 @@ function List({ list }: { list: Tokens.List }) {
   return (
     <View style={styles.list}>
       {list.items.map((item, index) => (
-        <View key={index} style={styles.listItem}>
+        <View
+          key={index}
+          style={[styles.listItem, detectDirectionStyle(item.text) && styles.reversed]}
+        >
           <Text color="textTertiary">{getListMarker(list, item, index)}</Text>
           <View style={[styles.list, styles.fill]}>
             <Blocks tokens={item.tokens} />
@@ -115,6 +118,7 @@ const useStyles = createStyles(({ colors }) => ({
   code: { padding: spacing.md, fontFamily: MONOSPACE_FONT, fontSize: 14, lineHeight: 20 },
   list: { gap: spacing.xs },
   listItem: { flexDirection: 'row', gap: spacing.sm },
+  reversed: { flexDirection: 'row-reverse' },
   table: { borderWidth: 1, borderColor: colors.outline, borderRadius: radius.control },
   head: { backgroundColor: colors.surfaceVariant },
   row: { flexDirection: 'row' },

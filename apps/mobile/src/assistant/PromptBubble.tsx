@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 
-import { createStyles, Text } from '../design';
+import { createStyles, detectDirectionStyle, Text } from '../design';
 
 export function PromptBubble({ text }: { text: string }) {
   return (
     <View style={useStyles().bubble}>
-      <Text selectable color="onPrimary">
+      <Text selectable color="onPrimary" style={detectDirectionStyle(text)}>
         {text}
       </Text>
     </View>

@@ -1,5 +1,4 @@
-import { base64 } from '@scure/base';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
@@ -7,23 +6,28 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
-import { QueryState } from '../components/QueryState';
-import { useErrorToast } from '../components/useErrorToast';
-import { IconButton, Row, spacing, useToast } from '../design';
-import { MediaFrame } from '../files/MediaFrame';
 import { readBytes } from '../api/readBytes';
-import { useServices } from '../native/services';
+import { QueryState } from '../components/QueryState';
+import { IconButton, Row, spacing } from '../design';
+import { createDataUri } from '../files/dataUri';
+import { DOWNLOAD_TIMEOUT_MS } from '../files/fileTypes';
+import { MediaFrame } from '../files/MediaFrame';
+import { useFileActions } from '../files/useFileActions';
+import type { SharedFile } from '../native/sharing';
 import { getAssistantImage } from '../protocol/sdk.gen';
 
-/** The data URI keeps the picture out of the system's unencrypted image cache. */
 async function downloadImage(replyId: string) {
   const path = { reply_id: replyId };
-  const response = await getAssistantImage({ path, responseType: 'arraybuffer', timeout: 120_000 });
+  const response = await getAssistantImage({
+    path,
+    responseType: 'arraybuffer',
+    timeout: DOWNLOAD_TIMEOUT_MS,
+  });
   const mimeType = String(response.headers['content-type']);
   const bytes = readBytes(response);
   return {
     file: { name: `Tolka.${mimeType.replace('image/', '')}`, mimeType, bytes },
-    uri: `data:${mimeType};base64,${base64.encode(bytes)}`,
+    uri: createDataUri(mimeType, bytes),
   };
 }
 
@@ -41,20 +45,11 @@ export function ImageProgress({ label }: { label: string }) {
 
 export function ReplyImage({ replyId, prompt }: { replyId: string; prompt: string }) {
   const { t } = useTranslation();
-  const { deviceFiles, sharing } = useServices();
-  const showToast = useToast();
-  const showErrorToast = useErrorToast();
   const query = useQuery({
     queryKey: ['assistantImage', replyId],
     queryFn: () => downloadImage(replyId),
     staleTime: Infinity,
     gcTime: 30_000,
-  });
-  const share = useMutation({ mutationFn: sharing.shareFile, onError: showErrorToast });
-  const save = useMutation({
-    mutationFn: deviceFiles.saveFile,
-    onSuccess: isSaved => isSaved && showToast(t('files.saved')),
-    onError: showErrorToast,
   });
   const label = t('assistant.imageOf', { prompt });
 
@@ -71,24 +66,22 @@ export function ReplyImage({ replyId, prompt }: { replyId: string; prompt: strin
               resizeMode="contain"
               style={styles.fill}
             />
-            <Row style={styles.actions}>
-              <IconButton
-                icon={Download}
-                variant="tonal"
-                label={t('common.save')}
-                onPress={() => save.mutate(file)}
-              />
-              <IconButton
-                icon={Share2}
-                variant="tonal"
-                label={t('common.share')}
-                onPress={() => share.mutate(file)}
-              />
-            </Row>
+            <ImageActions file={file} />
           </>
         )}
       </QueryState>
     </ImageFrame>
+  );
+}
+
+function ImageActions({ file }: { file: SharedFile }) {
+  const { t } = useTranslation();
+  const { save, share } = useFileActions(() => file);
+  return (
+    <Row style={styles.actions}>
+      <IconButton icon={Download} variant="tonal" label={t('common.save')} onPress={save.mutate} />
+      <IconButton icon={Share2} variant="tonal" label={t('common.share')} onPress={share.mutate} />
+    </Row>
   );
 }
 

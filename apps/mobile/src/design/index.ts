@@ -26,6 +26,7 @@ export { StatusPill } from './StatusPill';
 export { SwitchRow } from './SwitchRow';
 export { TalkOrb } from './TalkOrb';
 export { Span, Text } from './Text';
+export { detectDirectionStyle } from './textDirection';
 export { TextField } from './TextField';
 export { createStyles, useTheme } from './theme';
 export { useToast } from './ToastProvider';

@@ -28,3 +28,8 @@ export function getDirectionStyle(language: string | undefined, text = ''): Text
 export function getDirectionMark(language: string | undefined, text = ''): string | null {
   return Platform.OS === 'android' && getDirectionStyle(language, text) ? '\u200f' : null;
 }
+
+/** Like `getDirectionStyle`, for text in an unknown language. Its first letter decides. */
+export function detectDirectionStyle(text: string): TextStyle | undefined {
+  return getDirectionStyle('und', text);
+}

@@ -57,10 +57,10 @@ export function CaptureView({ onBack, onPhoto }: CaptureViewProps) {
   const [isGalleryDenied, setIsGalleryDenied] = useState(false);
 
   const isCameraReady = permission === 'granted' && camera !== null && camera !== 'failed';
-  const isUnreadable = sourceLanguage?.camera === false;
-  const isBlocked = isBusy || isUnreadable || !isOnline;
+  const isOcrUnavailable = sourceLanguage?.camera === false;
+  const isCaptureDisabled = isBusy || isOcrUnavailable || !isOnline;
 
-  async function acquireAndCrop(acquirePhoto: () => Promise<LocalFile | null | undefined>) {
+  async function acquireCroppedPhoto(acquirePhoto: () => Promise<LocalFile | null | undefined>) {
     setIsBusy(true);
     try {
       const photo = await acquirePhoto();
@@ -142,13 +142,13 @@ export function CaptureView({ onBack, onPhoto }: CaptureViewProps) {
           variant="tonal"
           size={sizes.control}
           label={t('files.image.gallery')}
-          disabled={isBlocked}
-          onPress={() => acquireAndCrop(pickPhoto)}
+          disabled={isCaptureDisabled}
+          onPress={() => acquireCroppedPhoto(pickPhoto)}
         />
         <Touchable
           aria-label={t('files.image.takePhoto')}
-          disabled={isBlocked || !isCameraReady}
-          onPress={() => acquireAndCrop(takePhoto)}
+          disabled={isCaptureDisabled || !isCameraReady}
+          onPress={() => acquireCroppedPhoto(takePhoto)}
           style={styles.shutterRing}
         >
           <View style={styles.shutter} />
@@ -168,7 +168,7 @@ export function CaptureView({ onBack, onPhoto }: CaptureViewProps) {
   return (
     <Screen title={t('files.image.title')} onBack={onBack} scroll={false} footer={footer}>
       <MediaFrame>{renderViewfinder()}</MediaFrame>
-      {isUnreadable && <Banner tone="warning" message={t('files.errors.ocr_unavailable')} />}
+      {isOcrUnavailable && <Banner tone="warning" message={t('files.errors.ocr_unavailable')} />}
       <Sheet
         visible={isGalleryDenied}
         title={t('files.image.gallery')}

@@ -8,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { QueryState } from '../components/QueryState';
-import { ValuesWarning } from '../components/ValuesWarning';
 import { Button, IconButton, Row, Screen, sizes, spacing, Text } from '../design';
 import type { FileJobView, FileVersion, SegmentView } from '../protocol/types.gen';
 import { hasPageImages } from './fileTypes';
@@ -72,9 +71,6 @@ export function DocumentResultView({ job, onBack, onRestart }: DocumentResultVie
             </QueryState>
           </ScrollView>
         </MediaFrame>
-      )}
-      {segmentsQuery.data?.some(({ valuesPreserved }) => valuesPreserved === false) && (
-        <ValuesWarning />
       )}
       {job.pageCount > 1 && (
         <Row justify="center">

@@ -9,7 +9,6 @@ import { useTranslation } from 'react-i18next';
 import { QueryState } from '../components/QueryState';
 import { SegmentRow } from '../components/SegmentRow';
 import { useTextActions } from '../components/useTextActions';
-import { ValuesWarning } from '../components/ValuesWarning';
 import { Button, IconButton, Row, Screen, Sheet } from '../design';
 import { useMachineTranslationLabel } from '../healthcare/useMachineTranslationLabel';
 import type { FileJobView, FileVersion } from '../protocol/types.gen';
@@ -80,9 +79,6 @@ export function PhotoResultView({ job, onBack, onRestart }: PhotoResultViewProps
     <Screen title={t('files.image.title')} onBack={onBack} scroll={false} footer={footer}>
       <VersionToggle version={version} onChange={setVersion} />
       <PageImage job={job} pageIndex={0} version={version} />
-      {segmentsQuery.data?.some(({ valuesPreserved }) => valuesPreserved === false) && (
-        <ValuesWarning />
-      )}
       <JobSummary job={job} />
       <Sheet
         visible={isTextOpen}

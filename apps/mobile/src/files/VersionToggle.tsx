@@ -1,7 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createStyles, radius, sizes, spacing, Text, Touchable } from '../design';
+import {
+  createStyles,
+  LIMITED_FONT_SCALE,
+  radius,
+  sizes,
+  spacing,
+  Text,
+  Touchable,
+} from '../design';
 import type { FileVersion } from '../protocol/types.gen';
 
 const VERSIONS: FileVersion[] = ['original', 'translated'];
@@ -25,7 +33,11 @@ export function VersionToggle({ version, onChange }: VersionToggleProps) {
           onPress={() => onChange(option)}
           style={[styles.option, option === version && styles.selected]}
         >
-          <Text variant="metaStrong" color={option === version ? 'primary' : 'textSecondary'}>
+          <Text
+            variant="metaStrong"
+            color={option === version ? 'primary' : 'textSecondary'}
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          >
             {t(`files.version.${option}`)}
           </Text>
         </Touchable>

@@ -38,7 +38,7 @@ export function ZoomableImage({ uri, label }: ZoomableImageProps) {
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
 
-  function moveBy(changeX: number, changeY: number) {
+  function shiftOffset(changeX: number, changeY: number) {
     'worklet';
     const maxX = (size.get().width * (scale.get() - 1)) / 2;
     const maxY = (size.get().height * (scale.get() - 1)) / 2;
@@ -59,7 +59,7 @@ export function ZoomableImage({ uri, label }: ZoomableImageProps) {
       scale.set(clamp(previousScale * scaleChange, 1, MAX_SCALE));
       // Keeps the point between the fingers where it is.
       const growth = scale.get() / previousScale - 1;
-      moveBy(
+      shiftOffset(
         (size.get().width / 2 + offsetX.get() - focalX) * growth,
         (size.get().height / 2 + offsetY.get() - focalY) * growth
       );
@@ -68,7 +68,7 @@ export function ZoomableImage({ uri, label }: ZoomableImageProps) {
   });
   const pan = usePanGesture({
     enabled: isZoomed,
-    onUpdate: ({ changeX, changeY }) => moveBy(changeX, changeY),
+    onUpdate: ({ changeX, changeY }) => shiftOffset(changeX, changeY),
   });
   const doubleTap = useTapGesture({ numberOfTaps: 2, runOnJS: true, onActivate: toggleZoom });
   const gesture = useSimultaneousGestures(pinch, pan, doubleTap);

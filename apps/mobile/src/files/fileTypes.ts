@@ -1,4 +1,5 @@
 export const MAX_FILE_BYTES = 20 * 1024 * 1024;
+export const DOWNLOAD_TIMEOUT_MS = 120_000;
 
 const PDF = 'application/pdf';
 

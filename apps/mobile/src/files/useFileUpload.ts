@@ -1,12 +1,10 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
-import { ApiError } from '../api/errors';
 import type { LocalFile } from '../native/deviceFiles';
 import { useServices } from '../native/services';
-import { uploadFile } from '../protocol/sdk.gen';
 import { useLanguagePair } from '../translation/useLanguagePair';
-import { MAX_FILE_BYTES } from './fileTypes';
+import { uploadLocalFile } from './uploadLocalFile';
 import { storeJob } from './useFileJob';
 
 interface FileUploadOptions {
@@ -26,28 +24,14 @@ export function useFileUpload({ estimateOnly, initialJobId }: FileUploadOptions)
   const abortController = useRef<AbortController | null>(null);
 
   const mutation = useMutation({
-    async mutationFn({ sizeBytes, formPart }: LocalFile) {
-      if (sizeBytes !== null && sizeBytes > MAX_FILE_BYTES) {
-        throw new ApiError('file_too_large');
-      }
+    async mutationFn(nextFile: LocalFile) {
       abortController.current = new AbortController();
-      const body = { sourceLang, targetLang, estimateOnly, file: formPart };
-      const { data: job } = await uploadFile({
-        body,
-        // The generated serializer would turn React Native's file object into JSON.
-        bodySerializer: () => {
-          const form = new FormData();
-          form.append('sourceLang', sourceLang);
-          form.append('targetLang', targetLang);
-          form.append('estimateOnly', String(estimateOnly));
-          form.append('file', formPart);
-          return form;
-        },
-        // Without it, axios labels a React Native FormData body as URL-encoded.
-        headers: { 'Content-Type': 'multipart/form-data' },
-        timeout: 0,
+      const job = await uploadLocalFile(nextFile, {
+        sourceLang,
+        targetLang,
+        estimateOnly,
         signal: abortController.current.signal,
-        onUploadProgress: event => setProgress(event.progress ?? 0),
+        onProgress: setProgress,
       });
       await storeJob(queryClient, job);
       return job;
@@ -62,7 +46,7 @@ export function useFileUpload({ estimateOnly, initialJobId }: FileUploadOptions)
     }
   }, [deviceFiles, file]);
 
-  function upload(nextFile: LocalFile) {
+  function startUpload(nextFile: LocalFile) {
     setFile(nextFile);
     setJobId(null);
     setProgress(0);
@@ -80,10 +64,9 @@ export function useFileUpload({ estimateOnly, initialJobId }: FileUploadOptions)
     file,
     jobId,
     progress,
-    isUploading: mutation.isPending,
     error: mutation.error,
-    upload,
-    retry: file ? () => upload(file) : undefined,
+    startUpload,
+    retry: file ? () => startUpload(file) : undefined,
     openJob: setJobId,
     reset,
   };

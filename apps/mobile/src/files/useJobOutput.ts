@@ -1,21 +1,18 @@
-import { base64 } from '@scure/base';
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
+import { useQuery } from '@tanstack/react-query';
 
 import { readBytes } from '../api/readBytes';
-import { useErrorToast } from '../components/useErrorToast';
-import { useToast } from '../design';
 import { useMachineTranslationLabel } from '../healthcare/useMachineTranslationLabel';
-import { useServices } from '../native/services';
 import type { SharedFile } from '../native/sharing';
 import { downloadFileOutput, getFilePageImage, getSession } from '../protocol/sdk.gen';
 import type { FileJobView, FileVersion } from '../protocol/types.gen';
-import { isPdf } from './fileTypes';
+import { createDataUri } from './dataUri';
+import { DOWNLOAD_TIMEOUT_MS, isPdf } from './fileTypes';
+import { useFileActions } from './useFileActions';
 
 // A finished job never changes. Its content is large, so it leaves memory with the screen.
 const OUTPUT_QUERY_OPTIONS = { staleTime: Infinity, gcTime: 0 };
 
-/** Resolves to a data URI, which keeps the picture out of the system's unencrypted image cache. */
+/** Resolves to a data URI. */
 export function usePageImage(job: FileJobView, pageIndex: number, version: FileVersion) {
   return useQuery({
     ...OUTPUT_QUERY_OPTIONS,
@@ -28,7 +25,7 @@ export function usePageImage(job: FileJobView, pageIndex: number, version: FileV
         signal,
       });
       const mime = isPdf(job.mime) ? 'image/jpeg' : job.mime;
-      return `data:${mime};base64,${base64.encode(readBytes(response))}`;
+      return createDataUri(mime, readBytes(response));
     },
   });
 }
@@ -44,10 +41,6 @@ export function useJobSegments(job: FileJobView) {
 }
 
 export function useOutputActions(job: FileJobView) {
-  const { t } = useTranslation();
-  const { deviceFiles, sharing } = useServices();
-  const showToast = useToast();
-  const showErrorToast = useErrorToast();
   const { labelFileName } = useMachineTranslationLabel();
 
   async function downloadOutput(): Promise<SharedFile> {
@@ -55,20 +48,11 @@ export function useOutputActions(job: FileJobView) {
     const response = await downloadFileOutput({
       path,
       responseType: 'arraybuffer',
-      timeout: 120_000,
+      timeout: DOWNLOAD_TIMEOUT_MS,
     });
     const name = labelFileName(job.outputName ?? job.fileName);
     return { name, mimeType: job.mime, bytes: readBytes(response) };
   }
 
-  const save = useMutation({
-    mutationFn: async () => deviceFiles.saveFile(await downloadOutput()),
-    onSuccess: isSaved => isSaved && showToast(t('files.saved')),
-    onError: showErrorToast,
-  });
-  const share = useMutation({
-    mutationFn: async () => sharing.shareFile(await downloadOutput()),
-    onError: showErrorToast,
-  });
-  return { save, share };
+  return useFileActions(downloadOutput);
 }

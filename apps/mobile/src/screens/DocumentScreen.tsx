@@ -83,7 +83,7 @@ export function DocumentScreen({ navigation, route }: ScreenProps<'Document'>) {
     <PickDocumentView
       latestJobId={latestJobId}
       onBack={onBack}
-      onPick={upload.upload}
+      onPick={upload.startUpload}
       onOpenJob={upload.openJob}
     />
   );

@@ -60,7 +60,7 @@ export function ImageScreen({ navigation, route }: ScreenProps<'Image'>) {
       </Screen>
     );
   }
-  return <CaptureView onBack={onBack} onPhoto={upload.upload} />;
+  return <CaptureView onBack={onBack} onPhoto={upload.startUpload} />;
 }
 
 const styles = StyleSheet.create({ photo: { flex: 1 } });

@@ -23,13 +23,27 @@ test('a link with another scheme than http or https is plain text', async () => 
   expect(screen.queryByRole('link')).toBeNull();
 });
 
-test('a link opens after its address is confirmed', async () => {
+test('each paragraph takes the direction of its own text', async () => {
+  await renderComponent(<Markdown text={'Say this:\n\nأين المحطة؟'} />);
+
+  expect(await screen.findByText('أين المحطة؟')).toHaveStyle({ textAlign: 'right' });
+  expect(screen.getByText('Say this:')).not.toHaveStyle({ textAlign: 'right' });
+});
+
+test('pressing a link shows its address without opening it', async () => {
   const { services } = await renderComponent(<Markdown text="[Docs](https://example.test)" />);
 
   await userEvent.press(await screen.findByRole('link', { name: 'Docs' }));
+
   expect(await screen.findByText('https://example.test')).toBeOnTheScreen();
   expect(services.links.openUrl).not.toHaveBeenCalled();
-  await userEvent.press(screen.getByRole('button', { name: 'Open' }));
+});
+
+test('a link opens after its address is confirmed', async () => {
+  const { services } = await renderComponent(<Markdown text="[Docs](https://example.test)" />);
+  await userEvent.press(await screen.findByRole('link', { name: 'Docs' }));
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Open' }));
 
   expect(services.links.openUrl).toHaveBeenCalledWith('https://example.test');
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type {
   AssistantConversation,
@@ -74,6 +74,19 @@ test('a reply without reported usage can be retried', async () => {
       { body: { sessionId: session.id, modelName: 'Local' } },
     ])
   );
+});
+
+test('a second starter replaces the first and keeps the typed text', async () => {
+  await renderScreen('AssistantChat', {
+    params: { sessionId: session.id },
+    routes: { 'GET /assistant/models': { body: models } },
+  });
+  await fireEvent.changeText(await screen.findByLabelText('Ask anything'), 'Hola');
+  await userEvent.press(screen.getByRole('button', { name: /^Write/ }));
+
+  await userEvent.press(screen.getByRole('button', { name: /^Summarise/ }));
+
+  expect(screen.getByLabelText('Ask anything')).toHaveDisplayValue(/^Summarise[^:]*: Hola$/);
 });
 
 test('cancelling the discard dialog keeps the draft', async () => {

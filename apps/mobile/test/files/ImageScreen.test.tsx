@@ -38,6 +38,21 @@ test('cancelling the crop deletes the photo and uploads nothing', async () => {
   expect(api.getRequests('POST /files')).toHaveLength(0);
 });
 
+test('cancelling after the photo was sent cancels its job', async () => {
+  let sendResponse = () => {};
+  const isResponseAllowed = new Promise<void>(resolve => (sendResponse = resolve));
+  const { api } = await renderScreen('Image', {
+    routes: { 'POST /files': () => isResponseAllowed.then(() => ({ body: createJob() })) },
+  });
+  await pressButton('Take photo');
+  await screen.findByText('Checking the file');
+
+  await pressButton('Cancel');
+  sendResponse();
+
+  await waitFor(() => expect(api.getRequests(`POST ${JOB_PATH}/cancel`)).toHaveLength(1));
+});
+
 test('the toggle shows the original photo', async () => {
   await renderScreen('Image', { routes, params: { jobId: JOB_ID } });
 

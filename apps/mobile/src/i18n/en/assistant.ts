@@ -13,6 +13,7 @@ export const assistant = {
   writing: 'Writing a reply',
   drawing: 'Creating the image',
   imageMode: 'Image',
+  imageModeWithCost: 'Image · {{cost}}',
   imageOf: 'Generated image: {{prompt}}',
   newConversation: 'New conversation',
   openConversation: 'Open conversation',
@@ -120,7 +121,7 @@ export const assistant = {
   },
   conversations: {
     title: 'Conversations',
-    search: 'Search conversations',
+    search: 'Search',
     details: 'Details of {{name}}',
     emptyTitle: 'No conversations yet',
     emptyMessage: 'What you ask the assistant is saved here and in History.',

@@ -42,7 +42,8 @@ export const files = {
   document: {
     title: 'Document',
     emptyTitle: 'Same document, new language',
-    emptyMessage: 'Layout, tables and pictures stay where they are. Scans work too. Up to 20 MB.',
+    emptyMessage:
+      'Layout, tables and pictures stay where they are. Scans work too. Up to 20\u00a0MB.',
     choose: 'Choose a file',
     another: 'Choose another file',
     remove: 'Remove file',

@@ -15,6 +15,7 @@ export const assistant: typeof english = {
   writing: 'Escribiendo una respuesta',
   drawing: 'Creando la imagen',
   imageMode: 'Imagen',
+  imageModeWithCost: 'Imagen · {{cost}}',
   imageOf: 'Imagen generada: {{prompt}}',
   newConversation: 'Nueva conversación',
   openConversation: 'Abrir conversación',
@@ -127,7 +128,7 @@ export const assistant: typeof english = {
   },
   conversations: {
     title: 'Conversaciones',
-    search: 'Buscar conversaciones',
+    search: 'Buscar',
     details: 'Detalles de {{name}}',
     emptyTitle: 'Aún no hay conversaciones',
     emptyMessage: 'Lo que preguntes al asistente se guarda aquí y en el Historial.',

@@ -45,7 +45,7 @@ export const files: typeof english = {
     title: 'Documento',
     emptyTitle: 'El mismo documento, en otro idioma',
     emptyMessage:
-      'El diseño, las tablas y las imágenes se conservan, también en escaneos. Hasta 20 MB.',
+      'El diseño, las tablas y las imágenes se conservan, también en escaneos. Hasta 20\u00a0MB.',
     choose: 'Elegir un archivo',
     another: 'Elegir otro archivo',
     remove: 'Quitar el archivo',
