@@ -53,6 +53,20 @@ async def test_export_holds_both_sides_of_a_conversation(populated, export_entri
     assert [message["content"] for message in messages] == ["owner message", "peer message"]
 
 
+async def test_export_holds_a_message_translation_for_its_recipient_only(populated, export_entries):
+    async def export_messages(account):
+        return json.loads((await export_entries(account))["data/messages.json"])
+
+    sender, recipient = populated.owner, populated.peer
+    message, _ = await export_messages(sender)
+    path = f"/messages/{message['id']}/translation"
+    response = await recipient.client.post(path, json={"targetLang": "es"})
+
+    assert (await export_messages(sender))[0]["translated_cache"] is None
+    exported_translation = (await export_messages(recipient))[0]["translated_cache"]
+    assert exported_translation["text"] == response.json()["text"]
+
+
 async def test_export_holds_decrypted_media(populated, export_entries):
     entries = await export_entries(populated.owner)
 

@@ -37,7 +37,7 @@ async def invited_pair(sign_in):
     return sender, recipient
 
 
-async def test_pending_invitation_grants_no_reach(invited_pair, get_reachability):
+async def test_pending_invitation_grants_no_reachability(invited_pair, get_reachability):
     assert await get_reachability(*invited_pair) == [False, False]
 
 
@@ -106,26 +106,30 @@ async def test_existing_contact_is_refused(sign_in_contacts):
     assert (await send_invitation(first, second.user.email)).json()["code"] == "already_contact"
 
 
-async def test_removal_ends_reach_in_both_directions(sign_in_contacts, get_reachability):
+async def test_removal_ends_reachability_in_both_directions(sign_in_contacts, get_reachability):
     first, second = await sign_in_contacts()
     await first.client.delete(f"/contacts/{second.user.id}")
     assert await get_reachability(first, second) == [False, False]
 
 
-async def test_block_ends_reach_in_both_directions(sign_in_contacts, get_reachability):
+async def test_block_ends_reachability_in_both_directions(sign_in_contacts, get_reachability):
     first, second = await sign_in_contacts()
     await first.client.put(f"/contacts/blocks/{second.user.id}")
     assert await get_reachability(first, second) == [False, False]
 
 
-async def test_only_blocker_can_lift_block(sign_in_contacts, get_reachability):
+async def test_unblocking_restores_reachability(sign_in_contacts, get_reachability):
     first, second = await sign_in_contacts()
     await first.client.put(f"/contacts/blocks/{second.user.id}")
-
-    await second.client.delete(f"/contacts/blocks/{first.user.id}")
-    assert await get_reachability(first, second) == [False, False]
     await first.client.delete(f"/contacts/blocks/{second.user.id}")
     assert await get_reachability(first, second) == [True, True]
+
+
+async def test_blocked_user_cannot_remove_block(sign_in_contacts, get_reachability):
+    first, second = await sign_in_contacts()
+    await first.client.put(f"/contacts/blocks/{second.user.id}")
+    await second.client.delete(f"/contacts/blocks/{first.user.id}")
+    assert await get_reachability(first, second) == [False, False]
 
 
 async def test_invitation_from_blocked_user_is_hidden(account, sign_in):

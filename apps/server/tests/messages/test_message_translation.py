@@ -21,6 +21,15 @@ async def test_translation_is_cached_with_plaintext_message(devices):
     assert message["translatedCache"] == response.json()
 
 
+async def test_cached_translation_is_hidden_from_sender(devices):
+    sender, recipient = devices
+    response = await recipient.translate_message(await sender.send_message(body=TEXT))
+    response.raise_for_status()
+
+    [message] = await sender.list_messages()
+    assert message["translatedCache"] is None
+
+
 async def test_translation_reports_a_changed_value(context, devices, monkeypatch):
     translate_batch = context.providers.translator.translate_batch
 

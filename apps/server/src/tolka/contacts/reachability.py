@@ -55,13 +55,13 @@ def build_block_condition(user_id: UserId, other_id: UserId) -> ColumnElement[bo
     )
 
 
-def build_reach_condition(user_id: UserId, other_id: UserId) -> ColumnElement[bool]:
+def build_reachability_condition(user_id: UserId, other_id: UserId) -> ColumnElement[bool]:
     """The one definition of reachability. It is symmetric and takes values or columns."""
     return and_(build_link_condition(user_id, other_id), ~build_block_condition(user_id, other_id))
 
 
 async def can_reach(db_session: AsyncSession, user_id: UUID, other_id: UUID) -> bool:
-    return (await db_session.exec(select(build_reach_condition(user_id, other_id)))).one()
+    return (await db_session.exec(select(build_reachability_condition(user_id, other_id)))).one()
 
 
 async def require_reachable(db_session: AsyncSession, user_id: UUID, other_id: UUID) -> None:

@@ -8,7 +8,11 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tolka.contacts.events import announce_contacts_change
 from tolka.contacts.jobs import mail_contact_invitation
-from tolka.contacts.reachability import build_block_condition, build_reach_condition, can_reach
+from tolka.contacts.reachability import (
+    build_block_condition,
+    build_reachability_condition,
+    can_reach,
+)
 from tolka.contacts.schemas import (
     BlockedPerson,
     Contact,
@@ -44,7 +48,7 @@ class BlockedAddressError(ConflictError):
 async def list_contacts(db_session: AsyncSession, user: User) -> ContactList:
     name_order = func.lower(User.display_name)
     contacts = await db_session.exec(
-        select(User).where(build_reach_condition(user.id, col(User.id))).order_by(name_order)
+        select(User).where(build_reachability_condition(user.id, col(User.id))).order_by(name_order)
     )
     received = await db_session.exec(
         select(ContactInvitation, User)

@@ -26,6 +26,8 @@ TIME_COLUMN_NAMES = ("created_at", "at", "sent_at")
 class EncryptedColumn(Generic[RowT]):
     get_record_id: Callable[[RowT], UUID | str]
     is_json: bool = False
+    # Exports null for a row whose value is private to someone else.
+    is_visible: Callable[[RowT, User], bool] = lambda _row, _user: True
 
 
 @dataclass(frozen=True)
@@ -85,7 +87,7 @@ def serialize_row(scope: ExportScope, table: TableExport[RowT], row: RowT) -> di
     key_owner_id = record[table.key_owner_column] if table.key_owner_column else scope.user.id
     for name, column in table.encrypted_columns.items():
         ciphertext, value = record.pop(name), None
-        if ciphertext is not None:
+        if ciphertext is not None and column.is_visible(row, scope.user):
             text = scope.ciphers[key_owner_id].decrypt_text(ciphertext, column.get_record_id(row))
             value = json.loads(text) if column.is_json else text
         record[name.removeprefix("encrypted_")] = value

@@ -8,7 +8,7 @@ from sqlmodel import col, select
 
 from tolka.analytics.service import get_record_id as get_analytics_record_id
 from tolka.exports.rows import EncryptedColumn, RowT, TableExport, is_own_conversation
-from tolka.messages.delivery import get_translation_record_id
+from tolka.messages.delivery import get_translation_record_id, is_translation_visible
 from tolka.models.analytics import SessionAnalytics
 from tolka.models.assistant import AssistantReply, AttachedTranscript
 from tolka.models.audit import AuditEvent
@@ -180,7 +180,9 @@ TABLE_EXPORTS: list[TableExport[Any]] = [
         lambda user: is_own_conversation(Message.conversation_id, user),
         {
             "content": EncryptedColumn(lambda row: row.id),
-            "translated_cache": EncryptedColumn(get_translation_record_id, is_json=True),
+            "translated_cache": EncryptedColumn(
+                get_translation_record_id, is_json=True, is_visible=is_translation_visible
+            ),
         },
         omitted_columns={"translation_digest"},
         key_owner_column="sender_id",

@@ -12,7 +12,7 @@ from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
-from tolka.contacts.reachability import build_reach_condition, require_reachable
+from tolka.contacts.reachability import build_reachability_condition, require_reachable
 from tolka.context import AppContext
 from tolka.core.database import run_after_commit
 from tolka.core.errors import NotFoundError
@@ -29,7 +29,7 @@ from tolka.models.user import User
 
 OwnMember = aliased(ConversationMember, name="own_member")
 PeerMember = aliased(ConversationMember, name="peer_member")
-IS_REACHABLE = build_reach_condition(col(OwnMember.user_id), col(PeerMember.user_id))
+IS_REACHABLE = build_reachability_condition(col(OwnMember.user_id), col(PeerMember.user_id))
 
 # A conversation whose other member has deleted their account has no row here.
 SELECT_MEMBERSHIPS = (
@@ -50,7 +50,7 @@ class ConversationNotFoundError(NotFoundError):
 
 @dataclass(frozen=True)
 class Membership:
-    """A conversation as `user` sees it."""
+    """A conversation from the perspective of `user`."""
 
     user: User
     conversation: Conversation
@@ -81,7 +81,7 @@ async def get_membership(db_session: AsyncSession, user: User, conversation_id: 
     return Membership(user, *row)
 
 
-async def build_views(
+async def build_conversation_views(
     db_session: AsyncSession, context: AppContext, memberships: Sequence[Membership]
 ) -> list[ConversationView]:
     user_ids = {user.id for item in memberships for user in (item.user, item.peer)}
@@ -111,11 +111,11 @@ async def build_views(
     ]
 
 
-async def get_view(
+async def get_conversation_view(
     db_session: AsyncSession, context: AppContext, user: User, conversation_id: UUID
 ) -> ConversationView:
     membership = await get_membership(db_session, user, conversation_id)
-    [view] = await build_views(db_session, context, [membership])
+    [view] = await build_conversation_views(db_session, context, [membership])
     return view
 
 

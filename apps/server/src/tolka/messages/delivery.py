@@ -16,6 +16,7 @@ from tolka.messages.schemas import (
     ReceiptRequest,
 )
 from tolka.models.message import Message
+from tolka.models.user import User
 
 BATCH_SIZE = 100
 
@@ -24,10 +25,15 @@ def get_translation_record_id(message: Message) -> str:
     return f"{message.id}:translation"
 
 
-def build_message_view(message: Message, sender_cipher: ContentCipher) -> MessageView:
+def is_translation_visible(message: Message, viewer: User) -> bool:
+    """A translation is private to the recipient, because it applies their glossary."""
+    return message.sender_id != viewer.id
+
+
+def build_message_view(message: Message, sender_cipher: ContentCipher, viewer: User) -> MessageView:
     content = sender_cipher.decrypt_text(message.content, message.id)
     translation = None
-    if message.translated_cache is not None:
+    if message.translated_cache is not None and is_translation_visible(message, viewer):
         translation = MessageTranslation.model_validate_json(
             sender_cipher.decrypt_text(message.translated_cache, get_translation_record_id(message))
         )
@@ -55,7 +61,10 @@ async def list_messages(
         user.id: context.get_cipher(user) for user in (membership.user, membership.peer)
     }
     return MessageBatch(
-        items=[build_message_view(item, ciphers[item.sender_id]) for item in messages[:BATCH_SIZE]],
+        items=[
+            build_message_view(item, ciphers[item.sender_id], membership.user)
+            for item in messages[:BATCH_SIZE]
+        ],
         has_more=len(messages) > BATCH_SIZE,
     )
 

@@ -54,7 +54,7 @@ def verify_bundle(user_id: UUID, bundle: DeviceKeyBundle) -> None:
             urlsafe_b64decode(f"{bundle.signature}=="), encode_bundle(user_id, bundle)
         )
     except InvalidSignature:
-        raise InvalidRequestError("signature is not identityKey's for this user.") from None
+        raise InvalidRequestError("signature does not verify with identityKey.") from None
 
 
 async def publish_key(

@@ -23,6 +23,7 @@ events = EventTable(
 async def send_message(connection: Connection, payload: SendMessageRequest) -> MessageView:
     context, user = connection.context, connection.user
     await context.rate_limiter.enforce_limit(SEND_RATE_LIMIT, "messages", user.id)
+    # `store_message` writes in one statement, so it needs autocommit and no transaction.
     async with context.database.read() as db_session:
         message, user_ids = await store_message(db_session, context, user, payload)
     rooms = [get_user_room(user_id) for user_id in user_ids]

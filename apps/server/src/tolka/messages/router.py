@@ -38,7 +38,9 @@ async def list_conversations(
     db_session: DbSession, context: Context, user: CurrentUser
 ) -> ConversationList:
     memberships = await conversations.list_memberships(db_session, user)
-    return ConversationList(items=await conversations.build_views(db_session, context, memberships))
+    return ConversationList(
+        items=await conversations.build_conversation_views(db_session, context, memberships)
+    )
 
 
 @router.post("/conversations", responses=declare_errors(NotReachableError))
@@ -48,7 +50,7 @@ async def open_conversation(
     conversation_id = await conversations.get_or_create_conversation(
         db_session, context, user, body.peer_id
     )
-    return await conversations.get_view(db_session, context, user, conversation_id)
+    return await conversations.get_conversation_view(db_session, context, user, conversation_id)
 
 
 @router.put("/conversations/{conversation_id}/encryption", responses=declare_errors(NotFoundError))
@@ -56,7 +58,7 @@ async def enable_conversation_encryption(
     db_session: DbSession, context: Context, user: CurrentUser, conversation_id: UUID
 ) -> ConversationView:
     await conversations.enable_encryption(db_session, context, user, conversation_id)
-    return await conversations.get_view(db_session, context, user, conversation_id)
+    return await conversations.get_conversation_view(db_session, context, user, conversation_id)
 
 
 @router.get("/conversations/{conversation_id}/messages", responses=declare_errors(NotFoundError))

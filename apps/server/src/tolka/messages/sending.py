@@ -40,13 +40,13 @@ class StaleDevicesError(ConflictError):
     default_message = "receivingKeys differs from the members' current device keys."
 
 
-REFUSALS = {
+ERRORS_BY_CODE = {
     error.code: error
     for error in (NotReachableError, EncryptionRequiredError, PeerHasNoKeyError, StaleDevicesError)
 }
 
 IS_E2EE = bindparam("is_e2ee", type_=Boolean)
-SEALED_KEYS = bindparam("receiving_keys", type_=ARRAY(String))
+RECEIVING_KEYS = bindparam("receiving_keys", type_=ARRAY(String))
 SENDER_ID, PEER_ID = col(OwnMember.user_id), col(PeerMember.user_id)
 
 HAS_HEALTHCARE_MEMBER = exists().where(
@@ -55,11 +55,11 @@ HAS_HEALTHCARE_MEMBER = exists().where(
 PEER_HAS_KEY = exists().where(col(DeviceKey.user_id) == PEER_ID, IS_ACTIVE_KEY)
 ACTIVE_KEYS = func.array_agg(col(DeviceKey.receiving_key), type_=ARRAY(String))
 HAS_CURRENT_KEYS = (
-    select(and_(ACTIVE_KEYS.contains(SEALED_KEYS), ACTIVE_KEYS.contained_by(SEALED_KEYS)))
+    select(and_(ACTIVE_KEYS.contains(RECEIVING_KEYS), ACTIVE_KEYS.contained_by(RECEIVING_KEYS)))
     .where(col(DeviceKey.user_id).in_([SENDER_ID, PEER_ID]), IS_ACTIVE_KEY)
     .scalar_subquery()
 )
-REFUSAL_CODE = case(
+ERROR_CODE = case(
     (~IS_REACHABLE, NotReachableError.code),
     (~IS_E2EE & HAS_HEALTHCARE_MEMBER, EncryptionRequiredError.code),
     (IS_E2EE & ~PEER_HAS_KEY, PeerHasNoKeyError.code),
@@ -67,8 +67,8 @@ REFUSAL_CODE = case(
 )
 
 # Has no row unless the sender is a member.
-CHECKED = (
-    select(OwnMember.conversation_id, PEER_ID.label("peer_id"), REFUSAL_CODE.label("refusal_code"))
+CHECK_CTE = (
+    select(OwnMember.conversation_id, PEER_ID.label("peer_id"), ERROR_CODE.label("error_code"))
     .join(PeerMember, col(PeerMember.conversation_id) == OwnMember.conversation_id)
     .where(
         OwnMember.conversation_id == bindparam("conversation"),
@@ -78,11 +78,11 @@ CHECKED = (
     .cte("checked")
 )
 # The row lock makes messages commit in sequence order, and `e2ee` is read under that lock.
-NUMBERED = (
+SEQUENCE_CTE = (
     update(Conversation)
     .where(
-        col(Conversation.id) == CHECKED.c.conversation_id,
-        CHECKED.c.refusal_code.is_(None),
+        col(Conversation.id) == CHECK_CTE.c.conversation_id,
+        CHECK_CTE.c.error_code.is_(None),
         or_(IS_E2EE, ~col(Conversation.e2ee)),
     )
     .values(
@@ -91,11 +91,11 @@ NUMBERED = (
     .returning(col(Conversation.id), col(Conversation.last_sequence))
     .cte("numbered")
 )
-INSERTED = (
+INSERT_CTE = (
     insert(Message)
     .from_select(
         ["conversation_id", "sequence", "id", "sender_id", "is_e2ee", "content", "sent_at"],
-        NUMBERED.select().add_columns(
+        SEQUENCE_CTE.select().add_columns(
             bindparam("message"),
             bindparam("sender"),
             IS_E2EE,
@@ -107,7 +107,7 @@ INSERTED = (
     .cte("inserted")
 )
 SEND_MESSAGE = select(
-    CHECKED.c.peer_id, CHECKED.c.refusal_code, select(INSERTED.c.sequence).scalar_subquery()
+    CHECK_CTE.c.peer_id, CHECK_CTE.c.error_code, select(INSERT_CTE.c.sequence).scalar_subquery()
 )
 
 
@@ -132,9 +132,9 @@ async def insert_message(
         raise ConflictError("id belongs to another message.") from None
     if row is None:
         raise ConversationNotFoundError
-    peer_id, refusal_code, sequence = row
-    if refusal_code is not None:
-        raise REFUSALS[refusal_code]
+    peer_id, error_code, sequence = row
+    if error_code is not None:
+        raise ERRORS_BY_CODE[error_code]
     if sequence is None:
         raise EncryptionRequiredError
     message = MessageView(
@@ -162,4 +162,4 @@ async def store_message(
             raise
     membership = await get_membership(db_session, sender, request.conversation_id)
     user_ids = [sender.id, membership.peer.id] if membership.is_reachable else [sender.id]
-    return build_message_view(stored, context.get_cipher(sender)), user_ids
+    return build_message_view(stored, context.get_cipher(sender), sender), user_ids

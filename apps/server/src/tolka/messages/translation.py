@@ -46,7 +46,7 @@ async def translate_message(
         message, membership = await get_received_message(db_session, user, message_id)
         user_translator = await get_user_translator(db_session, context, user)
     sender_cipher = context.get_cipher(membership.peer)
-    view = build_message_view(message, sender_cipher)
+    view = build_message_view(message, sender_cipher, user)
     if view.translated_cache and view.translated_cache.target_lang == target_lang:
         return view.translated_cache
 
