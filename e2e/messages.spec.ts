@@ -51,7 +51,7 @@ test('an invited contact’s message arrives translated', async ({ page, signIn,
   await expect(luis.page.getByRole('img', { name: 'Read', exact: true })).toBeVisible();
 });
 
-test('an encrypted conversation stays in step on three devices', async ({
+test('an encrypted conversation stays synchronized on three devices', async ({
   page,
   signIn,
   openDevice,

@@ -2,15 +2,19 @@ import Ban from 'lucide-react-native/icons/ban';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Avatar, Button, IconButton, ListRow, Panel, Row } from '../design';
+import { Avatar, Button, IconButton, ListRow, Panel, Row, spacing } from '../design';
 import type { ReceivedInvitation } from '../protocol/types.gen';
-import { useContactActions } from './useContactActions';
+import type { ContactActions } from './useContactActions';
 
-export function InvitationCard({ invitation: { id, sender } }: { invitation: ReceivedInvitation }) {
+interface InvitationCardProps {
+  invitation: ReceivedInvitation;
+  actions: ContactActions;
+}
+
+export function InvitationCard({ invitation: { id, sender }, actions }: InvitationCardProps) {
   const { t } = useTranslation();
-  const actions = useContactActions();
   return (
-    <Panel>
+    <Panel style={styles.card}>
       <ListRow
         leading={<Avatar name={sender.displayName} tone="secondary" />}
         title={sender.displayName}
@@ -46,6 +50,7 @@ export function InvitationCard({ invitation: { id, sender } }: { invitation: Rec
 }
 
 const styles = StyleSheet.create({
+  card: { gap: spacing.md, marginTop: spacing.md },
   sender: { minHeight: 0, paddingVertical: 0 },
   button: { flex: 1 },
 });

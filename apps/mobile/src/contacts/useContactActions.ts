@@ -50,3 +50,5 @@ export function useContactActions() {
     },
   };
 }
+
+export type ContactActions = ReturnType<typeof useContactActions>;

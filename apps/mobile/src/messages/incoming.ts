@@ -35,21 +35,23 @@ export async function decryptMessages(
   return received;
 }
 
-function reject(reason: UnreadableReason): MessageContent {
+function createUnreadableContent(reason: UnreadableReason): MessageContent {
   return { kind: 'unreadable', reason };
 }
 
 function readContent(thread: Thread, { message, envelope }: ReceivedMessage): MessageContent {
   const { id, me, peer } = thread.conversation;
   if (message.conversationId !== id || ![me.userId, peer.userId].includes(message.senderId)) {
-    return reject('tampered');
+    return createUnreadableContent('tampered');
   }
   if (thread.messages.some(item => item.id === message.id)) {
-    return reject('replayed');
+    return createUnreadableContent('replayed');
   }
   if (envelope === null) {
     const isAllowed = thread.plaintextLimit === null || message.sequence <= thread.plaintextLimit;
-    return isAllowed ? { kind: 'plain', text: message.body ?? '' } : reject('unencrypted');
+    return isAllowed
+      ? { kind: 'plain', text: message.body ?? '' }
+      : createUnreadableContent('unencrypted');
   }
   // An envelope holds no copy for the device that sealed it.
   const outboxEntry = thread.outbox.find(entry => entry.id === message.id);
@@ -57,11 +59,11 @@ function readContent(thread: Thread, { message, envelope }: ReceivedMessage): Me
     return { kind: 'decrypted', ...outboxEntry.payload };
   }
   if (envelope.status !== 'opened') {
-    return reject(envelope.status);
+    return createUnreadableContent(envelope.status);
   }
   // The counter also catches the replay of a message whose page is not loaded.
   const isFresh = envelope.counter > (thread.counters[envelope.senderKey] ?? 0);
-  return isFresh ? { kind: 'decrypted', ...envelope.payload } : reject('replayed');
+  return isFresh ? { kind: 'decrypted', ...envelope.payload } : createUnreadableContent('replayed');
 }
 
 export function recordCounter(thread: Thread, identityKey: string, counter: number): Thread {

@@ -1,5 +1,6 @@
 import { v4 as generateUuid } from 'uuid';
 
+import { getErrorCode } from '../api/errors';
 import type { SecureStorage } from '../native/secureStorage';
 import type { Client } from '../protocol/client';
 import { listConversations, listMessages, publishDeviceKey } from '../protocol/sdk.gen';
@@ -31,7 +32,7 @@ export interface MessengerOptions {
   getTime(): number;
 }
 
-/** Keeps one device's threads in step with the server, and sends its outbox. */
+/** Keeps one device's threads synchronized with the server, and sends its outbox. */
 export class Messenger {
   readonly store: ThreadStore;
 
@@ -46,7 +47,7 @@ export class Messenger {
     const { cache, secrets, realtime } = options;
     this.store = new ThreadStore(cache);
     this.keyStore = new DeviceKeyStore(secrets);
-    const requestSync = () => this.requestSync();
+    const requestSync = () => void this.syncTask.run();
     this.unsubscribers = [
       realtime.subscribe('msg:new', zMessageView, message => {
         // A failed synchronization has scheduled its own retry.
@@ -78,12 +79,14 @@ export class Messenger {
     return this.keyStore.getKeys().identity.publicKey;
   }
 
-  requestSync(): void {
+  /** Synchronizes without waiting for the backoff delay, and reports the attempt as pending. */
+  retrySync(): void {
+    this.store.state.setState({ syncStatus: 'pending' });
     void this.syncTask.run();
   }
 
   /** Resolves once the threads match the server as of this call, or at once while disconnected. */
-  async synchronize(): Promise<void> {
+  private async synchronize(): Promise<void> {
     if (!(await this.syncTask.run())) {
       throw new Error('Synchronizing the conversations failed');
     }
@@ -147,10 +150,15 @@ export class Messenger {
     // The server omits a conversation whose other member has deleted their account.
     const closedConversations = knownConversations
       .filter(known => !items.some(item => item.id === known.id))
-      .map(known => ({ ...known, isReachable: false }));
-    [...items, ...closedConversations].forEach(item => this.store.setConversation(item));
+      .map(known => ({
+        ...known,
+        isReachable: false,
+        lastSequence: this.store.getThread(known.id).cursor,
+      }));
+    const conversations = [...items, ...closedConversations];
+    conversations.forEach(item => this.store.setConversation(item));
 
-    for (const { id, lastSequence } of items) {
+    for (const { id, lastSequence } of conversations) {
       if (lastSequence > this.store.getThread(id).cursor) {
         await this.pullMessages(id);
       }
@@ -197,11 +205,19 @@ export class Messenger {
   private async sendReceipt(conversationId: string): Promise<void> {
     const { realtime } = this.options;
     const request = buildReceipt(this.store.getThread(conversationId));
-    if (request && realtime.isConnected()) {
-      // Delivered means stored on this device.
-      await this.store.flush();
+    if (!request || !realtime.isConnected()) {
+      return;
+    }
+    // Delivered means stored on this device.
+    await this.store.flush();
+    try {
       const receipt = await realtime.request('msg:acknowledge', request, zReceipt);
       this.store.update(conversationId, thread => applyProgress(thread, receipt));
+    } catch (error) {
+      // A closed conversation accepts no receipt, so a retry would fail forever.
+      if (getErrorCode(error) !== 'not_found') {
+        throw error;
+      }
     }
   }
 

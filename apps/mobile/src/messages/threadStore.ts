@@ -2,7 +2,7 @@ import { createStore } from 'zustand';
 
 import type { ConversationView } from '../protocol/types.gen';
 import type { Cache } from '../state/storage';
-import { applyConversation, createThread } from './pinning';
+import { applyConversation, createThread } from './conversation';
 import { RetryingTask } from './retryingTask';
 import type { Thread } from './thread';
 import { readMessages, readThread, readThreadRecords, writeThread } from './threadCache';

@@ -1,38 +1,16 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
 import { getErrorCode } from '../api/errors';
 import { refreshMe, useMe } from '../api/useMe';
 import { usePackOffer } from '../billing/packOffer';
-import { useConfirm } from '../design';
+import { isPaymentError } from '../billing/paymentErrors';
 import { translateMessage } from '../protocol/sdk.gen';
 import { getPackOfferReason } from '../state/packOfferStore';
 import { useMessenger } from './MessengerProvider';
 import { isIncoming, updateMessage, type Thread, type ThreadMessage } from './thread';
+import { useTranslationConsent } from './useTranslationConsent';
 
-const PAYMENT_CODES = ['insufficient_tokens', 'plan_required'];
-
-/** Returns a function that resolves to whether the server may see this thread's encrypted text. */
-export function useTranslationConsent(thread: Thread): () => Promise<boolean> {
-  const { t } = useTranslation();
-  const { store } = useMessenger();
-  const confirm = useConfirm();
-
-  return async function requestConsent() {
-    if (thread.hasTranslationConsent) {
-      return true;
-    }
-    const hasTranslationConsent = await confirm({
-      title: t('messages.consent.title'),
-      message: t('messages.consent.message', { name: thread.conversation.peer.displayName }),
-      confirmLabel: t('messages.consent.confirm'),
-    });
-    store.update(thread.conversation.id, current => ({ ...current, hasTranslationConsent }));
-    return hasTranslationConsent;
-  };
-}
-
-/** Translates an incoming message into the reader's language, by itself if the thread allows. */
+/** Translates an incoming message into the reader's language, automatically if the thread allows. */
 export function useMessageTranslation(thread: Thread, message: ThreadMessage) {
   const { store } = useMessenger();
   const queryClient = useQueryClient();
@@ -73,7 +51,7 @@ export function useMessageTranslation(thread: Thread, message: ThreadMessage) {
     }
     const { error } = await query.refetch({ cancelRefetch: false });
     const code = getErrorCode(error);
-    if (PAYMENT_CODES.includes(code) && (await offerPack(getPackOfferReason(code)))) {
+    if (isPaymentError(code) && (await offerPack(getPackOfferReason(code)))) {
       await query.refetch();
     }
   }

@@ -1,6 +1,8 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import type { PropsWithChildren } from 'react';
 
 import { useContacts } from '../contacts/useContacts';
+import { useContactUpdates } from '../contacts/useContactUpdates';
 import { MessengerProvider, useUnreadCount } from '../messages/MessengerProvider';
 import { ContactsScreen } from '../screens/ContactsScreen';
 import { ConversationDetailsScreen } from '../screens/ConversationDetailsScreen';
@@ -21,6 +23,11 @@ function useBadgeCount(): number {
   return useUnreadCount() + invitationCount;
 }
 
+function MessagesProvider({ children }: PropsWithChildren) {
+  useContactUpdates();
+  return <MessengerProvider>{children}</MessengerProvider>;
+}
+
 export const messagesRoutes: FeatureRoutes<MessagesParamList> = {
   screens: {
     Contacts: { component: ContactsScreen },
@@ -35,5 +42,5 @@ export const messagesRoutes: FeatureRoutes<MessagesParamList> = {
     labelKey: 'messages.title',
     useBadgeCount,
   },
-  Provider: MessengerProvider,
+  Provider: MessagesProvider,
 };

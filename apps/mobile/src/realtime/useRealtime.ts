@@ -22,6 +22,21 @@ export function useRealtimeEvent<Payload>(
   );
 }
 
+/** Calls `listener` when the socket connects after a disconnect, during which events are lost. */
+export function useReconnectListener(listener: () => void): void {
+  const realtime = useRealtime();
+  const handleReconnect = useEffectEvent(listener);
+  useEffect(() => {
+    let wasDisconnected = false;
+    return realtime.subscribeToConnection(isConnected => {
+      if (isConnected && wasDisconnected) {
+        handleReconnect();
+      }
+      wasDisconnected = !isConnected;
+    });
+  }, [realtime]);
+}
+
 export function useIsConnected(): boolean {
   const realtime = useRealtime();
   return useSyncExternalStore(realtime.subscribeToConnection, realtime.isConnected);

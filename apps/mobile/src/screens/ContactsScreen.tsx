@@ -1,108 +1,73 @@
-import Mail from 'lucide-react-native/icons/mail';
+import { FlashList } from '@shopify/flash-list';
 import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { QueryState } from '../components/QueryState';
-import { ContactRow } from '../contacts/ContactRow';
-import { InvitationCard } from '../contacts/InvitationCard';
+import { ContactActionList } from '../contacts/ContactActionList';
+import { buildContactRows } from '../contacts/contactRows';
+import { ContactRowView } from '../contacts/ContactRowView';
 import { InviteForm } from '../contacts/InviteForm';
 import { useContactActions } from '../contacts/useContactActions';
 import { useContacts } from '../contacts/useContacts';
-import { Avatar, Button, EmptyState, ListRow, Screen, SectionLabel } from '../design';
+import { EmptyState, Screen, Sheet, spacing } from '../design';
 import { useOpenConversation } from '../messages/useOpenConversation';
 import type { ScreenProps } from '../navigation/types';
-import type { ContactList } from '../protocol/types.gen';
-
-function ContactSections({ contacts, receivedInvitations, sentInvitations, blocked }: ContactList) {
-  const { t } = useTranslation();
-  const actions = useContactActions();
-  const conversation = useOpenConversation();
-
-  if ([contacts, receivedInvitations, sentInvitations, blocked].flat().length === 0) {
-    return (
-      <EmptyState
-        icon={Users}
-        title={t('contacts.empty.title')}
-        message={t('contacts.empty.message')}
-      />
-    );
-  }
-  return (
-    <>
-      {receivedInvitations.length > 0 && <SectionLabel>{t('contacts.received')}</SectionLabel>}
-      {receivedInvitations.map(invitation => (
-        <InvitationCard key={invitation.id} invitation={invitation} />
-      ))}
-      {contacts.length > 0 && (
-        <View>
-          <SectionLabel>{t('contacts.yours')}</SectionLabel>
-          {contacts.map(contact => (
-            <ContactRow
-              key={contact.id}
-              contact={contact}
-              onPress={() => conversation.mutate(contact.id)}
-            />
-          ))}
-        </View>
-      )}
-      {sentInvitations.length > 0 && (
-        <View>
-          <SectionLabel>{t('contacts.sent')}</SectionLabel>
-          {sentInvitations.map(({ id, email }) => (
-            <ListRow
-              key={id}
-              icon={Mail}
-              tone="neutral"
-              title={email}
-              subtitle={t('contacts.waiting')}
-              numberOfLines={1}
-              trailing={
-                <Button
-                  compact
-                  variant="text"
-                  label={t('common.cancel')}
-                  accessibilityLabel={t('contacts.cancelInvitation', { email })}
-                  onPress={() => actions.cancelInvitation(id)}
-                />
-              }
-            />
-          ))}
-        </View>
-      )}
-      {blocked.length > 0 && (
-        <View>
-          <SectionLabel>{t('contacts.blocked')}</SectionLabel>
-          {blocked.map(person => (
-            <ListRow
-              key={person.id}
-              leading={<Avatar name={person.displayName} tone="neutral" />}
-              title={person.displayName}
-              numberOfLines={1}
-              trailing={
-                <Button
-                  compact
-                  variant="text"
-                  label={t('contacts.unblock')}
-                  accessibilityLabel={t('contacts.unblockName', { name: person.displayName })}
-                  onPress={() => actions.unblockPerson(person)}
-                />
-              }
-            />
-          ))}
-        </View>
-      )}
-    </>
-  );
-}
+import type { Contact } from '../protocol/types.gen';
 
 export function ContactsScreen({ navigation }: ScreenProps<'Contacts'>) {
   const { t } = useTranslation();
   const query = useContacts();
+  const actions = useContactActions();
+  const conversation = useOpenConversation();
+  const [selectedContact, setSelectedContact] = useState<Contact | null>(null);
+  const closeOptions = () => setSelectedContact(null);
+
+  const emptyList = (
+    <View style={styles.emptyList}>
+      <QueryState query={query}>
+        {() => (
+          <EmptyState
+            icon={Users}
+            title={t('contacts.empty.title')}
+            message={t('contacts.empty.message')}
+          />
+        )}
+      </QueryState>
+    </View>
+  );
+
   return (
-    <Screen title={t('contacts.title')} onBack={navigation.goBack}>
-      <InviteForm />
-      <QueryState query={query}>{contactList => <ContactSections {...contactList} />}</QueryState>
+    <Screen scroll={false} padded={false} title={t('contacts.title')} onBack={navigation.goBack}>
+      <FlashList
+        data={query.data && buildContactRows(query.data)}
+        keyExtractor={row => `${row.kind}:${row.id}`}
+        getItemType={row => row.kind}
+        renderItem={({ item }) => (
+          <ContactRowView
+            row={item}
+            actions={actions}
+            onOpenThread={contact => conversation.mutate(contact.id)}
+            onOpenOptions={setSelectedContact}
+          />
+        )}
+        ListHeaderComponent={InviteForm}
+        ListEmptyComponent={emptyList}
+        contentContainerStyle={styles.list}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+      />
+      {selectedContact && (
+        <Sheet visible title={selectedContact.displayName} onClose={closeOptions}>
+          <ContactActionList contact={selectedContact} actions={actions} onSelect={closeOptions} />
+        </Sheet>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  emptyList: { paddingTop: spacing.lg },
+});

@@ -1,8 +1,8 @@
 import Ban from 'lucide-react-native/icons/ban';
-import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ContactActionList } from '../contacts/ContactActionList';
 import { useContactActions } from '../contacts/useContactActions';
 import { useContacts } from '../contacts/useContacts';
 import { Avatar, ListGroup, ListRow, Screen, spacing, Text } from '../design';
@@ -29,24 +29,7 @@ function ContactSettings({ userId }: { userId: string }) {
       </ListGroup>
     );
   }
-  return (
-    contact && (
-      <ListGroup>
-        <ListRow
-          icon={UserMinus}
-          tone="error"
-          title={t('contacts.remove.action')}
-          onPress={() => actions.removeContact(contact)}
-        />
-        <ListRow
-          icon={Ban}
-          tone="error"
-          title={t('contacts.block.action', { name: contact.displayName })}
-          onPress={() => actions.blockPerson(contact)}
-        />
-      </ListGroup>
-    )
-  );
+  return contact && <ContactActionList contact={contact} actions={actions} />;
 }
 
 export function ConversationDetailsScreen({

@@ -8,7 +8,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { QueryState } from '../components/QueryState';
 import { useContacts } from '../contacts/useContacts';
 import {
   Banner,
@@ -20,42 +19,31 @@ import {
   spacing,
 } from '../design';
 import { listActiveThreads, matchesSearch } from '../messages/conversationList';
-import { useMessenger, useThreadsState } from '../messages/MessengerProvider';
+import { useThreadsState } from '../messages/MessengerProvider';
 import { ConversationRow } from '../messages/views/ConversationRow';
+import { SyncState } from '../messages/views/SyncState';
 
 function NoConversations() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const messenger = useMessenger();
-  const syncStatus = useThreadsState(state => state.syncStatus);
-  const sync = {
-    data: syncStatus === 'done' ? syncStatus : undefined,
-    isError: syncStatus === 'failed',
-    isFetching: syncStatus === 'pending',
-    refetch: () => messenger.requestSync(),
-  };
-
   return (
-    <QueryState
-      query={sync}
+    <SyncState
       skeleton={
         <View style={styles.gutter}>
           <SkeletonList />
         </View>
       }
     >
-      {() => (
-        <EmptyState
-          icon={MessageCircle}
-          title={t('messages.empty.title')}
-          message={t('messages.empty.message')}
-          action={{
-            label: t('messages.empty.action'),
-            onPress: () => navigation.navigate('Contacts'),
-          }}
-        />
-      )}
-    </QueryState>
+      <EmptyState
+        icon={MessageCircle}
+        title={t('messages.empty.title')}
+        message={t('messages.empty.message')}
+        action={{
+          label: t('messages.empty.action'),
+          onPress: () => navigation.navigate('Contacts'),
+        }}
+      />
+    </SyncState>
   );
 }
 

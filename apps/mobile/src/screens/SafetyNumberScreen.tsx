@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
+import Shield from 'lucide-react-native/icons/shield';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
@@ -19,8 +20,8 @@ import {
   Text,
 } from '../design';
 import { useMessenger } from '../messages/MessengerProvider';
-import { getSafetyNumber, isVerified, markVerified } from '../messages/pinning';
 import type { Thread } from '../messages/thread';
+import { getSafetyNumber, isVerified, markVerified } from '../messages/verification';
 import { ThreadLoader } from '../messages/views/ThreadLoader';
 import type { ScreenProps } from '../navigation/types';
 
@@ -56,7 +57,11 @@ function SafetyNumberContent({ thread }: { thread: Thread }) {
       }
     >
       <View style={styles.status}>
-        <IconTile icon={ShieldCheck} tone={hasVerified ? 'success' : 'primary'} size={64} />
+        <IconTile
+          icon={hasVerified ? ShieldCheck : Shield}
+          tone={hasVerified ? 'success' : 'primary'}
+          size={64}
+        />
         <View>
           <StatusPill
             tone={hasVerified ? 'success' : 'neutral'}

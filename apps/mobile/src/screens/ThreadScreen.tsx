@@ -1,52 +1,43 @@
 import { useNavigation } from '@react-navigation/native';
-import Ban from 'lucide-react-native/icons/ban';
-import KeyRound from 'lucide-react-native/icons/key-round';
 import Languages from 'lucide-react-native/icons/languages';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 
 import { CallButtons } from '../calls/CallButtons';
-import { Banner, EmptyState, Screen } from '../design';
-import { findSendBlocker } from '../messages/outgoing';
+import { EmptyState, Screen } from '../design';
 import { isEncrypted, type Thread } from '../messages/thread';
 import { useMarkRead } from '../messages/useMarkRead';
-import { MessageComposer } from '../messages/views/MessageComposer';
 import { MessageList } from '../messages/views/MessageList';
+import { SyncState } from '../messages/views/SyncState';
+import { ThreadFooter } from '../messages/views/ThreadFooter';
 import { ThreadLoader } from '../messages/views/ThreadLoader';
+import { ThreadSkeleton } from '../messages/views/ThreadSkeleton';
 import { ThreadTitle } from '../messages/views/ThreadTitle';
-import { useServices } from '../native/services';
 import type { ScreenProps } from '../navigation/types';
 
-function ThreadFooter({ thread }: { thread: Thread }) {
+function EmptyThread({ thread }: { thread: Thread }) {
   const { t } = useTranslation();
-  const { sharing } = useServices();
-  const name = thread.conversation.peer.displayName;
+  const { lastSequence, peer } = thread.conversation;
+  const hasEncryption = isEncrypted(thread);
 
-  switch (findSendBlocker(thread)) {
-    case 'unreachable':
-      return <Banner icon={Ban} tone="neutral" message={t('messages.unreachable', { name })} />;
-    case 'peerHasNoKey':
-      return (
-        <Banner
-          icon={KeyRound}
-          message={t('messages.noKey.message', { name })}
-          action={{
-            label: t('messages.noKey.action'),
-            onPress: () => sharing.shareText(t('messages.noKey.request')),
-          }}
-        />
-      );
-    case null:
-      return <MessageComposer thread={thread} />;
+  // The server has messages that this device has not fetched.
+  if (lastSequence > thread.cursor) {
+    return <SyncState skeleton={<ThreadSkeleton />} />;
   }
+  return (
+    <EmptyState
+      icon={hasEncryption ? Lock : Languages}
+      tone={hasEncryption ? 'success' : 'primary'}
+      title={t('messages.start.title', { name: peer.displayName })}
+      message={hasEncryption ? t('messages.start.encrypted') : t('messages.start.translated')}
+    />
+  );
 }
 
 function ThreadContent({ thread }: { thread: Thread }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id: conversationId, peer } = thread.conversation;
+  const { id: conversationId, isReachable, peer } = thread.conversation;
   const isEmpty = thread.messages.length === 0 && thread.outbox.length === 0;
-  const hasEncryption = isEncrypted(thread);
   useMarkRead(thread);
 
   return (
@@ -61,7 +52,7 @@ function ThreadContent({ thread }: { thread: Thread }) {
         />
       }
       actions={
-        findSendBlocker(thread) !== 'unreachable' && (
+        isReachable && (
           <CallButtons
             peer={{ id: peer.userId, displayName: peer.displayName, language: peer.language }}
           />
@@ -69,16 +60,7 @@ function ThreadContent({ thread }: { thread: Thread }) {
       }
       footer={<ThreadFooter thread={thread} />}
     >
-      {isEmpty ? (
-        <EmptyState
-          icon={hasEncryption ? Lock : Languages}
-          tone={hasEncryption ? 'success' : 'primary'}
-          title={t('messages.start.title', { name: peer.displayName })}
-          message={hasEncryption ? t('messages.start.encrypted') : t('messages.start.translated')}
-        />
-      ) : (
-        <MessageList thread={thread} />
-      )}
+      {isEmpty ? <EmptyThread thread={thread} /> : <MessageList thread={thread} />}
     </Screen>
   );
 }

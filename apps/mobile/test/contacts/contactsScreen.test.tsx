@@ -2,21 +2,14 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../dev/fakeApi/server';
 import { renderScreen } from '../support/render';
-
-const LUIS = {
-  id: '00000000-0000-4000-8000-000000000002',
-  displayName: 'Luis',
-  email: 'luis@example.org',
-  language: 'es',
-};
-const EMPTY_LIST = { contacts: [], receivedInvitations: [], sentInvitations: [], blocked: [] };
+import { EMPTY_CONTACT_LIST, LUIS } from './fixtures';
 
 async function submitInvitation(input: string): Promise<void> {
   await fireEvent.changeText(await screen.findByLabelText('Invite by email'), input);
   await userEvent.press(screen.getByRole('button', { name: 'Invite' }));
 }
 
-test('an invitation is sent to the clean form of the address', async () => {
+test('an invitation is sent to the normalized address', async () => {
   const { api } = await renderScreen('Contacts', {
     routes: { 'POST /contacts/invitations': { status: 204 } },
   });
@@ -38,10 +31,10 @@ test('a refused invitation shows its reason and keeps the address', async () => 
 
 test('a blocked contact moves to the blocked list', async () => {
   const { api } = await renderScreen('Contacts', {
-    routes: { 'GET /contacts': { body: { ...EMPTY_LIST, contacts: [LUIS] } } },
+    routes: { 'GET /contacts': { body: { ...EMPTY_CONTACT_LIST, contacts: [LUIS] } } },
   });
   api.setRoute(`PUT /contacts/blocks/${LUIS.id}`, () => {
-    api.setRoute('GET /contacts', { body: { ...EMPTY_LIST, blocked: [LUIS] } });
+    api.setRoute('GET /contacts', { body: { ...EMPTY_CONTACT_LIST, blocked: [LUIS] } });
     return { status: 204 };
   });
   await userEvent.press(await screen.findByRole('button', { name: 'Options for Luis' }));
@@ -49,4 +42,15 @@ test('a blocked contact moves to the blocked list', async () => {
   await userEvent.press(await screen.findByRole('button', { name: 'Block' }));
 
   expect(await screen.findByRole('button', { name: 'Unblock Luis' })).toBeOnTheScreen();
+});
+
+test('a contact added during a disconnect appears after the reconnect', async () => {
+  const { api, waitForSocket } = await renderScreen('Contacts');
+  await screen.findByText('No contacts yet');
+  await waitForSocket();
+
+  api.setRoute('GET /contacts', { body: { ...EMPTY_CONTACT_LIST, contacts: [LUIS] } });
+  api.socketServer.sockets.sockets.forEach(socket => socket.conn.close());
+
+  expect(await screen.findByRole('button', { name: 'Message Luis' })).toBeOnTheScreen();
 });

@@ -102,14 +102,26 @@ describe('a receiving key', () => {
     const keys = eraseRetiredKeys(rotatedKeys, rotatedAt + elapsedMs);
     expect(await openEnvelope(message.ciphertext, message, keys)).toMatchObject({ status });
   });
+});
 
-  test('verifies only for its user, unchanged and unexpired', () => {
-    const bundle = createKeyBundle(MY_ID, myKeys);
-    const substituted = { ...bundle, receivingKey: peerKeys.current.publicKey };
+describe('a key bundle', () => {
+  const { createdAt } = myKeys.current;
+  const bundle = createKeyBundle(MY_ID, myKeys);
 
+  test('verifies for its user', () => {
     expect(verifyKeyBundle(MY_ID, bundle, createdAt)).toBe(true);
+  });
+
+  test('does not verify for another user', () => {
     expect(verifyKeyBundle(PEER_ID, bundle, createdAt)).toBe(false);
+  });
+
+  test('does not verify with another receiving key', () => {
+    const substituted = { ...bundle, receivingKey: peerKeys.current.publicKey };
     expect(verifyKeyBundle(MY_ID, substituted, createdAt)).toBe(false);
+  });
+
+  test('does not verify once it has expired', () => {
     expect(verifyKeyBundle(MY_ID, bundle, createdAt + KEY_LIFETIME_MS)).toBe(false);
   });
 });

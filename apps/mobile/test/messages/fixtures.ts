@@ -17,6 +17,8 @@ export const CONVERSATION_ID = '00000000-0000-4000-8000-0000000000c1';
 
 export const myKeys = generateDeviceKeys(Date.now());
 export const peerKeys = generateDeviceKeys(Date.now());
+/** The keys of a device that no conversation lists. */
+export const otherKeys = generateDeviceKeys(Date.now());
 const myBundle = createKeyBundle(MY_ID, myKeys);
 const peerBundle = createKeyBundle(PEER_ID, peerKeys);
 

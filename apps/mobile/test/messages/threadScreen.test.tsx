@@ -1,14 +1,17 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../dev/fakeApi/server';
+import { useIsScreenLocked } from '../../src/design';
 import { translation } from '../../src/i18n/en/translation';
 import { openEnvelope } from '../../src/messages/encryption/envelope';
 import { MAX_MESSAGE_LENGTH } from '../../src/messages/outbox';
 import type {
   DeviceKeyBundle,
   MessageView,
+  ReceiptRequest,
   SendMessageRequest,
 } from '../../src/protocol/types.gen';
+import { EMPTY_CONTACT_LIST } from '../contacts/fixtures';
 import { renderScreen } from '../support/render';
 import {
   CONVERSATION_ID,
@@ -45,6 +48,7 @@ async function renderThread(overrides: ConversationOverrides = {}) {
   return {
     ...environment,
     getSentMessages: () => api.getEventPayloads('msg:send') as SendMessageRequest[],
+    getLastReceipt: () => api.getEventPayloads('msg:acknowledge').at(-1) as ReceiptRequest,
     async receiveSealedMessage(text: string): Promise<MessageView> {
       const recipient = api.getRequests('PUT /device-key')[0]?.body as DeviceKeyBundle;
       const message = await createSealedMessage(1, text, { recipient });
@@ -178,4 +182,65 @@ test('a tampered message shows as such', async () => {
   const { api } = await renderThread({ e2ee: true });
   api.emit('msg:new', createMessage(1, { body: null, ciphertext: 'altered' }));
   expect(await screen.findByText(/was changed on its way here/)).toBeOnTheScreen();
+});
+
+test('a message that arrives behind the lock is read only after unlocking', async () => {
+  const { api, getLastReceipt } = await renderThread();
+  await act(() => useIsScreenLocked.setState(true));
+  api.emit('msg:new', createMessage(1));
+  await screen.findByText('Message 1');
+  await waitFor(() => expect(getLastReceipt()).toBeDefined());
+  const receiptWhileLocked = getLastReceipt();
+
+  await act(() => useIsScreenLocked.setState(false));
+
+  expect(receiptWhileLocked).toMatchObject({ deliveredSequence: 1, readSequence: 0 });
+  await waitFor(() => expect(getLastReceipt()).toMatchObject({ readSequence: 1 }));
+});
+
+test('a queued message fails once the peer has deleted their account', async () => {
+  const { api, restartApp, getSentMessages } = await renderThread();
+  api.setEventHandler('msg:send', () => new Promise(() => {}));
+  await sendText('Hello');
+  await waitFor(() => expect(getSentMessages()).toHaveLength(1));
+
+  api.setRoute('GET /conversations', { body: { items: [] } });
+  api.setEventHandler('msg:send', () => refuseMessage('not_found'));
+  await restartApp();
+
+  expect(await screen.findByText('This message wasn’t sent.')).toBeOnTheScreen();
+});
+
+test('a failed fetch of earlier messages can be retried', async () => {
+  const route = `GET /conversations/${CONVERSATION_ID}/messages`;
+  const { api } = await renderScreen('Thread', {
+    params: { conversationId: CONVERSATION_ID },
+    routes: {
+      'GET /conversations': { body: { items: [createConversation({ lastSequence: 1 })] } },
+      [route]: createErrorResponse(500, 'internal_error'),
+    },
+  });
+  const retryButton = await screen.findByRole('button', { name: 'Try again' });
+
+  api.setRoute(route, { body: { items: [createMessage(1)], hasMore: false } });
+  await fireEvent.press(retryButton);
+
+  expect(await screen.findByText('Message 1')).toBeOnTheScreen();
+});
+
+test('a thread with a blocked peer offers to unblock them', async () => {
+  const route = `DELETE /contacts/blocks/${PEER_ID}`;
+  const blocked = [{ id: PEER_ID, displayName: 'Luis' }];
+  const { api } = await renderScreen('Thread', {
+    params: { conversationId: CONVERSATION_ID },
+    routes: {
+      'GET /conversations': { body: { items: [createConversation({ isReachable: false })] } },
+      'GET /contacts': { body: { ...EMPTY_CONTACT_LIST, blocked } },
+      [route]: { status: 204 },
+    },
+  });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Unblock' }));
+
+  await waitFor(() => expect(api.getRequests(route)).toHaveLength(1));
 });

@@ -1,7 +1,7 @@
 export const messages = {
   title: 'Messages',
   new: 'New message',
-  search: 'Search conversations',
+  search: 'Search by name',
   noMatches: 'No conversation matches',
   encrypted: 'End-to-end encrypted',
   unread_one: '{{count, number}} unread message',
@@ -19,6 +19,7 @@ export const messages = {
   peerCouldNotOpen:
     '{{name}} couldn’t open this. They may have a new phone or have reinstalled Tolka.',
   unreachable: 'You can’t message {{name}} because you’re no longer contacts.',
+  blocked: 'You blocked {{name}}.',
   readingLanguage: 'Read messages in',
   empty: {
     title: 'No conversations yet',

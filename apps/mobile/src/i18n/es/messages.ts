@@ -3,7 +3,7 @@ import type { messages as english } from '../en/messages';
 export const messages: typeof english = {
   title: 'Mensajes',
   new: 'Nuevo mensaje',
-  search: 'Buscar conversaciones',
+  search: 'Buscar nombre',
   noMatches: 'Ninguna conversación coincide',
   encrypted: 'Chat cifrado',
   unread_one: '{{count, number}} mensaje sin leer',
@@ -22,6 +22,7 @@ export const messages: typeof english = {
   peerCouldNotOpen:
     '{{name}} no pudo abrirlo. Puede que tenga otro teléfono o que haya reinstalado Tolka.',
   unreachable: 'No puedes escribir a {{name}} porque ya no está en tus contactos.',
+  blocked: 'Has bloqueado a {{name}}.',
   readingLanguage: 'Leer los mensajes en',
   empty: {
     title: 'Aún no hay conversaciones',

@@ -1,31 +1,29 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { createStyles, spacing, useToast } from '../../design';
+import { useTextActions } from '../../components/useTextActions';
+import { createStyles, spacing } from '../../design';
 import { useServices } from '../../native/services';
+
+export const BUBBLE_RADIUS = 18;
 
 interface BubbleProps {
   isOutgoing: boolean;
   /** The text that a long press copies. */
-  copyText?: string;
+  text: string;
   children: ReactNode;
   /** Shown under the bubble, on the same side. */
   footer?: ReactNode;
 }
 
-export function Bubble({ isOutgoing, copyText, children, footer }: BubbleProps) {
-  const { t } = useTranslation();
+export function Bubble({ isOutgoing, text, children, footer }: BubbleProps) {
   const styles = useStyles();
-  const { clipboard, haptics } = useServices();
-  const showToast = useToast();
+  const { haptics } = useServices();
+  const { copyText } = useTextActions();
 
-  async function copyMessage(): Promise<void> {
-    if (copyText) {
-      await clipboard.setText(copyText);
-      haptics.trigger('selection');
-      showToast(t('common.copied'));
-    }
+  function copyMessage(): void {
+    haptics.trigger('selection');
+    void copyText(text);
   }
 
   return (
@@ -52,7 +50,7 @@ const useStyles = createStyles(({ colors, isDark }) => ({
     paddingHorizontal: 14,
     paddingTop: 10,
     paddingBottom: spacing.sm,
-    borderRadius: 18,
+    borderRadius: BUBBLE_RADIUS,
   },
   incoming: {
     borderBottomStartRadius: 6,

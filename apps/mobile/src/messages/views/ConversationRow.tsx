@@ -2,7 +2,16 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, Badge, Icon, Row, spacing, Text, Touchable } from '../../design';
+import {
+  Avatar,
+  Badge,
+  Icon,
+  LIMITED_FONT_SCALE,
+  Row,
+  spacing,
+  Text,
+  Touchable,
+} from '../../design';
 import { formatShortDate } from '../../i18n/timeFormats';
 import { getLastActivity } from '../conversationList';
 import { countUnread } from '../receipts';
@@ -49,7 +58,11 @@ export function ConversationRow({ thread, onPress }: { thread: Thread; onPress: 
               </View>
             )}
           </Row>
-          <Text variant="meta" color={unreadCount > 0 ? 'primary' : 'textTertiary'}>
+          <Text
+            variant="meta"
+            color={unreadCount > 0 ? 'primary' : 'textTertiary'}
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          >
             {formatShortDate(getLastActivity(thread))}
           </Text>
         </Row>

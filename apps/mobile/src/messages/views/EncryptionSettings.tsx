@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import Lock from 'lucide-react-native/icons/lock';
+import Shield from 'lucide-react-native/icons/shield';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
@@ -8,8 +9,8 @@ import { useErrorToast } from '../../components/useErrorToast';
 import { ListGroup, ListRow, SwitchRow, useConfirm } from '../../design';
 import { enableConversationEncryptionMutation } from '../../protocol/@tanstack/react-query.gen';
 import { useMessenger } from '../MessengerProvider';
-import { isVerified } from '../pinning';
 import { isEncrypted, type Thread } from '../thread';
+import { isVerified } from '../verification';
 
 export function EncryptionSettings({ thread }: { thread: Thread }) {
   const { t } = useTranslation();
@@ -52,7 +53,7 @@ export function EncryptionSettings({ thread }: { thread: Thread }) {
       {hasEncryption && (
         <ListRow
           chevron
-          icon={ShieldCheck}
+          icon={hasVerified ? ShieldCheck : Shield}
           tone={hasVerified ? 'success' : 'primary'}
           title={t('messages.safety.title')}
           subtitle={t(`messages.safety.${hasVerified ? 'verified' : 'unverified'}`)}

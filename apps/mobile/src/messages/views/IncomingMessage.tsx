@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useErrorMessage } from '../../api/errors';
 import { ValuesWarning } from '../../components/ValuesWarning';
-import { createStyles, Row, spacing, Text } from '../../design';
+import { createStyles, spacing, Text } from '../../design';
 import { useMachineTranslationLabel } from '../../healthcare/useMachineTranslationLabel';
 import { formatTime } from '../../i18n/timeFormats';
 import { useLanguages } from '../../translation/useLanguages';
@@ -38,15 +38,19 @@ export function IncomingMessage({ thread, message, text }: IncomingMessageProps)
         </Text>
       );
     }
-    return isOffered ? (
-      <InlineAction icon={Languages} label={t('messages.translate')} onPress={requestTranslation} />
-    ) : (
-      <View />
+    return (
+      isOffered && (
+        <InlineAction
+          icon={Languages}
+          label={t('messages.translate')}
+          onPress={requestTranslation}
+        />
+      )
     );
   }
 
   return (
-    <Bubble isOutgoing={false} copyText={translation ? labelText(translation.text) : text}>
+    <Bubble isOutgoing={false} text={translation ? labelText(translation.text) : text}>
       {translation ? (
         <>
           <Text language={translation.targetLang}>{translation.text}</Text>
@@ -65,12 +69,12 @@ export function IncomingMessage({ thread, message, text }: IncomingMessageProps)
           {getErrorMessage(error)}
         </Text>
       )}
-      <Row gap="lg" justify="space-between">
+      <View style={styles.footer}>
         {renderTranslationStatus()}
-        <Text variant="meta" color="textTertiary">
+        <Text variant="meta" color="textTertiary" style={styles.time}>
           {formatTime(message.sentAt)}
         </Text>
-      </Row>
+      </View>
     </Bubble>
   );
 }
@@ -82,5 +86,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.outline,
   },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
   status: { flexShrink: 1 },
+  time: { marginStart: 'auto' },
 }));

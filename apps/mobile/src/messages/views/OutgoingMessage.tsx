@@ -42,7 +42,9 @@ export function OutgoingMessage(props: OutgoingMessageProps) {
       <Text role="alert" variant="meta" color="error" align="right">
         {problem.message}
       </Text>
-      <Row gap="xl">{problem.actions}</Row>
+      <Row wrap gap="xl" justify="flex-end">
+        {problem.actions}
+      </Row>
     </View>
   ) : (
     showsStatusLabel && (
@@ -53,7 +55,7 @@ export function OutgoingMessage(props: OutgoingMessageProps) {
   );
 
   return (
-    <Bubble isOutgoing copyText={text} footer={footer}>
+    <Bubble isOutgoing text={text} footer={footer}>
       <Text color="onPrimary" language={language}>
         {text}
       </Text>

@@ -4,13 +4,14 @@ import type { ReactNode } from 'react';
 import { Screen, SkeletonList } from '../../design';
 import { useThread } from '../MessengerProvider';
 import type { Thread } from '../thread';
+import { SyncState } from './SyncState';
 
 interface ThreadLoaderProps {
   conversationId: string;
   children: (thread: Thread) => ReactNode;
 }
 
-/** Shows a skeleton screen until the thread has loaded. */
+/** Shows the synchronization state until the thread has loaded. */
 export function ThreadLoader({ conversationId, children }: ThreadLoaderProps) {
   const navigation = useNavigation();
   const thread = useThread(conversationId);
@@ -18,7 +19,7 @@ export function ThreadLoader({ conversationId, children }: ThreadLoaderProps) {
     children(thread)
   ) : (
     <Screen onBack={navigation.goBack}>
-      <SkeletonList />
+      <SyncState skeleton={<SkeletonList />} />
     </Screen>
   );
 }

@@ -1,35 +1,28 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
 import Globe from 'lucide-react-native/icons/globe';
 import Languages from 'lucide-react-native/icons/languages';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { refreshMe, useMe } from '../../api/useMe';
+import { useMe } from '../../api/useMe';
 import { useErrorToast } from '../../components/useErrorToast';
 import { ListGroup, ListRow, SwitchRow } from '../../design';
-import { updateProfileMutation } from '../../protocol/@tanstack/react-query.gen';
+import { useUpdateProfile } from '../../settings/useUpdateProfile';
 import { LanguagePicker } from '../../translation/LanguagePicker';
 import { useLanguages } from '../../translation/useLanguages';
 import { useMessenger } from '../MessengerProvider';
 import { isEncrypted, type Thread } from '../thread';
-import { useTranslationConsent } from '../useMessageTranslation';
+import { useTranslationConsent } from '../useTranslationConsent';
 
 export function TranslationSettings({ thread }: { thread: Thread }) {
   const { t } = useTranslation();
   const { store } = useMessenger();
-  const queryClient = useQueryClient();
+  const profileUpdate = useUpdateProfile();
   const showErrorToast = useErrorToast();
   const requestConsent = useTranslationConsent(thread);
   const { getLanguageName } = useLanguages();
   const language = useMe().data?.language ?? thread.conversation.me.language;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const hasEncryption = isEncrypted(thread);
-
-  const profile = useMutation({
-    ...updateProfileMutation(),
-    onSuccess: () => refreshMe(queryClient),
-    onError: showErrorToast,
-  });
 
   async function setAutoTranslate(autoTranslate: boolean): Promise<void> {
     if (autoTranslate && hasEncryption && !(await requestConsent())) {
@@ -64,7 +57,9 @@ export function TranslationSettings({ thread }: { thread: Thread }) {
         visible={isPickerOpen}
         title={t('messages.readingLanguage')}
         selected={language}
-        onSelect={code => profile.mutate({ body: { language: code } })}
+        onSelect={code =>
+          profileUpdate.mutate({ body: { language: code } }, { onError: showErrorToast })
+        }
         onClose={() => setIsPickerOpen(false)}
       />
     </>
