@@ -1,7 +1,8 @@
+import { readFileSync } from 'node:fs';
 import { expect, test as base } from '@playwright/test';
-import type { APIRequestContext, Browser, BrowserContext, Page } from '@playwright/test';
+import type { APIRequestContext, BrowserContext, Page } from '@playwright/test';
 
-import { API_URL, CHROMIUM_ARGUMENTS, PREVIEW_URL } from './environment';
+import { API_URL, PREVIEW_URL } from './environment';
 
 export interface AccountOptions {
   /** Defaults to `pro`. Null creates an account without a plan. */
@@ -24,7 +25,7 @@ export interface TestAccount {
 }
 
 interface DeviceOptions extends AccountOptions {
-  /** A WAV file that the microphone plays once each time it is opened. */
+  /** A file of 16 kHz mono 16-bit PCM that the microphone plays once each time it is opened. */
   microphoneFile?: string;
 }
 
@@ -50,14 +51,20 @@ function createStorageState(items: Record<string, string> = {}) {
   return { cookies: [], origins: [{ origin: PREVIEW_URL, localStorage }] };
 }
 
-async function openSignedInApp(page: Page, { id, accessToken, refreshToken }: TestAccount) {
+async function openSignedInApp(
+  page: Page,
+  { id, accessToken, refreshToken }: TestAccount,
+  storageItems: Record<string, string> = {}
+) {
   const credentials = JSON.stringify({
     userId: id,
     accessToken,
     refreshToken,
     signedInAt: Date.now(),
   });
-  await page.context().setStorageState(createStorageState({ 'keychain:credentials': credentials }));
+  await page
+    .context()
+    .setStorageState(createStorageState({ 'keychain:credentials': credentials, ...storageItems }));
   await page.goto(PREVIEW_URL);
 }
 
@@ -88,26 +95,17 @@ export const test = base.extend<Fixtures>({
     });
   },
 
-  async openDevice({ browser, playwright, launchOptions, createAccount }, use) {
-    const resources: (Browser | BrowserContext)[] = [];
+  async openDevice({ browser, createAccount }, use) {
+    const contexts: BrowserContext[] = [];
     await use(async ({ microphoneFile, ...options } = {}) => {
-      // Chromium takes the microphone's file as a launch argument.
-      const ownBrowser = microphoneFile
-        ? await playwright.chromium.launch({
-            ...launchOptions,
-            args: [
-              ...CHROMIUM_ARGUMENTS,
-              `--use-file-for-fake-audio-capture=${microphoneFile}%noloop`,
-            ],
-          })
-        : null;
-      const context = await (ownBrowser ?? browser).newContext();
-      resources.push(ownBrowser ?? context);
+      const context = await browser.newContext();
+      contexts.push(context);
       const [page, account] = await Promise.all([context.newPage(), createAccount(options)]);
-      await openSignedInApp(page, account);
+      const microphoneAudio = microphoneFile ? readFileSync(microphoneFile, 'base64') : '';
+      await openSignedInApp(page, account, { microphoneAudio });
       return { page, account };
     });
-    await Promise.all(resources.map(resource => resource.close()));
+    await Promise.all(contexts.map(context => context.close()));
   },
 
   async getSignInCode({ request }, use) {

@@ -2,7 +2,12 @@ import type { Page } from '@playwright/test';
 
 import { expect, test, type TestAccount } from './fixtures';
 import { getButton, getVisibleText } from './support/locators';
-import { holdButton, interceptSocket, synthesizeSpeechFile } from './support/speech';
+import {
+  holdButton,
+  interceptSocket,
+  synthesizeSpeechFile,
+  waitForEndOfSpeech,
+} from './support/speech';
 
 async function getOnlySession({ api }: TestAccount) {
   const { items } = await (await api.get('/sessions')).json();
@@ -25,6 +30,7 @@ test('English speech held on the talk button comes back as Spanish text and audi
 
   await holdButton(page, 'Speak English');
   await expect(getVisibleText(page, /glass of water/)).toBeVisible();
+  await waitForEndOfSpeech(page);
   await page.mouse.up();
 
   await expect(getVisibleText(page, /vaso de agua/)).toBeVisible();
@@ -45,9 +51,21 @@ test('a tap records until the next tap', async ({ openDevice }) => {
 
   await getButton(page, 'Speak English').click();
   await expect(getVisibleText(page, /glass of water/)).toBeVisible();
+  await waitForEndOfSpeech(page);
   await getButton(page, 'Finish speaking English').click();
 
   await expect(getVisibleText(page, /vaso de agua/)).toBeVisible();
+});
+
+test('a recording without speech is explained and saves no session', async ({ page, signIn }) => {
+  const account = await signIn();
+  await startCaptions(page);
+  await expect(getVisibleText(page, /^00:0[2-9]$/)).toBeVisible();
+
+  await getButton(page, 'Stop').click();
+
+  await expect(getVisibleText(page, /didn’t hear any speech/)).toBeVisible();
+  expect((await (await account.api.get('/sessions')).json()).items).toEqual([]);
 });
 
 test('captions resume after a disconnect with no lost or doubled segment', async ({
@@ -69,6 +87,7 @@ test('captions resume after a disconnect with no lost or doubled segment', async
   await expect(getVisibleText(page, /^00:[1-5]\d$/)).toBeVisible();
   link.restore();
   await expect(getVisibleText(page, /dinner together/)).toBeVisible();
+  await waitForEndOfSpeech(page);
   await getButton(page, 'Stop').click();
 
   await expect(getVisibleText(page, /^Saved to History/)).toBeVisible();
@@ -86,6 +105,7 @@ test('Transcribe saves the speech without a translation', async ({ openDevice })
   await getButton(page, 'Transcribe').click();
   await getButton(page, 'Start transcribing').click();
   await expect(getVisibleText(page, /very small/)).toBeVisible();
+  await waitForEndOfSpeech(page);
 
   await getButton(page, 'Stop').click();
 
@@ -107,6 +127,7 @@ test('acceptance check 7: a two-speaker Pro session shows speakers, sentiment an
   const { page } = await openDevice({ plan: 'pro', microphoneFile });
   await startCaptions(page);
   await expect(getVisibleText(page, /Monday morning/)).toBeVisible({ timeout: 60_000 });
+  await waitForEndOfSpeech(page);
   await getButton(page, 'Stop').click();
 
   await getButton(page, 'Open session').click();

@@ -1,7 +1,14 @@
 import { expect, test } from '../fixtures';
 import { getButton, getVisibleText } from '../support/locators';
-import { interceptSocket, synthesizeSpeechFile, type SpokenLine } from '../support/speech';
+import {
+  denyMicrophone,
+  interceptSocket,
+  synthesizeSpeechFile,
+  waitForEndOfSpeech,
+  type SpokenLine,
+} from '../support/speech';
 import { captureScreen } from './capture';
+import { testDataStates } from './dataStates';
 
 const MEETING: SpokenLine[] = [
   { voice: 'rms', text: 'Thank you for coming. We will start with the delivery dates.' },
@@ -21,6 +28,7 @@ test('voice', async ({ openDevice }) => {
 
   await getButton(page, 'Speak English').click();
   await expect(getVisibleText(page, /glass of water/)).toBeVisible();
+  await waitForEndOfSpeech(page);
   await getButton(page, 'Finish speaking English').click();
   await getButton(page, 'Type in Spanish').click();
   await page.getByLabel('What do you want to say?').fill('Aquí tiene un vaso de agua fría.');
@@ -32,6 +40,7 @@ test('voice', async ({ openDevice }) => {
   await expect(getVisibleText(page, /glass of water/)).toHaveCount(2);
   await captureScreen(page, 'voice-listening');
 
+  await waitForEndOfSpeech(page);
   await getButton(page, 'Finish speaking English').click();
   await getButton(page, 'Face-to-face layout').click();
   await captureScreen(page, 'voice-face-to-face');
@@ -46,16 +55,20 @@ test('voice', async ({ openDevice }) => {
   await captureScreen(page, 'voice-offline');
 });
 
-test('voice without the microphone permission', async ({ page, signIn }) => {
-  await page.addInitScript(() => {
-    navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('NotAllowedError'));
+for (const [screenName, tileName, startLabel] of [
+  ['voice', 'Voice', 'Speak English'],
+  ['captions', 'Live captions', 'Start captions'],
+  ['transcribe', 'Transcribe', 'Start transcribing'],
+] as const) {
+  test(`${screenName} without the microphone permission`, async ({ page, signIn }) => {
+    await denyMicrophone(page);
+    await signIn();
+    await getButton(page, tileName).click();
+    await getButton(page, startLabel).click();
+    await expect(getButton(page, 'Open settings')).toBeVisible();
+    await captureScreen(page, `${screenName}-permission`);
   });
-  await signIn();
-  await getButton(page, 'Voice').click();
-  await getButton(page, 'Speak English').click();
-  await expect(getButton(page, 'Open settings')).toBeVisible();
-  await captureScreen(page, 'voice-permission');
-});
+}
 
 test('live captions', async ({ openDevice }) => {
   const { page } = await openDevice({ microphoneFile: synthesizeSpeechFile(MEETING) });
@@ -106,4 +119,18 @@ test('transcribe', async ({ openDevice }) => {
 
   await expect(page.getByRole('dialog', { name: 'Not enough tokens' })).toBeVisible();
   await captureScreen(page, 'transcribe-no-tokens');
+});
+
+test('transcribe before any speech', async ({ openDevice }) => {
+  const { page } = await openDevice({ microphoneFile: synthesizeSpeechFile([]) });
+  await getButton(page, 'Transcribe').click();
+  await getButton(page, 'Start transcribing').click();
+  await expect(getVisibleText(page, /^00:\d\d$/)).toBeVisible();
+  await captureScreen(page, 'transcribe-listening');
+});
+
+testDataStates('transcribe', async ({ page, signIn, interceptRequests }) => {
+  await interceptRequests();
+  await signIn();
+  await getButton(page, 'Transcribe').click();
 });

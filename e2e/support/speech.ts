@@ -3,7 +3,7 @@ import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import type { Page, WebSocketRoute } from '@playwright/test';
 
-import { test } from '../fixtures';
+import { expect, test } from '../fixtures';
 
 const WAV_HEADER_BYTES = 44;
 const BYTES_PER_SECOND = 32_000;
@@ -15,26 +15,28 @@ export interface SpokenLine {
   text: string;
 }
 
-/**
- * Writes a WAV in which `lines` are spoken one second apart, and returns its path. Recognition
- * varies with the recording's start time, so match only words that survive any offset.
- */
+/** Writes a PCM file in which `lines` are spoken one second apart, and returns its path. */
 export function synthesizeSpeechFile(lines: SpokenLine[]): string {
-  const filePath = test.info().outputPath('microphone.wav');
+  const filePath = test.info().outputPath('microphone.pcm');
   mkdirSync(path.dirname(filePath), { recursive: true });
   const clips = lines.map(({ voice = 'rms', text }) => {
     execFileSync('flite', ['-voice', voice, '-t', text, '-o', filePath]);
-    return readFileSync(filePath);
+    return readFileSync(filePath).subarray(WAV_HEADER_BYTES);
   });
-  const header = readFileSync(filePath).subarray(0, WAV_HEADER_BYTES);
-  const pcm = Buffer.concat([
-    PAUSE,
-    ...clips.flatMap(clip => [clip.subarray(WAV_HEADER_BYTES), PAUSE]),
-  ]);
-  header.writeUInt32LE(WAV_HEADER_BYTES - 8 + pcm.length, 4);
-  header.writeUInt32LE(pcm.length, WAV_HEADER_BYTES - 4);
-  writeFileSync(filePath, Buffer.concat([header, pcm]));
+  writeFileSync(filePath, Buffer.concat([PAUSE, ...clips.flatMap(clip => [clip, PAUSE])]));
   return filePath;
+}
+
+/** Call before stopping a recording: a stop inside the last word changes the transcript. */
+export async function waitForEndOfSpeech(page: Page): Promise<void> {
+  await expect(page.locator('body')).toHaveAttribute('data-microphone', 'ended');
+}
+
+/** Call before the app loads. */
+export async function denyMicrophone(page: Page): Promise<void> {
+  await page.addInitScript(() => {
+    navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('NotAllowedError'));
+  });
 }
 
 /** Presses the button and leaves the pointer down. */

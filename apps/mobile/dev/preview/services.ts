@@ -1,3 +1,5 @@
+import { base64 } from '@scure/base';
+
 import type { AppServices } from '../../src/native/services';
 import { DevSignInPanel } from '../DevSignInPanel';
 import { FakeBilling } from '../FakeBilling';
@@ -18,9 +20,20 @@ import { previewIdentityProviders } from './identityProviders';
 import { previewKeepAwake } from './keepAwake';
 import { previewMicrophone } from './microphone';
 import { PreviewPhotoCamera } from './PreviewPhotoCamera';
+import { createRecordedMicrophone, openRecordedTrack } from './recordedAudio';
 import { previewSpeechOutput } from './speechOutput';
 import { createPreviewStorage } from './storage';
 import { previewCallAudio, previewWebRtc } from './webRtc';
+
+function createAudioInputs(): Pick<AppServices, 'microphone' | 'webRtc'> {
+  const recordedAudio = localStorage.getItem('microphoneAudio');
+  if (!recordedAudio) return { microphone: previewMicrophone, webRtc: previewWebRtc };
+  const pcm = base64.decode(recordedAudio);
+  return {
+    microphone: createRecordedMicrophone(pcm),
+    webRtc: { ...previewWebRtc, openMicrophone: () => openRecordedTrack(pcm) },
+  };
+}
 
 export function createPreviewServices(apiUrl: string): AppServices {
   return {
@@ -40,7 +53,6 @@ export function createPreviewServices(apiUrl: string): AppServices {
     keyValueStorage: createPreviewStorage('storage:'),
     links: previewLinks,
     locale: previewLocale,
-    microphone: previewMicrophone,
     network: previewNetwork,
     permissions: previewPermissions,
     screenPrivacy: { setEnabled: () => undefined },
@@ -49,6 +61,6 @@ export function createPreviewServices(apiUrl: string): AppServices {
     speechOutput: previewSpeechOutput,
     // A browser has no clock that outlives the page, other than the wall clock.
     uptime: { getMilliseconds: () => Date.now() },
-    webRtc: previewWebRtc,
+    ...createAudioInputs(),
   };
 }
