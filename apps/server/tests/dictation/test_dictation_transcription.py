@@ -4,13 +4,8 @@ import pytest
 
 from dev.scripted_recognizer import ScriptedRecognizer
 from dev.synthetic_speech import create_fan_noise, create_silence, synthesize_pcm
-from tolka.engines.recognition.base import RecognitionEngineError
+from tests.speech.support import CrashingRecognizer
 from tolka.engines.recognition.router import RecognitionRouter
-
-
-class FailingRecognizer(ScriptedRecognizer):
-    async def load(self, language):
-        raise RecognitionEngineError
 
 
 def create_recording(seconds):
@@ -86,7 +81,7 @@ async def test_invalid_recording_is_refused_without_a_charge(
 
 
 async def test_recognizer_failure_is_refunded(enable_bubble, replace_providers):
-    replace_providers(recognition=RecognitionRouter([FailingRecognizer({"en": []})]))
+    replace_providers(recognition=RecognitionRouter([CrashingRecognizer()]))
     bubble = await enable_bubble(token_balance=100)
 
     response = await bubble.dictate()

@@ -10,7 +10,8 @@ from tests.robustness.operations import OPERATIONS, get_error
 from tests.robustness.scenario import build_minimal_value
 from tolka.core.body_limit import MAX_BODY_BYTES
 from tolka.core.sockets import MAX_PACKET_LENGTH
-from tolka.dictation.transcription import BYTES_PER_SECOND, MAX_DURATION_SECONDS
+from tolka.dictation.transcription import MAX_DURATION_SECONDS
+from tolka.engines.audio import PCM_BYTES_PER_SECOND
 from tolka.speech.schemas import MAX_CHUNK_BYTES
 from tolka.sso.domains import MAX_DOMAIN_COUNT
 
@@ -83,7 +84,7 @@ async def test_streamed_body_may_exceed_the_general_limit(account, path):
 
 
 async def test_recording_above_the_limit_is_refused(account):
-    pcm = bytes((MAX_DURATION_SECONDS + 1) * BYTES_PER_SECOND)
+    pcm = bytes((MAX_DURATION_SECONDS + 1) * PCM_BYTES_PER_SECOND)
 
     response = await account.client.post("/assistant/dictations?language=en", content=pcm)
 

@@ -9,8 +9,10 @@ DINNER = "We need a table for dinner."
 
 
 class CrashingRecognizer(ScriptedRecognizer):
-    def __init__(self):
-        super().__init__({"en": [""]})
+    name = "crashing"
+
+    def __init__(self, languages=("en",)):
+        super().__init__({language: [""] for language in languages})
 
     def create_decoder(self, language):
         return self

@@ -30,7 +30,7 @@ async def test_turns_of_both_sides_share_one_session_with_a_scripted_recognizer(
     await type_turn(account, sessionId=session_id)
 
     segments = (await get_session(account, session_id))["segments"]
-    turns = [(s["index"], s["sourceLang"], s["speakerLabel"]) for s in segments]
+    turns = [(turn["index"], turn["sourceLang"], turn["speakerLabel"]) for turn in segments]
     assert turns == [(0, "en", "1"), (1, "es", "2"), (2, "es", "2")]
 
 

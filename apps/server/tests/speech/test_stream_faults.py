@@ -30,7 +30,7 @@ async def second_server_url(settings):
 
 @pytest.fixture
 async def interrupted_stream(socket):
-    """Has delivered CHEST_PAIN, and stands in the middle of STATION."""
+    """Has delivered CHEST_PAIN, and has sent only the start of STATION."""
     stream = await start_stream(socket)
     await stream.send_audio(speak_sentences(CHEST_PAIN) + speak_sentences(STATION)[:30_000])
     await socket.wait_for_events("stream:final")
@@ -127,7 +127,7 @@ async def test_another_socket_cannot_send_audio(interrupted_stream, sign_in, con
         await interrupted_stream.send_audio(create_silence(0.1))
 
 
-async def test_dead_client_stream_is_saved_with_its_open_utterance(
+async def test_timed_out_stream_is_saved_with_its_open_utterance(
     account, socket, context, monkeypatch
 ):
     pcm = synthesize_pcm(STATION)
@@ -157,7 +157,7 @@ async def test_worker_saves_and_settles_the_stream_of_a_crashed_server(
     assert await account.get_balance() == 35_000 - 1
 
 
-async def test_worker_leaves_a_running_stream_alone(interrupted_stream, context):
+async def test_worker_does_not_end_a_running_stream(interrupted_stream, context):
     await end_expired_streams(context)
 
     assert (await interrupted_stream.stop())["reason"] == "stopped"

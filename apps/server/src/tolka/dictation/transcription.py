@@ -6,8 +6,8 @@ from tolka.context import AppContext
 from tolka.core.errors import InvalidRequestError
 from tolka.dictation.errors import RecordingTooLongError
 from tolka.dictation.schemas import DictationResult
-from tolka.engines.audio import PCM_SAMPLE_BYTES, SAMPLE_RATE
-from tolka.engines.recognition.base import RecognitionEngineError
+from tolka.engines.audio import PCM_BYTES_PER_SECOND, PCM_SAMPLE_BYTES
+from tolka.engines.recognition.base import RecognitionEngineError, get_word_separator
 from tolka.engines.recognition.router import RecognitionRoute
 from tolka.models.billing import UsageMode
 from tolka.models.user import User
@@ -17,8 +17,6 @@ from tolka.speech.service import acquire_stream_slot, select_recognition_route
 
 # MicrophoneRecorder.kt stops at the same limit.
 MAX_DURATION_SECONDS = 60
-BYTES_PER_SECOND = SAMPLE_RATE * PCM_SAMPLE_BYTES
-LANGUAGES_WITHOUT_SPACES = ("ja", "zh", "yue")
 
 
 async def read_recording(chunks: AsyncIterable[bytes]) -> bytes:
@@ -26,7 +24,7 @@ async def read_recording(chunks: AsyncIterable[bytes]) -> bytes:
     pcm = bytearray()
     async for chunk in chunks:
         pcm += chunk
-        if len(pcm) > MAX_DURATION_SECONDS * BYTES_PER_SECOND:
+        if len(pcm) > MAX_DURATION_SECONDS * PCM_BYTES_PER_SECOND:
             raise RecordingTooLongError(f"The recording exceeds {MAX_DURATION_SECONDS} seconds.")
     if not pcm or len(pcm) % PCM_SAMPLE_BYTES:
         raise InvalidRequestError("The body must be one or more 16-bit PCM samples.")
@@ -38,7 +36,7 @@ async def transcribe_recording(
 ) -> DictationResult:
     """Charges for the audio's duration, or nothing if it holds no speech."""
     route = select_recognition_route(context, user, language)
-    cost = compute_audio_cost(len(pcm) / BYTES_PER_SECOND)
+    cost = compute_audio_cost(len(pcm) / PCM_BYTES_PER_SECOND)
 
     slot = acquire_stream_slot(context, user)
     try:
@@ -61,5 +59,5 @@ async def _recognize_speech(route: RecognitionRoute, pcm: bytes) -> str:
         events = [event async for event in pipeline.generate_events()]
     except RecognitionEngineError:
         raise RecognitionFailedError from None
-    separator = "" if route.language.partition("-")[0] in LANGUAGES_WITHOUT_SPACES else " "
+    separator = get_word_separator(route.language)
     return separator.join(event.text for event in events if isinstance(event, FinalCaption))

@@ -1,5 +1,4 @@
 import asyncio
-import time
 
 import structlog
 
@@ -9,7 +8,6 @@ from tolka.engines.recognition.capacity import StreamSlot
 from tolka.models.speech import StreamEndReason
 from tolka.realtime.connection import Connection
 from tolka.speech.errors import StreamNotAttachedError, StreamOverflowError, StreamSequenceGapError
-from tolka.speech.meter import MS_PER_TOKEN
 from tolka.speech.pipeline import (
     AudioOverflowError,
     AudioProgress,
@@ -41,8 +39,6 @@ class LiveStream:
         self._slot = slot
         self._end_reason: StreamEndReason | None = None
         self._progress = AudioProgress(writer.stream.committed_ms, writer.stream.committed_ms)
-        self._saved_ms = -MS_PER_TOKEN
-        self._saved_time = time.monotonic()
         self._idle_timer = self._start_idle_timer()
         self.task = asyncio.create_task(self._run())
         self.task.add_done_callback(lambda _: self._release_resources())
@@ -140,9 +136,7 @@ class LiveStream:
 
     async def _record_progress(self, progress: AudioProgress) -> None:
         self._progress = progress
-        elapsed_ms = (time.monotonic() - self._saved_time) * 1000
-        if max(progress.processed_ms - self._saved_ms, elapsed_ms) >= MS_PER_TOKEN:
-            self._saved_ms, self._saved_time = progress.processed_ms, time.monotonic()
+        if self._writer.meter.is_record_due(progress.processed_ms):
             await self.connection.emit("stream:usage", await self._writer.save_progress(progress))
         if progress.processed_ms > self._writer.meter.limit_ms:
             self._abort(StreamEndReason.INSUFFICIENT_TOKENS)

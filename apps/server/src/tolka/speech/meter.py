@@ -1,5 +1,6 @@
 """Charges for a stream of audio: reserved a minute at a time, and rounded once per Session."""
 
+import time
 from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -48,6 +49,9 @@ class AudioMeter:
         self._reserved_tokens = reservation.total_tokens
         self._prior_ms = prior_ms
         self._is_balance_low = reservation.total_tokens < _MINUTE_TOKENS
+        # The first record is due at once, so that a low balance is reported from the start.
+        self._recorded_ms = -MS_PER_TOKEN
+        self._recorded_time = time.monotonic()
 
     @property
     def limit_ms(self) -> int:
@@ -59,10 +63,16 @@ class AudioMeter:
         """Return None unless the balance was too low for the last reservation."""
         return max(0, self.limit_ms - processed_ms) // 1000 if self._is_balance_low else None
 
+    def is_record_due(self, processed_ms: int) -> bool:
+        """Whether `MS_PER_TOKEN` of audio or of real time has passed since `record_usage`."""
+        elapsed_ms = (time.monotonic() - self._recorded_time) * 1000
+        return max(processed_ms - self._recorded_ms, elapsed_ms) >= MS_PER_TOKEN
+
     async def record_usage(
         self, db_session: AsyncSession, *, processed_ms: int, billable_ms: int
     ) -> None:
-        """Call at least once per `MS_PER_TOKEN`. `billable_ms` is charged after a process crash."""
+        """Call whenever `is_record_due`. `billable_ms` is charged after a process crash."""
+        self._recorded_ms, self._recorded_time = processed_ms, time.monotonic()
         needs_tokens = self.limit_ms - processed_ms < _RENEWAL_MARGIN_MS
         reservation = await renew_reservation(
             db_session,

@@ -1,6 +1,5 @@
 """The pipeline with admission and metering, for modes that store their own results or none."""
 
-import time
 from collections.abc import AsyncIterator, Callable, Collection
 from contextlib import ExitStack, asynccontextmanager
 from dataclasses import replace
@@ -14,7 +13,7 @@ from tolka.models.billing import UsageMode
 from tolka.models.user import User
 from tolka.speech.caption_translation import CaptionTranslator
 from tolka.speech.errors import RecognitionFailedError
-from tolka.speech.meter import MS_PER_TOKEN, AudioMeter, compute_stream_cost, reserve_first_minute
+from tolka.speech.meter import AudioMeter, compute_stream_cost, reserve_first_minute
 from tolka.speech.pipeline import AudioProgress, FinalCaption, PartialCaption, SpeechPipeline
 from tolka.speech.service import acquire_stream_slot, select_recognition_route
 from tolka.translation.service import get_user_translator
@@ -31,8 +30,6 @@ class MeteredSpeech:
         self.tokens_used = 0
         self._context = context
         self._meter = meter
-        self._recorded_ms = 0
-        self._recorded_time = time.monotonic()
 
     async def generate_captions(self) -> AsyncIterator[PartialCaption | FinalCaption]:
         """At zero balance, yields the last caption and then raises InsufficientTokensError."""
@@ -56,10 +53,8 @@ class MeteredSpeech:
     async def _record_progress(self, processed_ms: int) -> None:
         if self.billable_ms:
             self.billable_ms = min(processed_ms, self._meter.limit_ms)
-        elapsed_ms = (time.monotonic() - self._recorded_time) * 1000
-        if max(processed_ms - self._recorded_ms, elapsed_ms) < MS_PER_TOKEN:
+        if not self._meter.is_record_due(processed_ms):
             return
-        self._recorded_ms, self._recorded_time = processed_ms, time.monotonic()
         async with self._context.database.begin() as db_session:
             await self._meter.record_usage(
                 db_session, processed_ms=processed_ms, billable_ms=self.billable_ms
@@ -76,7 +71,6 @@ async def open_metered_speech(
     get_target_langs: Callable[[], Collection[str]] | None = None,
     session_id: UUID | None = None,
     prior_ms: int = 0,
-    has_partials: bool = True,
     approved_only: bool = False,
 ) -> AsyncIterator[MeteredSpeech]:
     """Reserves on entry and settles on exit. Raises API errors.
@@ -99,7 +93,7 @@ async def open_metered_speech(
         pipeline = SpeechPipeline(
             route,
             translator=translator,
-            get_update_interval=capacity.get_update_interval if has_partials else None,
+            get_update_interval=capacity.get_update_interval,
         )
         speech = MeteredSpeech(context, pipeline, AudioMeter(context, reservation, prior_ms))
         try:

@@ -1,11 +1,11 @@
-"""PCM in, captions out. Knows nothing about users, tokens, Sessions or the transport."""
+"""PCM in, captions out. Independent of users, tokens, Sessions and the transport."""
 
 import asyncio
 import time
 from collections.abc import AsyncIterator, Callable, Mapping
 from dataclasses import dataclass
 
-from tolka.engines.audio import PCM_SAMPLE_BYTES, SAMPLES_PER_MS, decode_pcm
+from tolka.engines.audio import PCM_BYTES_PER_MS, decode_pcm
 from tolka.engines.recognition.router import RecognitionRoute
 from tolka.engines.speakers.clustering import SpeakerLabeler
 from tolka.engines.translation.translator import TranslationResult
@@ -13,7 +13,6 @@ from tolka.speech.caption_translation import CaptionTranslator
 from tolka.speech.segmenter import Utterance, UtteranceSegmenter
 from tolka.speech.stabilizer import CaptionStabilizer, CaptionText
 
-PCM_BYTES_PER_MS = SAMPLES_PER_MS * PCM_SAMPLE_BYTES
 # Holds the audio that a client replays after the longest disconnection it can resume from.
 MAX_BUFFERED_MS = 60_000
 _BATCH_BYTES = 2_000 * PCM_BYTES_PER_MS
@@ -134,12 +133,12 @@ class SpeechPipeline:
         self._has_work.clear()
 
     def _start_partial_decode(self, segmenter: UtteranceSegmenter) -> None:
-        # Partials give way to finals: this stream's backlog, and other streams' decodes.
+        # Finals have priority: no partial starts during a backlog or while all decoders are busy.
         has_backlog = len(self._buffer) >= _BATCH_BYTES or self._is_input_closed
         if self._get_update_interval is None or has_backlog or self._route.is_saturated:
             return
         is_due = time.monotonic() - self._last_partial_time >= self._get_update_interval()
-        # A decode that starts at a pause is a head start on the final.
+        # A decode that starts at a pause usually yields the final's text, which is then reused.
         if not segmenter.is_paused and (self._partial_decode or not is_due):
             return
         utterance = segmenter.get_open_utterance()

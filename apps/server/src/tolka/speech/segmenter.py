@@ -78,7 +78,7 @@ class UtteranceSegmenter:
 
     def flush(self) -> list[Utterance]:
         """Complete the open utterance at the end of the stream."""
-        utterance = self._cut(self._count_utterance_frames()) if self._is_open else None
+        utterance = self._cut_utterance(self._count_utterance_frames()) if self._is_open else None
         self._is_open = False
         return [utterance] if utterance else []
 
@@ -95,9 +95,9 @@ class UtteranceSegmenter:
             return None
         if self._pause_frame_count * FRAME_MS >= self._get_ending_pause_ms():
             self._is_open = False
-            return self._cut(self._count_utterance_frames())
+            return self._cut_utterance(self._count_utterance_frames())
         if len(self._frames) >= _MAX_UTTERANCE_FRAMES:
-            return self._cut(self._find_quietest_frame_index())
+            return self._cut_utterance(self._find_quietest_frame_index())
         return None
 
     def _get_ending_pause_ms(self) -> int:
@@ -111,7 +111,7 @@ class UtteranceSegmenter:
         indexes = range(len(self._frames) - _FORCED_CUT_SEARCH_FRAMES, len(self._frames))
         return min(indexes, key=lambda index: float(np.abs(self._frames[index].samples).mean()))
 
-    def _cut(self, frame_count: int) -> Utterance | None:
+    def _cut_utterance(self, frame_count: int) -> Utterance | None:
         utterance = self._build_utterance(frame_count)
         self._drop_frames(frame_count)
         return utterance

@@ -120,10 +120,10 @@ async def end_stream(
         stream.session_id = None
         await db_session.delete(session)
         session = None
-    return describe_ended_stream(stream, session, reason)
+    return build_ended_event(stream, session, reason)
 
 
-def describe_ended_stream(
+def build_ended_event(
     stream: SpeechStream, session: TranslationSession | None, reason: StreamEndReason
 ) -> StreamEnded:
     return StreamEnded(

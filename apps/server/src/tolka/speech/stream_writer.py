@@ -4,6 +4,7 @@ from contextlib import asynccontextmanager
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tolka.context import AppContext
+from tolka.engines.audio import PCM_BYTES_PER_MS
 from tolka.engines.speakers.clustering import SpeakerLabeler
 from tolka.models.session import SessionMode, TranslationSession
 from tolka.models.speech import SpeechStream, StreamEndReason
@@ -13,7 +14,7 @@ from tolka.sessions.service import append_segments
 from tolka.speech.chunk_sequence import ChunkPosition, ChunkSequence
 from tolka.speech.errors import StreamNotAttachedError
 from tolka.speech.meter import AudioMeter, compute_stream_cost
-from tolka.speech.pipeline import PCM_BYTES_PER_MS, AudioProgress, FinalCaption
+from tolka.speech.pipeline import AudioProgress, FinalCaption
 from tolka.speech.schemas import StreamEnded, StreamUsage
 from tolka.speech.stream_store import (
     compute_lease_expiry,

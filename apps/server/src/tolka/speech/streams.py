@@ -76,7 +76,7 @@ async def resume_stream(connection: Connection, request: StreamResume) -> Stream
                 resumed.segments = await list_segments(db_session, cipher, session.id, start_index)
 
             if reason := stream.end_reason:
-                resumed.ended = stream_store.describe_ended_stream(stream, session, reason)
+                resumed.ended = stream_store.build_ended_event(stream, session, reason)
             elif session is None or stream.expires_at <= context.get_time():
                 reason = StreamEndReason.DISCONNECTED
                 resumed.ended = await stream_store.end_stream(db_session, context, stream, reason)

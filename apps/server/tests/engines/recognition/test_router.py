@@ -2,6 +2,7 @@ import numpy as np
 import pytest
 
 from dev.scripted_recognizer import ScriptedRecognizer
+from tests.speech.support import CrashingRecognizer
 from tolka.engines.recognition.base import (
     NoApprovedRecognizerError,
     RecognitionEngineError,
@@ -12,19 +13,9 @@ from tolka.engines.recognition.router import RecognitionRouter
 AUDIO = np.zeros(16_000, dtype=np.float32)
 
 
-class FailingRecognizer(ScriptedRecognizer):
-    name = "failing"
-
-    def create_decoder(self, language):
-        return self
-
-    async def decode(self, audio, *, is_final):
-        raise RecognitionEngineError("crashed")
-
-
 def create_router(approved_names=()):
-    failing = FailingRecognizer({"es": ["-"], "fr": ["-"]})
-    return RecognitionRouter([failing, ScriptedRecognizer({"es": ["hola"]})], approved_names)
+    crashing = CrashingRecognizer(["es", "fr"])
+    return RecognitionRouter([crashing, ScriptedRecognizer({"es": ["hola"]})], approved_names)
 
 
 async def test_route_falls_back_to_the_next_recognizer():
@@ -37,7 +28,7 @@ async def test_route_raises_when_its_last_recognizer_fails():
 
 
 async def test_approved_route_never_falls_back_to_an_unapproved_recognizer():
-    route = create_router(["failing"]).select_route("es", approved_only=True)
+    route = create_router(["crashing"]).select_route("es", approved_only=True)
 
     with pytest.raises(RecognitionEngineError):
         await route.decode(AUDIO, is_final=True)

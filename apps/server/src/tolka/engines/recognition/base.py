@@ -2,6 +2,13 @@ from typing import Protocol
 
 from tolka.engines.audio import Samples
 
+_UNSPACED_LANGUAGES = frozenset({"ja", "yue", "zh"})
+
+
+def get_word_separator(language: str) -> str:
+    """Return the text between two words or two sentences of `language`, a BCP 47 tag."""
+    return "" if language.partition("-")[0] in _UNSPACED_LANGUAGES else " "
+
 
 class RecognitionError(Exception):
     """Base class of recognition failures. Messages never contain recognised text."""

@@ -7,11 +7,9 @@ from pathlib import Path
 from vosk import KaldiRecognizer, Model, SetLogLevel
 
 from tolka.engines.audio import SAMPLE_RATE, Samples, encode_pcm
-from tolka.engines.recognition.base import UtteranceDecoder
+from tolka.engines.recognition.base import UtteranceDecoder, get_word_separator
 from tolka.engines.recognition.decoding import DecoderThreadPool
 
-# Vosk separates words with spaces, which these languages do not write.
-_UNSPACED_LANGUAGES = frozenset({"ja", "zh-Hans"})
 # A 40 MB model occupies about 300 MB once loaded.
 _MEMORY_OVERHEAD_BYTES = 230 * 2**20
 
@@ -43,7 +41,8 @@ class VoskRecognizer:
         return list(self._models)
 
     def create_decoder(self, language: str) -> UtteranceDecoder:
-        separator = "" if language in _UNSPACED_LANGUAGES else " "
+        # Vosk separates words with spaces in every language.
+        separator = get_word_separator(language)
         return _IncrementalDecoder(lambda: self._get_model(language), self._thread_pool, separator)
 
     async def load(self, language: str) -> None:
