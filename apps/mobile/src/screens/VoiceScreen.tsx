@@ -9,7 +9,6 @@ import { z } from 'zod';
 import { PermissionNotice } from '../components/PermissionNotice';
 import { QueryState } from '../components/QueryState';
 import { createStyles, EmptyState, IconButton, Screen, spacing } from '../design';
-import { useServices } from '../native/services';
 import type { ScreenProps } from '../navigation/types';
 import { usePreference } from '../state/preferences';
 import { LanguagePairBar } from '../translation/LanguagePairBar';
@@ -36,7 +35,6 @@ export function VoiceScreen({ navigation }: ScreenProps<'Voice'>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { height: windowHeight } = useWindowDimensions();
-  const { permissions } = useServices();
   const { query: languagesQuery } = useLanguages();
   const { spokenLang: firstLang, targetLang: secondLang } = useLanguagePair();
   const { translationNotice } = useLanguageSupport(firstLang, secondLang);
@@ -64,7 +62,9 @@ export function VoiceScreen({ navigation }: ScreenProps<'Voice'>) {
 
   function renderPlaceholder() {
     if (stream.isPermissionDenied) {
-      return <PermissionNotice permission="microphone" onOpenSettings={permissions.openSettings} />;
+      return (
+        <PermissionNotice permission="microphone" onOpenSettings={stream.openPermissionSettings} />
+      );
     }
     if (translationNotice) return <EmptyState tone="warning" {...translationNotice} />;
     return <ConversationIntroduction firstLang={firstLang} secondLang={secondLang} />;

@@ -9,7 +9,6 @@ import { useTranslation } from 'react-i18next';
 import { PermissionNotice } from '../components/PermissionNotice';
 import { QueryState } from '../components/QueryState';
 import { Button, createStyles, EmptyState, Icon, Row, Screen, Text, useToast } from '../design';
-import { useServices } from '../native/services';
 import { useIsOnline } from '../state/connectivity';
 import { useLanguages } from '../translation/useLanguages';
 import { CaptionList } from './CaptionList';
@@ -41,7 +40,6 @@ export function LiveTranscript({
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const { permissions } = useServices();
   const showToast = useToast();
   const isOnline = useIsOnline();
   const { query: languagesQuery } = useLanguages();
@@ -65,7 +63,9 @@ export function LiveTranscript({
 
   function renderPlaceholder() {
     if (stream.isPermissionDenied) {
-      return <PermissionNotice permission="microphone" onOpenSettings={permissions.openSettings} />;
+      return (
+        <PermissionNotice permission="microphone" onOpenSettings={stream.openPermissionSettings} />
+      );
     }
     if (isActive) {
       const message = t('voice.live.listeningMessage');

@@ -40,7 +40,7 @@ export function SideButton({ conversation, tone, orbSize, ...direction }: SideBu
         {...side}
         isRecording={isRecording}
         level={stream.level}
-        onStart={() => void conversation.speak(direction)}
+        onStart={() => void conversation.recordTurn(direction)}
         onStop={stream.stop}
       />
     );

@@ -60,22 +60,22 @@ export function reduceCaptions(captions: Caption[], event: CaptionEvent): Captio
     event.type === 'final'
       ? createFinalCaption(event.segment)
       : createPartialCaption(event.partial);
-  const position = captions.findLastIndex(({ index }) => index < caption.index) + 1;
-  const existing = captions[position]?.index === caption.index ? captions[position] : undefined;
+  const rowIndex = captions.findLastIndex(({ index }) => index < caption.index) + 1;
+  const existing = captions[rowIndex]?.index === caption.index ? captions[rowIndex] : undefined;
   if (existing?.isFinal) return captions;
 
   const updated = [...captions];
   const replacement = getFullText(caption.source) ? [caption] : [];
-  updated.splice(position, existing ? 1 : 0, ...replacement);
+  updated.splice(rowIndex, existing ? 1 : 0, ...replacement);
   return updated;
 }
 
 function joinTexts(texts: CaptionText[]): CaptionText {
   const nonEmptyTexts = texts.filter(getFullText);
   const fullText = nonEmptyTexts.map(getFullText).join(' ');
-  const openPosition = nonEmptyTexts.findIndex(({ provisional }) => provisional);
+  const provisionalIndex = nonEmptyTexts.findIndex(({ provisional }) => provisional);
   const stableTexts =
-    openPosition === -1 ? nonEmptyTexts : nonEmptyTexts.slice(0, openPosition + 1);
+    provisionalIndex === -1 ? nonEmptyTexts : nonEmptyTexts.slice(0, provisionalIndex + 1);
   return splitText(fullText, stableTexts.map(({ stable }) => stable).join(' '));
 }
 

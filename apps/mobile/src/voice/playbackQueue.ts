@@ -15,7 +15,7 @@ export interface PlaybackJob {
 
 // The device has one speaker and one microphone, so every screen shares this queue.
 let waitingJobs: PlaybackJob[] = [];
-let current: { job: PlaybackJob; controller: AbortController } | null = null;
+let currentPlayback: { job: PlaybackJob; controller: AbortController } | null = null;
 let echoEndTime = 0;
 
 export const usePlayingId = create<string | null>(() => null);
@@ -25,16 +25,16 @@ async function playNextJob(): Promise<void> {
   usePlayingId.setState(job?.id ?? null);
   if (!job) return;
   const controller = new AbortController();
-  current = { job, controller };
+  currentPlayback = { job, controller };
   await job.play(controller.signal);
   if (!controller.signal.aborted) echoEndTime = Date.now() + ECHO_DURATION_MS;
-  current = null;
+  currentPlayback = null;
   void playNextJob();
 }
 
 export function enqueuePlayback(job: PlaybackJob): void {
   waitingJobs = [...waitingJobs, job].slice(-MAX_WAITING_JOB_COUNT);
-  if (!current) void playNextJob();
+  if (!currentPlayback) void playNextJob();
 }
 
 /** Stops and dequeues the jobs of `ownerId`, or every job when it is omitted. */
@@ -42,8 +42,8 @@ export function stopPlayback(ownerId?: string): void {
   const isAffected = (job: PlaybackJob) => ownerId === undefined || job.ownerId === ownerId;
   waitingJobs = waitingJobs.filter(job => !isAffected(job));
   if (ownerId === undefined) echoEndTime = 0;
-  if (current && isAffected(current.job)) {
-    current.controller.abort();
+  if (currentPlayback && isAffected(currentPlayback.job)) {
+    currentPlayback.controller.abort();
     usePlayingId.setState(null);
   }
 }

@@ -84,7 +84,7 @@ export class SpeechStream {
 
   private subscribe(): void {
     const { realtime } = this;
-    const ifOwn =
+    const filterByStream =
       <Payload extends { streamId: string }>(handle: (payload: Payload) => void) =>
       (payload: Payload) => {
         if (payload.streamId === this.streamId) handle(payload);
@@ -93,22 +93,22 @@ export class SpeechStream {
       realtime.subscribe(
         'stream:partial',
         zStreamPartial,
-        ifOwn(partial => this.addPartial(partial))
+        filterByStream(partial => this.addPartial(partial))
       ),
       realtime.subscribe(
         'stream:final',
         zStreamFinal,
-        ifOwn(({ segment }) => this.addSegment(segment))
+        filterByStream(({ segment }) => this.addSegment(segment))
       ),
       realtime.subscribe(
         'stream:usage',
         zStreamUsage,
-        ifOwn(usage => this.onEvent({ type: 'usage', usage }))
+        filterByStream(usage => this.onEvent({ type: 'usage', usage }))
       ),
       realtime.subscribe(
         'stream:ended',
         zStreamEnded,
-        ifOwn(ended => this.handleEnded(ended))
+        filterByStream(ended => this.handleEnded(ended))
       ),
     ];
   }

@@ -45,7 +45,7 @@ export function useConversation({ readsAloud }: { readsAloud: boolean }) {
   const conversationId = useId();
   const sessionIds = useRef(new Map<string, string | null>());
   const [finishedTurns, setFinishedTurns] = useState<Turn[]>([]);
-  const [open, setOpen] = useState<(Direction & { typedText?: string }) | null>(null);
+  const [activeInput, setActiveInput] = useState<(Direction & { typedText?: string }) | null>(null);
   const nextTurnId = `${conversationId}:${finishedTurns.length}`;
 
   function addTurn(direction: Direction, parts: TurnPart[]): Turn {
@@ -75,12 +75,12 @@ export function useConversation({ readsAloud }: { readsAloud: boolean }) {
     if (getErrorCode(error) === 'not_found') sessionIds.current.delete(pairKey);
   }
 
-  async function speak(direction: Direction): Promise<void> {
+  async function recordTurn(direction: Direction): Promise<void> {
     const pairKey = getPairKey(direction);
     const sessionId = sessionIds.current.get(pairKey);
-    setOpen(direction);
+    setActiveInput(direction);
     const result = await stream.record({ mode: 'voice', ...direction, sessionId });
-    setOpen(null);
+    setActiveInput(null);
     if (!result) return;
     sessionIds.current.set(pairKey, result.sessionId);
     const { segments, openPartial, error } = result;
@@ -102,7 +102,8 @@ export function useConversation({ readsAloud }: { readsAloud: boolean }) {
   async function submitText(direction: Direction, text: string): Promise<void> {
     const pairKey = getPairKey(direction);
     const body = { text, ...direction, sessionId: sessionIds.current.get(pairKey) };
-    setOpen({ ...direction, typedText: text });
+    stream.reset();
+    setActiveInput({ ...direction, typedText: text });
     try {
       const { sessionId, segment } = await typedTurn.mutateAsync({ body });
       sessionIds.current.set(pairKey, sessionId);
@@ -113,13 +114,13 @@ export function useConversation({ readsAloud }: { readsAloud: boolean }) {
       forgetDeletedSession(pairKey, error);
       throw error;
     } finally {
-      setOpen(null);
+      setActiveInput(null);
     }
   }
 
   function getOpenTurn(): Turn | null {
-    if (!open) return null;
-    const { typedText, ...direction } = open;
+    if (!activeInput) return null;
+    const { typedText, ...direction } = activeInput;
     const isListening = stream.status === 'starting' || stream.status === 'recording';
     const texts =
       typedText === undefined
@@ -136,5 +137,5 @@ export function useConversation({ readsAloud }: { readsAloud: boolean }) {
 
   const openTurn = getOpenTurn();
   const turns = openTurn ? [...finishedTurns, openTurn] : finishedTurns;
-  return { turns, openTurn, stream, speak, submitText };
+  return { turns, openTurn, stream, recordTurn, submitText };
 }

@@ -98,8 +98,14 @@ export function useSpeechStream() {
     }
   }
 
-  /** Clears the captions of a recording that has ended. */
+  /** Clears the captions, or the refused permission, of the last recording. */
   const reset = () => dispatch({ type: 'reset' });
 
-  return { ...state, level, record, stop, reset };
+  /** The user may grant the permission there, and the next recording asks again. */
+  function openPermissionSettings() {
+    reset();
+    void permissions.openSettings();
+  }
+
+  return { ...state, level, record, stop, reset, openPermissionSettings };
 }

@@ -111,6 +111,16 @@ describe('a spoken turn', () => {
 
     expect(permissions.openSettings).toHaveBeenCalled();
   });
+
+  it('no longer reports a refused permission after a visit to the system settings', async () => {
+    const permissions = { request: async () => 'denied' as const, openSettings: async () => {} };
+    await renderSpeechScreen('Voice', { services: { permissions } });
+    await activateButton('Speak English');
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Open settings' }));
+
+    expect(await screen.findByText('Talk it through')).toBeOnTheScreen();
+  });
 });
 
 describe('playback', () => {
@@ -181,6 +191,21 @@ describe('a side without a recogniser', () => {
     const segment = createSegment({ sourceText: 'Gracias', translatedText: 'Thank you' });
     const body = { sessionId: SESSION_ID, segment, tokensUsed: 1 };
     await renderSpeechScreen('Voice', { spanish, routes: { 'POST /speech/turns': { body } } });
+
+    await typeSpanish('Gracias');
+
+    expect(await screen.findByText('Thank you')).toBeOnTheScreen();
+  });
+
+  it('shows its turn after the other side was refused the microphone', async () => {
+    const segment = createSegment({ sourceText: 'Gracias', translatedText: 'Thank you' });
+    await renderSpeechScreen('Voice', {
+      spanish,
+      routes: { 'POST /speech/turns': { body: { sessionId: SESSION_ID, segment, tokensUsed: 1 } } },
+      services: { permissions: { request: async () => 'denied', openSettings: jest.fn() } },
+    });
+    await activateButton('Speak English');
+    await screen.findByRole('button', { name: 'Open settings' });
 
     await typeSpanish('Gracias');
 

@@ -1,7 +1,7 @@
 export const voice = {
   listen: 'Listen',
   stopPlayback: 'Stop playback',
-  interrupted: 'Recording stopped because the microphone was needed elsewhere.',
+  interrupted: 'Recording stopped because of a call, or because you left Tolka.',
   microphoneUnavailable:
     'The microphone couldn’t start. Close other apps that use it and try again.',
   noSpeech: 'Tolka didn’t hear any speech. No tokens were used.',

@@ -3,7 +3,7 @@ import type { voice as english } from '../en/voice';
 export const voice: typeof english = {
   listen: 'Escuchar',
   stopPlayback: 'Detener la reproducción',
-  interrupted: 'La grabación se detuvo porque el micrófono hacía falta en otro sitio.',
+  interrupted: 'La grabación se detuvo por una llamada o porque saliste de Tolka.',
   microphoneUnavailable:
     'No se pudo activar el micrófono. Cierra otras apps que lo usen e inténtalo de nuevo.',
   noSpeech: 'Tolka no oyó a nadie. No se han usado tokens.',
@@ -56,15 +56,15 @@ export const voice: typeof english = {
   },
   unavailable: {
     sameLanguage: {
-      title: 'Los dos idiomas son {{source}}',
+      title: 'Los dos idiomas son {{source, lowercase}}',
       message: 'Elige otro idioma al que traducir.',
     },
     notApproved: {
-      title: 'De {{source}} a {{target}} no está aprobado para uso clínico',
+      title: 'De {{source, lowercase}} a {{target, lowercase}} no está aprobado para uso clínico',
       message: 'Elige otros idiomas o pide a tu administrador que apruebe este par.',
     },
     noTranslation: {
-      title: 'Tolka no puede traducir de {{source}} a {{target}}',
+      title: 'Tolka no puede traducir de {{source, lowercase}} a {{target, lowercase}}',
       message: 'Elige otros idiomas para continuar.',
     },
     noRecognition: {
