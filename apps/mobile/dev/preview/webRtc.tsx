@@ -56,5 +56,7 @@ export const previewCallAudio: CallAudio = {
   start: async () => {},
   stop: () => {},
   setSpeakerEnabled: () => {},
+  isHeadsetConnected: async () => false,
+  subscribeToHeadsetConnection: () => () => {},
   setTone: () => {},
 };

@@ -144,7 +144,11 @@ export class CallSession {
     await services.permissions.request('headsets');
     await services.permissions.request('callNotification');
     const configuration = await fetchRtcConfiguration();
+    if (await services.callAudio.isHeadsetConnected()) store.setState({ isSpeakerOn: false });
     if (!this.isOpen) return;
+    this.unsubscribers.push(
+      services.callAudio.subscribeToHeadsetConnection(() => this.setSpeakerOn(false))
+    );
     await this.startCallAudio(false);
     const microphone = await services.webRtc.openMicrophone();
     if (!this.isOpen) return services.webRtc.closeTrack(microphone);

@@ -68,11 +68,25 @@ export function createFakeWebRtc() {
   return { ...webRtc, connections };
 }
 
-export function createFakeCallAudio(): CallAudio {
-  return {
+export function createFakeCallAudio() {
+  const headsetListeners = new Set<() => void>();
+  let hasHeadset = false;
+  const callAudio = {
     start: jest.fn(async () => {}),
     stop: jest.fn(),
     setSpeakerEnabled: jest.fn(),
     setTone: jest.fn(),
-  };
+    isHeadsetConnected: async () => hasHeadset,
+    subscribeToHeadsetConnection(listener) {
+      headsetListeners.add(listener);
+      return () => void headsetListeners.delete(listener);
+    },
+  } satisfies CallAudio;
+
+  function connectHeadset(): void {
+    hasHeadset = true;
+    headsetListeners.forEach(listener => listener());
+  }
+
+  return { ...callAudio, connectHeadset };
 }
