@@ -25,6 +25,16 @@ test('three participants in three languages share a room', async ({ openDevice }
   await expect(getVisibleText(catalan.page, /La casa és gran/)).toBeVisible();
 });
 
+test('buying a pack sends the blocked message', async ({ page, signIn }) => {
+  await signIn({ plan: 'personal', tokenBalance: 0 });
+  await createRoom(page);
+  await sendMessage(page, 'The house is big.');
+
+  await page.getByRole('button', { name: /^Buy for/ }).click();
+
+  await expect(getVisibleText(page, /You · English/)).toBeVisible();
+});
+
 test('a reconnecting participant gets the missed captions', async ({ openDevice }) => {
   const [host, guest] = await Promise.all([openDevice(), openDevice({ language: 'es' })]);
   const socket = await interceptSocket(guest.page);

@@ -76,7 +76,7 @@ export function ParticipantsSheet({
     const name = participant.displayName;
     const isSelf = participant.userId === userId;
     const isSpeaking = partials.some(({ speaker }) => speaker.id === participant.userId);
-    const facts = [
+    const subtitleParts = [
       getLanguageName(participant.language),
       participant.userId === room.hostId && t('rooms.host'),
       isSelf && t('rooms.you'),
@@ -86,7 +86,7 @@ export function ParticipantsSheet({
       <ListRow
         leading={<Avatar name={name} tone={isSpeaking ? 'success' : 'primary'} />}
         title={name}
-        subtitle={facts.filter(Boolean).join(' · ')}
+        subtitle={subtitleParts.filter(Boolean).join(' · ')}
         numberOfLines={1}
         trailing={
           <Row gap="xs">

@@ -3,14 +3,10 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 
-import { getErrorCode } from '../api/errors';
-import { usePackOffer } from '../billing/packOffer';
-import { isPaymentError } from '../billing/paymentErrors';
+import { useOfferPackOrShowError } from '../billing/useOfferPackOrShowError';
 import { Composer, COMPOSER_HEIGHT } from '../components/Composer';
-import { useErrorToast } from '../components/useErrorToast';
 import { Banner, createStyles, TalkOrb, Text, Touchable } from '../design';
 import { useServices } from '../native/services';
-import { getPackOfferReason } from '../state/packOfferStore';
 import { useLanguages } from '../translation/useLanguages';
 import type { RoomSession } from './roomSession';
 import { useRoomMicrophone } from './useRoomMicrophone';
@@ -28,25 +24,18 @@ export function RoomComposer({ session, roomId, language, isAttached }: RoomComp
   const { t } = useTranslation();
   const styles = useStyles();
   const { permissions } = useServices();
-  const showErrorToast = useErrorToast();
-  const offerPack = usePackOffer();
+  const offerPackOrShowError = useOfferPackOrShowError();
   const { getLanguage, getLanguageName } = useLanguages();
   const [draft, setDraft] = useState('');
   const [isSending, setIsSending] = useState(false);
   // Sending the same text again after a failure repeats the ID, so it is delivered once.
   const unconfirmedMessage = useRef<{ messageId: string; text: string } | null>(null);
-  const microphone = useRoomMicrophone({ session, roomId, onError: showError });
+  const microphone = useRoomMicrophone({ session, roomId, onError: offerPackOrShowError });
   const canSpeak = getLanguage(language)?.speechIn ?? false;
   const languageName = getLanguageName(language);
   const text = draft.trim();
 
-  function showError(error: unknown) {
-    showErrorToast(error);
-    const code = getErrorCode(error);
-    if (isPaymentError(code)) void offerPack(getPackOfferReason(code));
-  }
-
-  async function sendDraft() {
+  async function sendDraft(): Promise<void> {
     if (unconfirmedMessage.current?.text !== text) {
       unconfirmedMessage.current = { messageId: createUuid(), text };
     }
@@ -56,7 +45,7 @@ export function RoomComposer({ session, roomId, language, isAttached }: RoomComp
       unconfirmedMessage.current = null;
       setDraft(current => (current.startsWith(draft) ? current.slice(draft.length) : current));
     } catch (error) {
-      showError(error);
+      if (await offerPackOrShowError(error)) await sendDraft();
     } finally {
       setIsSending(false);
     }

@@ -24,9 +24,9 @@ const ICONS = {
   room_not_found: SearchX,
   room_removed: UserMinus,
 } satisfies Record<string, LucideIcon>;
-const FINAL_CODES = ['room_ended', 'room_not_found', 'room_removed'];
+const PERMANENT_EXIT_CODES = ['room_ended', 'room_not_found', 'room_removed'];
 
-function isRoomCode(exitCode: string): exitCode is keyof typeof ICONS {
+function isRoomExitCode(exitCode: string): exitCode is keyof typeof ICONS {
   return exitCode in ICONS;
 }
 
@@ -51,7 +51,7 @@ export function RoomExit({ code, exitCode, transcriptRoomId, onRejoin }: RoomExi
       footer={
         <>
           {transcriptRoomId && <TranscriptButton meetingId={transcriptRoomId} />}
-          {!FINAL_CODES.includes(exitCode) && (
+          {!PERMANENT_EXIT_CODES.includes(exitCode) && (
             <Button
               variant="tonal"
               label={t(wasInRoom ? 'rooms.rejoin' : 'common.retry')}
@@ -62,7 +62,7 @@ export function RoomExit({ code, exitCode, transcriptRoomId, onRejoin }: RoomExi
         </>
       }
     >
-      {isRoomCode(exitCode) ? (
+      {isRoomExitCode(exitCode) ? (
         <EmptyState
           icon={ICONS[exitCode]}
           title={t(`rooms.exits.${exitCode}.title`)}

@@ -31,7 +31,7 @@ function applyParticipant(participants: RoomParticipant[], changed: RoomParticip
     : [...participants, changed];
 }
 
-/** The user's stay in one room. It rejoins by itself after a disconnect. */
+/** The user's attendance of one room. It rejoins automatically after a disconnect. */
 export class RoomSession {
   readonly store = createStore<RoomSessionState>(() => ({
     room: null,
@@ -46,7 +46,7 @@ export class RoomSession {
   private joinTask: Promise<void> = Promise.resolve();
   private rejoinTimer?: ReturnType<typeof setTimeout>;
   /** Changes that arrive while a join is in flight, to replay over its snapshot. */
-  private earlyChanges: RoomParticipant[] | null = null;
+  private bufferedChanges: RoomParticipant[] | null = null;
 
   constructor(
     private readonly realtime: Realtime,
@@ -84,7 +84,7 @@ export class RoomSession {
         if (room.state === 'ended') this.exit('room_ended');
       }),
       realtime.subscribe('room:participant', zRoomParticipant, participant => {
-        this.earlyChanges?.push(participant);
+        this.bufferedChanges?.push(participant);
         if (isOwnRoom(participant.roomId)) this.updateParticipant(participant);
       }),
       realtime.subscribe('room:moved', zRoomReference, ({ roomId }) => {
@@ -111,8 +111,8 @@ export class RoomSession {
   private async sendJoin(language: string): Promise<void> {
     const { store, realtime, code } = this;
     if (store.getState().exitCode) return;
-    const earlyChanges: RoomParticipant[] = [];
-    this.earlyChanges = earlyChanges;
+    const bufferedChanges: RoomParticipant[] = [];
+    this.bufferedChanges = bufferedChanges;
     try {
       const { room, participants } = await realtime.request(
         'room:join',
@@ -126,7 +126,7 @@ export class RoomSession {
         feed,
         language,
         isAttached: true,
-        participants: earlyChanges
+        participants: bufferedChanges
           .filter(({ roomId }) => roomId === room.id)
           .reduce(applyParticipant, participants),
       });
@@ -139,7 +139,7 @@ export class RoomSession {
       }
       this.rejoinTimer = setTimeout(() => this.join(language), REJOIN_DELAY_MS);
     } finally {
-      this.earlyChanges = null;
+      this.bufferedChanges = null;
     }
   }
 

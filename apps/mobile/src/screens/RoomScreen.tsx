@@ -46,7 +46,11 @@ export function RoomScreen({ navigation, route }: ScreenProps<'Room'>) {
   useCaptionActivity(feed);
   useEagerReconnect(isInRoom);
 
-  useEffect(() => session.join(ownLanguage), [ownLanguage, session]);
+  useEffect(() => {
+    // The language can change on another device, which must not undo an exit on this one.
+    const state = session.store.getState();
+    if (!state.room || !state.exitCode) session.join(ownLanguage);
+  }, [ownLanguage, session]);
 
   useEffect(
     () => () => void session.leave().then(() => refreshMe(queryClient)),

@@ -1,24 +1,23 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useErrorToast } from '../components/useErrorToast';
-import { Button, Introduction, ListRow, Panel, Screen, SectionLabel, TextField } from '../design';
+import { Button, Introduction, Panel, Screen, TextField } from '../design';
 import { OwnLanguageChip } from '../meetings/OwnLanguageChip';
 import type { ScreenProps } from '../navigation/types';
-import { createRoomMutation, listRoomsOptions } from '../protocol/@tanstack/react-query.gen';
-import { formatRoomCode, normalizeRoomCode, ROOM_CODE_LENGTH } from '../rooms/roomCode';
+import { createRoomMutation } from '../protocol/@tanstack/react-query.gen';
+import { RejoinableRooms } from '../rooms/RejoinableRooms';
+import { normalizeRoomCode, ROOM_CODE_LENGTH } from '../rooms/roomCode';
 
 export function RoomsScreen({ navigation }: ScreenProps<'Rooms'>) {
   const { t } = useTranslation();
   const showErrorToast = useErrorToast();
   const [input, setInput] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const { data: rooms, refetch } = useQuery(listRoomsOptions());
   const creation = useMutation({
     ...createRoomMutation(),
     onSuccess: room => navigation.navigate('Room', { code: room.code }),
@@ -26,8 +25,6 @@ export function RoomsScreen({ navigation }: ScreenProps<'Rooms'>) {
   });
   const code = normalizeRoomCode(input);
   const isCodeComplete = code.length === ROOM_CODE_LENGTH;
-
-  useFocusEffect(useCallback(() => void refetch(), [refetch]));
 
   function joinRoom() {
     setIsSubmitted(true);
@@ -61,17 +58,7 @@ export function RoomsScreen({ navigation }: ScreenProps<'Rooms'>) {
         loading={creation.isPending}
         onPress={() => creation.mutate({})}
       />
-      {Boolean(rooms?.items.length) && <SectionLabel>{t('rooms.yourRooms')}</SectionLabel>}
-      {rooms?.items.map(room => (
-        <ListRow
-          key={room.id}
-          chevron
-          icon={Users}
-          title={t('rooms.roomTitle', { code: formatRoomCode(room.code) })}
-          subtitle={t(`rooms.status.${room.isLocked ? 'locked' : room.state}`)}
-          onPress={() => navigation.navigate('Room', { code: room.code })}
-        />
-      ))}
+      <RejoinableRooms />
     </Screen>
   );
 }

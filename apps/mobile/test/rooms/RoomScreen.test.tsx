@@ -1,6 +1,6 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { credentials } from '../../dev/fakeApi/defaults';
+import { createMe, credentials } from '../../dev/fakeApi/defaults';
 import { createFakeMicrophone } from '../support/audio';
 import { createCaption, MEETING_ID, PEER } from '../support/meetings';
 import { renderScreen } from '../support/render';
@@ -22,7 +22,7 @@ const JOINED = {
   captionCount: 0,
 };
 
-function createRefusal(code: string) {
+function createErrorAck(code: string) {
   return { error: { code, message: code } };
 }
 
@@ -57,7 +57,7 @@ test.each([
   ['room_ended', 'This room has ended'],
   ['room_locked', 'This room is locked'],
 ])('%s has its own message', async (code, title) => {
-  await joinRoom(createRefusal(code));
+  await joinRoom(createErrorAck(code));
 
   expect(await screen.findByText(title)).toBeOnTheScreen();
 });
@@ -84,13 +84,37 @@ test('the participant list shows who is speaking', async () => {
 
 test('a failed message keeps its text', async () => {
   const { api } = await joinRoom();
-  api.setEventHandler('room:message', () => createRefusal('unavailable'));
+  api.setEventHandler('room:message', () => createErrorAck('unavailable'));
   await userEvent.paste(await screen.findByLabelText('Message'), 'Hello');
 
   await userEvent.press(screen.getByRole('button', { name: 'Send' }));
 
   await screen.findByText(/Tolka is unavailable/);
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hello');
+});
+
+test('a language change on another device does not rejoin a room that moved there', async () => {
+  const { api } = await joinRoom();
+  await screen.findByText('Live');
+  api.emit('room:moved', { roomId: MEETING_ID });
+  await screen.findByText('You joined on another device');
+
+  api.setRoute('GET /me', { body: createMe({ language: 'es' }) });
+  // This event makes the app fetch the account again.
+  api.emit('organization:changed', {});
+
+  await screen.findByLabelText('Your language: Spanish', { includeHiddenElements: true });
+  expect(screen.getByText('You joined on another device')).toBeOnTheScreen();
+});
+
+test('a failed list of rooms can be retried', async () => {
+  const { api } = await renderScreen('Rooms', { routes: { 'GET /rooms': { status: 500 } } });
+  await screen.findByText('Your rooms couldn’t be loaded.');
+  api.setRoute('GET /rooms', { body: { items: [JOINED.room] } });
+
+  await userEvent.press(screen.getByRole('button', { name: 'Try again' }));
+
+  expect(await screen.findByText('Room AB3 K9X')).toBeOnTheScreen();
 });
 
 async function startSpeaking() {

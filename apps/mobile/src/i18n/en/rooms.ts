@@ -1,6 +1,6 @@
 export const rooms = {
   title: 'Rooms',
-  summary: 'Group meetings, each in their own language',
+  summary: 'Group meetings in any language',
   headline: 'Meet in every language',
   introduction:
     'Everyone speaks or types in their own language, and reads everyone else in it too.',
@@ -11,6 +11,7 @@ export const rooms = {
   create: 'Create a room',
   rejoin: 'Rejoin',
   yourRooms: 'Your rooms',
+  listFailed: 'Your rooms couldn’t be loaded.',
   roomTitle: 'Room {{code}}',
   status: {
     open: 'Waiting for others',

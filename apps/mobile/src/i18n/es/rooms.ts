@@ -2,7 +2,7 @@ import type { rooms as english } from '../en/rooms';
 
 export const rooms: typeof english = {
   title: 'Salas',
-  summary: 'Reuniones en grupo, cada uno en su idioma',
+  summary: 'Reuniones en cualquier idioma',
   headline: 'Reúnete en cualquier idioma',
   introduction: 'Cada persona habla o escribe en su idioma y lee a los demás en ese mismo idioma.',
   code: 'Código de la sala',
@@ -12,6 +12,7 @@ export const rooms: typeof english = {
   create: 'Crear una sala',
   rejoin: 'Volver a entrar',
   yourRooms: 'Tus salas',
+  listFailed: 'No se pudieron cargar tus salas.',
   roomTitle: 'Sala {{code}}',
   status: {
     open: 'Esperando a los demás',
