@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Panel, spacing, Text } from '../design';
+import { LIMITED_FONT_SCALE, Panel, spacing, Text } from '../design';
 import type { CaptionFeed } from '../meetings/captionFeed';
 import { getLineKey, MeetingCaptionRow } from '../meetings/MeetingCaptionRow';
 import type { CallParty } from '../protocol/types.gen';
 import { useFollowNewest } from '../voice/useFollowNewest';
 
 const MAX_CAPTION_COUNT = 20;
-const MAX_WINDOW_SHARE = { voice: 0.28, video: 0.14 };
+const MAX_HEIGHT_RATIO = { voice: 0.28, video: 0.18 };
 
 interface CallCaptionsProps {
   feed: CaptionFeed;
@@ -25,7 +25,7 @@ export function CallCaptions({ feed, peer, language, isStopped, isOverVideo }: C
   const { t } = useTranslation();
   const { captions, partials } = useStore(feed.store);
   const maxHeight =
-    useWindowDimensions().height * MAX_WINDOW_SHARE[isOverVideo ? 'video' : 'voice'];
+    useWindowDimensions().height * MAX_HEIGHT_RATIO[isOverVideo ? 'video' : 'voice'];
   const list = useRef<ComponentRef<typeof ScrollView>>(null);
   const { scrollProps } = useFollowNewest(() => list.current?.scrollToEnd({ animated: false }));
   const lines = [...captions, ...partials]
@@ -51,11 +51,11 @@ export function CallCaptions({ feed, peer, language, isStopped, isOverVideo }: C
         ))}
       </ScrollView>
       {isStopped && (
-        <Text variant="metaStrong" color="warning">
+        <Text variant="metaStrong" color="warning" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
           {t('calls.peerCaptionsStopped', { name: peer.displayName })}
         </Text>
       )}
-      <Text variant="meta" color="textTertiary">
+      <Text variant="meta" color="textTertiary" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
         {t('calls.serverHearsCall')}
       </Text>
     </Panel>

@@ -4,10 +4,20 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { ApiError, useErrorMessage } from '../api/errors';
 import { useElapsedMs } from '../components/useElapsedMs';
-import { Avatar, createStyles, Icon, radius, Row, spacing, StatusPill, Text } from '../design';
-import { formatOffset } from '../i18n/timeFormats';
+import {
+  Avatar,
+  createStyles,
+  Icon,
+  LIMITED_FONT_SCALE,
+  radius,
+  Row,
+  spacing,
+  StatusPill,
+  Text,
+} from '../design';
+import { formatDuration, formatOffset } from '../i18n/timeFormats';
 import { useLanguages } from '../translation/useLanguages';
-import { getCallPhase, isCallOpen, type CallState } from './callState';
+import { getCallPhase, getOwnLanguage, isCallOpen, type CallState } from './callState';
 
 const SHORT_WINDOW_HEIGHT = 700;
 
@@ -17,12 +27,19 @@ export function CallIdentity({ state, isCompact }: { state: CallState; isCompact
   const styles = useStyles();
   const { getLanguageName } = useLanguages();
   const getErrorMessage = useErrorMessage();
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
-  const { peer, localEnding, remoteMedia, hasVideo } = state;
+  const { height, fontScale } = useWindowDimensions();
+  const isShortWindow = height / fontScale < SHORT_WINDOW_HEIGHT;
+  const { call, peer, localEnding, remoteMedia, hasVideo } = state;
   const phase = getCallPhase(state);
-  const isTalking = phase === 'connected' || phase === 'reconnecting';
-  const elapsed = formatOffset(useElapsedMs(isTalking));
-  const hasAvatar = !isCompact && !(isShortWindow && isTalking);
+  const isEstablished = phase === 'connected' || phase === 'reconnecting';
+  const elapsed = formatOffset(useElapsedMs(isEstablished));
+  const hasAvatar = !isCompact && !(isShortWindow && isEstablished);
+  const ownLanguage = getOwnLanguage(state) ?? peer.language;
+  const peerLanguageName = getLanguageName(peer.language);
+  const languageLabel =
+    ownLanguage === peer.language || isCompact
+      ? peerLanguageName
+      : t('languages.pair', { source: peerLanguageName, target: getLanguageName(ownLanguage) });
 
   return (
     <View style={isCompact ? styles.compact : [styles.full, !isShortWindow && styles.tall]}>
@@ -37,17 +54,28 @@ export function CallIdentity({ state, isCompact }: { state: CallState; isCompact
         variant={isCompact ? 'header' : 'title'}
         align={isCompact ? undefined : 'center'}
         numberOfLines={isCompact ? 1 : 2}
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
       >
         {peer.displayName}
       </Text>
       {isCallOpen(state) && (
         <Row gap="xs">
           <Icon icon={Lock} size={14} color="textSecondary" />
-          <Text variant="meta" color="textSecondary" style={styles.shrink}>
-            {isTalking ? elapsed : t(hasVideo ? 'calls.video' : 'calls.voice')}
-            {` · ${getLanguageName(peer.language)}`}
+          <Text
+            variant="meta"
+            color="textSecondary"
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            style={styles.shrink}
+          >
+            {isEstablished ? elapsed : t(hasVideo ? 'calls.video' : 'calls.voice')}
+            {` · ${languageLabel}`}
           </Text>
         </Row>
+      )}
+      {call?.acceptedAt && call.endedAt && (
+        <Text variant="meta" color="textSecondary">
+          {formatDuration(t, Date.parse(call.endedAt) - Date.parse(call.acceptedAt))}
+        </Text>
       )}
       {phase !== 'connected' && (
         <Row>

@@ -9,7 +9,7 @@ import type { CallState } from './callState';
 import { CaptionUplink } from './captionUplink';
 import { PeerLink } from './peerLink';
 
-const LOWERED_VOLUME = 0.2;
+const DUCKED_VOLUME = 0.2;
 const CAPTION_RETRY_DELAY_MS = 3000;
 const TRANSIENT_CAPTION_ERRORS = [
   'network',
@@ -38,7 +38,7 @@ interface CallMediaOptions {
   microphone: MediaStreamTrack;
 }
 
-/** Keeps the tracks and both peer connections of a call in line with its state. */
+/** Synchronises the tracks and both peer connections of a call with its state. */
 export class CallMedia {
   readonly link: PeerLink;
 
@@ -48,7 +48,7 @@ export class CallMedia {
   private retryTimer?: ReturnType<typeof setTimeout>;
   private cameraTask: Promise<void> = Promise.resolve();
   private isAttached = true;
-  private isVoiceLowered = false;
+  private isRemoteAudioDucked = false;
   private areCaptionsPaused = false;
   private isClosed = false;
 
@@ -75,7 +75,7 @@ export class CallMedia {
     this.isAttached = isAttached;
     this.updateUplink();
     if (isAttached) {
-      this.link.restartIfDown();
+      this.link.restartIceIfDisconnected();
       this.sendMediaState({ isReplyRequested: true });
     }
   }
@@ -87,10 +87,10 @@ export class CallMedia {
     return task;
   }
 
-  setVoiceLowered(isLowered: boolean): void {
-    this.isVoiceLowered = isLowered;
+  setRemoteAudioDucked(isDucked: boolean): void {
+    this.isRemoteAudioDucked = isDucked;
     if (this.remoteAudio && !this.isClosed) {
-      this.options.services.webRtc.setVolume(this.remoteAudio, isLowered ? LOWERED_VOLUME : 1);
+      this.options.services.webRtc.setVolume(this.remoteAudio, isDucked ? DUCKED_VOLUME : 1);
     }
   }
 
@@ -136,7 +136,7 @@ export class CallMedia {
       this.options.store.setState({ remoteVideo: track });
     } else {
       this.remoteAudio = track;
-      this.setVoiceLowered(this.isVoiceLowered);
+      this.setRemoteAudioDucked(this.isRemoteAudioDucked);
     }
   }
 
@@ -147,7 +147,7 @@ export class CallMedia {
       this.sendMediaState();
     } else if (store.getState().link === 'connected' && !this.isClosed) {
       store.setState({ link: 'reconnecting' });
-      this.link.restartIfDown();
+      this.link.restartIceIfDisconnected();
     }
   }
 

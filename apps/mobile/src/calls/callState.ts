@@ -81,6 +81,11 @@ export function getCallPhase(state: CallState): CallPhase {
   }
 }
 
+/** The language in which this phone's user speaks and reads. Null before the call is registered. */
+export function getOwnLanguage({ call, isOutgoing }: CallState): string | null {
+  return (isOutgoing ? call?.caller : call?.callee)?.language ?? null;
+}
+
 export function isCallOpen(state: CallState): boolean {
   return OPEN_PHASES.includes(getCallPhase(state));
 }

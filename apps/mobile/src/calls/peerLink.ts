@@ -24,7 +24,7 @@ export class PeerLink {
   private offerTimer?: ReturnType<typeof setInterval>;
   private pendingTask: Promise<void> = Promise.resolve();
   /** Null once the description that the candidates belong to has been sent. */
-  private heldCandidates: CandidateSignal[] | null = null;
+  private bufferedCandidates: CandidateSignal[] | null = null;
 
   constructor(private readonly options: PeerLinkOptions) {
     const { connection } = options;
@@ -56,10 +56,10 @@ export class PeerLink {
     this.connection.addTransceiver(this.options.microphone, { direction: 'sendrecv' });
     this.connection.addTransceiver(this.camera ?? 'video', { direction: 'sendrecv' });
     this.enqueueTask(() => this.sendOffer());
-    this.offerTimer = setInterval(() => this.restartIfDown(), OFFER_INTERVAL_MS);
+    this.offerTimer = setInterval(() => this.restartIceIfDisconnected(), OFFER_INTERVAL_MS);
   }
 
-  restartIfDown(): void {
+  restartIceIfDisconnected(): void {
     if (this.offerTimer !== undefined && !this.isConnected) {
       this.enqueueTask(() => this.sendOffer());
     }
@@ -110,20 +110,20 @@ export class PeerLink {
     description: RTCSessionDescriptionInit,
     offerNumber: number
   ): Promise<void> {
-    const heldCandidates: CandidateSignal[] = [];
-    this.heldCandidates = heldCandidates;
+    const bufferedCandidates: CandidateSignal[] = [];
+    this.bufferedCandidates = bufferedCandidates;
     await this.connection.setLocalDescription(description);
-    this.heldCandidates = null;
+    this.bufferedCandidates = null;
     this.options.sendSignal({ type, sdp: description.sdp ?? '', offerNumber });
-    heldCandidates.forEach(candidate => this.options.sendSignal(candidate));
+    bufferedCandidates.forEach(candidate => this.options.sendSignal(candidate));
   }
 
   private sendCandidate(iceCandidate: RTCIceCandidate | null): void {
     if (!iceCandidate) return;
     const { candidate, sdpMid, sdpMLineIndex } = iceCandidate;
     const signal = { type: 'candidate', candidate, sdpMid, sdpMLineIndex } as const;
-    if (this.heldCandidates) {
-      this.heldCandidates.push(signal);
+    if (this.bufferedCandidates) {
+      this.bufferedCandidates.push(signal);
     } else {
       this.options.sendSignal(signal);
     }

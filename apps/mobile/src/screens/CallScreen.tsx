@@ -12,7 +12,7 @@ import { CallIdentity } from '../calls/CallIdentity';
 import { CallNotice } from '../calls/CallNotice';
 import { useCalls } from '../calls/CallProvider';
 import type { CallSession } from '../calls/callSession';
-import { getCallPhase, isCallOpen } from '../calls/callState';
+import { getCallPhase, getOwnLanguage, isCallOpen } from '../calls/callState';
 import { ClosedCallActions } from '../calls/ClosedCallActions';
 import { SelfView } from '../calls/SelfView';
 import { PermissionNotice } from '../components/PermissionNotice';
@@ -23,7 +23,7 @@ import { useEagerReconnect } from '../meetings/useEagerReconnect';
 import { useTranslatedAudio } from '../meetings/useTranslatedAudio';
 import { useServices } from '../native/services';
 
-function CallView({ session }: { session: CallSession }) {
+function CallContent({ session }: { session: CallSession }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -34,7 +34,7 @@ function CallView({ session }: { session: CallSession }) {
   const { call, feed, peer, localVideo, remoteVideo, remoteMedia } = state;
   const phase = getCallPhase(state);
   const isOpen = isCallOpen(state);
-  const language = (state.isOutgoing ? call?.caller : call?.callee)?.language ?? '';
+  const language = getOwnLanguage(state) ?? '';
   const isCaptioned = isOpen && call?.status === 'accepted' && call.hasCaptions;
   const hasRemoteVideo = isOpen && remoteVideo !== null && Boolean(remoteMedia?.isCameraOn);
   const isTranslated = isCaptioned && peer.language !== language;
@@ -44,7 +44,7 @@ function CallView({ session }: { session: CallSession }) {
     language,
     phi: call?.phi ?? true,
   });
-  const isVoiceLowered =
+  const isRemoteAudioDucked =
     isTranslated && translatedAudio.isEnabled && !remoteMedia?.areCaptionsStopped;
   // There is nothing to report when the user dismissed the call, here or on another device.
   const isDismissed =
@@ -55,7 +55,10 @@ function CallView({ session }: { session: CallSession }) {
   useCaptionActivity(feed);
   useEagerReconnect(isOpen);
 
-  useEffect(() => session.media?.setVoiceLowered(isVoiceLowered), [isVoiceLowered, session]);
+  useEffect(
+    () => session.media?.setRemoteAudioDucked(isRemoteAudioDucked),
+    [isRemoteAudioDucked, session]
+  );
 
   useEffect(
     () => session.media?.setCaptionsPaused(translatedAudio.isPlaying),
@@ -126,7 +129,7 @@ function CallView({ session }: { session: CallSession }) {
 
 export function CallScreen() {
   const { session } = useCalls();
-  return session && <CallView session={session} />;
+  return session && <CallContent session={session} />;
 }
 
 const useStyles = createStyles(({ colors }) => ({

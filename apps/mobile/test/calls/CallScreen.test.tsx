@@ -7,7 +7,7 @@ import { createFakeSpeechOutput } from '../support/audio';
 import { pressButton } from '../support/interactions';
 import { createCaption, MEETING_ID, PEER } from '../support/meetings';
 import { renderApp, renderScreen, type RenderOptions } from '../support/render';
-import { createFakeWebRtc } from '../support/webRtc';
+import { createFakeCallAudio, createFakeWebRtc } from '../support/webRtc';
 
 const SELF = { id: credentials.userId, displayName: 'Ana', language: 'en' };
 const RINGING: CallView = {
@@ -23,6 +23,7 @@ const RINGING: CallView = {
   acceptedAt: null,
   endedAt: null,
 };
+const RINGING_VIDEO: CallView = { ...RINGING, hasVideo: true };
 const ACCEPTED: CallView = {
   ...RINGING,
   status: 'accepted',
@@ -153,10 +154,7 @@ test('a refused microphone links to the settings and rings nobody', async () => 
 test('a refused camera leaves a voice call', async () => {
   const request = async (name: string) => (name === 'camera' ? 'denied' : 'granted');
 
-  await answerCall(
-    { permissions: { request, openSettings: jest.fn() } },
-    { ...RINGING, hasVideo: true }
-  );
+  await answerCall({ permissions: { request, openSettings: jest.fn() } }, RINGING_VIDEO);
 
   expect(screen.getByText(/Camera access is off/)).toBeOnTheScreen();
 });
@@ -169,18 +167,51 @@ test('a call asks for headsets and its notification, and connects without them',
   expect(request.mock.calls.flat()).toEqual(['microphone', 'headsets', 'callNotification']);
 });
 
-test('the speaker button switches the route on and off', async () => {
-  const { services } = await answerCall();
+test.each([
+  { call: RINGING, button: 'Turn speaker on', isEnabled: true },
+  { call: RINGING_VIDEO, button: 'Turn speaker off', isEnabled: false },
+])('$button changes the audio route', async ({ call, button, isEnabled }) => {
+  const { services } = await answerCall({}, call);
 
-  await pressButton('Turn speaker on');
+  await pressButton(button);
+
+  expect(services.callAudio.setSpeakerEnabled).toHaveBeenLastCalledWith(isEnabled);
+});
+
+test('a video call without a headset starts on the speaker', async () => {
+  const { services } = await answerCall({}, RINGING_VIDEO);
+
   expect(services.callAudio.setSpeakerEnabled).toHaveBeenLastCalledWith(true);
+});
 
-  await pressButton('Turn speaker off');
-  expect(services.callAudio.setSpeakerEnabled).toHaveBeenLastCalledWith(false);
+test('a video call with a headset never uses the speaker', async () => {
+  const callAudio = createFakeCallAudio();
+  callAudio.connectHeadset();
+
+  await answerCall({ callAudio }, RINGING_VIDEO);
+
+  expect(callAudio.setSpeakerEnabled).not.toHaveBeenCalledWith(true);
+});
+
+test('connecting a headset during a call turns the speaker off', async () => {
+  const callAudio = createFakeCallAudio();
+  await answerCall({ callAudio }, RINGING_VIDEO);
+
+  await act(() => callAudio.connectHeadset());
+
+  expect(callAudio.setSpeakerEnabled).toHaveBeenLastCalledWith(false);
+});
+
+test('a lost socket shows that captions are paused', async () => {
+  const { api } = await answerCall();
+
+  await act(() => api.socketServer.sockets.sockets.forEach(socket => socket.conn.close()));
+
+  expect(await screen.findByText(/Captions are paused/)).toBeOnTheScreen();
 });
 
 test('flipping opens the back camera', async () => {
-  const { webRtc } = await answerCall({}, { ...RINGING, hasVideo: true });
+  const { webRtc } = await answerCall({}, RINGING_VIDEO);
 
   await pressButton('Flip camera');
 
@@ -227,7 +258,7 @@ async function playTranslatedAudio() {
   return { ...app, speechOutput };
 }
 
-test('translated audio speaks a final caption over the lowered voice', async () => {
+test('translated audio speaks a final caption over the ducked remote audio', async () => {
   const { speechOutput, webRtc } = await playTranslatedAudio();
 
   expect(speechOutput.speak.mock.calls[0]?.[0]).toBe('Hello');

@@ -68,6 +68,7 @@ export const calls = {
   getTokens: 'Get tokens',
   noRecognizer: 'Speech in your language can’t be captioned in this call.',
   captionsFailed: 'Your words aren’t being captioned right now.',
+  captionsPaused: 'Captions are paused until you’re back online.',
   peerCaptionsStopped: 'Captions from {{name}} have stopped.',
   cameraDenied: 'Camera access is off, so you’re on voice only.',
   cameraUnavailable: 'The camera couldn’t be opened.',

@@ -70,6 +70,7 @@ export const calls: typeof english = {
   getTokens: 'Comprar tokens',
   noRecognizer: 'En esta llamada no se puede subtitular tu idioma.',
   captionsFailed: 'Tus palabras no se están subtitulando.',
+  captionsPaused: 'Los subtítulos están en pausa hasta que vuelva la conexión.',
   peerCaptionsStopped: 'Los subtítulos de {{name}} se han detenido.',
   cameraDenied: 'La cámara no tiene permiso, así que solo se te oye.',
   cameraUnavailable: 'No se pudo abrir la cámara.',
