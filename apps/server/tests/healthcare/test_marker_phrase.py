@@ -19,8 +19,8 @@ from tests.dictation.conftest import Bubble
 from tests.files.samples import create_docx, draw_street_scene, encode_image
 from tests.fixtures.server import serve_app
 from tests.fixtures.translation import ScriptedEngine
-from tests.meetings.support import Member
-from tests.meetings.test_calls import establish_call, microphone_peer  # noqa: F401
+from tests.meetings.support import Member, establish_call
+from tests.meetings.test_call_captions import microphone_peer  # noqa: F401
 from tests.messages.devices import Device
 from tests.speech.support import STATION, record_stream, speak_sentences
 from tolka.core.logging import configure_logging

@@ -22,7 +22,7 @@ class Member:
     async def send(self, event, **payload):
         return await call_event(self.socket, event, **payload)
 
-    async def get_refusal(self, event, **payload):
+    async def get_error_code(self, event, **payload):
         return (await self.socket.call(event, payload))["error"]["code"]
 
     async def type_message(self, room, text):
@@ -49,3 +49,20 @@ class Member:
         client = self.account.client
         saved = (await client.post(f"/meetings/{meeting['id']}/transcript")).json()
         return (await client.get(f"/sessions/{saved['sessionId']}")).json()
+
+
+def build_start_payload(callee):
+    return {"calleeId": callee.id, "hasVideo": False, "language": "en"}
+
+
+async def start_call(caller, callee):
+    return await caller.send("call:start", **build_start_payload(callee))
+
+
+async def establish_call(caller, callee):
+    call = await start_call(caller, callee)
+    return await callee.send("call:accept", callId=call["id"], language="es")
+
+
+async def list_calls(member):
+    return (await member.account.client.get("/calls")).json()

@@ -1,64 +1,14 @@
-import wave
-from datetime import UTC, datetime
-from uuid import UUID
-
-import pytest
-from aiortc import RTCConfiguration, RTCPeerConnection, RTCSessionDescription
-from aiortc.contrib.media import MediaPlayer
-
-from dev.scripted_recognizer import SCRIPTS
-from dev.synthetic_speech import create_silence
 from tests.fixtures.waiting import wait_until
-from tests.speech.support import STATION, get_final_segments, record_stream, speak_sentences
-from tolka.calls.ice import build_ice_configuration
+from tests.meetings.support import build_start_payload, establish_call, list_calls, start_call
 from tolka.calls.jobs import close_disconnected_calls, close_unanswered_calls
 from tolka.contacts.service import link_users
-from tolka.core.settings.calls import CallSettings
 
 OFFER = {"type": "offer", "sdp": "v=0", "offerNumber": 1}
-
-
-def build_start(callee):
-    return {"calleeId": callee.id, "hasVideo": False, "language": "en"}
-
-
-async def start_call(caller, callee):
-    return await caller.send("call:start", **build_start(callee))
-
-
-async def establish_call(caller, callee):
-    call = await start_call(caller, callee)
-    return await callee.send("call:accept", callId=call["id"], language="es")
-
-
-async def connect_uplink(member, call, peer):
-    offer = peer.localDescription.sdp
-    answer = await member.send("call:start-speech", callId=call["id"], sdp=offer)
-    await peer.setRemoteDescription(RTCSessionDescription(answer["sdp"], "answer"))
 
 
 async def wait_for_status(member, status):
     states = member.socket.received["call:state"]
     return await wait_until(lambda: [state for state in states if state["status"] == status])
-
-
-async def list_calls(member):
-    return (await member.account.client.get("/calls")).json()
-
-
-@pytest.fixture
-async def microphone_peer(tmp_path):
-    """A send-only peer connection that has made its offer, and plays one sentence."""
-    path = str(tmp_path / "microphone.wav")
-    with wave.open(path, "wb") as writer:
-        writer.setparams((1, 2, 16_000, 0, "NONE", ""))
-        writer.writeframes(speak_sentences(STATION) + create_silence(30))
-    peer, player = RTCPeerConnection(RTCConfiguration([])), MediaPlayer(path)
-    peer.addTransceiver(player.audio, "sendonly")
-    await peer.setLocalDescription(await peer.createOffer())
-    yield peer
-    player.audio.stop()
-    await peer.close()
 
 
 async def test_call_rings_on_every_device_of_the_callee(connect_contacts, connect_member):
@@ -76,12 +26,12 @@ async def test_only_one_device_can_accept(connect_contacts, connect_member):
     second_device = await connect_member(email=callee.account.user.email)
     call = await establish_call(caller, callee)
 
-    refusal = await second_device.get_refusal("call:accept", callId=call["id"], language="es")
+    error_code = await second_device.get_error_code("call:accept", callId=call["id"], language="es")
 
-    assert refusal == "call_unavailable"
+    assert error_code == "call_unavailable"
 
 
-async def test_caller_learns_of_a_decline(connect_contacts):
+async def test_caller_is_notified_of_a_decline(connect_contacts):
     caller, callee = await connect_contacts()
     call = await start_call(caller, callee)
 
@@ -124,7 +74,9 @@ async def test_blocked_contact_cannot_ring(connect_contacts):
     caller, callee = await connect_contacts()
     await callee.account.client.put(f"/contacts/blocks/{caller.id}")
 
-    assert await caller.get_refusal("call:start", **build_start(callee)) == "not_reachable"
+    assert (
+        await caller.get_error_code("call:start", **build_start_payload(callee)) == "not_reachable"
+    )
 
 
 async def test_signal_reaches_the_peer_on_another_api_instance(connect_contacts, second_server_url):
@@ -142,9 +94,9 @@ async def test_outsider_cannot_signal(connect_contacts, connect_member):
     call = await establish_call(*await connect_contacts())
     outsider = await connect_member()
 
-    refusal = await outsider.get_refusal("call:signal", callId=call["id"], signal=OFFER)
+    error_code = await outsider.get_error_code("call:signal", callId=call["id"], signal=OFFER)
 
-    assert refusal == "not_participant"
+    assert error_code == "not_participant"
 
 
 async def test_resumed_socket_receives_signals(connect_contacts, connect_socket):
@@ -175,73 +127,3 @@ async def test_same_sockets_can_call_again(connect_contacts):
     await caller.send("call:end", callId=(await establish_call(caller, callee))["id"])
 
     assert (await establish_call(callee, caller))["status"] == "accepted"
-
-
-async def test_uplink_audio_becomes_translated_captions(connect_contacts, microphone_peer):
-    caller, callee = await connect_contacts()
-    call = await establish_call(caller, callee)
-
-    await connect_uplink(caller, call, microphone_peer)
-
-    [caption] = await callee.socket.wait_for_events("call:caption")
-    assert caption["sourceText"] == SCRIPTS["en"][0]
-    assert caption["text"].startswith("Buenos días")
-
-
-async def test_recogniser_hears_the_same_words_by_uplink_and_by_stream(
-    connect_contacts, microphone_peer, replace_providers, installed_recognition
-):
-    replace_providers(recognition=installed_recognition)
-    caller, callee = await connect_contacts()
-    await record_stream(caller.socket, speak_sentences(STATION))
-    [segment] = get_final_segments(caller.socket)
-
-    await connect_uplink(caller, await establish_call(caller, callee), microphone_peer)
-
-    [caption] = await callee.socket.wait_for_events("call:caption")
-    assert caption["sourceText"] == segment["sourceText"]
-
-
-async def test_hanging_up_keeps_the_unfinished_sentence_of_the_peer(
-    connect_contacts, microphone_peer
-):
-    caller, callee = await connect_contacts()
-    call = await establish_call(caller, callee)
-    await connect_uplink(caller, call, microphone_peer)
-    await callee.socket.wait_for_events("call:partial")
-
-    await callee.send("call:end", callId=call["id"])
-
-    [segment] = (await callee.get_transcript(call))["segments"]
-    assert segment["speakerLabel"] == "Ada"
-
-
-async def test_zero_balance_refuses_captions_and_keeps_the_call(connect_contacts, microphone_peer):
-    caller, callee = await connect_contacts({"token_balance": 0})
-    call = await establish_call(caller, callee)
-
-    offer = microphone_peer.localDescription.sdp
-    refusal = await caller.get_refusal("call:start-speech", callId=call["id"], sdp=offer)
-
-    assert refusal == "insufficient_tokens"
-    assert (await list_calls(caller))["items"][0]["status"] == "accepted"
-
-
-async def test_malformed_offer_is_refused(connect_contacts):
-    caller, callee = await connect_contacts()
-    call = await establish_call(caller, callee)
-
-    refusal = await caller.get_refusal("call:start-speech", callId=call["id"], sdp="not sdp")
-
-    assert refusal == "invalid_offer"
-
-
-def test_turn_credential_expires_after_its_lifetime():
-    settings = CallSettings(turn_urls=["turn:127.0.0.1"], turn_secret="secret")
-    user_id, now = UUID(int=1), datetime.fromtimestamp(0, UTC)
-
-    [server] = build_ice_configuration(settings, user_id, now).ice_servers
-
-    assert server.username == f"43200:{user_id}"
-    # printf %s "$username" | openssl dgst -sha1 -hmac secret -binary | base64
-    assert server.credential == "CSLmW7lTBN6k0n/ITddIiJeupLM="

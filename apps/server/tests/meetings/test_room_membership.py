@@ -38,21 +38,21 @@ async def test_joiner_receives_the_participants_and_their_languages(room, connec
 
 
 async def test_unknown_code_is_refused(host):
-    assert await host.get_refusal("room:join", code="OOOOOO") == "room_not_found"
+    assert await host.get_error_code("room:join", code="OOOOOO") == "room_not_found"
 
 
 async def test_ended_room_is_refused(room, host, connect_member):
     await host.send("room:end", roomId=room["id"])
 
     guest = await connect_member()
-    assert await guest.get_refusal("room:join", code=room["code"]) == "room_ended"
+    assert await guest.get_error_code("room:join", code=room["code"]) == "room_ended"
 
 
 async def test_locked_room_refuses_a_newcomer(room, host, connect_member):
     await host.send("room:lock", roomId=room["id"], isLocked=True)
 
     guest = await connect_member()
-    assert await guest.get_refusal("room:join", code=room["code"]) == "room_locked"
+    assert await guest.get_error_code("room:join", code=room["code"]) == "room_locked"
 
 
 async def test_locked_room_readmits_an_earlier_participant(room, host, join_room):
@@ -67,19 +67,19 @@ async def test_full_room_is_refused(room, connect_member, monkeypatch):
     monkeypatch.setattr(service, "MAX_PARTICIPANT_COUNT", 1)
 
     guest = await connect_member()
-    assert await guest.get_refusal("room:join", code=room["code"]) == "room_full"
+    assert await guest.get_error_code("room:join", code=room["code"]) == "room_full"
 
 
 async def test_join_attempts_are_rate_limited(host):
-    refusals = [await host.get_refusal("room:join", code="OOOOOO") for _ in range(31)]
+    error_codes = [await host.get_error_code("room:join", code="OOOOOO") for _ in range(31)]
 
-    assert refusals[-1] == "rate_limited"
+    assert error_codes[-1] == "rate_limited"
 
 
 async def test_guest_cannot_end_the_room(room, join_room):
     guest = await join_room()
 
-    assert await guest.get_refusal("room:end", roomId=room["id"]) == "not_room_host"
+    assert await guest.get_error_code("room:end", roomId=room["id"]) == "not_room_host"
 
 
 async def test_removed_participant_cannot_return(room, host, join_room):
@@ -88,7 +88,7 @@ async def test_removed_participant_cannot_return(room, host, join_room):
     await host.send("room:remove", roomId=room["id"], userId=guest.id)
 
     await wait_for_presence(guest, guest, "removed")
-    assert await guest.get_refusal("room:join", code=room["code"]) == "room_removed"
+    assert await guest.get_error_code("room:join", code=room["code"]) == "room_removed"
 
 
 async def test_joining_on_another_device_notifies_the_first(room, host, join_room):
@@ -116,4 +116,4 @@ async def test_room_ends_after_a_day_without_participants(context, clock, room, 
     clock.advance(hours=25)
     await end_empty_rooms(context)
 
-    assert await host.get_refusal("room:join", code=room["code"]) == "room_ended"
+    assert await host.get_error_code("room:join", code=room["code"]) == "room_ended"

@@ -1,14 +1,79 @@
+from uuid import UUID
+
 import pytest
+from sqlmodel import select
 
 from dev.scripted_recognizer import SCRIPTS
 from dev.synthetic_speech import synthesize_pcm
 from tests.speech.support import STATION, speak_sentences
+from tolka.meetings.jobs import delete_saved_captions
+from tolka.models.meeting import MeetingCaption
+
+THANKS = "Thank you."
 
 
 async def get_analytics(member, room, run_queued_jobs):
     session = await member.get_transcript(room)
     await run_queued_jobs()
     return (await member.account.client.get(f"/sessions/{session['id']}/analytics")).json()
+
+
+async def test_session_names_the_speakers(room, host, join_room):
+    guest = await join_room(language="es", display_name="Gil")
+    await host.type_message(room, THANKS)
+    await guest.type_message(room, "Hola.")
+
+    await host.send("room:end", roomId=room["id"])
+
+    session = await guest.get_transcript(room)
+    assert [segment["speakerLabel"] for segment in session["segments"]] == ["Hana", "Gil"]
+
+
+async def test_session_records_the_language_and_tokens_of_its_owner(room, host, join_room):
+    guest = await join_room(language="es")
+    await host.type_message(room, THANKS)
+    await guest.type_message(room, "Hola.")
+
+    await host.send("room:end", roomId=room["id"])
+
+    session = await guest.get_transcript(room)
+    assert (session["mode"], session["targetLang"], session["tokensUsed"]) == ("room", "es", 1)
+
+
+async def test_session_stops_where_the_participant_left(room, host, join_room):
+    guest = await join_room()
+    await host.type_message(room, "Before.")
+    await guest.send("room:leave", roomId=room["id"])
+    await host.type_message(room, "After.")
+
+    session = await guest.get_transcript(room)
+
+    assert [segment["sourceText"] for segment in session["segments"]] == ["Before."]
+
+
+async def test_caption_log_is_deleted_once_every_session_is_saved(
+    context, room, host, run_queued_jobs
+):
+    await host.type_message(room, THANKS)
+    await host.send("room:end", roomId=room["id"])
+    await delete_saved_captions(context)
+    await run_queued_jobs()
+
+    await delete_saved_captions(context)
+
+    statement = select(MeetingCaption).where(MeetingCaption.meeting_id == UUID(room["id"]))
+    async with context.database.read() as db_session:
+        assert (await db_session.exec(statement)).all() == []
+    assert (await host.get_transcript(room))["segmentCount"] == 1
+
+
+async def test_healthcare_participant_flags_every_session(room, host, join_room):
+    await join_room(account_type="healthcare")
+    await host.type_message(room, THANKS)
+
+    await host.send("room:end", roomId=room["id"])
+
+    assert (await host.get_transcript(room))["phi"]
 
 
 async def test_utterance_that_is_open_at_the_end_is_kept(room, host, join_room, second_server_url):
@@ -23,9 +88,9 @@ async def test_utterance_that_is_open_at_the_end_is_kept(room, host, join_room, 
     await guest.socket.disconnect()
 
 
-async def test_speakers_who_share_a_name_stay_apart(room, host, join_room):
-    namesake = await join_room(display_name="Hana")
-    for member in (host, namesake, host):
+async def test_speakers_with_the_same_name_get_distinct_labels(room, host, join_room):
+    same_name_guest = await join_room(display_name="Hana")
+    for member in (host, same_name_guest, host):
         await member.type_message(room, "Yes.")
 
     await host.send("room:end", roomId=room["id"])
@@ -34,9 +99,7 @@ async def test_speakers_who_share_a_name_stay_apart(room, host, join_room):
     assert [segment["speakerLabel"] for segment in segments] == ["Hana", "Hana (2)", "Hana"]
 
 
-async def test_offsets_leave_out_the_time_before_anyone_spoke_or_joined(
-    clock, room, host, join_room
-):
+async def test_offsets_exclude_the_time_before_anyone_spoke_or_joined(clock, room, host, join_room):
     clock.advance(minutes=5)
     guest = await join_room()
     await guest.type_message(room, "Hello.")

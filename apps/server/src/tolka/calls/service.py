@@ -43,7 +43,7 @@ async def start_call(
 ) -> CallView:
     context, caller = connection.context, connection.user
     await require_reachable(db_session, caller.id, request.callee_id)
-    # Locking both users makes simultaneous calls to or from either of them take turns.
+    # Locking both users serialises simultaneous calls to or from either of them.
     await db_session.exec(
         select(User.id)
         .where(col(User.id).in_([caller.id, request.callee_id]))
@@ -122,7 +122,7 @@ async def hang_up_call(
 async def decline_call(
     db_session: AsyncSession, context: AppContext, user_id: UUID, call_id: UUID
 ) -> CallView:
-    """Unlike hanging up, it leaves alone a call that another device has just accepted."""
+    """Unlike hanging up, it does not close a call that another device has just accepted."""
     call, meeting = await lock_call(db_session, call_id, user_id)
     if call.status != CallStatus.RINGING or call.callee_id != user_id:
         raise CallUnavailableError

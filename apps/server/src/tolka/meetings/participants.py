@@ -16,7 +16,7 @@ from tolka.models.meeting import END_OF_LOG, Meeting, MeetingParticipant
 from tolka.models.session import SessionMode
 from tolka.models.user import User
 
-# How long a participant may be disconnected before counting as gone.
+# How long a participant may be disconnected before a departure is recorded.
 LEASE_DURATIONS = {SessionMode.CALL: timedelta(seconds=60), SessionMode.ROOM: timedelta(minutes=10)}
 
 

@@ -19,7 +19,7 @@ from tolka.models.user import User
 from tolka.sessions.schemas import SegmentView
 from tolka.sessions.service import create_session, finish_session
 
-# Shorter than the app's request timeout. It passes only if a speaker's process has died.
+# Shorter than the app's request timeout. It expires only if a speaker's process has died.
 LAST_CAPTION_TIMEOUT_SECONDS = 10
 LAST_CAPTION_POLL_INTERVAL_SECONDS = 0.1
 

@@ -21,7 +21,7 @@ class Meeting(Table, table=True):
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     mode: SessionMode = Field(sa_type=create_enum_type(SessionMode))
-    # Set for good when a healthcare account takes part.
+    # Set permanently when a healthcare account takes part.
     phi: bool = False
     caption_count: int = 0
     # For a call, reset when it is accepted.

@@ -199,7 +199,7 @@ async def _list_other_participants(
 async def _check_admission(
     db_session: AsyncSession, room: Room, user: User, participant_count: int
 ) -> None:
-    """A lock stops newcomers only, so that someone who lost their connection can return."""
+    """A lock refuses only first-time participants, so that a disconnected one can rejoin."""
     if user.id == room.host_id:
         return
     statement = select(MeetingParticipant.is_removed).where(
