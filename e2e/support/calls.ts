@@ -28,7 +28,7 @@ export async function waitForRemoteVideo(page: Page): Promise<void> {
   await expect.poll(() => video.evaluate(countFrames)).toBeGreaterThan(5);
 }
 
-async function openRooms(page: Page): Promise<void> {
+export async function openRooms(page: Page): Promise<void> {
   await openCallsTab(page);
   await page.getByRole('button', { name: /^Rooms/ }).click();
 }
@@ -44,4 +44,15 @@ export async function joinRoom(page: Page, code: string): Promise<void> {
   await openRooms(page);
   await page.getByRole('textbox', { name: 'Room code' }).fill(code.toLowerCase());
   await getButton(page, 'Join room').click();
+}
+
+/** Refuses the microphone or the camera of a loaded page, and leaves the other available. */
+export function denyCapture(page: Page, kind: 'audio' | 'video'): Promise<void> {
+  return page.evaluate(deniedKind => {
+    const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+    navigator.mediaDevices.getUserMedia = constraints =>
+      constraints?.[deniedKind]
+        ? Promise.reject(new Error('NotAllowedError'))
+        : getUserMedia(constraints);
+  }, kind);
 }
