@@ -86,8 +86,9 @@ def build_next_period(transaction, **fields):
 
 
 class AppStoreSigner:
-    def __init__(self, client):
+    def __init__(self, client, clock):
         self.client = client
+        self.clock = clock
         root_key, middle_key, self.key = (ec.generate_private_key(ec.SECP256R1()) for _ in range(3))
         self.root = create_certificate("Root", root_key, "Root", root_key)
         self.chain = [
@@ -95,11 +96,11 @@ class AppStoreSigner:
             create_certificate("Intermediate", middle_key, "Root", root_key, INTERMEDIATE_OID),
             self.root,
         ]
-        self.signed_date = get_time_ms()
+        self.signed_date = 0
 
     def sign_payload(self, payload):
         """Each signature is newer than the one before it."""
-        self.signed_date += 1
+        self.signed_date = max(self.signed_date + 1, int(self.clock().timestamp() * 1000))
         headers = {"x5c": [b64encode(certificate).decode() for certificate in self.chain]}
         return sign_claims(payload | {"signedDate": self.signed_date}, self.key, "ES256", headers)
 

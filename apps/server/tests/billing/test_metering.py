@@ -26,7 +26,7 @@ async def settle_reservation(context, reservation, used_tokens):
 async def add_pack_tokens(context, account, token_count):
     now = context.get_time()
     async with context.database.begin() as db_session:
-        subscription = await lock_subscription(db_session, account.user.id, now)
+        subscription = await lock_subscription(db_session, context, account.user.id)
         change_balance(
             db_session, subscription, BalanceType.PACK, token_count, LedgerReason.PACK, now
         )

@@ -50,11 +50,6 @@ def send_push(client, settings, identity_server):
 
 
 @pytest.fixture
-async def buyer(sign_in):
-    return await sign_in(plan="trial")
-
-
-@pytest.fixture
 async def plan_token(play, buyer):
     token = play.add_subscription(buyer, "plan.personal")
     (await submit_purchase(buyer, "plan.personal", token)).raise_for_status()
@@ -70,8 +65,24 @@ def build_subscription_push(token):
     return build_push(subscriptionNotification={"purchaseToken": token})
 
 
-async def test_subscription_is_granted_and_acknowledged(play, buyer, plan_token):
+def build_subscription_refund_push(play, token):
+    order_id = play.purchases[token]["lineItems"][0]["latestSuccessfulOrderId"]
+    voided = {"purchaseToken": token, "orderId": order_id, "productType": 1}
+    return build_push(voidedPurchaseNotification=voided)
+
+
+def build_product_refund_push(token):
+    voided = {"purchaseToken": token, "orderId": "GPA.1", "productType": 2}
+    return build_push(voidedPurchaseNotification=voided)
+
+
+@pytest.mark.usefixtures("plan_token")
+async def test_subscription_is_granted(buyer):
     assert await get_plan_state(buyer) == ("personal", "active", 10_000)
+
+
+@pytest.mark.usefixtures("plan_token")
+async def test_subscription_is_acknowledged(play):
     assert play.completions == ["acknowledge subscriptions/plan.personal"]
 
 
@@ -208,6 +219,56 @@ async def test_renewal_after_resubscribing_is_granted(play, send_push, buyer, re
     assert await buyer.get_balance() == 10_000
 
 
+async def test_renewal_is_granted_when_the_resubscription_was_missed(
+    context, play, send_push, buyer, plan_token
+):
+    await spend_tokens(context, buyer.user, 400)
+    renewal = build_line_item("plan.personal", remaining_days=60)
+    renewal["latestSuccessfulOrderId"] += "..0"
+    token = play.add_subscription(
+        buyer, "plan.personal", linkedPurchaseToken=plan_token, lineItems=[renewal]
+    )
+
+    await send_push(build_subscription_push(token))
+
+    assert await buyer.get_balance() == 10_000
+
+
+async def test_resubscription_in_the_play_store_returns_to_the_lapsed_account(
+    play, send_push, buyer
+):
+    identifiers = {"obfuscatedExternalAccountId": str(buyer.user.id)}
+    token = play.add_subscription(
+        buyer,
+        "plan.personal",
+        externalAccountIdentifiers={},
+        outOfAppPurchaseContext={"expiredExternalAccountIdentifiers": identifiers},
+    )
+
+    await send_push(build_subscription_push(token))
+
+    assert await get_plan_state(buyer) == ("personal", "active", 10_000)
+
+
+async def test_deferred_downgrade_starts_with_its_first_renewal(
+    sign_in, clock, play, send_push, buyer
+):
+    old_token = play.add_subscription(buyer, "plan.pro")
+    await submit_purchase(buyer, "plan.pro", old_token)
+    old_item = build_line_item("plan.pro", will_renew=False)
+    token = play.add_subscription(
+        buyer, "plan.pro", linkedPurchaseToken=old_token, lineItems=[old_item]
+    )
+    await submit_purchase(buyer, "plan.pro", token)
+    clock.advance(days=30, minutes=1)
+    play.purchases[token]["lineItems"].append(build_line_item("plan.personal", remaining_days=60))
+
+    await send_push(build_subscription_push(token))
+
+    returning_buyer = await sign_in(email=buyer.user.email)
+    assert await get_plan_state(returning_buyer) == ("personal", "active", 10_000)
+
+
 async def test_cancelled_plan_lasts_until_its_period_ends(play, send_push, buyer, plan_token):
     play.purchases[plan_token]["subscriptionState"] = "SUBSCRIPTION_STATE_CANCELED"
     play.purchases[plan_token]["lineItems"][0]["autoRenewingPlan"] = {}
@@ -226,10 +287,8 @@ async def test_subscription_on_hold_ends_the_plan(play, send_push, buyer, plan_t
 
 
 async def test_voided_order_ends_the_plan_despite_a_replay(play, send_push, buyer, plan_token):
-    order_id = play.purchases[plan_token]["lineItems"][0]["latestSuccessfulOrderId"]
-    voided = {"purchaseToken": plan_token, "orderId": order_id, "productType": 1}
+    await send_push(build_subscription_refund_push(play, plan_token))
 
-    await send_push(build_push(voidedPurchaseNotification=voided))
     await submit_purchase(buyer, "plan.personal", plan_token)
 
     assert await get_plan_state(buyer) == ("personal", "expired", 0)
@@ -238,11 +297,37 @@ async def test_voided_order_ends_the_plan_despite_a_replay(play, send_push, buye
 async def test_voided_pack_is_taken_back(play, send_push, buyer):
     token = play.add_product(buyer, "pack.small")
     await submit_purchase(buyer, "pack.small", token)
-    voided = {"purchaseToken": token, "orderId": "GPA.1", "productType": 2}
 
-    await send_push(build_push(voidedPurchaseNotification=voided))
+    await send_push(build_product_refund_push(token))
 
     assert await buyer.get_balance() == 5_000
+
+
+async def test_pack_that_was_voided_before_its_proof_is_not_granted(play, send_push, buyer):
+    token = play.add_product(buyer, "pack.small")
+    await send_push(build_product_refund_push(token))
+
+    await submit_purchase(buyer, "pack.small", token)
+
+    assert await buyer.get_balance() == 5_000
+
+
+async def test_plan_that_was_voided_before_its_proof_is_not_granted(play, send_push, buyer):
+    token = play.add_subscription(buyer, "plan.pro")
+    await send_push(build_subscription_refund_push(play, token))
+
+    await submit_purchase(buyer, "plan.pro", token)
+
+    assert await get_plan_state(buyer) == ("trial", "trialing", 5_000)
+
+
+@pytest.mark.usefixtures("resubscribed_token")
+async def test_voided_order_ends_the_period_that_was_carried_over(
+    play, send_push, buyer, plan_token
+):
+    await send_push(build_subscription_refund_push(play, plan_token))
+
+    assert await get_plan_state(buyer) == ("personal", "expired", 0)
 
 
 @pytest.mark.usefixtures("play")

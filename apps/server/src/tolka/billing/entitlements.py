@@ -1,145 +1,116 @@
-"""Brings a user's plan, balance and storage quota into line with their purchases."""
+"""Derives a subscription's plan, balance and storage quota from its owner's purchases.
+
+The caller must hold the row lock of the subscription, which also guards `ungranted_tokens`.
+"""
 
 from collections.abc import Sequence
 from datetime import datetime
-from uuid import UUID
 
-from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from tolka.billing.ledger import change_balance, expire_period_tokens
-from tolka.billing.subscriptions import lock_subscription
+from tolka.billing.ledger import change_balance
+from tolka.billing.periods import Period, find_period
 from tolka.context import AppContext
 from tolka.core.settings.billing import BillingSettings, PackProduct, PlanProduct
-from tolka.models.billing import (
-    BalanceType,
-    LedgerEntry,
-    LedgerReason,
-    Plan,
-    Subscription,
-    SubscriptionStatus,
-)
+from tolka.models.billing import BalanceType, LedgerReason, Plan, Subscription, SubscriptionStatus
 from tolka.models.purchase import Purchase
 
 
 async def update_entitlement(
-    db_session: AsyncSession, context: AppContext, user_id: UUID, changed_purchase: Purchase
+    db_session: AsyncSession,
+    context: AppContext,
+    subscription: Subscription,
+    changed_purchase: Purchase | None = None,
 ) -> None:
+    """Call with the purchase that changed, or with none when the period has ended."""
     settings, now = context.settings.billing, context.get_time()
-    subscription = await _lock_or_create_subscription(db_session, user_id, now)
-    purchases = (
-        await db_session.exec(
-            select(Purchase).where(Purchase.user_id == user_id).order_by(col(Purchase.purchased_at))
-        )
-    ).all()
-    match settings.find_product(changed_purchase.product_id):
-        case PlanProduct():
-            await _update_plan(db_session, settings, subscription, purchases, now)
-        case PackProduct() as pack:
-            _update_pack(db_session, subscription, changed_purchase, pack, now)
+    purchases = await _list_purchases(db_session, subscription)
+    product = changed_purchase and settings.find_product(changed_purchase.product_id)
+    if changed_purchase is None or isinstance(product, PlanProduct):
+        _update_plan(db_session, settings, subscription, purchases, now)
+    elif isinstance(product, PackProduct):
+        _update_pack(db_session, subscription, changed_purchase, product, now)
     subscription.storage_quota_mb = _compute_storage_quota_mb(settings, subscription, purchases)
 
 
-async def _lock_or_create_subscription(
-    db_session: AsyncSession, user_id: UUID, now: datetime
-) -> Subscription:
-    while (subscription := await lock_subscription(db_session, user_id, now)) is None:
-        expired_subscription = Subscription(
-            user_id=user_id,
-            plan=Plan.TRIAL,
-            status=SubscriptionStatus.EXPIRED,
-            period_end=now,
-            storage_quota_mb=0,
-        )
-        await db_session.exec(
-            insert(Subscription).values(expired_subscription.model_dump()).on_conflict_do_nothing()
-        )
-    return subscription
+async def _list_purchases(
+    db_session: AsyncSession, subscription: Subscription
+) -> Sequence[Purchase]:
+    """Oldest first. Reloads the rows that were read before the subscription was locked."""
+    await db_session.flush()
+    statement = (
+        select(Purchase)
+        .where(Purchase.user_id == subscription.user_id)
+        .order_by(col(Purchase.purchased_at))
+        .execution_options(populate_existing=True)
+    )
+    return (await db_session.exec(statement)).all()
 
 
-async def _update_plan(
+def _update_plan(
     db_session: AsyncSession,
     settings: BillingSettings,
     subscription: Subscription,
     purchases: Sequence[Purchase],
     now: datetime,
 ) -> None:
-    """`purchases` is sorted oldest first. The newest period that is still paid for applies."""
-    newest_by_series = {(purchase.store, purchase.series_id): purchase for purchase in purchases}
-    for purchase in reversed(purchases):
-        product = settings.find_product(purchase.product_id)
-        if (
-            isinstance(product, PlanProduct)
-            and purchase is newest_by_series[purchase.store, purchase.series_id]
-            and not (purchase.is_revoked or purchase.is_replaced)
-            and purchase.expires_at is not None
-            and purchase.expires_at > now
-        ):
-            if _is_period_extended(subscription, purchase, product):
-                await _restore_expired_tokens(db_session, subscription, now)
-            subscription.period_end = purchase.expires_at
-            _activate_plan(db_session, subscription, purchase, product, now)
-            return
-    if subscription.status in (SubscriptionStatus.ACTIVE, SubscriptionStatus.CANCELLED):
-        subscription.status = SubscriptionStatus.EXPIRED
-        subscription.period_end = now
-        newest_period = next(purchase for purchase in reversed(purchases) if purchase.expires_at)
-        if newest_period.is_revoked:
-            _reclaim_tokens(
-                db_session,
-                subscription,
-                newest_period,
-                BalanceType.MONTHLY,
-                subscription.period_tokens,
-                now,
-            )
-        expire_period_tokens(db_session, subscription, now)
-
-
-def _is_period_extended(
-    subscription: Subscription, purchase: Purchase, product: PlanProduct
-) -> bool:
-    """The stores announce a grace period only after the period that it extends has ended."""
-    return (
-        subscription.status == SubscriptionStatus.EXPIRED
-        and subscription.plan == product.plan
-        and purchase.ungranted_tokens == 0
-    )
-
-
-async def _restore_expired_tokens(
-    db_session: AsyncSession, subscription: Subscription, now: datetime
-) -> None:
-    """Returns the monthly tokens that expired at `subscription.period_end`."""
-    deltas = await db_session.exec(
-        select(LedgerEntry.delta).where(
-            LedgerEntry.user_id == subscription.user_id,
-            LedgerEntry.balance_type == BalanceType.MONTHLY,
-            LedgerEntry.reason == LedgerReason.EXPIRY,
-            LedgerEntry.at >= subscription.period_end,
+    period = find_period(settings, purchases, now)
+    if period is not None:
+        if period.payment.transaction_id != subscription.period_payment_id:
+            _remove_period_tokens(db_session, subscription, purchases, now)
+        _grant_tokens(
+            db_session, subscription, period.payment, BalanceType.MONTHLY, LedgerReason.GRANT, now
         )
+        _copy_period(subscription, period, find_period(settings, purchases, period.ends_at))
+    elif subscription.status != SubscriptionStatus.TRIALING or subscription.period_end <= now:
+        _remove_period_tokens(db_session, subscription, purchases, now)
+        subscription.status = SubscriptionStatus.EXPIRED
+        subscription.period_end = min(subscription.period_end, now)
+        subscription.renewed_until = None
+
+
+def _copy_period(subscription: Subscription, period: Period, next_period: Period | None) -> None:
+    subscription.plan = Plan(period.product.plan)
+    subscription.monthly_tokens = period.product.monthly_tokens
+    subscription.period_payment_id = period.payment.transaction_id
+    subscription.period_end = period.ends_at
+    subscription.renewed_until = (
+        next_period.ends_at if next_period and next_period.product == period.product else None
     )
-    change_balance(
-        db_session, subscription, BalanceType.MONTHLY, -sum(deltas), LedgerReason.GRANT, now
+    subscription.status = (
+        SubscriptionStatus.ACTIVE
+        if next_period or period.purchase.will_renew
+        else SubscriptionStatus.CANCELLED
     )
 
 
-def _activate_plan(
+def _remove_period_tokens(
     db_session: AsyncSession,
     subscription: Subscription,
-    purchase: Purchase,
-    product: PlanProduct,
+    purchases: Sequence[Purchase],
     now: datetime,
 ) -> None:
-    # A different plan must not keep the tokens of the one that it follows.
-    if purchase.ungranted_tokens > 0 or subscription.plan != product.plan:
-        expire_period_tokens(db_session, subscription, now)
-    _grant_tokens(db_session, subscription, purchase, BalanceType.MONTHLY, LedgerReason.GRANT, now)
-    subscription.plan = Plan(product.plan)
-    subscription.monthly_tokens = product.monthly_tokens
-    subscription.status = (
-        SubscriptionStatus.ACTIVE if purchase.will_renew else SubscriptionStatus.CANCELLED
+    """Unspent monthly tokens return to their payment, in case its period applies again.
+
+    It does after a late grace period, a reversed refund, or the refund of a simultaneous plan.
+    """
+    change_balance(
+        db_session,
+        subscription,
+        BalanceType.TRIAL,
+        -subscription.trial_tokens,
+        LedgerReason.EXPIRY,
+        now,
+    )
+    payment = next(
+        (row for row in purchases if row.transaction_id == subscription.period_payment_id), None
+    )
+    if payment is not None:
+        payment.ungranted_tokens += subscription.period_tokens
+    reason = LedgerReason.REVERSAL if payment and payment.is_revoked else LedgerReason.EXPIRY
+    change_balance(
+        db_session, subscription, BalanceType.MONTHLY, -subscription.period_tokens, reason, now
     )
 
 
@@ -150,9 +121,19 @@ def _update_pack(
     product: PackProduct,
     now: datetime,
 ) -> None:
+    """A refund takes back at most the pack balance, so spent tokens leave no debt."""
     if purchase.is_revoked:
         granted_tokens = product.tokens * purchase.quantity - purchase.ungranted_tokens
-        _reclaim_tokens(db_session, subscription, purchase, BalanceType.PACK, granted_tokens, now)
+        reclaimed_tokens = min(granted_tokens, subscription.pack_tokens)
+        purchase.ungranted_tokens += reclaimed_tokens
+        change_balance(
+            db_session,
+            subscription,
+            BalanceType.PACK,
+            -reclaimed_tokens,
+            LedgerReason.REVERSAL,
+            now,
+        )
     else:
         _grant_tokens(db_session, subscription, purchase, BalanceType.PACK, LedgerReason.PACK, now)
 
@@ -167,20 +148,6 @@ def _grant_tokens(
 ) -> None:
     change_balance(db_session, subscription, balance_type, purchase.ungranted_tokens, reason, now)
     purchase.ungranted_tokens = 0
-
-
-def _reclaim_tokens(
-    db_session: AsyncSession,
-    subscription: Subscription,
-    purchase: Purchase,
-    balance_type: BalanceType,
-    token_count: int,
-    now: datetime,
-) -> None:
-    """Takes back up to `token_count`. Tokens that are already spent leave no debt."""
-    amount = min(token_count, subscription.get_tokens(balance_type))
-    change_balance(db_session, subscription, balance_type, -amount, LedgerReason.REVERSAL, now)
-    purchase.ungranted_tokens += amount
 
 
 def _compute_storage_quota_mb(

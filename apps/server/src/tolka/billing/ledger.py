@@ -34,14 +34,3 @@ def change_balance(
             at=now,
         )
     )
-
-
-def expire_period_tokens(
-    db_session: AsyncSession, subscription: Subscription, now: datetime
-) -> None:
-    """Removes trial and monthly tokens. Pack tokens carry over."""
-    for balance_type in (BalanceType.TRIAL, BalanceType.MONTHLY):
-        remaining_tokens = subscription.get_tokens(balance_type)
-        change_balance(
-            db_session, subscription, balance_type, -remaining_tokens, LedgerReason.EXPIRY, now
-        )

@@ -61,7 +61,7 @@ async def reserve_tokens(
     payer_id = await get_payer_id(db_session, context, user)
     required_tokens = token_count if minimum_token_count is None else minimum_token_count
     subscription = require_balance(
-        await lock_subscription(db_session, payer_id, now), required_tokens
+        await lock_subscription(db_session, context, payer_id), required_tokens
     )
     reservation = TokenReservation(
         user_id=user.id, payer_id=payer_id, mode=mode, session_id=session_id, expires_at=now + lease
@@ -91,7 +91,7 @@ async def renew_reservation(
     reservation.measured_tokens = max(reservation.measured_tokens, measured_tokens)
     reservation.expires_at = now + lease
     if additional_tokens > 0 and await _has_same_payer(db_session, context, reservation):
-        subscription = await lock_subscription(db_session, reservation.payer_id, now)
+        subscription = await lock_subscription(db_session, context, reservation.payer_id)
         if subscription is not None and subscription.status != SubscriptionStatus.EXPIRED:
             _withdraw_tokens(db_session, subscription, reservation, additional_tokens, now)
     return reservation
@@ -110,7 +110,7 @@ async def settle_reservation(
         return reservation.total_tokens
     difference = used_tokens - reservation.total_tokens
     if difference and (
-        subscription := await lock_subscription(db_session, reservation.payer_id, now)
+        subscription := await lock_subscription(db_session, context, reservation.payer_id)
     ):
         if difference > 0:
             _withdraw_tokens(db_session, subscription, reservation, difference, now)

@@ -7,7 +7,7 @@ from sqlalchemy import and_, or_
 from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from tolka.billing.purchases import apply_transaction, get_product, revoke_purchase
+from tolka.billing.purchases import apply_transaction, get_product, revoke_play_purchase
 from tolka.context import AppContext
 from tolka.core.errors import ApiError
 from tolka.core.settings.billing import PlanProduct
@@ -35,8 +35,8 @@ async def apply_play_notification(context: AppContext, notification: DeveloperNo
         await apply_play_purchase(context, play_purchase)
     elif voided := notification.voided_purchase_notification:
         async with context.database.begin() as db_session:
-            await revoke_purchase(
-                db_session, context, Store.PLAY_STORE, voided.purchase_token, voided.transaction_id
+            await revoke_play_purchase(
+                db_session, context, voided.purchase_token, voided.transaction_id
             )
 
 

@@ -1,21 +1,29 @@
-"""Records what a store has confirmed, and decides which account it belongs to."""
+"""Records what a store has confirmed, and decides which account it belongs to.
+
+Locks are taken in the order series, subscription, purchase.
+"""
 
 from collections.abc import Sequence
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import func
+from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tolka.billing.entitlements import update_entitlement
 from tolka.billing.errors import ForeignPurchaseError, UnknownProductError
+from tolka.billing.subscriptions import lock_or_create_subscription
 from tolka.context import AppContext
 from tolka.core.settings.billing import Product
 from tolka.integrations.stores.base import StoreTransaction
 from tolka.models.healthcare import AccountHold
-from tolka.models.purchase import Purchase, Store
+from tolka.models.purchase import EarlyRefund, Purchase, Store
 from tolka.models.user import User
+
+# Play ends a replaced series at once, and can report that before the series that replaces it.
+REPLACEMENT_DELAY = timedelta(days=1)
 
 
 def get_product(context: AppContext, product_id: str) -> Product:
@@ -41,18 +49,13 @@ async def apply_transaction(
         if owner_id not in (None, claimant.id):
             raise ForeignPurchaseError
         owner_id = claimant.id
-
-    token_count = 0 if _is_carried_over(series, transaction) else product.granted_tokens
-    purchase = await db_session.get(Purchase, (store, transaction.transaction_id)) or Purchase(
-        store=store,
-        transaction_id=transaction.transaction_id,
-        series_id=transaction.series_id,
-        product_id=transaction.product_id,
-        quantity=transaction.quantity,
-        ungranted_tokens=token_count * transaction.quantity,
-        purchased_at=transaction.purchased_at,
-        observed_at=transaction.observed_at,
+    subscription = (
+        await lock_or_create_subscription(db_session, context, owner_id) if owner_id else None
     )
+
+    purchase = await db_session.get(Purchase, (store, transaction.transaction_id))
+    if purchase is None:
+        purchase = await _build_purchase(db_session, store, series, transaction, product)
     if purchase.series_id == transaction.replaced_series_id:
         purchase.series_id = transaction.series_id
     elif purchase.series_id != transaction.series_id:
@@ -70,21 +73,26 @@ async def apply_transaction(
             .values(is_replaced=True)
         )
     # A repeated refund must not take tokens that were bought after the first.
-    if owner_id is not None and not (was_revoked and purchase.is_revoked):
-        await update_entitlement(db_session, context, owner_id, purchase)
+    if subscription is not None and not (was_revoked and purchase.is_revoked):
+        await update_entitlement(db_session, context, subscription, purchase)
     return purchase
 
 
-async def revoke_purchase(
-    db_session: AsyncSession, context: AppContext, store: Store, series_id: str, transaction_id: str
+async def revoke_play_purchase(
+    db_session: AsyncSession, context: AppContext, series_id: str, transaction_id: str
 ) -> None:
     await _lock_series(db_session, series_id)
-    purchase = await db_session.get(Purchase, (store, transaction_id))
-    if purchase is None or purchase.is_revoked:
-        return
-    purchase.is_revoked = True
-    if purchase.user_id is not None:
-        await update_entitlement(db_session, context, purchase.user_id, purchase)
+    purchase = await db_session.get(Purchase, (Store.PLAY_STORE, transaction_id))
+    if purchase is None:
+        await db_session.exec(
+            insert(EarlyRefund).values(transaction_id=transaction_id).on_conflict_do_nothing()
+        )
+    elif purchase.user_id is None:
+        purchase.is_revoked = True
+    elif not purchase.is_revoked:
+        subscription = await lock_or_create_subscription(db_session, context, purchase.user_id)
+        purchase.is_revoked = True
+        await update_entitlement(db_session, context, subscription, purchase)
 
 
 async def _lock_series(db_session: AsyncSession, series_id: str) -> None:
@@ -103,10 +111,37 @@ async def _list_series(
     return (await db_session.exec(statement.order_by(col(Purchase.purchased_at).desc()))).all()
 
 
-def _is_carried_over(series: Sequence[Purchase], transaction: StoreTransaction) -> bool:
+async def _build_purchase(
+    db_session: AsyncSession,
+    store: Store,
+    series: Sequence[Purchase],
+    transaction: StoreTransaction,
+    product: Product,
+) -> Purchase:
+    is_carried_over = bool(series) and _is_carried_over(series[0], transaction)
+    return Purchase(
+        store=store,
+        transaction_id=transaction.transaction_id,
+        series_id=transaction.series_id,
+        product_id=transaction.product_id,
+        quantity=transaction.quantity,
+        ungranted_tokens=0 if is_carried_over else product.granted_tokens * transaction.quantity,
+        carried_payment_id=series[0].payment_id if is_carried_over else None,
+        purchased_at=transaction.purchased_at,
+        observed_at=transaction.observed_at,
+        is_revoked=await db_session.get(EarlyRefund, transaction.transaction_id) is not None,
+    )
+
+
+def _is_carried_over(previous: Purchase, transaction: StoreTransaction) -> bool:
     """Play moves a paid period to a new series, with a free order, on a downgrade or re-signup."""
-    is_first_order = all(row.series_id != transaction.series_id for row in series)
-    return is_first_order and bool(series) and series[0].product_id == transaction.product_id
+    return (
+        not transaction.is_renewal
+        and previous.series_id == transaction.replaced_series_id
+        and previous.product_id == transaction.product_id
+        and previous.expires_at is not None
+        and previous.expires_at > transaction.purchased_at - REPLACEMENT_DELAY
+    )
 
 
 async def _find_owner_id(
@@ -131,7 +166,11 @@ async def _find_owner_id(
 
 
 def _is_running(purchase: Purchase, at: datetime) -> bool:
-    return not purchase.is_revoked and purchase.expires_at is not None and purchase.expires_at > at
+    return (
+        not purchase.is_revoked
+        and purchase.expires_at is not None
+        and purchase.purchased_at <= at < purchase.expires_at
+    )
 
 
 def _copy_state(purchase: Purchase, transaction: StoreTransaction) -> None:

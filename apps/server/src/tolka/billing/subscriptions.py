@@ -1,4 +1,3 @@
-from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
@@ -6,8 +5,9 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tolka.auth.codes import hash_email
+from tolka.billing.entitlements import update_entitlement
 from tolka.billing.errors import InsufficientTokensError, PlanRequiredError, TrialUsedError
-from tolka.billing.ledger import change_balance, expire_period_tokens
+from tolka.billing.ledger import change_balance
 from tolka.context import AppContext
 from tolka.models.billing import (
     BalanceType,
@@ -25,16 +25,32 @@ ANALYTICS_PLANS = frozenset({Plan.TRIAL, Plan.PRO, Plan.ENTERPRISE})
 
 
 async def lock_subscription(
-    db_session: AsyncSession, owner_id: UUID, now: datetime
+    db_session: AsyncSession, context: AppContext, owner_id: UUID
 ) -> Subscription | None:
-    """Also applies the end of the period, so that expiry does not depend on the worker."""
+    """Also applies the end of the period, so that it does not depend on the worker."""
     await db_session.flush()
     subscription = await db_session.get(
         Subscription, owner_id, with_for_update=True, populate_existing=True
     )
-    if subscription is not None and subscription.period_end <= now:
-        subscription.status = SubscriptionStatus.EXPIRED
-        expire_period_tokens(db_session, subscription, now)
+    if subscription is not None and subscription.period_end <= context.get_time():
+        await update_entitlement(db_session, context, subscription)
+    return subscription
+
+
+async def lock_or_create_subscription(
+    db_session: AsyncSession, context: AppContext, owner_id: UUID
+) -> Subscription:
+    while (subscription := await lock_subscription(db_session, context, owner_id)) is None:
+        expired_subscription = Subscription(
+            user_id=owner_id,
+            plan=Plan.TRIAL,
+            status=SubscriptionStatus.EXPIRED,
+            period_end=context.get_time(),
+            storage_quota_mb=0,
+        )
+        await db_session.exec(
+            insert(Subscription).values(expired_subscription.model_dump()).on_conflict_do_nothing()
+        )
     return subscription
 
 
@@ -42,10 +58,9 @@ async def get_subscription(
     db_session: AsyncSession, context: AppContext, user: User
 ) -> Subscription | None:
     """Returns the subscription that pays for `user`. `db_session` must be a transaction."""
-    now = context.get_time()
     subscription = await db_session.get(Subscription, await get_payer_id(db_session, context, user))
-    if subscription is not None and subscription.period_end <= now:
-        return await lock_subscription(db_session, subscription.user_id, now)
+    if subscription is not None and subscription.period_end <= context.get_time():
+        return await lock_subscription(db_session, context, subscription.user_id)
     return subscription
 
 

@@ -40,6 +40,7 @@ from tolka.translation.glossary import get_record_id as get_glossary_record_id
 UNEXPORTED_TABLES = {
     "account_holds": "Exists only for a deleted account.",
     "dictation_credentials": "A credential.",
+    "early_refunds": "A store's order ID, which names no user.",
     "search_tokens": "Keyed hashes of the exported segments.",
     "sign_in_codes": "A credential.",
     "sso_connections": "The configuration of an organization.",

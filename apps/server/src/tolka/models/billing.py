@@ -2,7 +2,15 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, ColumnElement, Index, SQLColumnExpression, exists, text
+from sqlalchemy import (
+    CheckConstraint,
+    ColumnElement,
+    Index,
+    SQLColumnExpression,
+    exists,
+    func,
+    text,
+)
 from sqlmodel import Field, col
 
 from tolka.models.base import Table, create_enum_type
@@ -96,6 +104,10 @@ class Subscription(TokenAmounts, table=True):
     intended_plan: Plan | None = Field(default=None, sa_type=create_enum_type(Plan))
     status: SubscriptionStatus = Field(sa_type=create_enum_type(SubscriptionStatus))
     period_end: datetime
+    # The end of the next period of the same plan, if the store has already charged for it.
+    renewed_until: datetime | None = None
+    # The `transaction_id` of the purchase that `period_tokens` came from.
+    period_payment_id: str | None = None
     # The grant of each period; `period_tokens` is what remains of it.
     monthly_tokens: int = 0
     storage_quota_mb: int
@@ -109,7 +121,7 @@ def build_enterprise_condition(
         col(Subscription.user_id) == user_id,
         col(Subscription.plan) == Plan.ENTERPRISE,
         col(Subscription.status) != SubscriptionStatus.EXPIRED,
-        col(Subscription.period_end) > now,
+        func.greatest(Subscription.period_end, Subscription.renewed_until) > now,
     )
 
 

@@ -25,7 +25,8 @@ class Purchase(Table, table=True):
     )
     product_id: str
     quantity: int
-    # What the purchase has yet to add to the balance. A refund moves unspent tokens back here.
+    # The purchase's unspent tokens that are not in the balance: before its period starts, after
+    # it ends, or after a refund.
     ungranted_tokens: int
     purchased_at: datetime
     observed_at: datetime
@@ -36,3 +37,17 @@ class Purchase(Table, table=True):
     is_replaced: bool = False
     # Play only: granted, and not yet acknowledged or consumed.
     needs_completion: bool = False
+    # Play only: the `transaction_id` of the payment whose period this free order continues.
+    carried_payment_id: str | None = None
+
+    @property
+    def payment_id(self) -> str:
+        return self.carried_payment_id or self.transaction_id
+
+
+class EarlyRefund(Table, table=True):
+    """A refund that Play reported before its purchase, which can still read as paid."""
+
+    __tablename__ = "early_refunds"
+
+    transaction_id: str = Field(primary_key=True)

@@ -75,7 +75,8 @@ def _decode_transaction(signed_transaction: str, verifier: SignedDataVerifier) -
         product_id=payload.productId,
         quantity=payload.quantity or 1,
         account_token=UUID(payload.appAccountToken) if payload.appAccountToken else None,
-        purchased_at=parse_epoch_milliseconds(payload.purchaseDate),
+        # An early renewal can carry the future start of its period as its purchaseDate.
+        purchased_at=parse_epoch_milliseconds(min(payload.purchaseDate, payload.signedDate)),
         observed_at=parse_epoch_milliseconds(payload.signedDate),
         expires_at=parse_epoch_milliseconds(payload.expiresDate) if payload.expiresDate else None,
         is_revoked=payload.revocationDate is not None,

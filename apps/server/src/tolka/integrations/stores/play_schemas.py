@@ -40,6 +40,10 @@ class AccountIdentifiers(ApiModel):
     obfuscated_external_account_id: UUID | None = None
 
 
+class OutOfAppPurchaseContext(ApiModel):
+    expired_external_account_identifiers: AccountIdentifiers = AccountIdentifiers()
+
+
 class SubscriptionPurchase(ApiModel):
     subscription_state: str
     acknowledgement_state: str
@@ -47,6 +51,16 @@ class SubscriptionPurchase(ApiModel):
     linked_purchase_token: str | None = None
     test_purchase: dict[str, object] | None = None
     external_account_identifiers: AccountIdentifiers = AccountIdentifiers()
+    out_of_app_purchase_context: OutOfAppPurchaseContext = OutOfAppPurchaseContext()
+
+    @property
+    def account_token(self) -> UUID | None:
+        """A resubscription in the Play Store names only the account of the expired subscription."""
+        expired_identifiers = self.out_of_app_purchase_context.expired_external_account_identifiers
+        return (
+            self.external_account_identifiers.obfuscated_external_account_id
+            or expired_identifiers.obfuscated_external_account_id
+        )
 
 
 class SubscriptionNotification(ApiModel):

@@ -28,6 +28,8 @@ from tolka.integrations.stores.play_schemas import (
 SCOPE = "https://www.googleapis.com/auth/androidpublisher"
 NOTIFICATION_PATH = "/billing/notifications/play-store"
 TIMEOUT_SECONDS = 5
+# The ID of a renewal order is that of the first order, followed by "..0", "..1" and so on.
+RENEWAL_ORDER_SEPARATOR = ".."
 INVALID_TOKEN_STATUSES = (HTTPStatus.BAD_REQUEST, HTTPStatus.NOT_FOUND, HTTPStatus.GONE)
 # A cancelled subscription lasts until its expiry time.
 ENTITLED_STATES = (
@@ -77,7 +79,7 @@ class PlayStore:
             transaction_id=order_id,
             series_id=purchase_token,
             product_id=item.product_id,
-            account_token=purchase.external_account_identifiers.obfuscated_external_account_id,
+            account_token=purchase.account_token,
             # Play reports only the newest order of a series, and not its time.
             purchased_at=now,
             observed_at=now,
@@ -86,6 +88,7 @@ class PlayStore:
                 item.auto_renewing_plan.auto_renew_enabled for item in purchase.line_items
             ),
             replaced_series_id=purchase.linked_purchase_token,
+            is_renewal=RENEWAL_ORDER_SEPARATOR in order_id,
         )
         is_open = is_entitled and purchase.acknowledgement_state == "ACKNOWLEDGEMENT_STATE_PENDING"
         path = f"subscriptions/{item.product_id}/{_get_token_path(purchase_token)}:acknowledge"
