@@ -15,6 +15,7 @@ import { useMe } from '../api/useMe';
 import { Banner, Button, ListGroup, ListRow, Screen, TextField, useToast } from '../design';
 import { formatPurgeDate } from '../healthcare/retention';
 import type { ScreenProps } from '../navigation/types';
+import { useOrganization } from '../organization/useOrganization';
 import { deleteAccount } from '../protocol/sdk.gen';
 import { ContentsSummary } from '../settings/ContentsSummary';
 import { ManageSubscriptionRow } from '../settings/ManageSubscriptionRow';
@@ -28,9 +29,11 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   const me = useMe().data;
   const [confirmation, setConfirmation] = useState('');
   const word = t('settings.deletion.word');
-  // Includes an organization's members, whose own plan is hidden while the organization pays.
-  const mayBeCharged = me?.subscription?.status === 'active';
-  const ownsOrganization = me?.orgId && me.role === 'admin' && !me.usesOrgTokens;
+  // A member's own plan is hidden while their organization pays, so it may still renew.
+  const mayBeCharged = me?.usesOrgTokens || me?.subscription?.status === 'active';
+  const organization = useOrganization().data;
+  const ownsOrganization = organization?.ownerId === account.userId;
+  const hasOtherMembers = ownsOrganization && organization.members.length > 1;
 
   const deletion = useMutation({
     async mutationFn() {
@@ -40,7 +43,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
     onSuccess: () => showToast(t('settings.deletion.deleted')),
   });
 
-  const footer = (
+  const confirmationForm = (
     <>
       <TextField
         label={t('settings.deletion.confirmation', { word })}
@@ -61,8 +64,23 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
     </>
   );
 
+  const organizationLink = (
+    <>
+      <Banner icon={Building} message={t('organization.errors.owner_required')} />
+      <Button
+        variant="tonal"
+        label={t('settings.deletion.openOrganization')}
+        onPress={() => navigation.navigate('Organization')}
+      />
+    </>
+  );
+
   return (
-    <Screen title={t('settings.deletion.title')} footer={footer} onBack={navigation.goBack}>
+    <Screen
+      title={t('settings.deletion.title')}
+      footer={hasOtherMembers ? organizationLink : confirmationForm}
+      onBack={navigation.goBack}
+    >
       {mayBeCharged && (
         <Banner tone="warning" icon={CreditCard} message={t('settings.deletion.subscription')} />
       )}

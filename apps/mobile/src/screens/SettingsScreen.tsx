@@ -48,7 +48,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
                   chevron
                   onPress={() => navigation.navigate('Usage')}
                 />
-                <StorageRow />
+                <StorageRow quotaMb={account.subscription.storageQuotaMb} />
                 {!account.usesOrgTokens &&
                   ['active', 'cancelled'].includes(account.subscription.status) && (
                     <ManageSubscriptionRow />

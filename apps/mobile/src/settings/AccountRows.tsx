@@ -8,8 +8,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useSignOut } from '../auth/useSignOut';
 import { ListGroup, ListRow } from '../design';
-import { OrganizationRow } from '../organization/OrganizationRow';
 import { useIsHealthcare } from '../healthcare/useIsHealthcare';
+import { OrganizationRow } from '../organization/OrganizationRow';
 
 export function AccountRows() {
   const { t } = useTranslation();

@@ -7,40 +7,37 @@ import { ListRow, Text } from '../design';
 import { formatByteSize } from '../i18n/byteSize';
 import { getStorageUsageOptions } from '../protocol/@tanstack/react-query.gen';
 
+const BYTES_PER_MEGABYTE = 1024 * 1024;
 const NEARLY_FULL_RATIO = 0.9;
 
-export function StorageRow() {
+/** `quotaMb` comes from the subscription, which every purchase and plan change refreshes. */
+export function StorageRow({ quotaMb }: { quotaMb: number }) {
   const { t } = useTranslation();
   const openPackOffer = usePackOffer();
-  const { data: usage, refetch } = useQuery({
-    ...getStorageUsageOptions(),
-    meta: { persist: true },
-  });
+  const usage = useQuery({ ...getStorageUsageOptions(), meta: { persist: true } });
+  const usedBytes = usage.data?.usedBytes;
+  const quotaBytes = quotaMb * BYTES_PER_MEGABYTE;
 
-  async function addStorage(): Promise<void> {
-    if (await openPackOffer('storage')) {
-      await refetch();
+  function describeUsage(): string {
+    const quota = formatByteSize(t, quotaBytes);
+    if (usedBytes !== undefined) {
+      return t('settings.storage.used', { used: formatByteSize(t, usedBytes), quota });
     }
+    return t(usage.isError ? 'settings.storage.failed' : 'settings.storage.loading', { quota });
   }
 
   return (
     <ListRow
       icon={HardDrive}
-      tone={usage && usage.usedBytes > usage.quotaBytes * NEARLY_FULL_RATIO ? 'warning' : 'primary'}
+      tone={(usedBytes ?? 0) > quotaBytes * NEARLY_FULL_RATIO ? 'warning' : 'primary'}
       title={t('settings.storage.title')}
-      subtitle={
-        usage &&
-        t('settings.storage.used', {
-          used: formatByteSize(t, usage.usedBytes),
-          quota: formatByteSize(t, usage.quotaBytes),
-        })
-      }
+      subtitle={describeUsage()}
       trailing={
         <Text variant="metaStrong" color="primary">
           {t('settings.storage.add')}
         </Text>
       }
-      onPress={addStorage}
+      onPress={() => openPackOffer('storage')}
     />
   );
 }

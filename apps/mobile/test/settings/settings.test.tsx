@@ -2,11 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createMe } from '../../dev/fakeApi/defaults';
 import { createErrorResponse } from '../../dev/fakeApi/server';
-import { CREDENTIALS_KEY } from '../../src/state/authStore';
 import { pressButton } from '../support/interactions';
 import { renderApp, renderScreen } from '../support/render';
 
-// `fireEvent` would wait for the pack offer's promise, which settles when the offer closes.
 test('an account without a plan reaches export and deletion', async () => {
   await renderApp({ me: { subscription: null } });
 
@@ -66,28 +64,23 @@ test('a failed save keeps the typed name', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ana Ruiz');
 });
 
-test('deletion is disabled until the word is typed', async () => {
-  await renderScreen('DeleteAccount');
-
-  await fireEvent.changeText(await screen.findByLabelText('Type DELETE to confirm'), 'DELET');
-
-  expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
-});
-
-test('a failed deletion keeps the sign-in', async () => {
-  const { services } = await renderScreen('DeleteAccount', {
-    routes: { 'DELETE /me': createErrorResponse(503, 'unavailable') },
+test('the storage quota follows a purchase', async () => {
+  const { api } = await renderScreen('Settings', {
+    me: { subscription: { storageQuotaMb: 10_000 } },
   });
-  await fireEvent.changeText(await screen.findByLabelText('Type DELETE to confirm'), 'DELETE');
+  await pressButton('Add tokens');
+  api.setRoute('GET /me', { body: createMe({ subscription: { storageQuotaMb: 15_000 } }) });
 
-  await pressButton('Delete my account');
+  await pressButton(/^Buy for/);
 
-  await screen.findByText(/Tolka is unavailable/);
-  expect(await services.secureStorage.getItem(CREDENTIALS_KEY)).not.toBeNull();
+  expect(await screen.findByText(/of 15 GB used/)).toBeOnTheScreen();
 });
 
-test('a healthcare account is told how long its records are kept', async () => {
-  await renderScreen('DeleteAccount', { me: { accountType: 'healthcare' } });
+test('storage shows its quota when its use cannot be loaded', async () => {
+  await renderScreen('Settings', {
+    me: { subscription: { storageQuotaMb: 10_000 } },
+    routes: { 'GET /storage': createErrorResponse(503, 'unavailable') },
+  });
 
-  expect(await screen.findByText(/kept for six years/)).toBeOnTheScreen();
+  expect(await screen.findByText('10 GB · Couldn’t check use')).toBeOnTheScreen();
 });

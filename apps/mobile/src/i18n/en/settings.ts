@@ -35,6 +35,8 @@ export const settings = {
   storage: {
     title: 'Storage',
     used: '{{used}} of {{quota}} used',
+    loading: '{{quota}} · Checking use…',
+    failed: '{{quota}} · Couldn’t check use',
     add: 'Add',
   },
   usage: {
@@ -107,7 +109,7 @@ export const settings = {
     contents: {
       history: 'Your history, files and assistant chats',
       messages: 'Your contacts and sent messages',
-      organization: 'Your organisation, whose members lose its plan',
+      organization: 'Your organisation and its settings',
       tokens: 'Your plan and remaining tokens',
     },
     healthcare:
@@ -115,10 +117,10 @@ export const settings = {
     subscription:
       'Deleting your account doesn’t cancel a subscription. Cancel yours in the store so you aren’t charged again.',
     exportFirst: 'Export my data first',
+    openOrganization: 'Manage organisation',
     word: 'DELETE',
     confirmation: 'Type {{word}} to confirm',
     action: 'Delete my account',
     deleted: 'Your account has been deleted',
   },
-  errors: {},
 };

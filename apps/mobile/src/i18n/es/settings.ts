@@ -37,6 +37,8 @@ export const settings: typeof english = {
   storage: {
     title: 'Almacenamiento',
     used: '{{used}} de {{quota}} en uso',
+    loading: '{{quota}} · Consultando el uso…',
+    failed: '{{quota}} · Uso no disponible',
     add: 'Añadir',
   },
   usage: {
@@ -111,7 +113,7 @@ export const settings: typeof english = {
     contents: {
       history: 'Tu historial, tus archivos y tus chats del asistente',
       messages: 'Tus contactos y los mensajes que enviaste',
-      organization: 'Tu organización, cuyos miembros pierden el plan',
+      organization: 'Tu organización y su configuración',
       tokens: 'Tu plan y los tokens que te quedan',
     },
     healthcare:
@@ -119,10 +121,10 @@ export const settings: typeof english = {
     subscription:
       'Eliminar la cuenta no cancela tu suscripción. Cancélala en la tienda para que no se te vuelva a cobrar.',
     exportFirst: 'Exportar antes mis datos',
+    openOrganization: 'Gestionar organización',
     word: 'ELIMINAR',
     confirmation: 'Escribe {{word}} para confirmar',
     action: 'Eliminar mi cuenta',
     deleted: 'Tu cuenta se ha eliminado',
   },
-  errors: {},
 };
