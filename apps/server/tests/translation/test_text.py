@@ -17,9 +17,7 @@ async def get_languages(account):
 
 
 async def test_translation_settles_its_reservation(context, account):
-    body = {"text": "Hello", "sourceLang": "en", "targetLang": "es"}
-
-    await account.client.post("/translations", json=body)
+    await post_translation(account, "Hello")
 
     async with context.database.read() as db_session:
         reservations = await db_session.exec(
@@ -66,6 +64,15 @@ async def test_bad_input_is_named_and_free(account, text, source_lang, target_la
     response = await post_translation(account, text, source_lang, target_lang)
     assert (response.status_code, response.json()["code"]) == (422, expected_code)
     assert await account.get_balance() == balance
+
+
+async def test_text_with_a_lone_surrogate_is_refused(account):
+    response = await account.client.post(
+        "/translations",
+        content=r'{"text": "cut \ud83d", "sourceLang": "en", "targetLang": "es"}',
+        headers={"content-type": "application/json"},
+    )
+    assert response.json()["code"] == "invalid_request"
 
 
 async def test_crashed_engine_costs_nothing(account, replace_providers):

@@ -23,16 +23,16 @@ async def pool():
 
 async def test_crashed_process_is_replaced(pool):
     with pytest.raises(TranslationEngineError):
-        await pool.exchange(["crash"])
-    assert await pool.exchange(["next"]) == ["next"]
+        await pool.send_requests(["crash"])
+    assert await pool.send_requests(["next"]) == ["next"]
 
 
 async def test_embedded_terminator_produces_no_extra_response(pool):
-    await pool.exchange(["first\0secret"])
-    assert await pool.exchange(["next"]) == ["next"]
+    await pool.send_requests(["first\0secret"])
+    assert await pool.send_requests(["next"]) == ["next"]
 
 
 async def test_unresponsive_process_times_out():
     pool = ProcessPool(["sleep", "600"], max_process_count=1, timeout_seconds=0.01)
     with pytest.raises(TranslationEngineError, match="TimeoutError"):
-        await pool.exchange(["request"])
+        await pool.send_requests(["request"])

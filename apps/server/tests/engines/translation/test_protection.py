@@ -1,14 +1,10 @@
 import re
 
 import pytest
-from hypothesis import given, settings
-from hypothesis import strategies as st
 
-from tests.fixtures.translation import EN_ES, ScriptedEngine
+from tests.fixtures.translation import PT_EN, ScriptedEngine
 from tolka.engines.translation.base import LanguagePair
-from tolka.engines.translation.segmentation import MAX_SENTENCE_LENGTH, segment_text
 from tolka.engines.translation.translator import TranslationOptions, Translator
-from tolka.engines.translation.values import has_same_values
 
 
 async def translate_text(engine, text, glossary=None):
@@ -34,6 +30,40 @@ async def test_changed_unit_is_retried_with_protection():
         ScriptedEngine(lambda text: text.replace("mcg", "mg")), "Take 5 mcg."
     )
     assert result.text == "Take 5 mcg."
+
+
+async def test_retry_masks_only_the_value_that_was_lost():
+    engine = ScriptedEngine(lambda text: text.replace("15", "50"))
+    await translate_text(engine, "Take 15 mg on the 3rd day.")
+    assert engine.requests[1] == "Take X1X on the 3rd day."
+
+
+async def test_copied_address_needs_no_retry():
+    engine = ScriptedEngine(str)
+    await translate_text(engine, "See example.org/1.250 today.")
+    assert engine.requests == ["See example.org/1.250 today."]
+
+
+async def test_line_with_only_an_address_reaches_no_engine():
+    engine = ScriptedEngine()
+    await translate_text(engine, "https://example.org/help")
+    assert engine.requests == []
+
+
+@pytest.mark.parametrize("phone_number", ["0800 555 111", "+34 612 345 678"])
+async def test_phone_number_keeps_its_groups(phone_number):
+    engine = ScriptedEngine(lambda text: text.replace(" ", ""), pairs=[PT_EN])
+    assert phone_number in (await translate_text(engine, f"Ligue {phone_number} hoje")).text
+
+
+async def test_changed_currency_is_retried_with_its_code():
+    engine = ScriptedEngine(lambda text: text.replace("£", "€"))
+    assert (await translate_text(engine, "Pay £20.")).text == "Pay GBP 20."
+
+
+async def test_dollar_sign_never_becomes_a_code():
+    engine = ScriptedEngine(lambda text: text.replace("$", "€"))
+    assert (await translate_text(engine, "Pay $20.")).text == "Pay $20."
 
 
 async def test_invented_number_is_reported():
@@ -90,6 +120,16 @@ async def test_glossary_matches_inside_text_without_spaces():
     assert "chest pain" in (await translate_text(engine, "我有胸痛。", {"胸痛": "chest pain"})).text
 
 
+async def test_value_from_chinese_keeps_the_spaces_of_the_translation():
+    engine = ScriptedEngine(lambda _: "Take X1X daily", pairs=[LanguagePair("zh-Hans", "en")])
+    assert (await translate_text(engine, "每天服用5mg即可")).text == "Take 5mg daily"
+
+
+async def test_address_beside_chinese_characters_counts_as_preserved():
+    engine = ScriptedEngine(lambda _: "访问X1X了解", pairs=[LanguagePair("en", "zh-Hans")])
+    assert (await translate_text(engine, "See https://example.org/help")).values_preserved
+
+
 async def test_sentences_from_chinese_are_joined_by_a_space():
     engine = ScriptedEngine(lambda _: "Yes.", pairs=[LanguagePair("zh-Hans", "en")])
     assert (await translate_text(engine, "你好。我很好。")).text == "Yes. Yes."
@@ -100,58 +140,3 @@ async def test_latin_run_in_arabic_keeps_its_order():
         lambda text: text.replace("200 mg", "mg 200"), pairs=[LanguagePair("ar", "en")]
     )
     assert "Ibuprofen 200 mg" in (await translate_text(engine, "خذ Ibuprofen 200 mg يوميا")).text
-
-
-@pytest.mark.parametrize(
-    ("source", "translation", "pair", "expected"),
-    [
-        ("1,250 mg", "1.250 mg", EN_ES, True),
-        ("1,250 mg", "1,250 mg", EN_ES, False),
-        ("0.5 mg", "0,5 mg", EN_ES, True),
-        ("0.125 mg", "0.125 mg", EN_ES, True),
-        ("12,500", "12 500", LanguagePair("en", "fr"), True),
-        ("250", "٢٥٠", LanguagePair("en", "ar"), True),
-        ("It is -5", "Hace 5", EN_ES, False),
-        ("2 and 2", "2", EN_ES, False),
-        ("twelve days", "12 días", EN_ES, True),
-        ("twelve days", "20 días", EN_ES, False),
-        ("5 March", "3月5日", LanguagePair("en", "ja"), True),
-        ("at 3 p.m.", "a las 15:00", EN_ES, True),
-        ("at 3 p.m.", "a las 3 de la tarde", EN_ES, True),
-        ("at 3 a.m.", "a las 15:00", EN_ES, False),
-        ("at 4.40 am", "a las 4:40", EN_ES, True),
-        ("every 24h", "cada 12h", EN_ES, False),
-        ("the 19th century", "el siglo XIX", EN_ES, True),
-        ("the 1st floor", "el primer piso", EN_ES, True),
-        ("take 1 with a meal", "tome con una comida", EN_ES, False),
-        (".5 mg", "0,5 mg", EN_ES, True),
-        (".5 mg", "5 mg", EN_ES, False),
-        ("2 500 mg tablets", "comprimidos de 2500 mg", EN_ES, False),
-        ("2 500 mg tablets", "2 comprimidos de 500 mg", EN_ES, True),
-        ("10⁹ cells", "10 células", EN_ES, False),
-        ("⅓ of a tablet", "un comprimido", EN_ES, False),
-        ("150/µL", "150/L", EN_ES, False),
-        ("costs $5", "cuesta 5 dólares", EN_ES, True),
-    ],
-)
-def test_values_are_compared_in_their_own_locale(source, translation, pair, expected):
-    assert has_same_values(source, translation, pair) is expected
-
-
-@settings(derandomize=True, deadline=None, database=None)
-@given(st.text(), st.sampled_from(["en", "ar", "zh-Hans", "th"]))
-def test_segmentation_loses_no_character(text, language):
-    assert "".join(span.text for span in segment_text(text, language)) == text
-
-
-def test_url_longer_than_a_sentence_is_not_split():
-    url = "https://example.org/" + "a" * MAX_SENTENCE_LENGTH
-    assert url in [span.text for span in segment_text(f"See {url} today", "en")]
-
-
-def test_ordinal_with_a_full_stop_does_not_end_the_sentence():
-    spans = segment_text("Marcou no 25.º minuto. Ganhou.", "pt")
-    assert [span.text for span in spans if span.is_sentence] == [
-        "Marcou no 25.º minuto.",
-        "Ganhou.",
-    ]

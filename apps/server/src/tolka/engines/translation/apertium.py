@@ -38,7 +38,7 @@ MODES = {
     LanguagePair("it", "es"): "ita-spa",
     LanguagePair("ro", "es"): "ro-es",
 }
-# Below the product of two neural legs, so that a neural pivot outranks a direct Apertium pair.
+# Below the product of two neural hops, so that a neural pivot outranks a direct Apertium pair.
 QUALITY = 0.4
 PIPELINE_SIZE_BYTES = 150 * MEGABYTE
 # The stages of a pipeline run on separate cores, but idle while it drains at the end of a batch.
@@ -58,6 +58,8 @@ COUNT_COMPOUND = re.compile(
     r"(?i)\b(?:\d+|one|two|three|four|five|six|seven|eight|nine|ten|twelve)"
     r"-(?:minute|hour|day|week|month|year)(?:-old)?\b"
 )
+# The "m" reads as an abbreviation, so "£5million" becomes "5 millones de librasillion".
+ATTACHED_MAGNITUDE = re.compile(r"(?<=\d)(?=[mb]illion)")
 
 
 def find_modes_directory() -> Path | None:
@@ -98,7 +100,7 @@ class ApertiumEngine:
         # A bracketed block passes through unchanged, which ties each response to its request.
         markers = [f"[{next(self._request_ids)}\n]" for _ in sentences]
         escaped = [_encode_request(sentence) for sentence in sentences]
-        responses = await pipeline.exchange(
+        responses = await pipeline.send_requests(
             [f"{text}.[]{marker}" for text, marker in zip(escaped, markers, strict=True)]
         )
         if not all(marker in text for text, marker in zip(responses, markers, strict=True)):
@@ -112,6 +114,7 @@ class ApertiumEngine:
 
 def _encode_request(sentence: str) -> str:
     spaced = COUNT_COMPOUND.sub(lambda match: match[0].replace("-", " - "), sentence)
+    spaced = ATTACHED_MAGNITUDE.sub(" ", spaced)
     # The dictionaries match a phrase such as "at least" only across single plain spaces.
     return RESERVED_CHARACTER.sub(r"\\\1", " ".join(spaced.split()))
 

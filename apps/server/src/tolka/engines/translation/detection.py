@@ -9,8 +9,8 @@ import regex
 from py3langid.langid import MODEL_FILE, LanguageIdentifier
 
 from tolka.engines.languages import LANGUAGES
+from tolka.engines.translation.addresses import ADDRESS
 from tolka.engines.translation.common_phrases import find_phrase_languages
-from tolka.engines.translation.literals import ADDRESS
 from tolka.engines.translation.romanization import simplify_chinese
 
 MAX_SAMPLE_LENGTH = 1000
@@ -44,9 +44,9 @@ async def detect_language(
 ) -> Detection:
     """Choose among `served`, which must not be empty, unless the text is clearly in another."""
     probabilities = await asyncio.to_thread(_estimate_probabilities, text[:MAX_SAMPLE_LENGTH])
-    likeliest = max(probabilities, key=probabilities.__getitem__)
-    if likeliest not in served and probabilities[likeliest] >= MIN_UNSERVED_PROBABILITY:
-        return Detection(likeliest, is_confident=True, candidates=[likeliest])
+    most_likely = max(probabilities, key=probabilities.__getitem__)
+    if most_likely not in served and probabilities[most_likely] >= MIN_UNSERVED_PROBABILITY:
+        return Detection(most_likely, is_confident=True, candidates=[most_likely])
 
     scores = {code: probabilities.get(code, 0) * _get_prior(code, preferred) for code in served}
     ranking = sorted(scores, key=lambda code: (-scores[code], code))

@@ -38,8 +38,8 @@ class FirefoxEngine:
         directory = get_firefox_directory(self._models_directory, pair)
         command = [sys.executable, "-m", WORKER_MODULE, str(directory)]
         worker_size = self._model_sizes[pair] + WORKER_OVERHEAD_BYTES
-        affordable_count = self._model_cache.memory_limit_bytes // worker_size
-        worker_count = max(1, min(self._worker_count, affordable_count))
+        max_count_within_limit = self._model_cache.memory_limit_bytes // worker_size
+        worker_count = max(1, min(self._worker_count, max_count_within_limit))
         async with self._model_cache.use_model(
             directory, worker_size * worker_count, lambda: ProcessPool(command, worker_count)
         ) as pool:
@@ -61,7 +61,7 @@ async def _translate_in_parallel(
         try:
             while pending:
                 sentence = pending.pop()
-                [translations[sentence]] = await pool.exchange([sentence])
+                [translations[sentence]] = await pool.send_requests([sentence])
         finally:
             # After a failure the other workers stop too.
             pending.clear()

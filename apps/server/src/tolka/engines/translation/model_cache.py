@@ -25,7 +25,7 @@ ModelT = TypeVar("ModelT", bound=Model)
 class _Entry:
     model: Model
     size_bytes: int
-    user_count: int = 0
+    reference_count: int = 0
 
 
 class ModelCache:
@@ -56,11 +56,11 @@ class ModelCache:
                 await self._free_memory()
         entry = self._entries[key]
         self._entries.move_to_end(key)
-        entry.user_count += 1
+        entry.reference_count += 1
         try:
             yield cast(ModelT, entry.model)
         finally:
-            entry.user_count -= 1
+            entry.reference_count -= 1
             self._released.set()
 
     async def close(self) -> None:
@@ -69,7 +69,7 @@ class ModelCache:
             await entry.model.close()
 
     async def _free_memory(self) -> None:
-        idle_keys = [key for key, entry in self._entries.items() if entry.user_count == 0]
+        idle_keys = [key for key, entry in self._entries.items() if entry.reference_count == 0]
         if idle_keys:
             await asyncio.shield(self._entries.pop(idle_keys[0]).model.close())
         else:

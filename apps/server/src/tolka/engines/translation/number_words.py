@@ -1,5 +1,6 @@
-"""Finds numbers that a text writes without digits."""
+"""Finds numbers that a text writes in words, wholly or in part."""
 
+from collections.abc import Iterable
 from decimal import Decimal
 from functools import lru_cache
 
@@ -7,6 +8,7 @@ import icu
 import regex
 
 MAX_SPELLED_VALUE = 10**9
+MIN_COMPACT_VALUE = 1000
 # I is left out because it is also a word; centuries and monarchs stay below 40.
 ROMAN_VALUES = range(2, 40)
 MONTH_VALUES = range(1, 13)
@@ -17,6 +19,21 @@ def is_spelled_out(value: Decimal, text: str, language: str, *, allow_cardinal: 
     if value != value.to_integral_value() or not 0 <= value <= MAX_SPELLED_VALUE:
         return False
     return _compile_spellings(int(value), language, allow_cardinal).search(text) is not None
+
+
+def expand_compact_numbers(text: str, values: Iterable[Decimal], language: str) -> str:
+    """Rewrite each of `values` that `text` has in compact form, such as "100 mil", in digits."""
+    for value in values:
+        if value == value.to_integral_value() and MIN_COMPACT_VALUE <= value <= MAX_SPELLED_VALUE:
+            text = _compile_compact_form(int(value), language).sub(str(int(value)), text)
+    return text
+
+
+@lru_cache(maxsize=1024)
+def _compile_compact_form(value: int, language: str) -> regex.Pattern[str]:
+    formatter = icu.NumberFormatter.forSkeleton("compact-long precision-unlimited")
+    form = regex.escape(formatter.locale(icu.Locale(language)).formatInt(value))
+    return regex.compile(rf"(?<![\d.,]){form}(?![\d\p{{Cased_Letter}}])")
 
 
 @lru_cache(maxsize=1024)

@@ -25,7 +25,7 @@ class ProcessPool:
         self._idle_processes: list[Process] = []
         self._exchanges: set[asyncio.Task[list[str]]] = set()
 
-    async def exchange(self, requests: Sequence[str]) -> list[str]:
+    async def send_requests(self, requests: Sequence[str]) -> list[str]:
         # An embedded terminator would produce an extra response, which the next caller would read.
         payload = "".join(request.replace(TERMINATOR, " ") + TERMINATOR for request in requests)
         await self._semaphore.acquire()
@@ -45,7 +45,7 @@ class ProcessPool:
         self._semaphore.release()
 
     async def _run_exchange(self, payload: str, response_count: int) -> list[str]:
-        process = await self._take_process()
+        process = await self._acquire_process()
         assert process.stdin is not None
         assert process.stdout is not None
         responses = []
@@ -61,7 +61,7 @@ class ProcessPool:
         self._idle_processes.append(process)
         return responses
 
-    async def _take_process(self) -> Process:
+    async def _acquire_process(self) -> Process:
         while self._idle_processes:
             process = self._idle_processes.pop()
             if process.returncode is None:

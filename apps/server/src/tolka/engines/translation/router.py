@@ -10,7 +10,7 @@ from tolka.engines.translation.base import LanguagePair, TranslationEngine
 PIVOT_SEQUENCES = [(), ("en",), ("es",), ("en", "es"), ("es", "en")]
 
 
-class Leg(NamedTuple):
+class Hop(NamedTuple):
     engine: TranslationEngine
     pair: LanguagePair
 
@@ -19,35 +19,35 @@ class Leg(NamedTuple):
         return self.engine.pairs[self.pair]
 
 
-Route = list[Leg]
+Route = list[Hop]
 
 
 class Router:
     def __init__(self, engines: Iterable[TranslationEngine]) -> None:
-        self._legs: dict[LanguagePair, list[Leg]] = defaultdict(list)
+        self._hops: dict[LanguagePair, list[Hop]] = defaultdict(list)
         for engine in engines:
             for pair in engine.pairs:
-                self._legs[pair].append(Leg(engine, pair))
+                self._hops[pair].append(Hop(engine, pair))
         # Every source reaches every target, because each has a route to or from English.
-        codes = {code for pair in self._legs for code in pair} - {"en"}
+        codes = {code for pair in self._hops for code in pair} - {"en"}
         sources = {code for code in codes if self.find_route(LanguagePair(code, "en"))}
         targets = {code for code in codes if self.find_route(LanguagePair("en", code))}
         self.source_languages = frozenset(sources | {"en"} if targets else sources)
         self.target_languages = frozenset(targets | {"en"} if sources else targets)
         self.languages = self.source_languages | self.target_languages
 
-    def find_route(self, pair: LanguagePair, excluded_legs: Collection[Leg] = ()) -> Route | None:
-        """Return the route with the highest product of its legs' qualities."""
+    def find_route(self, pair: LanguagePair, excluded_hops: Collection[Hop] = ()) -> Route | None:
+        """Return the route with the highest product of its hops' qualities."""
         routes = []
         for pivots in PIVOT_SEQUENCES:
             if pair.source in pivots or pair.target in pivots:
                 continue
             steps = [LanguagePair(*step) for step in pairwise([pair.source, *pivots, pair.target])]
-            route = [leg for step in steps if (leg := self._find_leg(step, excluded_legs))]
+            route = [hop for step in steps if (hop := self._find_hop(step, excluded_hops))]
             if len(route) == len(steps):
                 routes.append(route)
-        return max(routes, key=lambda route: math.prod(leg.quality for leg in route), default=None)
+        return max(routes, key=lambda route: math.prod(hop.quality for hop in route), default=None)
 
-    def _find_leg(self, pair: LanguagePair, excluded_legs: Collection[Leg]) -> Leg | None:
-        legs = [leg for leg in self._legs.get(pair, []) if leg not in excluded_legs]
-        return max(legs, key=lambda leg: leg.quality, default=None)
+    def _find_hop(self, pair: LanguagePair, excluded_hops: Collection[Hop]) -> Hop | None:
+        hops = [hop for hop in self._hops.get(pair, []) if hop not in excluded_hops]
+        return max(hops, key=lambda hop: hop.quality, default=None)

@@ -7,7 +7,8 @@ from typing import NamedTuple
 import regex
 import sentencex
 
-from tolka.engines.translation.literals import ADDRESS, EMOJI
+from tolka.engines.translation.addresses import ADDRESS, find_addresses
+from tolka.engines.translation.literals import EMOJI
 
 # Neural models drop words from inputs much longer than the sentences they were trained on.
 MAX_SENTENCE_LENGTH = 500
@@ -18,7 +19,6 @@ _LIST_MARKER_PATTERN = regex.compile(r"\s*(?:(?:[-*+•◦▪‣–—>]|#{1,6}|
 _MARGIN_PATTERN = regex.compile(rf"(?:\s|{EMOJI})*")
 _LAST_BREAK_PATTERNS = [regex.compile(r"(?r)[,;:]\s|[，、；！？]"), regex.compile(r"(?r)\s")]
 _GRAPHEME_PATTERN = regex.compile(r"\X")
-_ADDRESS_PATTERN = regex.compile(ADDRESS)
 
 
 class Span(NamedTuple):
@@ -45,7 +45,7 @@ def _split_sentences(line: str, language: str) -> Iterator[str]:
     offsets = {boundary["end_index"] for boundary in boundaries}
     # A full stop with no space after it belongs to its word, as in the Portuguese ordinal 25.º.
     offsets = {offset for offset in offsets if line[offset - 1 : offset] != "."}
-    for address in _ADDRESS_PATTERN.finditer(line):
+    for address in find_addresses(line):
         offsets.difference_update(range(address.start() + 1, address.end()))
     for start, end in pairwise(sorted({0, *offsets, len(line)})):
         yield from _split_long_sentence(line[start:end])
@@ -56,7 +56,7 @@ def _split_long_sentence(sentence: str) -> Iterator[str]:
     while len(sentence) > MAX_SENTENCE_LENGTH:
         matches = (p.search(sentence, 0, MAX_SENTENCE_LENGTH) for p in _LAST_BREAK_PATTERNS)
         offset = next((match.end() for match in matches if match), MAX_SENTENCE_LENGTH)
-        if address := _ADDRESS_PATTERN.match(sentence):
+        if address := regex.match(ADDRESS, sentence):
             offset = max(offset, address.end())
         yield sentence[:offset]
         sentence = sentence[offset:]

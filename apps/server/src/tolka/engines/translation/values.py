@@ -1,19 +1,21 @@
-"""Checks that a translation states the same numbers, units and symbols as its source."""
+"""Checks that a translation states the numbers, units, currencies and symbols of its source."""
 
 from collections import Counter
 from decimal import Decimal
+from typing import NamedTuple
 
 import regex
 
 from tolka.engines.translation.base import LanguagePair
-from tolka.engines.translation.number_words import is_spelled_out
+from tolka.engines.translation.currencies import contains_currencies
+from tolka.engines.translation.number_words import expand_compact_numbers, is_spelled_out
 from tolka.engines.translation.numbers import NUMBER, parse_number
 
 UNIT = (
     r"(?:(?:mcg|[mµμnk]?g|[mdcµμ]?[lL]|cc|IU|mEq|mmol|mmHg|bpm|kcal|[kcm]m|mph)"
     r"(?:/(?:kg|[mdµμ]?[lL]|h|min))?(?![\p{Latin}\d'’])|°[CF]|%)"
 )
-# A currency sign beside a number is left out, because translating it to a word is correct.
+# A currency sign beside a number is left to `contains_currencies`, since it may become a word.
 SYMBOL = (
     r"[\[\]^<>{}\\@~|#*_=±≤≥×¼-¾⅐-⅞⁰¹²³⁴-⁻₀-₉]|(?<!\d ?)\$(?! ?\d)|(?<!\S)/(?!\S)"
     r"|[µμ](?=[a-zA-Z])"
@@ -31,11 +33,14 @@ _TWELVE_HOUR_PATTERN = regex.compile(
 _ZERO_MINUTES_PATTERN = regex.compile(r"(?<=\d)[:h]00(?!\d)")
 
 
+class Quantities(NamedTuple):
+    numbers: Counter[Decimal]
+    units: Counter[tuple[Decimal, str]]
+
+
 def has_same_values(source: str, translation: str, pair: LanguagePair) -> bool:
-    if not Counter(_SYMBOL_PATTERN.findall(source)) <= Counter(translation):
-        return False
     # "3 p.m." is correct both as "15:00" and as "3 de la tarde".
-    return any(
+    return _contains_symbols(source, translation, pair) and any(
         _has_same_quantities(
             _normalize_times(source, use_24_hours),
             _normalize_times(translation, use_24_hours),
@@ -45,23 +50,38 @@ def has_same_values(source: str, translation: str, pair: LanguagePair) -> bool:
     )
 
 
+def contains_value(value: str, translation: str, pair: LanguagePair) -> bool:
+    """Whether `translation` states `value`, which is one quantity or symbol of its source."""
+    expected, actual = _count_both_sides(value, translation, pair)
+    return _contains_symbols(value, translation, pair) and _contains_quantities(
+        expected, actual, translation, pair.target
+    )
+
+
+def _contains_symbols(source: str, translation: str, pair: LanguagePair) -> bool:
+    has_symbols = Counter(_SYMBOL_PATTERN.findall(source)) <= Counter(translation)
+    return has_symbols and contains_currencies(source, translation, pair.target)
+
+
 def _has_same_quantities(source: str, translation: str, pair: LanguagePair) -> bool:
-    """A number word may become digits, but digits may become only an ordinal or a month.
+    """A number that only `translation` has in digits must be a number word of `source`."""
+    expected, actual = _count_both_sides(source, translation, pair)
+    return _contains_quantities(expected, actual, translation, pair.target) and all(
+        is_spelled_out(value, source, pair.source, allow_cardinal=True)
+        for value in actual.numbers - expected.numbers
+    )
+
+
+def _contains_quantities(
+    expected: Quantities, actual: Quantities, translation: str, target_lang: str
+) -> bool:
+    """Digits may become an ordinal or a month, but not a cardinal word.
 
     Many languages use the word for "one" as an article, so a cardinal proves too little.
     """
-    source_numbers, source_units = _count_quantities(source, pair.source)
-    target_numbers, target_units = _count_quantities(translation, pair.target)
-    return (
-        source_units <= target_units
-        and all(
-            is_spelled_out(value, translation, pair.target, allow_cardinal=False)
-            for value in source_numbers - target_numbers
-        )
-        and all(
-            is_spelled_out(value, source, pair.source, allow_cardinal=True)
-            for value in target_numbers - source_numbers
-        )
+    return expected.units <= actual.units and all(
+        is_spelled_out(value, translation, target_lang, allow_cardinal=False)
+        for value in expected.numbers - actual.numbers
     )
 
 
@@ -75,9 +95,15 @@ def _normalize_times(text: str, use_24_hours: bool) -> str:
     return str(_ZERO_MINUTES_PATTERN.sub("", _TWELVE_HOUR_PATTERN.sub(format_time, text)))
 
 
-def _count_quantities(
-    text: str, language: str
-) -> tuple[Counter[Decimal], Counter[tuple[Decimal, str]]]:
+def _count_both_sides(
+    source: str, translation: str, pair: LanguagePair
+) -> tuple[Quantities, Quantities]:
+    expected = _count_quantities(source, pair.source)
+    expanded = expand_compact_numbers(translation, expected.numbers, pair.target)
+    return expected, _count_quantities(expanded, pair.target)
+
+
+def _count_quantities(text: str, language: str) -> Quantities:
     numbers: Counter[Decimal] = Counter()
     units: Counter[tuple[Decimal, str]] = Counter()
     for match in _QUANTITY_PATTERN.finditer(text):
@@ -87,4 +113,4 @@ def _count_quantities(
         numbers.update(values)
         if match["unit"]:
             units[values[-1], match["unit"].casefold()] += 1
-    return numbers, units
+    return Quantities(numbers, units)
