@@ -70,6 +70,48 @@ for (const [screenName, tileName, startLabel] of [
   });
 }
 
+test('voice with right-to-left text and changed numbers', async ({ page, signIn }) => {
+  // The default engines do not translate Arabic, so both responses are replaced.
+  await page.route('**/languages', async route => {
+    const { items } = await (await route.fetch()).json();
+    const spanish = items.find(({ code }: { code: string }) => code === 'es');
+    const arabic = {
+      ...spanish,
+      code: 'ar',
+      name: 'Arabic',
+      nativeName: 'العربية',
+      direction: 'rtl',
+    };
+    await route.fulfill({ json: { items: [...items, arabic] } });
+  });
+  const segment = {
+    index: 0,
+    speakerLabel: null,
+    sourceLang: 'ar',
+    targetLang: 'en',
+    sourceText: 'المحطة في نهاية هذا الشارع، على بعد 200 متر من الصيدلية.',
+    translatedText: 'The station is at the end of this street, 20 metres from the pharmacy.',
+    valuesPreserved: false,
+    startMs: 0,
+    endMs: 0,
+  };
+  const json = { sessionId: crypto.randomUUID(), segment, tokensUsed: 1 };
+  await page.route('**/speech/turns', route => route.fulfill({ json }));
+  await signIn();
+  await page.getByRole('button', { name: /: Spanish$/ }).click();
+  await page.getByPlaceholder(/Search/).fill('Arabic');
+  await page.getByRole('button', { name: /^Arabic/ }).click();
+  await getButton(page, 'Voice').click();
+  await getButton(page, 'Type in Arabic').click();
+  await page.getByLabel('What do you want to say?').fill(segment.sourceText);
+  await getButton(page, 'Translate').click();
+  await expect(getButton(page, 'Show full screen')).toBeVisible();
+  await captureScreen(page, 'voice-right-to-left');
+
+  await getButton(page, 'Face-to-face layout').click();
+  await captureScreen(page, 'voice-right-to-left-face-to-face');
+});
+
 test('live captions', async ({ openDevice }) => {
   const { page } = await openDevice({ microphoneFile: synthesizeSpeechFile(MEETING) });
   const link = await interceptSocket(page);

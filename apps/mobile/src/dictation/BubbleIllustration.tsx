@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createStyles, Panel, Span, spacing, TalkOrb, Text } from '../design';
+import { createStyles, LIMITED_FONT_SCALE, Panel, Span, spacing, TalkOrb, Text } from '../design';
 
 const ORB_SIZE = 52;
 
@@ -12,10 +12,10 @@ export function BubbleIllustration() {
   return (
     <View aria-hidden style={styles.container}>
       <Panel style={styles.note}>
-        <Text variant="label" color="textTertiary">
+        <Text variant="label" color="textTertiary" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
           {t('dictation.sample.label')}
         </Text>
-        <Text variant="header">
+        <Text variant="header" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
           {t('dictation.sample.typed')}{' '}
           <Span color="primary">{t('dictation.sample.dictated')}</Span>
         </Text>

@@ -1,6 +1,15 @@
 import { View } from 'react-native';
 
-import { createStyles, Panel, radius, Row, SectionLabel, spacing, Text } from '../design';
+import {
+  createStyles,
+  LIMITED_FONT_SCALE,
+  Panel,
+  radius,
+  Row,
+  SectionLabel,
+  spacing,
+  Text,
+} from '../design';
 
 interface StepListProps {
   title: string;
@@ -17,7 +26,7 @@ export function StepList({ title, steps, highlighted }: StepListProps) {
         {steps.map((step, index) => (
           <Row key={step} gap="md">
             <View style={styles.number}>
-              <Text variant="label" color="primary">
+              <Text variant="label" color="primary" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
                 {index + 1}
               </Text>
             </View>

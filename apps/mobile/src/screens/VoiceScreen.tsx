@@ -16,6 +16,7 @@ import { useLanguagePair } from '../translation/useLanguagePair';
 import { useLanguages } from '../translation/useLanguages';
 import { ConversationIntroduction } from '../voice/ConversationIntroduction';
 import { FaceToFaceHalf } from '../voice/FaceToFaceHalf';
+import { IntroductionSkeleton } from '../voice/IntroductionSkeleton';
 import { stopPlayback } from '../voice/playbackQueue';
 import { SideButton } from '../voice/SideButton';
 import { StreamBanner } from '../voice/StreamBanner';
@@ -121,7 +122,9 @@ export function VoiceScreen({ navigation }: ScreenProps<'Voice'>) {
             <TurnList turns={turns} secondLang={secondLang} canReplay={openTurn === null} />
           ) : (
             <ScrollView contentContainerStyle={styles.placeholder}>
-              <QueryState query={languagesQuery}>{renderPlaceholder}</QueryState>
+              <QueryState query={languagesQuery} skeleton={<IntroductionSkeleton />}>
+                {renderPlaceholder}
+              </QueryState>
             </ScrollView>
           )}
           {languagesQuery.data && (

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 
 import { ValuesWarning } from '../components/ValuesWarning';
 import { createStyles, radius, spacing } from '../design';
+import { getFullText } from './captions';
 import { ListenButton } from './ListenButton';
 import { LiveText } from './LiveText';
 import type { SideTone } from './SideLabel';
@@ -31,17 +32,20 @@ export function FaceToFaceHalf({
   const incomingTurn = latestTurn?.targetLang === lang ? latestTurn : undefined;
   const ownTurn = latestTurn?.sourceLang === lang ? latestTurn : undefined;
   const hasFailed = incomingTurn?.status === 'done' && !incomingTurn.translation.stable;
+  const prompt = { stable: '', provisional: t('voice.conversation.speakNow') };
 
   return (
     <View style={[styles.half, isRotated && styles.rotated]}>
-      <ScrollView contentContainerStyle={styles.text}>
+      {/* The key resets the scroll offset. The warning comes first, so long text cannot hide it. */}
+      <ScrollView key={latestTurn?.id} persistentScrollbar contentContainerStyle={styles.text}>
+        {latestTurn?.valuesPreserved === false && <ValuesWarning />}
         {ownTurn && (
           <LiveText
             variant="translation"
             color="textSecondary"
             align="center"
             language={lang}
-            text={ownTurn.source}
+            text={getFullText(ownTurn.source) ? ownTurn.source : prompt}
           />
         )}
         {incomingTurn && (
@@ -57,7 +61,6 @@ export function FaceToFaceHalf({
             }
           />
         )}
-        {latestTurn?.valuesPreserved === false && <ValuesWarning />}
       </ScrollView>
       <View style={styles.button}>{button}</View>
       {incomingTurn?.status === 'done' && !hasFailed && (

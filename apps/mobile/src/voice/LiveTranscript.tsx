@@ -13,6 +13,7 @@ import { useIsOnline } from '../state/connectivity';
 import { useLanguages } from '../translation/useLanguages';
 import { CaptionList } from './CaptionList';
 import { ElapsedTimePill } from './ElapsedTimePill';
+import { IntroductionSkeleton } from './IntroductionSkeleton';
 import { RecordingBar } from './RecordingBar';
 import { StreamBanner } from './StreamBanner';
 import { useLanguageSupport } from './useLanguageSupport';
@@ -72,7 +73,7 @@ export function LiveTranscript({
       return <EmptyState icon={Ear} title={t('voice.live.listeningTitle')} message={message} />;
     }
     return (
-      <QueryState query={languagesQuery}>
+      <QueryState query={languagesQuery} skeleton={<IntroductionSkeleton />}>
         {() =>
           notice ? <EmptyState tone="warning" {...notice} /> : <EmptyState {...introduction} />
         }

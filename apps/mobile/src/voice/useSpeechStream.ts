@@ -3,17 +3,13 @@ import { useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSharedValue } from 'react-native-reanimated';
 
-import { getErrorCode } from '../api/errors';
 import { refreshMe } from '../api/useMe';
-import { usePackOffer } from '../billing/packOffer';
-import { isPaymentError } from '../billing/paymentErrors';
-import { useErrorToast } from '../components/useErrorToast';
+import { useOfferPackOrShowError } from '../billing/useOfferPackOrShowError';
 import { useToast } from '../design';
 import { refreshSessions } from '../history/refreshSessions';
 import { useServices } from '../native/services';
 import type { StreamStart } from '../protocol/types.gen';
 import { useRealtime } from '../realtime/useRealtime';
-import { getPackOfferReason } from '../state/packOfferStore';
 import { measureLevel, replaceWithSilence } from './pcm';
 import { isPlaybackAudible, stopPlayback } from './playbackQueue';
 import { SpeechStream, type StreamResult } from './speechStream';
@@ -30,8 +26,7 @@ export function useSpeechStream() {
   const realtime = useRealtime();
   const queryClient = useQueryClient();
   const showToast = useToast();
-  const showErrorToast = useErrorToast();
-  const offerPack = usePackOffer();
+  const offerPackOrShowError = useOfferPackOrShowError();
   const [state, dispatch] = useReducer(reduceStreamState, initialStreamState);
   // From 0 to 1. A shared value, because it changes with every chunk.
   const level = useSharedValue(0);
@@ -61,13 +56,6 @@ export function useSpeechStream() {
     return stream.result;
   }
 
-  async function showError(error: unknown) {
-    const code = getErrorCode(error);
-    // The pack offer would cover the toast, so the toast follows a declined offer.
-    if (isPaymentError(code) && (await offerPack(getPackOfferReason(code)))) return;
-    showErrorToast(error);
-  }
-
   /** Resolves when the recording has ended, or to null if it never began. */
   async function record(request: StreamStart): Promise<StreamResult | null> {
     if (stopController.current) return null;
@@ -85,7 +73,7 @@ export function useSpeechStream() {
       const result = await streamMicrophone(request, controller.signal);
       void refreshMe(queryClient);
       void refreshSessions(queryClient);
-      if (result.error) void showError(result.error);
+      if (result.error) void offerPackOrShowError(result.error);
       return result;
     } catch {
       showToast(t('voice.microphoneUnavailable'), 'error');
