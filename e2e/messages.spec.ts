@@ -1,13 +1,12 @@
-import { API_URL } from './environment';
 import { expect, test } from './fixtures';
-import { startHeadlessDevice } from './support/headlessDevice';
-import { getExactVisibleText } from './support/locators';
+import { getExactVisibleText, pressButton } from './support/locators';
 import {
   goBack,
   linkContacts,
   openDetails,
   openMessagesTab,
   openThread,
+  seedConversation,
   sendMessage,
 } from './support/messaging';
 
@@ -121,24 +120,53 @@ test('a reinstall with a message in flight tells both sides', async ({
   await expect(getExactVisibleText(reinstalled.page, 'Your results are ready')).toBeVisible();
 });
 
+test('a message written offline is delivered after reconnecting', async ({
+  page,
+  signIn,
+  openDevice,
+}) => {
+  const luis = await openDevice(LUIS);
+  await linkContacts(await signIn(ANA), luis.account);
+  await openThread(page, 'Luis');
+  await page.context().setOffline(true);
+  await sendMessage(page, 'From the tunnel');
+  await expect(page.getByRole('img', { name: 'Waiting to send' })).toBeVisible();
+
+  await page.context().setOffline(false);
+
+  await expect(page.getByRole('img', { name: 'Delivered' })).toBeVisible();
+});
+
+test('unblocking from the thread restores the composer', async ({
+  page,
+  signIn,
+  createAccount,
+}) => {
+  await linkContacts(await signIn(ANA), await createAccount(LUIS));
+  await openThread(page, 'Luis');
+  await openDetails(page);
+  await pressButton(page, 'Block Luis');
+  await pressButton(page, 'Block');
+  await goBack(page);
+  await expect(page.getByText('You blocked Luis.')).toBeVisible();
+
+  await pressButton(page, 'Unblock');
+
+  await expect(page.getByRole('textbox', { name: 'Message' })).toBeVisible();
+});
+
 test('a long thread opens at its end and pages back to its start', async ({
   page,
   signIn,
   createAccount,
 }) => {
   const ana = await signIn(ANA);
-  const luis = await createAccount({ displayName: 'Luis' });
-  await linkContacts(ana, luis);
-  const { id } = await (await luis.api.post('/conversations', { data: { peerId: ana.id } })).json();
-  const device = startHeadlessDevice(API_URL, luis);
-  const { store } = device.getMessenger();
-  await expect.poll(() => store.findThread(id)).toBeDefined();
-  for (let number = 1; number <= 160; number += 1) {
-    await device.getMessenger().sendText(id, `Line ${number}`);
-  }
+  const lines = Array.from({ length: 160 }, (_, index) => `Line ${index + 1}`);
+  await seedConversation(await createAccount({ displayName: 'Luis' }), ana, lines);
   await openThread(page, 'Luis');
-  await expect.poll(() => store.getThread(id).conversation.peer.readSequence).toBe(160);
-  device.stopApp();
+  await expect
+    .poll(async () => (await ana.api.get('/conversations')).json())
+    .toMatchObject({ items: [{ me: { readSequence: 160 } }] });
 
   await page.reload();
   await openThread(page, 'Luis');

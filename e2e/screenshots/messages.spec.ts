@@ -1,14 +1,18 @@
 import { expect, test } from '../fixtures';
-import { getExactVisibleText } from '../support/locators';
+import { getButton, getExactVisibleText, pressButton } from '../support/locators';
 import {
   goBack,
   linkContacts,
   openDetails,
   openMessagesTab,
   openThread,
+  seedConversation,
   sendMessage,
 } from '../support/messaging';
 import { captureScreen } from './capture';
+import { testDataStates } from './dataStates';
+
+const MARIA = { displayName: 'María Ruiz', language: 'es' };
 
 test('contacts and a translated conversation', async ({
   page,
@@ -21,7 +25,7 @@ test('contacts and a translated conversation', async ({
   await expect(page.getByText('No conversations yet')).toBeVisible();
   await captureScreen(page, 'messages-empty');
 
-  const maria = await openDevice({ displayName: 'María Ruiz', language: 'es' });
+  const maria = await openDevice(MARIA);
   await linkContacts(me, maria.account);
   await linkContacts(me, await createAccount({ displayName: 'Kenji Watanabe' }));
   const inviter = await createAccount({ displayName: 'Amira Haddad' });
@@ -32,6 +36,10 @@ test('contacts and a translated conversation', async ({
   await sendMessage(maria.page, 'Mi hermano vive cerca de la estación.');
   await expect(page.getByText(/My brother/)).toBeVisible();
   await captureScreen(page, 'messages-list');
+
+  await page.getByLabel('Search by name').fill('Zoe');
+  await expect(page.getByText('No conversation matches')).toBeVisible();
+  await captureScreen(page, 'messages-no-matches');
 
   await page.getByRole('button', { name: 'New message' }).click();
   await expect(page.getByText('lena@tolka.test')).toBeVisible();
@@ -48,7 +56,7 @@ test('contacts and a translated conversation', async ({
 
 test('an encrypted conversation', async ({ page, signIn, openDevice, createAccount }) => {
   const me = await signIn({ displayName: 'Sam Carter', accountType: 'healthcare' });
-  const account = await createAccount({ displayName: 'María Ruiz', language: 'es' });
+  const account = await createAccount(MARIA);
   await linkContacts(me, account);
   await openThread(page, 'María Ruiz');
   await captureScreen(page, 'thread-no-key');
@@ -77,4 +85,74 @@ test('an encrypted conversation', async ({ page, signIn, openDevice, createAccou
   await goBack(page);
   await page.getByRole('button', { name: 'Check safety number' }).click();
   await captureScreen(page, 'safety-number');
+
+  await pressButton(page, 'Mark as verified');
+  await captureScreen(page, 'safety-number-verified');
+});
+
+test('a first invitation', async ({ page, signIn }) => {
+  const me = await signIn();
+  await openMessagesTab(page);
+  await pressButton(page, 'New message');
+  await expect(page.getByText('No contacts yet')).toBeVisible();
+  await captureScreen(page, 'contacts-empty');
+
+  await page.getByRole('textbox', { name: 'Invite by email' }).fill(me.email);
+  await pressButton(page, 'Invite');
+  await expect(page.getByText('That’s your own address.')).toBeVisible();
+  await captureScreen(page, 'contacts-invitation-refused');
+});
+
+test('blocking a contact', async ({ page, signIn, createAccount }) => {
+  await seedConversation(await createAccount(MARIA), await signIn(), ['Buenos días.']);
+  await openMessagesTab(page);
+  await pressButton(page, 'New message');
+  await pressButton(page, 'Options for María Ruiz');
+  await captureScreen(page, 'contacts-options');
+
+  await pressButton(page, 'Block María Ruiz');
+  await pressButton(page, 'Block');
+  await expect(getButton(page, 'Unblock María Ruiz')).toBeVisible();
+  await captureScreen(page, 'contacts-blocked');
+
+  await goBack(page);
+  await page.getByRole('button', { name: /María Ruiz/ }).click();
+  await expect(page.getByText('You blocked María Ruiz.')).toBeVisible();
+  await captureScreen(page, 'thread-blocked');
+});
+
+test('writing offline', async ({ page, signIn, createAccount }) => {
+  const [me, maria] = [await signIn(), await createAccount(MARIA)];
+  await linkContacts(me, maria);
+  await openThread(page, 'María Ruiz');
+  await captureScreen(page, 'thread-empty');
+
+  await page.context().setOffline(true);
+  await sendMessage(page, 'I am on the train, see you soon.');
+  await expect(page.getByRole('img', { name: 'Waiting to send' })).toBeVisible();
+  await captureScreen(page, 'thread-offline');
+
+  await maria.api.delete(`/contacts/${me.id}`);
+  await page.context().setOffline(false);
+  await expect(page.getByText('This message wasn’t sent.')).toBeVisible();
+  await captureScreen(page, 'thread-not-sent');
+});
+
+test('a message without tokens to translate it', async ({ page, signIn, createAccount }) => {
+  const me = await signIn({ tokenBalance: 0 });
+  await seedConversation(await createAccount(MARIA), me, ['Mi hermano vive en una casa grande.']);
+  await openThread(page, 'María Ruiz');
+  await expect(page.getByText('You don’t have enough tokens for this.')).toBeVisible();
+  await captureScreen(page, 'thread-no-tokens');
+});
+
+testDataStates('thread', async ({ page, signIn, createAccount, interceptRequests }) => {
+  await interceptRequests();
+  // The latest route wins, so only the fetch of the messages stays intercepted.
+  await page.route(
+    url => !url.pathname.endsWith('/messages'),
+    route => route.continue()
+  );
+  await seedConversation(await createAccount(MARIA), await signIn(), ['Buenos días.']);
+  await openThread(page, 'María Ruiz');
 });

@@ -1,6 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { API_URL } from '../environment';
 import { expect, type TestAccount } from '../fixtures';
+import { startHeadlessDevice } from './headlessDevice';
+
+const SEED_TIMEOUT_MS = 30_000;
 
 type ApiAccount = Pick<TestAccount, 'api' | 'email'>;
 
@@ -10,6 +14,27 @@ export async function linkContacts(sender: ApiAccount, recipient: ApiAccount): P
   await expect(
     await recipient.api.post(`/contacts/invitations/${receivedInvitations[0].id}/accept`)
   ).toBeOK();
+}
+
+/** Links the two accounts, and has a headless device of `sender` send each of `texts`. */
+export async function seedConversation(
+  sender: TestAccount,
+  recipient: TestAccount,
+  texts: string[]
+): Promise<void> {
+  await linkContacts(sender, recipient);
+  const response = await sender.api.post('/conversations', { data: { peerId: recipient.id } });
+  const { id } = await response.json();
+  const device = startHeadlessDevice(API_URL, sender);
+  const messenger = device.getMessenger();
+  await expect.poll(() => messenger.store.findThread(id)).toBeDefined();
+  for (const text of texts) {
+    await messenger.sendText(id, text);
+  }
+  await expect
+    .poll(() => messenger.store.getThread(id).cursor, { timeout: SEED_TIMEOUT_MS })
+    .toBe(texts.length);
+  device.stopApp();
 }
 
 export async function openMessagesTab(page: Page): Promise<void> {

@@ -71,7 +71,7 @@ export function ContactRowView({ row, actions, onOpenThread, onOpenOptions }: Co
         <ListRow
           leading={<Avatar name={row.displayName} tone="neutral" />}
           title={row.displayName}
-          numberOfLines={1}
+          numberOfLines={2}
           trailing={
             <Button
               compact

@@ -56,10 +56,14 @@ export function useMessageTranslation(thread: Thread, message: ThreadMessage) {
     }
   }
 
+  // A peer with the reader's language may still write in another, which only the server detects.
+  const wasRefused = query.isError && getErrorCode(query.error) !== 'network';
+  const mayNeedTranslation = thread.conversation.peer.language !== targetLang || wasRefused;
+
   return {
     /** Null while there is none, and for a message that is already in the reader's language. */
     translation: translation?.sourceLang === targetLang ? null : translation,
-    isOffered: !translation && thread.conversation.peer.language !== targetLang,
+    isOffered: !translation && mayNeedTranslation,
     isTranslating: query.isFetching,
     error: query.error,
     requestTranslation,

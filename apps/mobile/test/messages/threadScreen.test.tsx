@@ -155,6 +155,16 @@ test('too few tokens leave the original readable', async () => {
   expect(screen.getByText('Buenos días')).toBeOnTheScreen();
 });
 
+test('a refused translation is reported although the peer has the reader’s language', async () => {
+  const { api } = await renderThread({ peer: { language: 'en' } });
+  const message = createMessage(1, { body: 'Buenos días' });
+  const response = createErrorResponse(402, 'insufficient_tokens');
+  api.setRoute(`POST /messages/${message.id}/translation`, response);
+  api.emit('msg:new', message);
+
+  expect(await screen.findByText('You don’t have enough tokens for this.')).toBeOnTheScreen();
+});
+
 test('encrypted text reaches the server only after consent', async () => {
   const { api, receiveSealedMessage } = await renderThread({ e2ee: true });
   const route = `POST /messages/${(await receiveSealedMessage('Buenos días')).id}/translation`;

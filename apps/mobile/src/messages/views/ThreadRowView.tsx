@@ -29,7 +29,7 @@ function PendingMessage({ thread, isLast, entry }: RowProps & { entry: OutboxEnt
   const { t } = useTranslation();
   const messenger = useMessenger();
   const confirm = useConfirm();
-  const { id: conversationId, me } = thread.conversation;
+  const { id: conversationId, isReachable, me } = thread.conversation;
 
   async function discardEntry(): Promise<void> {
     const title = t('messages.discardTitle');
@@ -42,7 +42,7 @@ function PendingMessage({ thread, isLast, entry }: RowProps & { entry: OutboxEnt
   const actions = (
     <>
       <InlineAction icon={Trash} label={t('common.delete')} onPress={discardEntry} />
-      <InlineAction icon={RotateCw} label={t('common.retry')} onPress={retryEntry} />
+      {isReachable && <InlineAction icon={RotateCw} label={t('common.retry')} onPress={retryEntry} />}
     </>
   );
   return (
