@@ -42,7 +42,9 @@ function PendingMessage({ thread, isLast, entry }: RowProps & { entry: OutboxEnt
   const actions = (
     <>
       <InlineAction icon={Trash} label={t('common.delete')} onPress={discardEntry} />
-      {isReachable && <InlineAction icon={RotateCw} label={t('common.retry')} onPress={retryEntry} />}
+      {isReachable && (
+        <InlineAction icon={RotateCw} label={t('common.retry')} onPress={retryEntry} />
+      )}
     </>
   );
   return (
