@@ -90,6 +90,28 @@ async def test_repeated_invitation_sends_one_mail(invited_pair, run_queued_jobs,
     assert sender.user.email in mail["Subject"]
 
 
+async def test_invitation_mail_uses_language_of_recipient(
+    account, sign_in, run_queued_jobs, mail_sink
+):
+    email = (await sign_in(language="es")).user.email
+    await send_invitation(account, email)
+    await run_queued_jobs()
+
+    [mail] = mail_sink.messages[email]
+    assert "te ha invitado" in mail["Subject"]
+
+
+async def test_invitation_mail_to_unknown_address_uses_language_of_sender(
+    sign_in, run_queued_jobs, mail_sink
+):
+    email = f"{uuid4().hex}@tolka.test"
+    await send_invitation(await sign_in(language="es"), email)
+    await run_queued_jobs()
+
+    [mail] = mail_sink.messages[email]
+    assert "te ha invitado" in mail["Subject"]
+
+
 async def test_invitation_notifies_connected_recipient(account, sign_in, connect_socket):
     recipient = await sign_in()
     socket = await connect_socket(recipient)
