@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { expect, test } from './fixtures';
+import { submitEmail } from './support/organization';
 
 test('acceptance check 1: a new account starts the trial with 5,000 tokens', async ({
   page,
@@ -19,6 +20,20 @@ test('acceptance check 1: a new account starts the trial with 5,000 tokens', asy
   const { api } = await createAccount({ email, plan: null });
   const { subscription } = await (await api.get('/me')).json();
   expect(subscription).toMatchObject({ status: 'trialing', tokenBalance: 5000 });
+});
+
+test('a second code can be requested after 30 seconds', async ({ page, getSignInCode }) => {
+  const email = `new-${randomUUID()}@tolka.test`;
+  await page.clock.install();
+  await submitEmail(page, email);
+  await page.getByText(/^Send a new code in/).waitFor();
+  await page.clock.fastForward(30_000);
+
+  await page.getByRole('button', { name: 'Send a new code' }).click();
+  await page.getByText('New code sent').waitFor();
+  await page.getByLabel('6-digit code').fill(await getSignInCode(email));
+
+  await expect(page.getByRole('button', { name: 'Start free trial' })).toBeVisible();
 });
 
 test('a rejected access token is refreshed without a new sign-in', async ({ page, signIn }) => {

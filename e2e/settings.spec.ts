@@ -36,7 +36,27 @@ test('usage shows a charge in the chart and in the ledger', async ({ page, signI
   await expect(page.getByText('−1', { exact: true })).toBeVisible();
 });
 
-test('the interface language outlasts a restart', async ({ page, signIn }) => {
+test('my language is saved to the account', async ({ page, signIn }) => {
+  const { api } = await signIn();
+  await openSettings(page, /^My language/);
+
+  await page.getByRole('button', { name: /^Catalan/ }).click();
+
+  await expect(page.getByText('Catalan, for messages and calls')).toBeVisible();
+  expect(await (await api.get('/me')).json()).toMatchObject({ language: 'ca' });
+});
+
+test('signing out revokes the sign-in', async ({ page, signIn }) => {
+  const { api } = await signIn();
+  await openSettings(page, 'Sign out');
+
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
+
+  await expect(page.getByLabel('Email address')).toBeVisible();
+  expect((await api.get('/me')).status()).toBe(401);
+});
+
+test('the interface language persists after a restart', async ({ page, signIn }) => {
   await signIn();
   await openSettings(page, /^App language/);
   await page.getByRole('button', { name: 'Español', exact: true }).click();

@@ -48,6 +48,7 @@ test('sign-in without a connection', async ({ page }) => {
   await page.context().setOffline(true);
   await pressButton(page, 'Continue with email');
   await expect(page.getByText('Can’t reach Tolka.')).toBeVisible();
+  await expect(page.getByText('You’re offline. Connect to sign in.')).toBeVisible();
   await captureScreen(page, 'sign-in-no-connection');
 });
 

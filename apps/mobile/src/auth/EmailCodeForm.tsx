@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage } from '../api/errors';
 import { useErrorToast } from '../components/useErrorToast';
-import { Button, useToast } from '../design';
+import { Button, createStyles, spacing, Text, useToast } from '../design';
 import { useServices } from '../native/services';
 import { requestCodeMutation, verifyCodeMutation } from '../protocol/@tanstack/react-query.gen';
 import { useRuntime } from '../state/runtime';
@@ -24,6 +24,7 @@ interface EmailCodeFormProps {
 
 export function EmailCodeForm({ email, submitLabel, onSignedIn }: EmailCodeFormProps) {
   const { t, i18n } = useTranslation();
+  const styles = useStyles();
   const { haptics, locale, SignInAccessory } = useServices();
   const { auth } = useRuntime();
   const getErrorMessage = useErrorMessage();
@@ -80,18 +81,23 @@ export function EmailCodeForm({ email, submitLabel, onSignedIn }: EmailCodeFormP
         loading={verification.isPending}
         onPress={() => verifyCode(code)}
       />
-      <Button
-        variant="text"
-        label={
-          resendDelaySeconds > 0
-            ? t('auth.code.resendIn', { seconds: resendDelaySeconds })
-            : t('auth.code.resend')
-        }
-        disabled={resendDelaySeconds > 0}
-        loading={resend.isPending}
-        onPress={() => resend.mutate({ body: { email, language: i18n.language } })}
-      />
+      {resendDelaySeconds > 0 ? (
+        <Text color="textTertiary" align="center" style={styles.countdown}>
+          {t('auth.code.resendIn', { seconds: resendDelaySeconds })}
+        </Text>
+      ) : (
+        <Button
+          variant="text"
+          label={t('auth.code.resend')}
+          loading={resend.isPending}
+          onPress={() => resend.mutate({ body: { email, language: i18n.language } })}
+        />
+      )}
       {SignInAccessory && <SignInAccessory email={email} onFill={changeCode} />}
     </>
   );
 }
+
+const useStyles = createStyles(() => ({
+  countdown: { paddingVertical: spacing.md },
+}));

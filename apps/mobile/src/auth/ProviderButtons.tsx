@@ -1,6 +1,5 @@
-import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button, createStyles, Row, Text } from '../design';
 import { AppleLogo, GoogleLogo } from './ProviderLogos';
@@ -8,32 +7,15 @@ import { useProviderSignIn } from './useProviderSignIn';
 
 const LOGOS = { apple: <AppleLogo />, google: <GoogleLogo /> };
 
-function subscribeToKeyboard(listener: () => void): () => void {
-  const subscriptions = [
-    Keyboard.addListener('keyboardDidShow', listener),
-    Keyboard.addListener('keyboardDidHide', listener),
-  ];
-  return () => subscriptions.forEach(subscription => subscription.remove());
-}
-
-/** Hidden while the keyboard is open, to leave room for the email field on a small phone. */
 export function ProviderButtons() {
   const { t } = useTranslation();
   const styles = useStyles();
   const { providers, signIn } = useProviderSignIn();
-  const isKeyboardVisible = useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
-  if (providers.length === 0 || isKeyboardVisible) {
+  if (providers.length === 0) {
     return null;
   }
   return (
     <>
-      <Row>
-        <View style={styles.rule} />
-        <Text variant="meta" color="textTertiary">
-          {t('auth.providers.or')}
-        </Text>
-        <View style={styles.rule} />
-      </Row>
       {providers.map(provider => (
         <Button
           key={provider}
@@ -45,6 +27,13 @@ export function ProviderButtons() {
           onPress={() => signIn.mutate(provider)}
         />
       ))}
+      <Row>
+        <View style={styles.rule} />
+        <Text variant="meta" color="textTertiary">
+          {t('auth.providers.or')}
+        </Text>
+        <View style={styles.rule} />
+      </Row>
     </>
   );
 }

@@ -25,6 +25,8 @@ export function AccountLoadingScreen({ error, onRetry }: AccountLoadingScreenPro
   return (
     <Screen
       title={t('common.appName')}
+      // The offline banner promises saved items, and there are none yet.
+      banner={false}
       footer={<Button variant="text" label={t('auth.signOut.action')} onPress={signOut} />}
     >
       <ErrorState message={getErrorMessage(error)} onRetry={onRetry} />

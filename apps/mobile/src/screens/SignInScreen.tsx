@@ -17,13 +17,13 @@ import { useSsoLaunch } from '../organization/sso/useSsoSignIn';
 import { requestCode } from '../protocol/sdk.gen';
 import { useRuntime } from '../state/runtime';
 
-// In a shorter window the orb would push the headline under the sign-in buttons.
-const MIN_ORB_WINDOW_HEIGHT = 700;
+// In a shorter window the title and the orb would push the provider buttons out of view.
+const MIN_BRANDING_WINDOW_HEIGHT = 700;
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
-  const windowHeight = useWindowDimensions().height;
+  const showsBranding = useWindowDimensions().height >= MIN_BRANDING_WINDOW_HEIGHT;
   const { links, SignInAccessory } = useServices();
   const getErrorMessage = useErrorMessage();
   const isExpired = useStore(useRuntime().auth.store, state => state.isExpired);
@@ -59,6 +59,8 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
 
   return (
     <Screen
+      title={showsBranding ? t('common.appName') : undefined}
+      contentStyle={styles.content}
       footer={
         <>
           <TextField
@@ -82,12 +84,11 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           <Text variant="meta" color="textTertiary" align="center">
             {t('auth.email.hint')}
           </Text>
-          <ProviderButtons />
         </>
       }
     >
       <View style={styles.hero}>
-        {windowHeight >= MIN_ORB_WINDOW_HEIGHT && <TalkOrb active icon={Languages} size={76} />}
+        {showsBranding && <TalkOrb active icon={Languages} size={76} />}
         <Text role="heading" variant="display">
           {t('auth.headline')}
         </Text>
@@ -95,10 +96,12 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       </View>
       {isExpired && <Banner icon={Lock} tone="primary" message={t('auth.expired')} />}
       {SignInAccessory && <SignInAccessory email={null} onFill={changeInput} />}
+      <ProviderButtons />
     </Screen>
   );
 }
 
 const useStyles = createStyles(() => ({
-  hero: { flexGrow: 1, justifyContent: 'center', gap: spacing.md, paddingVertical: spacing.xl },
+  content: { paddingBottom: spacing.xs },
+  hero: { flexGrow: 1, justifyContent: 'center', gap: spacing.md, paddingVertical: spacing.md },
 }));

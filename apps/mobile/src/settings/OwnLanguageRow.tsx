@@ -24,8 +24,7 @@ export function OwnLanguageRow({ language }: { language: string }) {
       <ListRow
         icon={Languages}
         title={t('settings.languages.own')}
-        subtitle={t('settings.languages.ownHint')}
-        value={getLanguageName(language)}
+        subtitle={t('settings.languages.ownHint', { language: getLanguageName(language) })}
         chevron
         disabled={update.isPending}
         onPress={() => setIsPickerVisible(true)}

@@ -1,8 +1,9 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FieldSheet } from '../components/FieldSheet';
-import { Avatar, Badge, ListRow, useToast } from '../design';
+import { Avatar, Icon, ListRow, useToast } from '../design';
 import type { Account } from '../protocol/types.gen';
 import { useUpdateProfile } from './useUpdateProfile';
 
@@ -13,6 +14,11 @@ export function ProfileRow({ account }: { account: Account }) {
   const showToast = useToast();
   const update = useUpdateProfile();
   const [isEditing, setIsEditing] = useState(false);
+  const isHealthcare = account.accountType === 'healthcare';
+  const details = [account.displayName, account.email];
+  if (isHealthcare) {
+    details.push(t('settings.profile.healthcare'));
+  }
 
   return (
     <>
@@ -21,13 +27,9 @@ export function ProfileRow({ account }: { account: Account }) {
         title={account.displayName}
         subtitle={account.email}
         numberOfLines={1}
-        trailing={
-          account.accountType === 'healthcare' && (
-            <Badge tone="success" label={t('settings.profile.healthcare')} />
-          )
-        }
+        trailing={isHealthcare && <Icon icon={ShieldCheck} color="success" />}
         chevron
-        accessibilityLabel={`${t('settings.profile.edit')}: ${account.displayName}, ${account.email}`}
+        accessibilityLabel={`${t('settings.profile.edit')}: ${details.join(', ')}`}
         onPress={() => setIsEditing(true)}
       />
       {isEditing && (

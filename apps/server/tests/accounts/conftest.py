@@ -3,6 +3,7 @@ from dataclasses import dataclass
 import pytest
 
 from dev.purchases import FakePurchase, grant_product
+from tests.accounts.exports import download_entries
 from tests.fixtures.accounts import SignedInAccount
 from tests.fixtures.sessions import build_segment, save_session
 from tests.messages.devices import Device
@@ -45,3 +46,13 @@ async def populated(context, sign_in, sign_in_contacts, connect_socket, save_doc
     stranger = await sign_in()
     await stranger.client.post("/contacts/invitations", json={"email": owner.user.email})
     return PopulatedAccounts(owner, peer)
+
+
+@pytest.fixture
+def export_entries(run_queued_jobs):
+    async def run_export(account):
+        (await account.client.post("/export")).raise_for_status()
+        await run_queued_jobs()
+        return await download_entries(account)
+
+    return run_export

@@ -2,6 +2,7 @@ export const auth = {
   headline: 'Be understood, wherever you are.',
   tagline: 'Translate speech, text, photos and calls.',
   expired: 'Please sign in again. Everything on this phone is still here.',
+  offline: 'You’re offline. Connect to sign in.',
   email: {
     label: 'Email address',
     submit: 'Continue with email',

@@ -11,7 +11,7 @@ export const settings = {
     nameHint: 'Contacts and people in your rooms see this name.',
     nameRequired: 'Enter a name.',
     saved: 'Profile saved',
-    healthcare: 'Healthcare',
+    healthcare: 'Healthcare account',
   },
   plan: {
     none: 'No plan',
@@ -35,8 +35,8 @@ export const settings = {
   storage: {
     title: 'Storage',
     used: '{{used}} of {{quota}} used',
-    loading: '{{quota}} · Checking use…',
-    failed: '{{quota}} · Couldn’t check use',
+    loading: '{{quota}} · Checking usage…',
+    failed: '{{quota}} · Usage unavailable',
     add: 'Add',
   },
   usage: {
@@ -61,7 +61,7 @@ export const settings = {
   },
   languages: {
     own: 'My language',
-    ownHint: 'For messages and calls',
+    ownHint: '{{language}}, for messages and calls',
   },
   system: 'Same as phone',
   appearance: { title: 'Appearance', light: 'Light', dark: 'Dark' },

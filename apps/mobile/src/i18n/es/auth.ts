@@ -4,6 +4,7 @@ export const auth: typeof english = {
   headline: 'Hazte entender, estés donde estés.',
   tagline: 'Traduce voz, texto, fotos y llamadas.',
   expired: 'Vuelve a iniciar sesión. Todo lo de este teléfono sigue aquí.',
+  offline: 'No tienes conexión. Conéctate para iniciar sesión.',
   email: {
     label: 'Correo electrónico',
     submit: 'Continuar con el correo',

@@ -13,7 +13,7 @@ export const settings: typeof english = {
     nameHint: 'Tus contactos y quienes estén en tus salas ven este nombre.',
     nameRequired: 'Escribe un nombre.',
     saved: 'Perfil guardado',
-    healthcare: 'Sanitaria',
+    healthcare: 'Cuenta sanitaria',
   },
   plan: {
     none: 'Sin plan',
@@ -63,7 +63,7 @@ export const settings: typeof english = {
   },
   languages: {
     own: 'Mi idioma',
-    ownHint: 'Para mensajes y llamadas',
+    ownHint: '{{language}}, para mensajes y llamadas',
   },
   system: 'Como el teléfono',
   appearance: { title: 'Apariencia', light: 'Clara', dark: 'Oscura' },
