@@ -64,24 +64,28 @@ export function DevicesScreen({ navigation }: ScreenProps<'Devices'>) {
 
   return (
     <Screen title={t('settings.devices.title')} onBack={navigation.goBack}>
-      <Text color="textSecondary">{t('settings.devices.introduction')}</Text>
       <QueryState query={devices}>
         {({ items }) => (
-          <ListGroup>
-            {items.map(device =>
-              device.isCurrent ? (
-                <ListRow
-                  key={device.id}
-                  icon={Smartphone}
-                  tone="success"
-                  title={t('settings.devices.current')}
-                  subtitle={t('settings.devices.signedIn', { date: formatDate(device.signedInAt) })}
-                />
-              ) : (
-                <OtherDeviceRow key={device.id} device={device} onRevoked={devices.refetch} />
-              )
-            )}
-          </ListGroup>
+          <>
+            <Text color="textSecondary">{t('settings.devices.introduction')}</Text>
+            <ListGroup>
+              {items.map(device =>
+                device.isCurrent ? (
+                  <ListRow
+                    key={device.id}
+                    icon={Smartphone}
+                    tone="success"
+                    title={t('settings.devices.current')}
+                    subtitle={t('settings.devices.signedIn', {
+                      date: formatDate(device.signedInAt),
+                    })}
+                  />
+                ) : (
+                  <OtherDeviceRow key={device.id} device={device} onRevoked={devices.refetch} />
+                )
+              )}
+            </ListGroup>
+          </>
         )}
       </QueryState>
     </Screen>

@@ -17,13 +17,14 @@ import { useSsoLaunch } from '../organization/sso/useSsoSignIn';
 import { requestCode } from '../protocol/sdk.gen';
 import { useRuntime } from '../state/runtime';
 
-// In a shorter window the title and the orb would push the provider buttons out of view.
+// At a font scale of 1. Below it, the title and the orb push the provider buttons out of view.
 const MIN_BRANDING_WINDOW_HEIGHT = 700;
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
-  const showsBranding = useWindowDimensions().height >= MIN_BRANDING_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const showsBranding = height / fontScale >= MIN_BRANDING_WINDOW_HEIGHT;
   const { links, SignInAccessory } = useServices();
   const getErrorMessage = useErrorMessage();
   const isExpired = useStore(useRuntime().auth.store, state => state.isExpired);

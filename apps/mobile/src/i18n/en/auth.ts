@@ -16,7 +16,7 @@ export const auth = {
     label: '6-digit code',
     submit: 'Sign in',
     resend: 'Send a new code',
-    resendIn: 'Send a new code in {{seconds}} s',
+    resendIn: 'Send a new code in {{seconds}}\u00a0s',
     resent: 'New code sent',
   },
   signOut: {

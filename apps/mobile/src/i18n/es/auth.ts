@@ -18,7 +18,7 @@ export const auth: typeof english = {
     label: 'Código de 6 dígitos',
     submit: 'Iniciar sesión',
     resend: 'Enviar otro código',
-    resendIn: 'Enviar otro código en {{seconds}} s',
+    resendIn: 'Enviar otro código en {{seconds}}\u00a0s',
     resent: 'Código enviado',
   },
   signOut: {

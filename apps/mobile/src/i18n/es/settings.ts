@@ -35,7 +35,7 @@ export const settings: typeof english = {
     manageHint: 'Cancela o renueva en la tienda',
   },
   storage: {
-    title: 'Almacenamiento',
+    title: 'Espacio',
     used: '{{used}} de {{quota}} en uso',
     loading: '{{quota}} · Consultando el uso…',
     failed: '{{quota}} · Uso no disponible',
