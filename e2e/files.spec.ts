@@ -1,15 +1,15 @@
 import { execFileSync } from 'node:child_process';
-import type { Page } from '@playwright/test';
 
 import { expect, test } from './fixtures';
-import { chooseFile, createTextFile, getSamplePath } from './support/files';
+import {
+  chooseFile,
+  createTextFile,
+  emulateCamera,
+  getSamplePath,
+  startDocument,
+  waitForTranslatedImage,
+} from './support/files';
 import { getVisibleText, pressButton } from './support/locators';
-
-async function startDocument(page: Page, file: Parameters<typeof chooseFile>[2]) {
-  await pressButton(page, 'Document');
-  await chooseFile(page, 'Choose a file', file);
-  await pressButton(page, 'Translate');
-}
 
 test('a photo from the gallery comes back with its text translated', async ({ page, signIn }) => {
   await signIn();
@@ -17,7 +17,18 @@ test('a photo from the gallery comes back with its text translated', async ({ pa
 
   await chooseFile(page, 'Choose from gallery', getSamplePath('menu.jpg'));
 
-  await expect(page.getByRole('img', { name: 'Picture of the translation' }).first()).toBeVisible();
+  await waitForTranslatedImage(page);
+  await pressButton(page, 'Show as text');
+  await expect(getVisibleText(page, 'Pollo con arroz')).toBeVisible();
+});
+
+test('a photo from the camera comes back with its text translated', async ({ page, signIn }) => {
+  await emulateCamera(page, 'menu.jpg');
+  await signIn();
+  await pressButton(page, 'Image');
+
+  await pressButton(page, 'Take photo');
+
   await pressButton(page, 'Show as text');
   await expect(getVisibleText(page, 'Pollo con arroz')).toBeVisible();
 });
@@ -47,7 +58,7 @@ test('a document opens from History after the app restarts', async ({ page, sign
   await page.getByRole('button', { name: /guide\.pdf/ }).click();
   await pressButton(page, 'Open document');
 
-  await expect(page.getByRole('img', { name: 'Picture of the translation' }).first()).toBeVisible();
+  await waitForTranslatedImage(page);
 });
 
 test('acceptance check 12: a document job that fails in processing is refunded', async ({

@@ -9,6 +9,7 @@ import {
 import { createTextSessions, openHistory } from '../support/history';
 import { getButton, getVisibleText } from '../support/locators';
 import { captureScreen } from './capture';
+import { testDataStates } from './dataStates';
 
 test('assistant', async ({ page, signIn }) => {
   await signIn();
@@ -64,6 +65,9 @@ test('assistant with a transcript', async ({ page, signIn }) => {
   await captureScreen(page, 'assistant-entry');
 
   await getButton(page, 'Ask about this').click();
+  await expect(getVisibleText(page, 'Ask about this transcript')).toBeVisible();
+  await captureScreen(page, 'assistant-transcript');
+
   await sendPrompt(page, createFaultPrompt('[hang]'));
   await expect(getVisibleText(page, 'scripted reply')).toBeVisible();
   await captureScreen(page, 'assistant-streaming');
@@ -76,4 +80,53 @@ test('assistant without models', async ({ page, signIn }) => {
   await openAssistant(page);
   await expect(getVisibleText(page, 'No AI model is set up')).toBeVisible();
   await captureScreen(page, 'assistant-unavailable');
+});
+
+test('assistant without conversations', async ({ page, signIn }) => {
+  await signIn();
+  await openAssistant(page);
+  await getButton(page, 'Conversations').click();
+  await expect(getVisibleText(page, 'No conversations yet')).toBeVisible();
+  await captureScreen(page, 'assistant-conversations-empty');
+});
+
+test('assistant without the microphone permission', async ({ page, signIn }) => {
+  await page.addInitScript(() => {
+    navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('NotAllowedError'));
+  });
+  await signIn();
+  await openAssistant(page);
+  await getButton(page, 'Dictate').click();
+  await expect(getButton(page, 'Open settings')).toBeVisible();
+  await captureScreen(page, 'assistant-permission');
+});
+
+test('assistant offline, with a right-to-left reply', async ({ page, signIn }) => {
+  const text = '### في المحطة\n\n- أين **القطار** إلى المطار؟\n- كم سعر التذكرة؟\n\nSay it slowly.';
+  await page.route('**/assistant/conversations/*', async route => {
+    const response = await route.fetch();
+    const json = await response.json();
+    json.turns[0].replies[0].text = text;
+    await route.fulfill({ response, json });
+  });
+  await signIn();
+  await openAssistant(page);
+  await sendPrompt(page, 'علّمني جملتين مفيدتين للسفر بالقطار من فضلك.');
+  await expect(getVisibleText(page, 'Say it slowly.')).toBeVisible();
+  await page.context().setOffline(true);
+  await captureScreen(page, 'assistant-offline');
+});
+
+testDataStates('assistant-chat', async ({ page, signIn, interceptRequests }) => {
+  await signIn();
+  await openAssistant(page);
+  await sendPrompt(page, 'Hello');
+  await waitForReply(page);
+  await page.reload();
+  await openAssistant(page);
+  await getButton(page, 'Conversations').click();
+  const conversation = page.getByRole('button', { name: /^Hello/ });
+  await expect(conversation).toBeVisible();
+  await interceptRequests();
+  await conversation.click();
 });

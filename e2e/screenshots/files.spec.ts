@@ -1,9 +1,18 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 
 import { expect, test } from '../fixtures';
-import { chooseFile, createTextFile, getSamplePath } from '../support/files';
-import { pressButton } from '../support/locators';
+import {
+  chooseFile,
+  createTextFile,
+  emulateCamera,
+  getSamplePath,
+  startDocument,
+  waitForTranslatedImage,
+} from '../support/files';
+import { openHistory } from '../support/history';
+import { getButton, getVisibleText, pressButton } from '../support/locators';
 import { captureScreen } from './capture';
+import { testDataStates } from './dataStates';
 
 /** Shows the job as running until the returned function is called. */
 async function holdJobInProgress(page: Page) {
@@ -16,13 +25,14 @@ async function holdJobInProgress(page: Page) {
   return () => page.unrouteAll({ behavior: 'wait' });
 }
 
-function waitForPicture(page: Page) {
-  return expect(
-    page.getByRole('img', { name: 'Picture of the translation' }).first()
-  ).toBeVisible();
+async function reopenSession(page: Page, title: RegExp) {
+  await page.reload();
+  await openHistory(page);
+  await page.getByRole('button', { name: title }).click();
 }
 
 test('image', async ({ page, signIn }) => {
+  await emulateCamera(page, 'menu.jpg');
   await signIn();
   await pressButton(page, 'Image');
   await expect(page.getByRole('button', { name: 'Take photo' })).toBeEnabled();
@@ -34,7 +44,7 @@ test('image', async ({ page, signIn }) => {
   await captureScreen(page, 'image-progress');
 
   await releaseJob();
-  await waitForPicture(page);
+  await waitForTranslatedImage(page);
   await captureScreen(page, 'image-result');
   await pressButton(page, 'Zoom in');
   await pressButton(page, 'Show as text');
@@ -50,6 +60,51 @@ test('image without the camera permission', async ({ page, signIn }) => {
   await pressButton(page, 'Image');
   await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
   await captureScreen(page, 'image-permission');
+});
+
+test('image without text', async ({ page, signIn }) => {
+  await signIn();
+  await pressButton(page, 'Image');
+  await page.route('**/files', route =>
+    route.fulfill({ status: 422, json: { code: 'no_text_found', message: 'No text.' } })
+  );
+  await pressButton(page, 'Take photo');
+  await expect(getVisibleText(page, 'Tolka found no text')).toBeVisible();
+  await captureScreen(page, 'image-failed');
+});
+
+test('image and document offline', async ({ page, signIn }) => {
+  await emulateCamera(page, 'menu.jpg');
+  await signIn();
+  await page.context().setOffline(true);
+  await pressButton(page, 'Image');
+  await expect(getButton(page, 'Turn torch on')).toBeEnabled();
+  await captureScreen(page, 'image-offline');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Document');
+  await expect(getButton(page, 'Choose a file')).toBeDisabled();
+  await captureScreen(page, 'document-offline');
+});
+
+testDataStates('image', async ({ page, signIn, interceptRequests }) => {
+  await signIn();
+  await pressButton(page, 'Image');
+  await chooseFile(page, 'Choose from gallery', getSamplePath('menu.jpg'));
+  await waitForTranslatedImage(page);
+  await reopenSession(page, /^Lunch menu/);
+  await expect(getButton(page, 'Open image')).toBeVisible();
+  await interceptRequests();
+  await pressButton(page, 'Open image');
+});
+
+// The job has loaded, and its page has not.
+testDataStates('document-page', async ({ page, signIn, interceptRequests }) => {
+  await signIn();
+  await startDocument(page, getSamplePath('guide.pdf'));
+  await waitForTranslatedImage(page);
+  await interceptRequests();
+  await pressButton(page, 'Next page');
 });
 
 test('document', async ({ page, signIn }) => {
@@ -68,7 +123,7 @@ test('document', async ({ page, signIn }) => {
   await captureScreen(page, 'document-progress');
 
   await releaseJob();
-  await waitForPicture(page);
+  await waitForTranslatedImage(page);
   await captureScreen(page, 'document-pdf');
 
   await pressButton(page, 'Choose another file');
@@ -83,4 +138,39 @@ test('document', async ({ page, signIn }) => {
   await pressButton(page, 'Translate');
   await expect(page.getByText('Tokens refunded')).toBeVisible();
   await captureScreen(page, 'document-failed');
+});
+
+test('document with a long name and right-to-left text', async ({ page, signIn }) => {
+  await signIn();
+  const name = 'Rental agreement for the flat in Amman, signed by both parties عقد الإيجار.txt';
+  const file = createTextFile(name, 'The house is big and the garden is green.\n\nعقد الإيجار.');
+  await pressButton(page, 'Document');
+  const uploadRequest = new Promise<Route>(resolve => page.route('**/files', resolve));
+  await chooseFile(page, 'Choose a file', file);
+  await expect(getButton(page, 'Cancel')).toBeVisible();
+  await captureScreen(page, 'document-uploading');
+
+  await (await uploadRequest).continue();
+  await pressButton(page, 'Translate');
+  await expect(getVisibleText(page, 'La casa es grande')).toBeVisible();
+  await captureScreen(page, 'document-right-to-left');
+});
+
+test.describe(() => {
+  test.use({ locale: 'es-ES' });
+
+  test('image and document in Spanish', async ({ page, signIn }) => {
+    await emulateCamera(page, 'menu.jpg');
+    await signIn();
+    await pressButton(page, 'Imagen');
+    await expect(getButton(page, 'Hacer foto')).toBeEnabled();
+    await captureScreen(page, 'spanish-image');
+
+    await pressButton(page, 'Atrás');
+    await pressButton(page, 'Documento');
+    await chooseFile(page, 'Elegir un archivo', createTextFile('notas.txt', 'Хорошая погода.'));
+    await pressButton(page, 'Traducir');
+    await expect(getVisibleText(page, 'Tokens devueltos')).toBeVisible();
+    await captureScreen(page, 'spanish-document-failed');
+  });
 });
