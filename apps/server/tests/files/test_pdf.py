@@ -78,6 +78,23 @@ def create_column_pdf(language, *columns):
     return bytes(pdf.output())
 
 
+def draw_cluster(text, second_glyph_offset=8):
+    """Returns operators that draw two glyphs for `text`, as a browser does. Any glyph will do."""
+    glyphs = f"(H) Tj {second_glyph_offset} 0 Td (N) Tj {16 - second_glyph_offset} 0 Td"
+    return f"/Span <</ActualText <FEFF{text.encode('utf-16-be').hex()}>>> BDC {glyphs} EMC"
+
+
+def create_pdf_from_operators(*operators):
+    page = create_page()
+    page.text(40, 100, "H")
+    output = io.BytesIO()
+    with pikepdf.open(io.BytesIO(page.output())) as pdf:
+        stream = f"BT /F1 11 Tf 40 700 Td {' '.join(operators)} ET"
+        pdf.pages[0].Contents = pdf.make_stream(stream.encode())
+        pdf.save(output)
+    return output.getvalue()
+
+
 def find_continuations(content, ocr):
     with closing(PdfDocument(content, "es")) as document:
         return document.read_page(0, ocr, None).continuations
@@ -135,6 +152,23 @@ def test_letter_in_the_symbol_font_stays_in_its_unit(rewrite_file):
     output = rewrite_file(bytes(pdf.output()), lambda text: f"{text}!")
 
     assert normalize("NFKC", extract_text(output)) == "Give 5 μg now!"
+
+
+def test_cluster_of_several_glyphs_does_not_split_its_word(read_paragraphs):
+    space = "( ) Tj 3 0 Td"
+    content = create_pdf_from_operators(
+        draw_cluster("या"), draw_cluster("त्रा"), space, draw_cluster("की")
+    )
+
+    assert read_paragraphs(content, "hi") == ["यात्रा की"]
+
+
+def test_cluster_with_a_mark_past_the_next_letter_is_read_once(read_paragraphs):
+    content = create_pdf_from_operators(
+        draw_cluster("รุ", second_glyph_offset=17), draw_cluster("ณา")
+    )
+
+    assert read_paragraphs(content, "th") == ["รุณา"]
 
 
 def test_underline_of_replaced_text_is_covered(rewrite_file):

@@ -39,6 +39,24 @@ def test_hard_wrapped_sentence_is_read_whole(read_paragraphs):
     assert read_paragraphs("\n".join(lines).encode()) == [f"{lines[0]} {lines[1]}", "Thanks"]
 
 
+@pytest.mark.parametrize(
+    "lines",
+    [
+        ["In the first week of the treatment you may take at most", "20 mg a day."],
+        ["يجب عليك زيارة الطبيب قبل السفر بستة أسابيع على الأقل"] * 2 + ["إن أمكن."],
+    ],
+)
+def test_wrapped_line_without_letter_case_continues_its_sentence(read_paragraphs, lines):
+    assert read_paragraphs("\n".join(lines).encode()) == [" ".join(lines)]
+
+
+@pytest.mark.parametrize("next_line", ["2 cups of coffee with milk", "2. Bring the coffee."])
+def test_list_item_after_a_long_line_stays_separate(read_paragraphs, next_line):
+    lines = ["1 grilled chicken with rice, beans and a big green salad", next_line]
+
+    assert read_paragraphs("\n".join(lines).encode()) == lines
+
+
 def test_hard_wrapped_sentence_keeps_its_line_count(rewrite_file):
     text = "Visit your doctor at least six weeks before the long\njourney starts in May.\n"
 

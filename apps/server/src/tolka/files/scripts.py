@@ -12,6 +12,10 @@ LETTER = regex.compile(r"\p{L}")
 # Its value depends on the locale: 1,250 is 1250 in English and 1.25 in Spanish.
 AMBIGUOUS_NUMBER = regex.compile(r"\d[.,]\d{3}(?!\d)")
 RIGHT_TO_LEFT_LETTER = regex.compile(r"[\p{Bidi_Class=R}\p{Bidi_Class=AL}]")
+LIST_MARKER = regex.compile(r"(?:[•◦▪‣*–-]|\(?(?:\d{1,2}|\p{Ll})[.)])\s")
+UNFINISHED_SENTENCE = regex.compile(r"[\p{L}\p{M}\d,،，、-]$")
+FINISHED_SENTENCE = regex.compile(r"\p{Sentence_Terminal}$")
+UNCASED_START = regex.compile(r"[\p{Lo}\d]")
 
 
 def has_letters(text: str) -> bool:

@@ -1,14 +1,10 @@
 """Finds the paragraphs that continue in the next column or on the next page."""
 
-import regex
-
-from tolka.files.layout.blocks import LIST_MARKER, MAX_FONT_SIZE_RATIO, MIN_PROSE_WIDTH
+from tolka.files.layout.blocks import MAX_FONT_SIZE_RATIO, MIN_PROSE_WIDTH
 from tolka.files.layout.geometry import TextBlock
+from tolka.files.scripts import FINISHED_SENTENCE, LIST_MARKER, UNCASED_START, UNFINISHED_SENTENCE
 
 MAX_CELL_LINE_COUNT = 8
-UNFINISHED_SENTENCE = regex.compile(r"[\p{L}\p{M}\d,،，、-]$")
-FINISHED_SENTENCE = regex.compile(r"\p{Sentence_Terminal}$")
-UNCASED_START = regex.compile(r"[\p{Lo}\d]")
 # The last line of a paragraph that wraps is nearly as wide as its longest.
 MIN_FULL_LINE_RATIO = 0.8
 

@@ -5,7 +5,6 @@ import math
 import threading
 import unicodedata
 from collections import Counter
-from collections.abc import Iterator
 from dataclasses import dataclass, field
 
 import numpy as np
@@ -15,6 +14,7 @@ import regex
 
 from tolka.engines.ocr.base import Pixels
 from tolka.files.failures import FailureCode, FileProcessingError
+from tolka.files.formats.pdf_clusters import repair_clusters
 from tolka.files.formats.pdf_fonts import (
     decode_symbols,
     has_sentence_symbol,
@@ -23,6 +23,7 @@ from tolka.files.formats.pdf_fonts import (
     read_font_name,
 )
 from tolka.files.formats.pdf_rules import find_rules
+from tolka.files.formats.pdf_words import RIGHT_TO_LEFT_WORD, Word, get_address, split_words
 from tolka.files.formats.symbols import SUPERSCRIPTS
 from tolka.files.layout.geometry import Box, Color, Frame, Point, TextLine, Typeface
 
@@ -36,8 +37,6 @@ MAX_UNMAPPED_RATIO = 0.3
 # A wider gap, in font sizes, separates table cells or columns.
 MAX_WORD_GAP = 1.0
 PRESENTATION_FORM = regex.compile("[\ufb00-\ufdff\ufe70-\ufefc]")
-RIGHT_TO_LEFT_WORD = regex.compile(r"[\p{Bidi_Class=R}\p{Bidi_Class=AL}\p{M}]+")
-LINE_END_HYPHENS = "\x02\xad\ufffe"
 
 
 def open_pdf(content: bytes) -> pypdfium2.PdfDocument:
@@ -74,22 +73,6 @@ class TextStyle:
     angle: float
     typeface: Typeface
     color: Color
-
-
-@dataclass
-class Word:
-    first_index: int
-    object_address: int | None
-    follows_space: bool
-    last_index: int = 0
-    text: str = ""
-    unmapped_count: int = 0
-
-    def is_continued_by(self, object_address: int | None, character: str) -> bool:
-        # Browsers write each Arabic glyph as an object, and only a whole word shows its order.
-        return object_address == self.object_address or bool(
-            RIGHT_TO_LEFT_WORD.fullmatch(self.text + character)
-        )
 
 
 @dataclass
@@ -156,10 +139,6 @@ class PageContent:
     """The symbol fonts whose characters are part of `lines`."""
 
 
-def get_address(pdf_object: object) -> int | None:
-    return ctypes.cast(pdf_object, ctypes.c_void_p).value  # type: ignore[arg-type]
-
-
 def read_page_content(page: pypdfium2.PdfPage) -> PageContent:
     width, height = page.get_size()
     texts: set[int | None] = set()
@@ -178,7 +157,7 @@ def read_page_content(page: pypdfium2.PdfPage) -> PageContent:
         graphic_count += page_object.type in (pdfium.FPDF_PAGEOBJ_IMAGE, pdfium.FPDF_PAGEOBJ_PATH)
 
     text_page = page.get_textpage()
-    words = list(split_words(text_page))
+    words = repair_clusters(page, text_page, list(split_words(text_page)))
     text_symbol_fonts = decode_symbol_words(text_page, words)
     view = get_view_frame(page)
     styles = read_styles(text_page, words, view, text_symbol_fonts) | dict.fromkeys(covered_texts)
@@ -215,30 +194,6 @@ def read_styles(
         address: read_style(text_page, index, view, text_symbol_fonts)
         for address, index in indexes.items()
     }
-
-
-def split_words(text_page: pypdfium2.PdfTextPage) -> Iterator[Word]:
-    """Yield each run of characters in one style that have no space between them."""
-    word, follows_space = None, False
-    for index in range(text_page.count_chars()):
-        character = chr(pdfium.FPDFText_GetUnicode(text_page.raw, index))
-        if character.isspace():
-            follows_space = True
-            continue
-        address = get_address(pdfium.FPDFText_GetTextObject(text_page.raw, index))
-        if word is None or follows_space or not word.is_continued_by(address, character):
-            if word is not None:
-                yield word
-            word, follows_space = Word(index, address, follows_space), False
-        word.last_index = index
-        if character in LINE_END_HYPHENS:
-            word.text += "-"
-        elif character < " " or pdfium.FPDFText_HasUnicodeMapError(text_page.raw, index) == 1:
-            word.unmapped_count += 1
-        else:
-            word.text += character
-    if word is not None:
-        yield word
 
 
 def read_lines(
@@ -278,6 +233,8 @@ def read_position(
     for index in (word.first_index, word.last_index):
         pdfium.FPDFText_GetLooseCharBox(text_page.raw, index, box)
         corners += [view.to_local(box.left, -box.top), view.to_local(box.right, -box.bottom)]
+    if cluster := word.cluster_box:
+        corners.append(view.to_local(cluster.right, -cluster.top))
     return view.to_local(x.value, -y.value), corners
 
 

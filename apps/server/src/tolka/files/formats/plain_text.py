@@ -1,3 +1,5 @@
+from collections import deque
+from collections.abc import Sequence
 from dataclasses import dataclass
 
 import charset_normalizer
@@ -7,7 +9,14 @@ from tolka.engines.ocr.base import OcrEngine
 from tolka.files.failures import FailureCode, FileProcessingError
 from tolka.files.formats.base import PageText, SizeEstimate, Translations, split_into_pages
 from tolka.files.limits import MAX_CHARACTER_COUNT, check_limit
-from tolka.files.scripts import needs_translation, split_proportionally
+from tolka.files.scripts import (
+    FINISHED_SENTENCE,
+    LIST_MARKER,
+    UNCASED_START,
+    UNFINISHED_SENTENCE,
+    needs_translation,
+    split_proportionally,
+)
 
 # Groups: indentation, content, trailing whitespace with the line ending.
 LINE = regex.compile(r"([^\S\r\n]*)((?:[^\r\n]*\S)?)([^\S\r\n]*(?:\r\n|\r|\n|\Z))")
@@ -45,20 +54,26 @@ def decode_text(content: bytes, language: str | None) -> str | None:
 
 def group_wrapped_lines(lines: list[Line]) -> list[list[Line]]:
     """Group the lines of each paragraph that an editor wrapped in the middle of a sentence."""
-    paragraphs: list[list[Line]] = []
-    previous_length = 0
-    for line in lines:
-        if previous_length >= MIN_WRAPPED_LINE_LENGTH and regex.match(
-            r"\p{Ll}(?![.)])", line.content
-        ):
-            paragraphs[-1].append(line)
-        elif line.content:
-            paragraphs.append([line])
-        previous_length = len(line.content)
-    return [paragraph for paragraph in paragraphs if needs_translation(join_lines(paragraph))]
+    # Built from the end, since a line without letter case depends on how its paragraph ends.
+    groups: deque[deque[Line]] = deque()
+    for line in reversed(lines):
+        if groups and is_wrapped_onto(line, groups[0]):
+            groups[0].appendleft(line)
+        else:
+            groups.appendleft(deque([line]))
+    return [list(group) for group in groups if needs_translation(join_lines(group))]
 
 
-def join_lines(paragraph: list[Line]) -> str:
+def is_wrapped_onto(line: Line, next_lines: Sequence[Line]) -> bool:
+    start, end = next_lines[0].content, next_lines[-1].content
+    if len(line.content) < MIN_WRAPPED_LINE_LENGTH or LIST_MARKER.match(start):
+        return False
+    if UNCASED_START.match(start):
+        return bool(UNFINISHED_SENTENCE.search(line.content) and FINISHED_SENTENCE.search(end))
+    return start[:1].islower()
+
+
+def join_lines(paragraph: Sequence[Line]) -> str:
     return " ".join(line.content for line in paragraph)
 
 

@@ -8,9 +8,8 @@ from statistics import median
 import regex
 
 from tolka.files.layout.geometry import Box, Frame, TextBlock, TextLine, enclose_boxes
-from tolka.files.scripts import is_right_to_left, join_wrapped_lines, split_tokens
+from tolka.files.scripts import LIST_MARKER, is_right_to_left, join_wrapped_lines, split_tokens
 
-LIST_MARKER = regex.compile(r"(?:[•◦▪‣*–-]|\(?(?:\d{1,2}|\p{Ll})[.)])\s")
 FIGURE = regex.compile(r"\P{L}*\d\P{L}*")
 DOT_LEADER = regex.compile(r"(?:\. ?){5}")
 SENTENCE_END = regex.compile(r"[.!?:。！？]$")

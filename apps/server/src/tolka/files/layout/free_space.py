@@ -7,8 +7,8 @@ import cv2
 import numpy as np
 
 from tolka.engines.ocr.base import Pixels
-from tolka.files.layout.blocks import LIST_MARKER
 from tolka.files.layout.geometry import Alignment, Box, TextBlock, enclose_boxes
+from tolka.files.scripts import LIST_MARKER
 
 SAMPLES_PER_FONT_SIZE = 10
 # The brightness step between nearby samples that counts as an edge, out of 255.
