@@ -11,6 +11,7 @@ import { useMe } from '../api/useMe';
 import { QueryState } from '../components/QueryState';
 import { Banner, Chip, ChipRow, EmptyState, Row, Screen, SkeletonList, spacing } from '../design';
 import type { ModelCapability, SessionSummary } from '../protocol/types.gen';
+import { useIsOnline } from '../state/connectivity';
 import { useLanguagePair } from '../translation/useLanguagePair';
 import { PromptComposer } from './PromptComposer';
 import { ModelPicker } from './ModelPicker';
@@ -37,6 +38,7 @@ export function ChatView(props: ChatViewProps) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const { spokenLang } = useLanguagePair();
+  const isOnline = useIsOnline();
   const isHealthcare = useMe().data?.accountType === 'healthcare';
   const { query, conversation, turns, generatingReplyId, send, stop } = useChat(
     sessionId,
@@ -95,7 +97,7 @@ export function ChatView(props: ChatViewProps) {
 
   function renderContent() {
     if (turns.length > 0) {
-      const canRegenerate = isReady && generatingReplyId === null && !send.isPending;
+      const canRegenerate = isReady && isOnline && generatingReplyId === null && !send.isPending;
       const onRegenerate = canRegenerate ? regenerateReply : undefined;
       return <TurnList turns={turns} isPhi={isPhi} onRegenerate={onRegenerate} />;
     }
@@ -185,7 +187,7 @@ export function ChatView(props: ChatViewProps) {
 }
 
 const styles = StyleSheet.create({
-  footer: { gap: spacing.xs },
+  footer: { gap: spacing.sm },
   gutter: { paddingHorizontal: spacing.gutter },
   source: { paddingBottom: spacing.md },
 });

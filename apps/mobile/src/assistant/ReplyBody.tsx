@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { ApiError, useErrorMessage } from '../api/errors';
 import { Banner, Skeleton, spacing, Text } from '../design';
+import { MediaSpinner } from '../files/MediaFrame';
 import type { ReplyView } from '../protocol/types.gen';
 import { Markdown } from './Markdown';
-import { ImageFrame, ImageProgress, ReplyImage } from './ReplyImage';
+import { ImageFrame, ReplyImage } from './ReplyImage';
 
 interface ReplyBodyProps {
   reply: ReplyView;
@@ -29,7 +30,7 @@ export function ReplyBody({ reply, prompt, onRetry }: ReplyBodyProps) {
     <>
       {isWaiting && reply.kind === 'image' && (
         <ImageFrame>
-          <ImageProgress label={t('assistant.drawing')} />
+          <MediaSpinner label={t('assistant.drawing')} />
         </ImageFrame>
       )}
       {isWaiting && reply.kind === 'chat' && (

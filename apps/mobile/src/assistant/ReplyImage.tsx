@@ -4,14 +4,13 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { readBytes } from '../api/readBytes';
 import { QueryState } from '../components/QueryState';
 import { IconButton, Row, spacing } from '../design';
 import { createDataUri } from '../files/dataUri';
 import { DOWNLOAD_TIMEOUT_MS } from '../files/fileTypes';
-import { MediaFrame } from '../files/MediaFrame';
+import { MediaFrame, MediaSpinner } from '../files/MediaFrame';
 import { useFileActions } from '../files/useFileActions';
 import type { SharedFile } from '../native/sharing';
 import { getAssistantImage } from '../protocol/sdk.gen';
@@ -39,10 +38,6 @@ export function ImageFrame({ children }: { children: ReactNode }) {
   );
 }
 
-export function ImageProgress({ label }: { label: string }) {
-  return <ActivityIndicator aria-label={label} style={styles.fill} />;
-}
-
 export function ReplyImage({ replyId, prompt }: { replyId: string; prompt: string }) {
   const { t } = useTranslation();
   const query = useQuery({
@@ -55,7 +50,7 @@ export function ReplyImage({ replyId, prompt }: { replyId: string; prompt: strin
 
   return (
     <ImageFrame>
-      <QueryState query={query} skeleton={<ImageProgress label={t('common.loading')} />}>
+      <QueryState query={query} skeleton={<MediaSpinner />}>
         {({ file, uri }) => (
           <>
             <Image

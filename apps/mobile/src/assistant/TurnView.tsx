@@ -17,7 +17,7 @@ import { ReportButton } from './ReportButton';
 
 interface TurnViewProps {
   turn: AssistantTurn;
-  /** Absent unless this is the last turn and nothing is generating. */
+  /** Absent unless this is the last turn and another reply can start. */
   onRegenerate?: () => void;
   onReport: (reply: ReplyView) => void;
 }

@@ -20,6 +20,8 @@ const LANGUAGE_CODES = new Set([
   'engine_not_approved',
   'font_unavailable',
   'language_pair_unavailable',
+  // OCR reads nothing in another script than that of the source language.
+  'no_text_found',
   'not_translated',
   'ocr_unavailable',
   'source_language_unclear',
@@ -29,7 +31,6 @@ const LANGUAGE_CODES = new Set([
 const PERMANENT_CODES = new Set([
   'damaged_file',
   'file_too_large',
-  'no_text_found',
   'not_found',
   'password_protected',
   'too_many_pages',

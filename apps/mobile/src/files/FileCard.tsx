@@ -24,7 +24,7 @@ export function FileCard({ name, sizeBytes, pageCount, action }: FileCardProps) 
       <Row gap="md">
         <IconTile icon={FileText} size={48} />
         <View style={styles.text}>
-          <Text variant="bodyStrong" numberOfLines={2} ellipsizeMode="middle">
+          <Text variant="bodyStrong" numberOfLines={2}>
             {name}
           </Text>
           <Text variant="meta" color="textTertiary">

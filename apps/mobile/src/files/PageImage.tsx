@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { QueryState } from '../components/QueryState';
 import type { FileJobView, FileVersion } from '../protocol/types.gen';
-import { MediaFrame } from './MediaFrame';
+import { MediaFrame, MediaSpinner } from './MediaFrame';
 import { usePageImage } from './useJobOutput';
 import { ZoomableImage } from './ZoomableImage';
 
@@ -23,14 +21,9 @@ export function PageImage({ job, pageIndex, version }: PageImageProps) {
   };
   return (
     <MediaFrame>
-      <QueryState
-        query={queries[version]}
-        skeleton={<ActivityIndicator aria-label={t('common.loading')} style={styles.fill} />}
-      >
+      <QueryState query={queries[version]} skeleton={<MediaSpinner />}>
         {uri => <ZoomableImage key={pageIndex} uri={uri} label={t(`files.picture.${version}`)} />}
       </QueryState>
     </MediaFrame>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -6,7 +6,7 @@ import { Screen } from '../design';
 import { CaptureView } from '../files/CaptureView';
 import { FailureView } from '../files/FailureView';
 import { JobProgressPanel, UploadProgressPanel } from '../files/JobProgressPanel';
-import { MediaFrame } from '../files/MediaFrame';
+import { MediaFrame, MediaSpinner } from '../files/MediaFrame';
 import { PhotoResultView } from '../files/PhotoResultView';
 import { useFileFlow } from '../files/useFileFlow';
 import type { ScreenProps } from '../navigation/types';
@@ -54,7 +54,7 @@ export function ImageScreen({ navigation, route }: ScreenProps<'Image'>) {
   if (upload.jobId !== null) {
     return (
       <Screen title={title} onBack={onBack}>
-        <QueryState query={jobQuery}>
+        <QueryState query={jobQuery} skeleton={<MediaSpinner />}>
           {runningJob => <JobProgressPanel job={runningJob} />}
         </QueryState>
       </Screen>

@@ -53,6 +53,18 @@ test('cancelling after the photo was sent cancels its job', async () => {
   await waitFor(() => expect(api.getRequests(`POST ${JOB_PATH}/cancel`)).toHaveLength(1));
 });
 
+test('a photo in which no text was found can be sent again', async () => {
+  const failedJob = { body: createJob({ status: 'failed', failureCode: 'no_text_found' }) };
+  const { api } = await renderScreen('Image', {
+    routes: { 'POST /files': failedJob, [`GET ${JOB_PATH}`]: failedJob },
+  });
+  await pressButton('Take photo');
+
+  await pressButton('Try again');
+
+  await waitFor(() => expect(api.getRequests('POST /files')).toHaveLength(2));
+});
+
 test('the toggle shows the original photo', async () => {
   await renderScreen('Image', { routes, params: { jobId: JOB_ID } });
 

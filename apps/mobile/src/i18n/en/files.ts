@@ -67,7 +67,7 @@ export const files = {
     out_of_tokens: 'There’s more text here than your tokens cover.',
     password_protected: 'This file has a password. Save a copy without it, and choose that.',
     damaged_file: 'This file is damaged or incomplete. Download or save it again.',
-    no_text_found: 'Tolka found no text. For a photo or scan, get closer and use more light.',
+    no_text_found: 'Tolka found no text. For a photo or scan, check its language or get closer.',
     too_many_pages: 'This file has more than 1,000 pages. Split it into parts.',
     too_many_pixels: 'This picture is over 120 megapixels. Crop it or make it smaller.',
     too_much_content: 'There’s too much in this file. Split it into parts.',

@@ -70,7 +70,8 @@ export const files: typeof english = {
     out_of_tokens: 'Hay más texto del que cubren tus tokens.',
     password_protected: 'Este archivo tiene contraseña. Guarda una copia sin ella y elígela.',
     damaged_file: 'Este archivo está dañado o incompleto. Descárgalo o guárdalo de nuevo.',
-    no_text_found: 'Tolka no encontró texto. Si es una foto o un escaneo, acércate y usa más luz.',
+    no_text_found:
+      'Tolka no encontró texto. Si es una foto o un escaneo, revisa el idioma o acércate.',
     too_many_pages: 'Este archivo tiene más de 1000 páginas. Divídelo en partes.',
     too_many_pixels: 'Esta imagen supera los 120 megapíxeles. Recórtala o redúcela.',
     too_much_content: 'Este archivo tiene demasiado contenido. Divídelo en partes.',
