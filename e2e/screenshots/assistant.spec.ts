@@ -112,6 +112,7 @@ test('assistant offline, with a right-to-left reply', async ({ page, signIn }) =
   await signIn();
   await openAssistant(page);
   await sendPrompt(page, 'علّمني جملتين مفيدتين للسفر بالقطار من فضلك.');
+  await waitForReply(page);
   await expect(getVisibleText(page, 'Say it slowly.')).toBeVisible();
   await page.context().setOffline(true);
   await captureScreen(page, 'assistant-offline');
