@@ -42,7 +42,7 @@ export function EmptyState({ icon, title, message, tone, action, children }: Emp
 
 interface ErrorStateProps {
   title?: string;
-  message?: string;
+  message: string;
   onRetry?: () => void;
 }
 
@@ -53,7 +53,7 @@ export function ErrorState({ title, message, onRetry }: ErrorStateProps) {
       icon={CircleAlert}
       tone="error"
       title={title ?? t('components.errorTitle')}
-      message={message ?? t('components.errorMessage')}
+      message={message}
       action={onRetry && { label: t('common.retry'), onPress: onRetry }}
     />
   );

@@ -1,7 +1,6 @@
 export const components = {
   clearSearch: 'Clear search',
   errorTitle: 'That didn’t load',
-  errorMessage: 'Check your connection and try again.',
   offlineTitle: 'You’re offline',
   offlineMessage: 'This will load when you’re connected again.',
   showSomeone: 'Show full screen',

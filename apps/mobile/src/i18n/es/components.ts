@@ -3,7 +3,6 @@ import type { components as english } from '../en/components';
 export const components: typeof english = {
   clearSearch: 'Borrar búsqueda',
   errorTitle: 'No se pudo cargar',
-  errorMessage: 'Revisa tu conexión e inténtalo de nuevo.',
   offlineTitle: 'Sin conexión',
   offlineMessage: 'Se cargará cuando vuelvas a tener conexión.',
   showSomeone: 'Mostrar a pantalla completa',
