@@ -4,6 +4,7 @@ import { expect, type Page } from '@playwright/test';
 import { PHONE_VIEWPORT } from '../environment';
 import { findAccessibilityViolations } from './accessibility';
 import { emulateFontScale } from './fontScale';
+import { emulateSpanishStrings } from './spanishStrings';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const NARROW_VIEWPORT = { width: 320, height: 568 };
@@ -26,8 +27,8 @@ async function saveScreenshot(page: Page, fileStem: string): Promise<void> {
 }
 
 /**
- * Saves the current state as screenshots/`name`-dark.png, -large-text.png, -narrow.png and
- * -light.png, and fails the test softly if the state has an accessibility violation.
+ * Saves the current state as screenshots/`name`-dark.png, -large-text.png, -narrow.png,
+ * -spanish.png and -light.png, and fails the test softly if the state has an accessibility violation.
  */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   await saveScreenshot(page, `${name}-dark`);
@@ -38,6 +39,10 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
 
   await page.setViewportSize(NARROW_VIEWPORT);
   await saveScreenshot(page, `${name}-narrow`);
+  // Spanish strings are the longest, so they are the first to break at this width.
+  const restoreStrings = await emulateSpanishStrings(page);
+  await saveScreenshot(page, `${name}-spanish`);
+  await restoreStrings();
   await page.setViewportSize(PHONE_VIEWPORT);
 
   await page.emulateMedia({ colorScheme: 'light' });

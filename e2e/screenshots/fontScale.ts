@@ -1,24 +1,20 @@
 import type { Page } from '@playwright/test';
 
-interface FontScaleProps {
-  allowFontScaling?: boolean;
-  maxFontSizeMultiplier?: number;
-}
+import { createFiberLister, type ListFibers } from './reactFibers';
 
-interface Fiber {
-  memoizedProps: FontScaleProps | null;
-  return: Fiber | null;
+interface ScaleOptions {
+  fontScale: number;
+  listFibers: ListFibers;
 }
 
 /** Runs in the page. Returns a function that restores the font sizes. */
-function scaleFonts(fontScale: number): () => void {
+function scaleFonts({ fontScale, listFibers }: ScaleOptions): () => void {
   // react-native-web drops the scaling props, so they are read from the element's React ancestors.
   function getMaxFontScale(element: HTMLElement): number {
-    const entry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber$'));
-    for (let fiber: Fiber | null = entry?.[1]; fiber; fiber = fiber.return) {
-      const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+    for (const { memoizedProps } of listFibers(element)) {
+      const { allowFontScaling, maxFontSizeMultiplier } = memoizedProps ?? {};
       if (allowFontScaling === false || maxFontSizeMultiplier) {
-        return maxFontSizeMultiplier ?? 1;
+        return Number(maxFontSizeMultiplier ?? 1);
       }
     }
     return Infinity;
@@ -46,6 +42,7 @@ function scaleFonts(fontScale: number): () => void {
  * `useWindowDimensions().fontScale` stays 1.
  */
 export async function emulateFontScale(page: Page, fontScale: number) {
-  const restoreFonts = await page.evaluateHandle(scaleFonts, fontScale);
+  const listFibers = await createFiberLister(page);
+  const restoreFonts = await page.evaluateHandle(scaleFonts, { fontScale, listFibers });
   return () => restoreFonts.evaluate(restore => restore());
 }
