@@ -7,7 +7,7 @@ import {
   CLINICIAN,
   enableFaceId,
   getLockHeading,
-  passMinutes,
+  advanceMinutes,
   waitForHome,
 } from './support/healthcare';
 import { createTextSessions, waitForCachedSessions } from './support/history';
@@ -42,7 +42,7 @@ test('acceptance check 5: after 15 idle minutes a touch finds the Idle lock', as
   const input = page.getByRole('textbox', { name: 'Text to translate' });
   await input.fill('Where does it hurt?');
 
-  await passMinutes(page, 15);
+  await advanceMinutes(page, 15);
   await page.mouse.click(200, 120);
 
   await expect(getLockHeading(page)).toBeVisible();
@@ -54,7 +54,7 @@ test('acceptance check 5: after 15 idle minutes a touch finds the Idle lock', as
 test('the Idle lock is still there after a restart', async ({ page, signIn }) => {
   await signIn(CLINICIAN);
   await waitForHome(page);
-  await passMinutes(page, 15);
+  await advanceMinutes(page, 15);
   await expect(getLockHeading(page)).toBeVisible();
 
   await page.reload();
@@ -72,7 +72,7 @@ test('the Idle lock hides an open modal and brings it back', async ({
   await page.getByRole('button', { name: 'Show full screen' }).click();
   await expect(page.getByRole('dialog')).toBeVisible();
 
-  await passMinutes(page, 15);
+  await advanceMinutes(page, 15);
 
   await expect(page.getByRole('dialog')).toBeHidden();
   await unlockWithCode(page, () => getSignInCode(email));
@@ -107,7 +107,7 @@ test('encrypted messages flow again after unlocking with a code', async ({
   await linkContacts(clinician, patient.account);
   await openThread(patient.page, 'Ana');
   await openThread(page, 'Luis');
-  await passMinutes(page, 15);
+  await advanceMinutes(page, 15);
   await unlockWithCode(page, () => getSignInCode(clinician.email));
 
   await sendMessage(patient.page, 'The fever is gone.');
@@ -129,7 +129,7 @@ test('signing in after eight hours finds the encrypted messages readable', async
   await sendMessage(patient.page, 'The fever is gone.');
   await expect(getExactVisibleText(page, 'The fever is gone.')).toBeVisible();
 
-  await passMinutes(page, 8 * 60);
+  await advanceMinutes(page, 8 * 60);
   await page.getByRole('textbox', { name: 'Email address' }).fill(clinician.email);
   await page.getByRole('button', { name: 'Continue with email' }).click();
   const code = await getSignInCode(clinician.email);

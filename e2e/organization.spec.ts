@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { expect, test } from './fixtures';
-import { CLINICIAN, getLockHeading, passMinutes, waitForHome } from './support/healthcare';
+import { CLINICIAN, getLockHeading, advanceMinutes, waitForHome } from './support/healthcare';
 import {
   addDomain,
   addMember,
@@ -60,7 +60,7 @@ test('single sign-on lifts the Idle lock and returns to the same screen', async 
   await proveDomain(page, clinician);
   await signInAtProvider(page, 'Run test', clinician.email);
   await expect(page.getByText('On, optional')).toBeVisible();
-  await passMinutes(page, 15);
+  await advanceMinutes(page, 15);
   await expect(getLockHeading(page)).toBeVisible();
 
   await signInAtProvider(page, 'Use single sign-on', clinician.email);

@@ -3,7 +3,7 @@ import {
   CLINICIAN,
   enableFaceId,
   getLockHeading,
-  passMinutes,
+  advanceMinutes,
   waitForHome,
 } from '../support/healthcare';
 import { createTextSessions, openHistory } from '../support/history';
@@ -15,7 +15,7 @@ test.beforeEach(({ page }) => page.clock.install());
 test('Idle lock', async ({ page, signIn }) => {
   await signIn(CLINICIAN);
   await waitForHome(page);
-  await passMinutes(page, 15);
+  await advanceMinutes(page, 15);
   await expect(getLockHeading(page)).toBeVisible();
   await captureScreen(page, 'idle-lock');
 
@@ -30,7 +30,7 @@ test('Healthcare mode and the offline lock', async ({ page, signIn }) => {
   await captureScreen(page, 'healthcare');
 
   await page.context().setOffline(true);
-  await passMinutes(page, 15);
+  await advanceMinutes(page, 15);
   await expect(page.getByRole('button', { name: 'Unlock with Face ID' })).toBeVisible();
   await captureScreen(page, 'idle-lock-offline');
 });

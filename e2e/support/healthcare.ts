@@ -11,7 +11,7 @@ export function getLockHeading(page: Page) {
 }
 
 /** Moves the phone's clock forward without running the timers in between, as sleep does. */
-export async function passMinutes(page: Page, minutes: number): Promise<void> {
+export async function advanceMinutes(page: Page, minutes: number): Promise<void> {
   await page.clock.setSystemTime((await page.evaluate(() => Date.now())) + minutes * MINUTE_MS);
 }
 

@@ -8,28 +8,21 @@ import { replaceSignIn, reportActivity, unlockSignIn } from '../protocol/sdk.gen
 import type { Account } from '../state/account';
 import type { AuthState } from '../state/authStore';
 import type { Runtime } from '../state/runtime';
-import { isIdle, isPastDurationLimit } from './limits';
+import { SignInTimer, timerStateSchema } from './signInTimer';
 
 const CHECK_INTERVAL_MS = 1_000;
 const REPORT_INTERVAL_MS = 30_000;
 const UNLOCK_TIMEOUT_MS = 5_000;
 const PREFERENCE_KEY = 'idleLock';
 
-const savedStateSchema = z.object({
-  signedInAt: z.number(),
-  activeAt: z.number(),
-  activeUptime: z.number(),
-  isLocked: z.boolean(),
-});
+const savedStateSchema = timerStateSchema.extend({ isLocked: z.boolean() });
 
 /** Applies the time limits of a healthcare sign-in on the phone, and keeps the server in step. */
 export class IdleLock {
   readonly store;
-  private activeAt: number;
-  /** `activeAt` by the uptime clock, which the user cannot set back. */
-  private activeUptime: number;
+  private timer: SignInTimer;
   private reportedActiveAt = 0;
-  private reportTime = 0;
+  private nextReportUptime = 0;
   /** Kept from a biometric unlock until the next lock, for a server that was unreachable then. */
   private unlockKey: string | null = null;
 
@@ -40,22 +33,19 @@ export class IdleLock {
   ) {
     const { signedInAt } = runtime.auth.store.getState();
     const saved = savedStateSchema.safeParse(account.preferences.getState()[PREFERENCE_KEY]).data;
-    const state = saved?.signedInAt === signedInAt ? saved : null;
-    const now = Date.now();
-    this.activeAt = state?.activeAt ?? signedInAt;
-    this.activeUptime = state?.activeUptime ?? uptime.getMilliseconds() - (now - signedInAt);
-    const isLocked =
-      state?.isLocked === true || this.hasTimedOut || isPastDurationLimit(signedInAt, now);
+    const state = saved?.signedInAt === signedInAt ? saved : undefined;
+    this.timer = new SignInTimer(uptime, signedInAt, state);
+    const isLocked = state?.isLocked === true || this.timer.isIdle || this.timer.isExpired;
     this.store = createStore(() => ({ isLocked }));
   }
 
   /** Enforces the limits until the returned function is called. */
   start(): () => void {
     const { auth, serverLock } = this.runtime;
-    const timer = setInterval(() => this.checkLimits(), CHECK_INTERVAL_MS);
+    const interval = setInterval(() => this.checkLimits(), CHECK_INTERVAL_MS);
     const appStateSubscription = AppState.addEventListener('change', () => {
       // Timers stop in the background, so the latest activity is reported now.
-      this.reportTime = 0;
+      this.nextReportUptime = 0;
       this.checkLimits();
     });
     const unsubscribeAuth = auth.store.subscribe(this.handleAuthChange);
@@ -65,7 +55,7 @@ export class IdleLock {
     this.saveState();
 
     return () => {
-      clearInterval(timer);
+      clearInterval(interval);
       appStateSubscription.remove();
       unsubscribeAuth();
       unsubscribeServerLock();
@@ -76,7 +66,7 @@ export class IdleLock {
   readonly recordActivity = (): void => {
     this.checkLimits();
     if (!this.isLocked) {
-      this.restartTimeout();
+      this.timer.restartIdleTimeout();
       this.sendActivity();
     }
   };
@@ -96,24 +86,11 @@ export class IdleLock {
     return this.store.getState().isLocked;
   }
 
-  private get hasTimedOut(): boolean {
-    return (
-      isIdle(this.activeAt, Date.now()) || isIdle(this.activeUptime, this.uptime.getMilliseconds())
-    );
-  }
-
-  private restartTimeout(): void {
-    this.activeAt = Date.now();
-    this.activeUptime = this.uptime.getMilliseconds();
-  }
-
   private checkLimits(): void {
-    const { auth } = this.runtime;
-    const now = Date.now();
-    if (isPastDurationLimit(auth.store.getState().signedInAt, now)) {
+    if (this.timer.isExpired) {
       this.lock();
-      void auth.expire();
-    } else if (this.hasTimedOut) {
+      void this.runtime.auth.expire();
+    } else if (this.timer.isIdle) {
       this.lock();
     } else if (!this.isLocked) {
       this.sendActivity();
@@ -121,14 +98,14 @@ export class IdleLock {
   }
 
   private sendActivity(): void {
-    const { activeAt } = this;
-    const now = Date.now();
-    if (activeAt === this.reportedActiveAt || now - this.reportTime < REPORT_INTERVAL_MS) {
+    const { activeAt, activeUptime } = this.timer.getState();
+    const now = this.uptime.getMilliseconds();
+    if (activeAt === this.reportedActiveAt || now < this.nextReportUptime) {
       return;
     }
-    this.reportTime = now;
+    this.nextReportUptime = now + REPORT_INTERVAL_MS;
     this.saveState();
-    reportActivity({ body: { idleSeconds: Math.max(0, now - activeAt) / 1000 } }).then(
+    reportActivity({ body: { idleSeconds: Math.max(0, now - activeUptime) / 1000 } }).then(
       () => (this.reportedActiveAt = activeAt),
       // The next check after REPORT_INTERVAL_MS repeats the report.
       () => {}
@@ -154,6 +131,7 @@ export class IdleLock {
   private readonly handleAuthChange = (state: AuthState, previous: AuthState): void => {
     const isSameAccount = state.credentials?.userId === this.account.userId;
     if (isSameAccount && previous.credentials && state.signedInAt !== previous.signedInAt) {
+      this.timer = new SignInTimer(this.uptime, state.signedInAt);
       this.unlock();
       // If this fails, the previous sign-in stays locked until its 8 hours end.
       const { refreshToken } = previous.credentials;
@@ -175,7 +153,7 @@ export class IdleLock {
   }
 
   private unlock(): void {
-    this.restartTimeout();
+    this.timer.restartIdleTimeout();
     this.store.setState({ isLocked: false });
     this.saveState();
     this.resumeRequests();
@@ -187,10 +165,8 @@ export class IdleLock {
   }
 
   private saveState(): void {
-    const { signedInAt } = this.runtime.auth.store.getState();
-    const { activeAt, activeUptime, isLocked } = this;
     this.account.preferences.setState({
-      [PREFERENCE_KEY]: { signedInAt, activeAt, activeUptime, isLocked },
+      [PREFERENCE_KEY]: { ...this.timer.getState(), isLocked: this.isLocked },
     });
   }
 }

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { ListGroup, ListRow, Screen, SectionLabel, SwitchRow } from '../design';
-import { MAX_SIGN_IN_DURATION_MS } from '../healthcare/limits';
+import { MAX_SIGN_IN_DURATION_MS } from '../healthcare/signInTimer';
 import { useBiometricUnlock } from '../healthcare/useBiometricUnlock';
 import type { ScreenProps } from '../navigation/types';
 import { useRuntime } from '../state/runtime';

@@ -8,17 +8,29 @@ import { createFakeNetwork } from '../support/services';
 const LOCK_TITLE = 'Tolka is locked';
 const SCREEN_TEXT = 'Locks after 15 minutes';
 const LOCKED = createErrorResponse(423, 'idle_locked');
+const SIGN_IN_NOTICE = /Please sign in again/;
+const NEW_SIGN_IN_ROUTES = {
+  'POST /auth/code/verify': { body: { ...credentials, refreshToken: 'new' } },
+};
+const HOUR_MS = 60 * 60_000;
 
 let clockOffsetMs = 0;
+let uptimeMs = 0;
 
 beforeEach(() => {
   clockOffsetMs = 0;
+  uptimeMs = 24 * HOUR_MS;
   jest.spyOn(Date, 'now').mockImplementation(() => new Date().getTime() + clockOffsetMs);
 });
 afterEach(() => jest.mocked(Date.now).mockRestore());
 
-function passMinutes(minutes: number): void {
+function advanceMinutes(minutes: number): void {
   clockOffsetMs += minutes * 60_000;
+  uptimeMs += minutes * 60_000;
+}
+
+function setClockBack(minutes: number): void {
+  clockOffsetMs -= minutes * 60_000;
 }
 
 /** Returns whether the lock took the touch. */
@@ -29,8 +41,12 @@ async function touchScreen(): Promise<boolean> {
   return act(async () => gate!.props.onStartShouldSetResponderCapture());
 }
 
-async function renderClinician(options: RenderOptions = {}) {
-  const app = await renderScreen('Healthcare', { me: { accountType: 'healthcare' }, ...options });
+async function renderClinician({ services, ...options }: RenderOptions = {}) {
+  const app = await renderScreen('Healthcare', {
+    me: { accountType: 'healthcare' },
+    services: { uptime: { getMilliseconds: () => uptimeMs }, ...services },
+    ...options,
+  });
   await screen.findByText(SCREEN_TEXT);
   return app;
 }
@@ -42,8 +58,13 @@ async function enableFaceId(): Promise<void> {
 }
 
 async function lockApp(): Promise<void> {
-  passMinutes(15);
+  advanceMinutes(15);
   await touchScreen();
+}
+
+async function unlockWithCode(): Promise<void> {
+  await userEvent.press(screen.getByRole('button', { name: 'Email me a code' }));
+  await fireEvent.changeText(await screen.findByLabelText('6-digit code'), '123456');
 }
 
 async function unlockWithFaceId(): Promise<void> {
@@ -52,7 +73,7 @@ async function unlockWithFaceId(): Promise<void> {
 
 test('acceptance check 5: a touch after 15 idle minutes shows the Idle lock', async () => {
   await renderClinician();
-  passMinutes(15);
+  advanceMinutes(15);
 
   expect(await touchScreen()).toBe(true);
   expect(screen.getByText(LOCK_TITLE)).toBeVisible();
@@ -61,9 +82,9 @@ test('acceptance check 5: a touch after 15 idle minutes shows the Idle lock', as
 
 test('a touch restarts the timeout', async () => {
   await renderClinician();
-  passMinutes(14);
+  advanceMinutes(14);
   await touchScreen();
-  passMinutes(14);
+  advanceMinutes(14);
 
   expect(await touchScreen()).toBe(false);
 });
@@ -72,7 +93,7 @@ test('a touch is reported to the server', async () => {
   const { api } = await renderClinician();
   const countReports = () => api.getRequests('POST /healthcare/activity').length;
   await waitFor(() => expect(countReports()).toBe(1));
-  passMinutes(10);
+  advanceMinutes(10);
 
   await touchScreen();
 
@@ -81,7 +102,7 @@ test('a touch is reported to the server', async () => {
 
 test('a standard account never locks', async () => {
   await renderClinician({ me: { accountType: 'standard' } });
-  passMinutes(9 * 60);
+  advanceMinutes(9 * 60);
 
   expect(await touchScreen()).toBe(false);
 });
@@ -89,7 +110,7 @@ test('a standard account never locks', async () => {
 test('setting the clock back and restarting does not lift the lock', async () => {
   const { restartApp } = await renderClinician();
   await lockApp();
-  passMinutes(-15);
+  setClockBack(15);
 
   await restartApp();
 
@@ -97,11 +118,9 @@ test('setting the clock back and restarting does not lift the lock', async () =>
 });
 
 test('setting the clock back while the app is closed does not postpone the lock', async () => {
-  let uptimeMs = 0;
-  const { restartApp } = await renderClinician({
-    services: { uptime: { getMilliseconds: () => uptimeMs } },
-  });
-  uptimeMs = 16 * 60_000;
+  const { restartApp } = await renderClinician();
+  advanceMinutes(16);
+  setClockBack(16);
 
   await restartApp();
 
@@ -120,13 +139,10 @@ test('a 423 from the server locks the app', async () => {
 });
 
 test('an emailed code unlocks and replaces the locked sign-in', async () => {
-  const { api } = await renderClinician({
-    routes: { 'POST /auth/code/verify': { body: { ...credentials, refreshToken: 'new' } } },
-  });
+  const { api } = await renderClinician({ routes: NEW_SIGN_IN_ROUTES });
   await lockApp();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Email me a code' }));
-  await fireEvent.changeText(await screen.findByLabelText('6-digit code'), '123456');
+  await unlockWithCode();
 
   expect(await screen.findByText(SCREEN_TEXT)).toBeVisible();
   await waitFor(() =>
@@ -194,7 +210,7 @@ test('Face ID unlocks offline, and unlocks the server once it is reachable', asy
   const countUnlocks = () => api.getRequests('POST /healthcare/unlock').length;
   api.setRoute('POST /healthcare/unlock', { status: 204 });
   api.setRoute('POST /healthcare/activity', () => (countUnlocks() < 2 ? LOCKED : { status: 204 }));
-  passMinutes(1);
+  advanceMinutes(1);
   await touchScreen();
 
   await waitFor(() => expect(countUnlocks()).toBe(2));
@@ -206,12 +222,82 @@ test('the sign-in ends after 8 hours offline and keeps the account’s keys', as
   const { services } = await renderClinician({ services: { network } });
   await act(async () => network.setConnected(false));
 
-  passMinutes(8 * 60);
+  advanceMinutes(8 * 60);
   await touchScreen();
 
-  expect(await screen.findByText(/Please sign in again/)).toBeVisible();
+  expect(await screen.findByText(SIGN_IN_NOTICE)).toBeVisible();
   expect(await services.secureStorage.getAllKeys()).toContain(
     `account:${credentials.userId}:cacheKey`
+  );
+});
+
+test('setting the clock back does not extend the 8 hours', async () => {
+  await renderClinician();
+  advanceMinutes(8 * 60);
+  setClockBack(8 * 60);
+
+  await touchScreen();
+
+  expect(await screen.findByText(SIGN_IN_NOTICE)).toBeVisible();
+});
+
+test('setting the clock back while the app is closed does not extend the 8 hours', async () => {
+  const { restartApp } = await renderClinician();
+  advanceMinutes(8 * 60);
+  setClockBack(8 * 60);
+
+  await restartApp();
+
+  expect(await screen.findByText(SIGN_IN_NOTICE)).toBeVisible();
+});
+
+test('the hours before and after a restart of the phone add up', async () => {
+  const { restartApp } = await renderClinician();
+  advanceMinutes(7 * 60);
+  await touchScreen();
+  setClockBack(7 * 60);
+  uptimeMs = HOUR_MS;
+
+  await restartApp();
+
+  expect(await screen.findByText(SIGN_IN_NOTICE)).toBeVisible();
+});
+
+test('a restart of the phone locks the app and keeps the sign-in', async () => {
+  const { restartApp } = await renderClinician();
+  uptimeMs = 0;
+
+  await restartApp();
+
+  expect(await screen.findByText(LOCK_TITLE)).toBeVisible();
+});
+
+test('unlocking with a code starts a new 8 hours', async () => {
+  await renderClinician({ routes: NEW_SIGN_IN_ROUTES });
+  advanceMinutes(8 * 60 - 5);
+  await touchScreen();
+  await unlockWithCode();
+  await screen.findByText(SCREEN_TEXT);
+
+  advanceMinutes(10);
+
+  expect(await touchScreen()).toBe(false);
+});
+
+test('activity is still reported after the clock is set back', async () => {
+  const { api } = await renderClinician();
+  await enableFaceId();
+  setClockBack(60);
+  await touchScreen();
+  await unlockWithFaceId();
+  await screen.findByText(SCREEN_TEXT);
+  const reportCount = api.getRequests('POST /healthcare/activity').length;
+  advanceMinutes(1);
+
+  await touchScreen();
+
+  await waitFor(() =>
+    expect(api.getRequests('POST /healthcare/activity').length).toBeGreaterThan(reportCount)
   );
 });
 

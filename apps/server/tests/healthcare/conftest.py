@@ -17,7 +17,7 @@ def refresh_tokens(client):
 
 
 @pytest.fixture
-def pass_minutes(clock, refresh_tokens):
+def advance_minutes(clock, refresh_tokens):
     """Advances the clock while the app keeps its access token fresh."""
 
     async def advance(account, minutes, *, is_active=False):

@@ -9,53 +9,53 @@ from tests.speech.support import CHEST_PAIN, record_stream, speak_sentences
 STREAM = {"mode": "stream", "sourceLang": "en", "targetLang": "es"}
 
 
-async def test_acceptance_check_5_idle_sign_in_is_locked(clinician, pass_minutes):
-    await pass_minutes(clinician, 15)
+async def test_acceptance_check_5_idle_sign_in_is_locked(clinician, advance_minutes):
+    await advance_minutes(clinician, 15)
 
     response = await clinician.client.get("/sessions")
 
     assert (response.status_code, response.json()["code"]) == (423, "idle_locked")
 
 
-async def test_sign_in_is_open_just_before_the_timeout(clinician, pass_minutes):
-    await pass_minutes(clinician, 14)
+async def test_sign_in_is_open_just_before_the_timeout(clinician, advance_minutes):
+    await advance_minutes(clinician, 14)
 
     assert (await clinician.client.get("/sessions")).status_code == 200
 
 
-async def test_polling_is_not_activity(clinician, pass_minutes):
-    await pass_minutes(clinician, 10)
+async def test_polling_is_not_activity(clinician, advance_minutes):
+    await advance_minutes(clinician, 10)
     await clinician.client.get("/sessions")
-    await pass_minutes(clinician, 5)
+    await advance_minutes(clinician, 5)
 
     assert (await clinician.client.get("/sessions")).status_code == 423
 
 
-async def test_reported_activity_restarts_the_timeout(clinician, pass_minutes):
-    await pass_minutes(clinician, 40, is_active=True)
+async def test_reported_activity_restarts_the_timeout(clinician, advance_minutes):
+    await advance_minutes(clinician, 40, is_active=True)
 
     assert (await clinician.client.get("/sessions")).status_code == 200
 
 
-async def test_timeout_runs_from_the_activity_and_not_from_its_report(clinician, pass_minutes):
-    await pass_minutes(clinician, 10)
+async def test_timeout_runs_from_the_activity_and_not_from_its_report(clinician, advance_minutes):
+    await advance_minutes(clinician, 10)
     await clinician.client.post("/healthcare/activity", json={"idleSeconds": 8 * 60})
-    await pass_minutes(clinician, 7)
+    await advance_minutes(clinician, 7)
 
     assert (await clinician.client.get("/sessions")).status_code == 423
 
 
-async def test_activity_does_not_lift_the_lock(clinician, pass_minutes):
-    await pass_minutes(clinician, 15)
+async def test_activity_does_not_lift_the_lock(clinician, advance_minutes):
+    await advance_minutes(clinician, 15)
 
     assert (await clinician.client.post("/healthcare/activity", json={})).status_code == 423
 
 
-async def test_recognised_speech_is_activity(clinician, connect_socket, pass_minutes):
+async def test_recognised_speech_is_activity(clinician, connect_socket, advance_minutes):
     socket = await connect_socket(clinician)
-    await pass_minutes(clinician, 10)
+    await advance_minutes(clinician, 10)
     await record_stream(socket, speak_sentences(CHEST_PAIN))
-    await pass_minutes(clinician, 10)
+    await advance_minutes(clinician, 10)
 
     assert (await clinician.client.get("/sessions")).status_code == 200
 
@@ -86,21 +86,21 @@ async def test_open_socket_is_closed_once_idle(
     assert await wait_until(lambda: not socket.connected)
 
 
-async def test_idle_sign_in_cannot_connect(clinician, connect_socket, pass_minutes):
-    await pass_minutes(clinician, 15)
+async def test_idle_sign_in_cannot_connect(clinician, connect_socket, advance_minutes):
+    await advance_minutes(clinician, 15)
 
     with pytest.raises(socketio.exceptions.ConnectionError):
         await connect_socket(clinician)
 
 
-async def test_active_sign_in_lasts_until_the_eighth_hour(clinician, pass_minutes):
-    await pass_minutes(clinician, 8 * 60 - 5, is_active=True)
+async def test_active_sign_in_lasts_until_the_eighth_hour(clinician, advance_minutes):
+    await advance_minutes(clinician, 8 * 60 - 5, is_active=True)
 
     assert (await clinician.client.get("/sessions")).status_code == 200
 
 
-async def test_active_sign_in_ends_at_eight_hours(clinician, pass_minutes, refresh_tokens):
-    await pass_minutes(clinician, 8 * 60, is_active=True)
+async def test_active_sign_in_ends_at_eight_hours(clinician, advance_minutes, refresh_tokens):
+    await advance_minutes(clinician, 8 * 60, is_active=True)
 
     assert (await clinician.client.get("/sessions")).status_code == 401
     assert (await refresh_tokens(clinician)).status_code == 401

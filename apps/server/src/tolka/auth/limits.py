@@ -9,7 +9,7 @@ from tolka.core.errors import ApiError, UnauthorizedError
 from tolka.models.auth import SignIn
 from tolka.models.user import User
 
-# The app's `healthcare/limits.ts` applies the same values offline.
+# The app's `healthcare/signInTimer.ts` applies the same values offline.
 MAX_SIGN_IN_DURATION = timedelta(hours=8)
 IDLE_TIMEOUT = timedelta(minutes=15)
 
