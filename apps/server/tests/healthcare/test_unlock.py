@@ -14,7 +14,7 @@ async def replace_sign_in(account, previous):
 
 
 @pytest.fixture
-def unlock(client):
+def unlock_sign_in(client):
     return lambda account, unlock_key: client.post(
         "/healthcare/unlock", json={"refreshToken": account.refresh_token, "unlockKey": unlock_key}
     )
@@ -29,37 +29,37 @@ def count_device_keys(context):
     return count_keys
 
 
-async def test_unlock_key_lifts_the_lock(clinician, clock, unlock, refresh_tokens):
+async def test_unlock_key_lifts_the_lock(clinician, clock, unlock_sign_in, refresh_tokens):
     unlock_key = await create_unlock_key(clinician)
     clock.advance(hours=1)
 
-    await unlock(clinician, unlock_key)
+    await unlock_sign_in(clinician, unlock_key)
 
     await refresh_tokens(clinician)
     assert (await clinician.client.get("/sessions")).status_code == 200
 
 
-async def test_unlock_is_audited_as_a_sign_in(clinician, unlock, list_audit_events):
-    await unlock(clinician, await create_unlock_key(clinician))
+async def test_unlock_is_audited_as_a_sign_in(clinician, unlock_sign_in, list_audit_events):
+    await unlock_sign_in(clinician, await create_unlock_key(clinician))
 
     [event] = await list_audit_events(clinician, "unlock_sign_in")
     assert event.action == "sign_in"
 
 
-async def test_key_of_another_account_is_refused(clinician, account, clock, unlock):
+async def test_key_of_another_account_is_refused(clinician, account, clock, unlock_sign_in):
     other_key = await create_unlock_key(account)
     clock.advance(hours=1)
 
-    response = await unlock(clinician, other_key)
+    response = await unlock_sign_in(clinician, other_key)
 
     assert response.json()["code"] == "wrong_unlock_key"
 
 
-async def test_unlock_key_does_not_outlast_eight_hours(clinician, clock, unlock):
+async def test_unlock_key_does_not_outlast_eight_hours(clinician, clock, unlock_sign_in):
     unlock_key = await create_unlock_key(clinician)
     clock.advance(hours=8)
 
-    assert (await unlock(clinician, unlock_key)).status_code == 401
+    assert (await unlock_sign_in(clinician, unlock_key)).status_code == 401
 
 
 async def test_ended_sign_in_keeps_its_message_key(

@@ -75,6 +75,15 @@ async def test_activity_after_leaving_is_not_the_organizations(organization, sig
     assert [event["operation"] for event in events] == ["leave_organization"]
 
 
+async def test_held_account_has_its_name_and_no_address(organization, sign_in_member):
+    member = await sign_in_member(account_type="healthcare", display_name="Ana")
+    await member.client.delete("/me")
+
+    [event] = await list_events(organization.owner, action="delete")
+
+    assert (event["user"]["displayName"], event["user"]["email"]) == ("Ana", "")
+
+
 async def test_enterprise_account_without_an_organization_reads_its_own_log(sign_in):
     account = await sign_in(plan="enterprise")
 

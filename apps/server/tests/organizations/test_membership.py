@@ -4,25 +4,8 @@ import pytest
 
 from tests.fixtures.sessions import build_segment, save_session
 from tests.fixtures.waiting import wait_until
-from tolka.audit.service import Authorization
-from tolka.healthcare.agreements import record_agreement
+from tests.organizations.support import get_me, invite_member
 from tolka.models.user import Role
-
-
-async def get_me(account):
-    return (await account.client.get("/me")).json()
-
-
-async def invite_member(admin, email, **fields):
-    return await admin.client.post("/organization/invitations", json={"email": email, **fields})
-
-
-async def list_invitations(account):
-    return (await account.client.get("/organization-invitations")).json()["items"]
-
-
-async def accept_invitation(account, invitation):
-    return await account.client.post(f"/organization-invitations/{invitation['id']}/accept")
 
 
 async def list_contact_ids(account):
@@ -56,80 +39,6 @@ async def test_concurrent_creations_make_one_organization(sign_in):
     )
 
     assert sorted(response.status_code for response in responses) == [200, 409, 409]
-
-
-async def test_accepted_invitation_grants_its_role(organization, account):
-    await invite_member(organization.owner, f"  {account.user.email.upper()} ", role="admin")
-    [invitation] = await list_invitations(account)
-
-    await accept_invitation(account, invitation)
-
-    me = await get_me(account)
-    assert (me["orgId"], me["role"]) == (str(organization.record.id), "admin")
-
-
-async def test_invitation_is_mailed(organization, mail_sink, run_queued_jobs):
-    await invite_member(organization.owner, "new.colleague@tolka.test")
-
-    await run_queued_jobs()
-
-    [message] = mail_sink.messages["new.colleague@tolka.test"]
-    assert organization.owner.user.email in message["Subject"]
-
-
-async def test_second_invitation_replaces_the_first(organization, account):
-    await invite_member(organization.owner, account.user.email, role="admin")
-
-    await invite_member(organization.owner, account.user.email, role="member")
-
-    assert [invitation["role"] for invitation in await list_invitations(account)] == ["member"]
-
-
-async def test_expired_invitation_is_refused(organization, account, sign_in, clock):
-    invitation = (await invite_member(organization.owner, account.user.email)).json()
-
-    clock.advance(days=14)
-
-    assert (
-        await accept_invitation(await sign_in(email=account.user.email), invitation)
-    ).status_code == 404
-
-
-async def test_declined_invitation_cannot_be_accepted(organization, account):
-    invitation = (await invite_member(organization.owner, account.user.email)).json()
-
-    await account.client.post(f"/organization-invitations/{invitation['id']}/decline")
-
-    assert (await accept_invitation(account, invitation)).status_code == 404
-
-
-async def test_member_cannot_be_invited_again(organization, sign_in_member):
-    member = await sign_in_member()
-
-    response = await invite_member(organization.owner, member.user.email)
-
-    assert response.json()["code"] == "already_member"
-
-
-async def test_account_joins_one_organization_only(sign_in_member, create_owned_organization):
-    member = await sign_in_member()
-    invitation = (
-        await invite_member((await create_owned_organization()).owner, member.user.email)
-    ).json()
-
-    assert (await accept_invitation(member, invitation)).json()["code"] == "in_organization"
-
-
-async def test_joining_a_healthcare_organization_enables_healthcare(context, organization, account):
-    async with context.database.begin() as db_session:
-        record_agreement(db_session, context, organization.record.id, Authorization("ops", "BAA-1"))
-    await invite_member(organization.owner, account.user.email)
-    [invitation] = await list_invitations(account)
-
-    await accept_invitation(account, invitation)
-
-    assert invitation["isHealthcare"]
-    assert (await get_me(account))["accountType"] == "healthcare"
 
 
 @pytest.mark.parametrize(
@@ -172,15 +81,6 @@ async def test_revoked_role_applies_to_the_next_request(organization, sign_in_me
     await organization.owner.client.delete(f"/organization/admins/{admin.user.id}")
 
     assert (await admin.client.get("/audit-events")).status_code == 403
-
-
-async def test_removal_withdraws_the_admins_invitations(organization, sign_in_member, account):
-    admin = await sign_in_member(Role.ADMIN)
-    await invite_member(admin, account.user.email, role="admin")
-
-    await organization.owner.client.delete(f"/organization/members/{admin.user.id}")
-
-    assert await list_invitations(account) == []
 
 
 async def test_removal_closes_live_sockets(organization, sign_in_member, connect_socket):

@@ -24,7 +24,7 @@ class Phone:
         self.provider_client = provider_client
         self.code_verifier = secrets.token_urlsafe()
 
-    async def start(self, email, redirect_uri=REDIRECT_URI):
+    async def start_sso(self, email, redirect_uri=REDIRECT_URI):
         challenge = create_s256_code_challenge(self.code_verifier)
         body = {"email": email, "codeChallenge": challenge, "redirectUri": redirect_uri}
         return await self.client.post("/auth/sso", json=body)
@@ -51,14 +51,14 @@ class Phone:
         return parse_query(response.headers["location"])
 
     async def get_ticket(self, email):
-        return (await self.authorize(await self.start(email), email))["ticket"]
+        return (await self.authorize(await self.start_sso(email), email))["ticket"]
 
-    async def redeem(self, ticket):
+    async def redeem_ticket(self, ticket):
         body = {"ticket": ticket, "codeVerifier": self.code_verifier}
         return await self.client.post("/auth/sso/redeem", json=body)
 
     async def sign_in(self, email):
-        return await self.redeem(await self.get_ticket(email))
+        return await self.redeem_ticket(await self.get_ticket(email))
 
     async def get_me(self, tokens):
         headers = {"Authorization": f"Bearer {tokens.json()['accessToken']}"}

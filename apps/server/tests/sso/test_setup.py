@@ -12,7 +12,7 @@ class Admin:
         self.context = context
         self.client = account.client
 
-    async def configure(self, **fields):
+    async def configure_provider(self, **fields):
         issuer = get_issuer(self.context.settings)
         body = {"issuer": issuer, "clientId": CLIENT_ID, "clientSecret": CLIENT_SECRET}
         return await self.client.put("/organization/sso", json=body | fields)
@@ -43,18 +43,18 @@ def admin(context, organization):
 
 
 async def test_passed_test_turns_single_sign_on_on(admin, phone, domain):
-    await admin.configure()
+    await admin.configure_provider()
     await admin.prove_domain(domain)
-    assert (await phone.start(f"ana@{domain}")).status_code == 404
+    assert (await phone.start_sso(f"ana@{domain}")).status_code == 404
 
     result = await phone.authorize(await admin.start_test(), f"ana@{domain}")
 
     assert result == {"tested": "true"}
-    assert (await phone.start(f"ana@{domain}")).json()["organizationName"] == "Northwind"
+    assert (await phone.start_sso(f"ana@{domain}")).json()["organizationName"] == "Northwind"
 
 
 async def test_wrong_secret_fails_the_test(admin, phone, domain):
-    await admin.configure(clientSecret="wrong")
+    await admin.configure_provider(clientSecret="wrong")
     await admin.prove_domain(domain)
 
     result = await phone.authorize(await admin.start_test(), f"ana@{domain}")
@@ -63,7 +63,7 @@ async def test_wrong_secret_fails_the_test(admin, phone, domain):
 
 
 async def test_requirement_needs_a_passed_test(admin, domain):
-    await admin.configure()
+    await admin.configure_provider()
     await admin.prove_domain(domain)
 
     response = await admin.client.put("/organization/sso/requirement")
@@ -72,7 +72,7 @@ async def test_requirement_needs_a_passed_test(admin, domain):
 
 
 async def test_secret_is_never_returned(admin):
-    await admin.configure()
+    await admin.configure_provider()
 
     assert CLIENT_SECRET not in (await admin.client.get("/organization/sso")).text
 
@@ -80,13 +80,13 @@ async def test_secret_is_never_returned(admin):
 async def test_discovery_url_is_accepted_as_the_issuer(admin, context):
     issuer = get_issuer(context.settings)
 
-    await admin.configure(issuer=f" {issuer}/.well-known/openid-configuration ")
+    await admin.configure_provider(issuer=f" {issuer}/.well-known/openid-configuration ")
 
     assert (await admin.get_connection())["issuer"] == issuer
 
 
 async def test_issuer_without_a_public_address_is_refused(admin):
-    response = await admin.configure(issuer="https://intranet.test")
+    response = await admin.configure_provider(issuer="https://intranet.test")
 
     assert response.json()["code"] == "sso_issuer_not_public"
 
@@ -95,7 +95,7 @@ async def test_issuer_without_a_public_address_is_refused(admin):
 async def test_new_secret_lifts_the_requirement_until_it_is_tested(admin):
     await admin.client.put("/organization/sso/requirement")
 
-    await admin.configure(clientSecret="rotated")
+    await admin.configure_provider(clientSecret="rotated")
 
     connection = await admin.get_connection()
     assert (connection["testedAt"], connection["isRequired"]) == (None, False)
@@ -106,7 +106,7 @@ async def test_new_issuer_must_prove_its_domains_again(admin, replace_providers)
     issuer = "https://other-provider.test"
     replace_providers(oidc_client=OidcClient(httpx.ASGITransport(create_identity_provider(issuer))))
 
-    await admin.configure(issuer=issuer)
+    await admin.configure_provider(issuer=issuer)
 
     assert (await admin.get_connection())["domains"] == []
 
@@ -117,20 +117,20 @@ async def test_new_issuer_without_a_secret_changes_nothing(admin, replace_provid
     replace_providers(oidc_client=OidcClient(httpx.ASGITransport(create_identity_provider(issuer))))
     connection = await admin.get_connection()
 
-    response = await admin.configure(issuer=issuer, clientSecret=None)
+    response = await admin.configure_provider(issuer=issuer, clientSecret=None)
 
     assert response.json()["code"] == "sso_secret_required"
     assert await admin.get_connection() == connection
 
 
 async def test_domain_is_normalized(admin):
-    await admin.configure()
+    await admin.configure_provider()
 
     assert (await admin.add_domain(" @Clinic.TEST. "))["name"] == "clinic.test"
 
 
 async def test_public_mail_domain_is_refused(admin):
-    await admin.configure()
+    await admin.configure_provider()
 
     response = await admin.client.post("/organization/sso/domains", json={"name": "gmail.com"})
 
@@ -138,7 +138,7 @@ async def test_public_mail_domain_is_refused(admin):
 
 
 async def test_domain_needs_its_own_token(admin, context, domain):
-    await admin.configure()
+    await admin.configure_provider()
     pending_domain = await admin.add_domain(domain)
     records = context.providers.dns_resolver.text_records
     records[pending_domain["recordName"]] = ["tolka-verification=other"]
@@ -150,9 +150,9 @@ async def test_domain_belongs_to_one_organization(
     admin, context, create_owned_organization, domain
 ):
     other_admin = Admin(context, (await create_owned_organization()).owner)
-    await other_admin.configure()
+    await other_admin.configure_provider()
     await other_admin.prove_domain(domain)
-    await admin.configure()
+    await admin.configure_provider()
 
     assert (await admin.prove_domain(domain)).json()["code"] == "domain_taken"
 
@@ -164,7 +164,7 @@ async def test_domain_belongs_to_one_organization(
 async def test_domain_lapses_a_week_after_its_record_disappears(
     has_record, day_count, is_verified, admin, context, domain, clock
 ):
-    await admin.configure()
+    await admin.configure_provider()
     await admin.prove_domain(domain)
     if not has_record:
         del context.providers.dns_resolver.text_records[f"_tolka.{domain}"]
@@ -179,7 +179,7 @@ async def test_domain_lapses_a_week_after_its_record_disappears(
 async def test_lapsed_domain_is_audited(
     admin, organization, context, domain, clock, list_audit_events
 ):
-    await admin.configure()
+    await admin.configure_provider()
     await admin.prove_domain(domain)
     del context.providers.dns_resolver.text_records[f"_tolka.{domain}"]
     clock.advance(days=8)

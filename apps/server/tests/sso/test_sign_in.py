@@ -59,11 +59,11 @@ async def test_uninvited_address_is_refused(phone, domain):
 @pytest.mark.usefixtures("member")
 @pytest.mark.parametrize("email", ["ana@other.test", "ana@sub.{}", "ana@x{}"])
 async def test_only_the_exact_domain_is_detected(email, phone, domain):
-    assert (await phone.start(email.format(domain))).json()["code"] == "sso_not_available"
+    assert (await phone.start_sso(email.format(domain))).json()["code"] == "sso_not_available"
 
 
 async def test_provider_cannot_assert_an_address_outside_its_domains(phone, member, organization):
-    authorization = await phone.start(member.user.email)
+    authorization = await phone.start_sso(member.user.email)
 
     result = await phone.authorize(authorization, organization.owner.user.email)
 
@@ -71,7 +71,7 @@ async def test_provider_cannot_assert_an_address_outside_its_domains(phone, memb
 
 
 async def test_denial_returns_to_the_app(phone, member):
-    authorization = await phone.start(member.user.email)
+    authorization = await phone.start_sso(member.user.email)
 
     assert await phone.authorize(authorization, member.user.email, "deny") == {
         "error": "sso_denied"
@@ -79,11 +79,13 @@ async def test_denial_returns_to_the_app(phone, member):
 
 
 async def test_unlisted_redirect_uri_is_refused(phone, member):
-    assert (await phone.start(member.user.email, "org.example.app:/sso")).status_code == 422
+    assert (await phone.start_sso(member.user.email, "org.example.app:/sso")).status_code == 422
 
 
 async def test_state_works_once(phone, member):
-    parameters = await phone.authenticate(await phone.start(member.user.email), member.user.email)
+    parameters = await phone.authenticate(
+        await phone.start_sso(member.user.email), member.user.email
+    )
     await phone.open_callback(parameters)
 
     assert (await phone.open_callback(parameters)).status_code == 400
@@ -91,9 +93,9 @@ async def test_state_works_once(phone, member):
 
 async def test_ticket_works_once(phone, member):
     ticket = await phone.get_ticket(member.user.email)
-    await phone.redeem(ticket)
+    await phone.redeem_ticket(ticket)
 
-    assert (await phone.redeem(ticket)).json()["code"] == "sso_expired"
+    assert (await phone.redeem_ticket(ticket)).json()["code"] == "sso_expired"
 
 
 async def test_ticket_needs_the_apps_verifier(phone, member):
@@ -101,7 +103,7 @@ async def test_ticket_needs_the_apps_verifier(phone, member):
 
     phone.code_verifier = "x" * 43
 
-    assert (await phone.redeem(ticket)).json()["code"] == "sso_expired"
+    assert (await phone.redeem_ticket(ticket)).json()["code"] == "sso_expired"
 
 
 async def test_ticket_expires(phone, member, clock):
@@ -109,7 +111,7 @@ async def test_ticket_expires(phone, member, clock):
 
     clock.advance(minutes=2)
 
-    assert (await phone.redeem(ticket)).json()["code"] == "sso_expired"
+    assert (await phone.redeem_ticket(ticket)).json()["code"] == "sso_expired"
 
 
 @pytest.mark.parametrize(
@@ -128,7 +130,7 @@ async def test_ticket_expires(phone, member, clock):
 async def test_invalid_id_token_is_refused(claims, phone, member, override_claims):
     override_claims(**claims)
 
-    result = await phone.authorize(await phone.start(member.user.email), member.user.email)
+    result = await phone.authorize(await phone.start_sso(member.user.email), member.user.email)
 
     assert result == {"error": "sso_invalid_token"}
 
@@ -143,7 +145,7 @@ async def test_id_token_with_a_wrong_signature_is_refused(phone, member, monkeyp
 
     monkeypatch.setattr(identity_provider, "encode_claims", replace_signature)
 
-    result = await phone.authorize(await phone.start(member.user.email), member.user.email)
+    result = await phone.authorize(await phone.start_sso(member.user.email), member.user.email)
 
     assert result == {"error": "sso_invalid_token"}
 
@@ -216,7 +218,7 @@ async def test_joining_at_the_first_sign_in_is_audited_as_an_accepted_invitation
 
 @pytest.mark.usefixtures("member", "healthcare_agreement")
 async def test_offer_says_that_the_organization_is_healthcare(phone, domain):
-    assert (await phone.start(f"beto@{domain}")).json()["isHealthcare"]
+    assert (await phone.start_sso(f"beto@{domain}")).json()["isHealthcare"]
 
 
 async def test_removal_ends_single_sign_on_access(phone, member, organization):

@@ -59,7 +59,7 @@ async def get_user(context: AppContext, email: str) -> User:
 def enable_account(email: Email, operator: Operator, reference: Reference) -> None:
     """Make an account a healthcare account and record its signed agreement."""
 
-    async def enable(context: AppContext) -> str:
+    async def enable_for_account(context: AppContext) -> str:
         user = await get_user(context, email)
         async with context.database.begin() as db_session:
             authorization = Authorization(operator, reference)
@@ -67,14 +67,14 @@ def enable_account(email: Email, operator: Operator, reference: Reference) -> No
             await enable_healthcare(db_session, context, user, agreement)
         return f"{email} is a healthcare account under agreement {reference}."
 
-    run_command(enable)
+    run_command(enable_for_account)
 
 
 @app.command("enable-organization")
 def enable_organization(email: Email, operator: Operator, reference: Reference) -> None:
     """Make every present and future member of EMAIL's organization a healthcare account."""
 
-    async def enable(context: AppContext) -> str:
+    async def enable_for_members(context: AppContext) -> str:
         org_id = (await get_user(context, email)).org_id
         if org_id is None:
             raise NotFoundError(f"{email} is not a member of an organization.")
@@ -88,7 +88,7 @@ def enable_organization(email: Email, operator: Operator, reference: Reference) 
                 await enable_healthcare(db_session, context, member, agreement)
         return f"{organization.name} is under agreement {reference}. Members: {len(members)}."
 
-    run_command(enable)
+    run_command(enable_for_members)
 
 
 @app.command("emergency-access")
@@ -100,22 +100,22 @@ def export_records(
 ) -> None:
     """Decrypt a healthcare account's sessions and files, including deleted ones."""
 
-    async def export(context: AppContext) -> str:
+    async def write_archive(context: AppContext) -> str:
         users = await find_healthcare_accounts(context, email)
         with open(output, "xb", opener=partial(os.open, mode=0o600)) as file:  # noqa: ASYNC230
             await write_emergency_archive(context, users, Authorization(operator, reference), file)
         return f"Wrote {output}. The access is in the audit log."
 
-    run_command(export)
+    run_command(write_archive)
 
 
 @app.command("rotate-key")
 def rotate_key(operator: Operator, reference: Reference) -> None:
     """Wrap every account's data key under the highest version in MASTER_KEYS."""
 
-    async def rotate(context: AppContext) -> str:
+    async def rewrap_keys(context: AppContext) -> str:
         key_count = await rotate_master_key(context, Authorization(operator, reference))
         version = context.keyring.current_version
         return f"Rewrapped {key_count} data keys. Every account now uses master key {version}."
 
-    run_command(rotate)
+    run_command(rewrap_keys)

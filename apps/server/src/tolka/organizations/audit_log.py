@@ -21,6 +21,7 @@ from tolka.models.audit import AuditAction, AuditEvent
 from tolka.models.user import Role, User
 from tolka.organizations.errors import AuditExportTooLargeError
 from tolka.organizations.schemas import AuditEventView, AuditFilter
+from tolka.retention.holds import HELD_EMAIL_SUFFIX
 
 # The app holds an export in memory, at about 200 bytes an event.
 MAX_EXPORT_EVENT_COUNT = 100_000
@@ -66,7 +67,7 @@ async def fetch_audit_page(
     )
     user_ids = {event.user_id for event in events} | set(map(_get_target_user_id, events))
     users = await db_session.exec(select(User).where(col(User.id).in_(user_ids)))
-    people: dict[UUID | None, Person] = {user.id: Person.model_validate(user) for user in users}
+    people: dict[UUID | None, Person] = {user.id: _describe_user(user) for user in users}
     items = [
         AuditEventView(
             **event.model_dump(),
@@ -84,7 +85,7 @@ async def list_users(db_session: AsyncSession, query: AuditQuery) -> list[Person
     users = await db_session.exec(
         select(User).where(col(User.id).in_(user_ids)).order_by(func.lower(User.display_name))
     )
-    return [Person.model_validate(user) for user in users]
+    return [_describe_user(user) for user in users]
 
 
 async def require_exportable(db_session: AsyncSession, query: AuditQuery) -> None:
@@ -108,6 +109,12 @@ async def generate_csv(context: AppContext, query: AuditQuery) -> AsyncIterator[
 def escape_formulas(cell: str) -> str:
     """A leading apostrophe makes a spreadsheet show the cell as text."""
     return FORMULA_START.sub("'", cell)
+
+
+def _describe_user(user: User) -> Person:
+    """A held account keeps its name, and has an empty address."""
+    email = "" if user.email.endswith(HELD_EMAIL_SUFFIX) else user.email
+    return Person(id=user.id, display_name=user.display_name, email=email)
 
 
 def _get_target_user_id(event: AuditEvent) -> UUID | None:

@@ -1,32 +1,29 @@
 from uuid import UUID
 
-from sqlmodel import col, delete
+from sqlmodel import col, delete, select
 
+from tolka.accounts.mail_templates import render_mail
 from tolka.context import AppContext
 from tolka.job_table import JobTable
 from tolka.models.organization import OrganizationInvitation
 from tolka.models.user import User
+from tolka.organizations.mail_templates import INVITATION
 
 jobs = JobTable()
 
 
 @jobs.register()
 async def mail_organization_invitation(context: AppContext, invitation_id: UUID) -> None:
+    """Uses the language of the invited account, or the sender's if the address has none."""
     async with context.database.read() as db_session:
         invitation = await db_session.get(OrganizationInvitation, invitation_id)
         if invitation is None:
             return
         sender = await db_session.get_one(User, invitation.sender_id)
-    # The mail names the verified address only: an organization's name could carry any text.
-    await context.providers.mailer.send_mail(
-        invitation.email,
-        f"{sender.email} invited you to their organisation on Tolka",
-        f"{sender.email} would like you to join their organisation on Tolka. Members translate "
-        "with the organisation's tokens and need no plan of their own.\n\n"
-        f"To answer, sign in to the Tolka app with this address by "
-        f"{invitation.expires_at:%d %B %Y}. If you already use Tolka, open Settings, then "
-        "Organisation. If you don't know the sender, you can ignore this email.",
-    )
+        recipients = await db_session.exec(select(User).where(User.email == invitation.email))
+        language = (recipients.first() or sender).language
+    mail = render_mail(INVITATION, language, sender=sender.email, expires_at=invitation.expires_at)
+    await context.providers.mailer.send_mail(invitation.email, mail.subject, mail.body)
 
 
 @jobs.schedule(hour=3, minute=10)

@@ -16,6 +16,8 @@ from tolka.models.user import User
 
 # Any six consecutive years have at most two leap days.
 RETENTION_PERIOD = timedelta(days=6 * 365 + 2)
+# Ends the placeholder that replaces the address of a held account.
+HELD_EMAIL_SUFFIX = "@held.invalid"
 
 
 def compute_purge_time(context: AppContext) -> datetime:
@@ -44,7 +46,7 @@ async def hold_account(db_session: AsyncSession, context: AppContext, user: User
         purge_at=compute_purge_time(context),
     )
     db_session.add(hold)
-    held_user.email = f"{user.id}@held.invalid"
+    held_user.email = f"{user.id}{HELD_EMAIL_SUFFIX}"
 
     for sign_in in await list_active_sign_ins(db_session, user):
         revoke_sign_in(db_session, context, sign_in)
