@@ -1,9 +1,9 @@
 export { Avatar } from './Avatar';
 export { Badge } from './Badge';
 export { Banner } from './Banner';
-export { Button } from './Button';
+export { Button, type ButtonProps } from './Button';
 export { Chip, ChipRow } from './Chip';
-export { useConfirm } from './ConfirmProvider';
+export { useConfirm, type ConfirmOptions } from './ConfirmProvider';
 export { DesignProvider } from './DesignProvider';
 export { EmptyState, ErrorState } from './EmptyState';
 export { Icon, IconTile } from './Icon';

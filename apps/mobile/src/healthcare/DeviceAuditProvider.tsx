@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { useMe } from '../api/useMe';
 import { useIsScreenLocked } from '../design';
 import { ServicesContext, useServices, type AppServices } from '../native/services';
+import { isAuditedAccount } from '../organization/permissions';
 import type { DeviceOperation } from '../protocol/types.gen';
 import { useAccount } from '../state/account';
 import { useIsOnline } from '../state/connectivity';
@@ -38,10 +39,7 @@ export function DeviceAuditProvider({ children }: PropsWithChildren) {
   const isOnline = useIsOnline();
   const isLocked = useIsScreenLocked();
   const me = useMe().data;
-  const isAudited =
-    me?.accountType === 'healthcare' ||
-    Boolean(me?.orgId) ||
-    me?.subscription?.plan === 'enterprise';
+  const isAudited = me !== undefined && isAuditedAccount(me);
 
   const recordAccess = useCallback(
     async (operation: DeviceOperation) => {

@@ -9,7 +9,9 @@ import { useErrorMessage } from '../api/errors';
 import { CodeIntroduction } from '../auth/CodeIntroduction';
 import { EmailCodeForm } from '../auth/EmailCodeForm';
 import { Banner, Button, createStyles, IconTile, Screen, spacing, Text } from '../design';
-import { SsoButton } from '../organization/SsoButton';
+import { SsoSignInButton } from '../organization/sso/SsoSignInButton';
+import { useSsoOffer } from '../organization/sso/useSsoOffer';
+import { useSsoLaunch } from '../organization/sso/useSsoSignIn';
 import { requestCodeMutation } from '../protocol/@tanstack/react-query.gen';
 import { useIsOnline } from '../state/connectivity';
 import { useRuntime } from '../state/runtime';
@@ -27,6 +29,8 @@ export function IdleLockView({ email, onUnlockKey }: IdleLockViewProps) {
   const isOnline = useIsOnline();
   const getErrorMessage = useErrorMessage();
   const biometrics = useBiometricUnlock();
+  const ssoOffer = useSsoOffer(email);
+  useSsoLaunch();
   const codeRequest = useMutation(requestCodeMutation());
   const biometricUnlock = useMutation({
     async mutationFn() {
@@ -68,16 +72,21 @@ export function IdleLockView({ email, onUnlockKey }: IdleLockViewProps) {
               onPress={() => biometricUnlock.mutate()}
             />
           )}
-          <SsoButton email={email} />
+          {ssoOffer && (
+            <SsoSignInButton
+              email={email}
+              variant={biometrics?.isEnabled ? 'outline' : 'primary'}
+              disabled={!isOnline}
+            />
+          )}
           <Button
-            variant={biometrics?.isEnabled ? 'outline' : 'primary'}
+            variant={biometrics?.isEnabled || ssoOffer ? 'outline' : 'primary'}
             icon={Mail}
             label={t('healthcare.lock.sendCode')}
             disabled={!isOnline}
             loading={codeRequest.isPending}
             onPress={() => codeRequest.mutate({ body: { email, language: i18n.language } })}
           />
-          <Button variant="text" label={t('healthcare.lock.switchAccount')} onPress={auth.expire} />
         </>
       }
     >
@@ -92,6 +101,12 @@ export function IdleLockView({ email, onUnlockKey }: IdleLockViewProps) {
         <Text variant="bodyStrong" align="center" style={styles.email}>
           {email}
         </Text>
+        <Button
+          compact
+          variant="text"
+          label={t('healthcare.lock.switchAccount')}
+          onPress={auth.expire}
+        />
       </View>
     </Screen>
   );

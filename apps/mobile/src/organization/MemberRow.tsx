@@ -26,9 +26,20 @@ export function MemberRow({ member, isOwner, isSelf, isViewerAdmin }: MemberRowP
   const roleChange = useOrganizationAction(t('organization.members.roleChanged'));
   const removal = useOrganizationAction(t('organization.members.removed', { name }));
 
-  function toggleRole(): void {
+  function confirmOwnDemotion(): Promise<boolean> {
+    return confirm({
+      title: t('organization.members.resignTitle'),
+      message: t('organization.members.resignMessage'),
+      confirmLabel: t('organization.members.removeConfirm'),
+      destructive: true,
+    });
+  }
+
+  async function toggleRole(): Promise<void> {
     setIsOpen(false);
-    roleChange.mutate(() => (isAdmin ? revokeAdminRole({ path }) : grantAdminRole({ path })));
+    if (!isSelf || (await confirmOwnDemotion())) {
+      roleChange.mutate(() => (isAdmin ? revokeAdminRole({ path }) : grantAdminRole({ path })));
+    }
   }
 
   async function confirmRemoval(): Promise<void> {

@@ -4,9 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Banner, IconButton, IconTile, Panel, Row, spacing, Text } from '../design';
+import { Badge, IconButton, IconTile, Panel, Row, spacing, Text } from '../design';
 import type { Account, OrganizationView } from '../protocol/types.gen';
 import { NameSheet } from './NameSheet';
+import { PlanEndedBanner } from './PlanEndedBanner';
 
 export interface OrganizationProps {
   organization: OrganizationView;
@@ -44,7 +45,7 @@ export function OrganizationSummary({ organization, account }: OrganizationProps
           <Text color="textSecondary">{t('organization.sharedTokens')}</Text>
         </Row>
       ) : (
-        <Banner tone="warning" message={t('organization.planEnded')} />
+        <PlanEndedBanner ownerId={organization.ownerId} />
       )}
       {organization.isHealthcare && (
         <Row>

@@ -9,14 +9,14 @@ import { AdminGate } from '../organization/AdminGate';
 import { AuditEventList } from '../organization/audit/AuditEventList';
 import { AuditFilterBar } from '../organization/audit/AuditFilterBar';
 import { useAuditExport, type AuditFilter } from '../organization/audit/useAuditLog';
+import { canReadAuditLog } from '../organization/permissions';
 
 export function AuditLogScreen({ navigation }: ScreenProps<'AuditLog'>) {
   const { t } = useTranslation();
   const account = useMe().data;
   const csvExport = useAuditExport();
   const [filter, setFilter] = useState<AuditFilter>({});
-  // An account without an organization reads its own log.
-  const isAllowed = !account?.orgId || account.role === 'admin';
+  const isAllowed = !account || canReadAuditLog(account);
 
   return (
     <Screen

@@ -9,10 +9,13 @@ import { DateTime } from 'luxon';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { useMe } from '../api/useMe';
 import { ListGroup, ListRow, Screen, SectionLabel, SwitchRow } from '../design';
 import { MAX_SIGN_IN_DURATION_MS } from '../healthcare/signInTimer';
 import { useBiometricUnlock } from '../healthcare/useBiometricUnlock';
 import type { ScreenProps } from '../navigation/types';
+import { AuditLogRow } from '../organization/AuditLogRow';
+import { canReadAuditLog } from '../organization/permissions';
 import { useRuntime } from '../state/runtime';
 
 const SAFEGUARDS = [
@@ -24,6 +27,7 @@ const SAFEGUARDS = [
 
 export function HealthcareScreen({ navigation }: ScreenProps<'Healthcare'>) {
   const { t } = useTranslation();
+  const account = useMe().data;
   const biometrics = useBiometricUnlock();
   const signedInAt = useStore(useRuntime().auth.store, state => state.signedInAt);
   const endTime = DateTime.fromMillis(signedInAt + MAX_SIGN_IN_DURATION_MS);
@@ -74,6 +78,11 @@ export function HealthcareScreen({ navigation }: ScreenProps<'Healthcare'>) {
           />
         ))}
       </ListGroup>
+      {account && canReadAuditLog(account) && (
+        <ListGroup>
+          <AuditLogRow />
+        </ListGroup>
+      )}
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { useMe } from '../api/useMe';
 import { QueryState } from '../components/QueryState';
 import { Button, Screen } from '../design';
 import type { ScreenProps } from '../navigation/types';
+import { CreateOrganizationButton } from '../organization/CreateOrganizationButton';
 import { InviteSheet } from '../organization/InviteSheet';
 import { OrganizationDetails } from '../organization/OrganizationDetails';
 import { OrganizationIntroduction } from '../organization/OrganizationIntroduction';
@@ -18,20 +19,23 @@ export function OrganizationScreen({ navigation }: ScreenProps<'Organization'>) 
   const [isInviting, setIsInviting] = useState(false);
   const canInvite = me.data?.role === 'admin' && query.data?.isPlanActive;
 
+  function renderMainAction() {
+    if (me.data && !me.data.orgId) {
+      return <CreateOrganizationButton account={me.data} />;
+    }
+    return (
+      canInvite && (
+        <Button
+          icon={UserPlus}
+          label={t('organization.invite.action')}
+          onPress={() => setIsInviting(true)}
+        />
+      )
+    );
+  }
+
   return (
-    <Screen
-      title={t('organization.title')}
-      onBack={navigation.goBack}
-      footer={
-        canInvite && (
-          <Button
-            icon={UserPlus}
-            label={t('organization.invite.action')}
-            onPress={() => setIsInviting(true)}
-          />
-        )
-      }
-    >
+    <Screen title={t('organization.title')} onBack={navigation.goBack} footer={renderMainAction()}>
       <QueryState query={me}>
         {account =>
           account.orgId ? (

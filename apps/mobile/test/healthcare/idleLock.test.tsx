@@ -1,3 +1,5 @@
+import timers from 'node:timers';
+import { timeoutManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { credentials } from '../../dev/fakeApi/defaults';
@@ -13,6 +15,14 @@ const NEW_SIGN_IN_ROUTES = {
   'POST /auth/code/verify': { body: { ...credentials, refreshToken: 'new' } },
 };
 const HOUR_MS = 60 * 60_000;
+
+// After `Date.now` steps back, the query persister's throttle sleeps for hours and Jest cannot exit.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => timers.setTimeout(callback, delay).unref(),
+  setInterval: (callback, delay) => timers.setInterval(callback, delay).unref(),
+  clearTimeout: timers.clearTimeout,
+  clearInterval: timers.clearInterval,
+});
 
 let clockOffsetMs = 0;
 let uptimeMs = 0;

@@ -1,41 +1,24 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { credentials } from '../../dev/fakeApi/defaults';
-import type { OrganizationView, Role } from '../../src/protocol/types.gen';
+import type { Role } from '../../src/protocol/types.gen';
 import { renderScreen, type RenderOptions } from '../support/render';
+import { organization } from './fixtures';
 
-const OWNER_ID = '7c0f6f0e-1c1f-4c56-9d57-0d6f1b1f7a01';
-const organization: OrganizationView = {
-  id: '7c0f6f0e-1c1f-4c56-9d57-0d6f1b1f7a02',
-  name: 'Northwind',
-  ownerId: OWNER_ID,
-  isHealthcare: false,
-  isPlanActive: true,
-  members: [
-    {
-      id: credentials.userId,
-      displayName: 'Ana',
-      email: 'ana@example.org',
-      role: 'member',
-      recentTokenCount: null,
-    },
-    {
-      id: OWNER_ID,
-      displayName: 'Hana',
-      email: 'hana@example.org',
-      role: 'admin',
-      recentTokenCount: null,
-    },
-  ],
-  invitations: [],
+const invitation = {
+  id: '7c0f6f0e-1c1f-4c56-9d57-0d6f1b1f7a04',
+  email: 'lena@example.org',
+  role: 'admin',
+  expiresAt: '2027-01-25T00:00:00Z',
 };
 
 async function openOrganization(role: Role, routes: RenderOptions['routes'] = {}) {
-  await renderScreen('Organization', {
+  const app = await renderScreen('Organization', {
     me: { orgId: organization.id, role },
     routes: { 'GET /organization': { body: organization }, ...routes },
   });
   await screen.findByText('Northwind');
+  return app;
 }
 
 test('a member sees no admin actions', async () => {
@@ -86,18 +69,50 @@ test('an account without the Enterprise plan is offered the plans', async () => 
   expect(await screen.findByRole('button', { name: 'See plans' })).toBeOnTheScreen();
 });
 
-test('an export past the limit says what to do', async () => {
-  await renderScreen('AuditLog', {
-    routes: {
-      'GET /audit-events': { body: { items: [], nextCursor: null } },
-      'GET /audit-events/export': {
-        status: 413,
-        body: { code: 'audit_export_too_large', message: '' },
-      },
+test('an invitation can be sent again with its role', async () => {
+  const { api } = await openOrganization('admin', {
+    'GET /organization': { body: { ...organization, invitations: [invitation] } },
+    'POST /organization/invitations': { body: invitation },
+  });
+
+  await userEvent.press(screen.getByText(invitation.email));
+  await userEvent.press(await screen.findByText('Send again'));
+
+  await screen.findByText('Invitation sent');
+  expect(api.getRequests('POST /organization/invitations')[0]?.body).toEqual({
+    email: invitation.email,
+    role: 'admin',
+  });
+});
+
+test('an invitation can be cancelled', async () => {
+  await openOrganization('admin', {
+    'GET /organization': { body: { ...organization, invitations: [invitation] } },
+    [`DELETE /organization/invitations/${invitation.id}`]: { status: 204 },
+  });
+
+  await userEvent.press(screen.getByText(invitation.email));
+  await userEvent.press(await screen.findByText('Cancel invitation'));
+
+  expect(await screen.findByText('Invitation cancelled')).toBeOnTheScreen();
+});
+
+test('an admin is asked before removing their own role', async () => {
+  const members = organization.members.map(member => ({ ...member, role: 'admin' }));
+  await openOrganization('admin', { 'GET /organization': { body: { ...organization, members } } });
+
+  await userEvent.press(screen.getByText('Ana (you)'));
+  await userEvent.press(await screen.findByText('Remove admin role'));
+
+  expect(await screen.findByText('Remove your own admin role?')).toBeOnTheScreen();
+});
+
+test('the owner of an ended plan is offered the plans', async () => {
+  await openOrganization('admin', {
+    'GET /organization': {
+      body: { ...organization, ownerId: credentials.userId, isPlanActive: false },
     },
   });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Export as CSV' }));
-
-  expect(await screen.findByText(/Choose fewer dates/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'See plans' })).toBeOnTheScreen();
 });

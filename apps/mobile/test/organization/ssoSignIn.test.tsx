@@ -44,9 +44,9 @@ async function openProvider({ isHealthcare = false } = {}) {
     links.getInitialUrl = async () => `com.tolka.app:/sso?${query}`;
     await restartApp();
   }
-  const redirect = (query: string) =>
+  const openRedirect = (query: string) =>
     act(() => listeners.forEach(listener => listener(`com.tolka.app:/sso?${query}`)));
-  return { redirect, relaunchApp };
+  return { openRedirect, relaunchApp };
 }
 
 test('the code challenge matches the vector of RFC 7636', () => {
@@ -56,9 +56,9 @@ test('the code challenge matches the vector of RFC 7636', () => {
 });
 
 test('a ticket from the browser signs in', async () => {
-  const { redirect } = await openProvider();
+  const { openRedirect } = await openProvider();
 
-  await redirect('ticket=abc#');
+  await openRedirect('ticket=abc#');
 
   await waitFor(() => expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen());
 });
@@ -72,9 +72,9 @@ test('a ticket that launches the app signs in', async () => {
 });
 
 test('a refusal from the provider is explained', async () => {
-  const { redirect } = await openProvider();
+  const { openRedirect } = await openProvider();
 
-  await redirect('error=sso_denied');
+  await openRedirect('error=sso_denied');
 
   expect(await screen.findByText(/^Sign-in was cancelled/)).toBeOnTheScreen();
 });

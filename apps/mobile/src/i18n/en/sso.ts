@@ -40,6 +40,8 @@ export const sso = {
     },
     save: 'Save provider',
     edit: 'Edit provider',
+    discardTitle: 'Discard the provider’s unsaved details?',
+    discard: 'Discard',
   },
   domains: {
     title: 'Verify your domain',

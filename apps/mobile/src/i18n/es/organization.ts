@@ -68,7 +68,9 @@ export const organization: typeof english = {
     sent: 'Invitación enviada',
     pending: 'Invitados',
     expires: '{{role}} · caduca: {{date}}',
-    cancel: 'Cancelar la invitación a {{email}}',
+    title: 'Invitación',
+    resend: 'Volver a enviar',
+    cancel: 'Cancelar la invitación',
     cancelled: 'Invitación cancelada',
   },
   members: {
@@ -84,6 +86,8 @@ export const organization: typeof english = {
     makeMember: 'Quitar el rol de administrador',
     adminHint:
       'Los administradores gestionan los miembros y el inicio de sesión único, y leen el registro de auditoría.',
+    resignTitle: '¿Quitarte el rol de administrador?',
+    resignMessage: 'Solo otro administrador puede devolvértelo.',
     roleChanged: 'Rol cambiado',
     remove: 'Quitar de la organización',
     removeTitle: '¿Quitar a {{name}}?',

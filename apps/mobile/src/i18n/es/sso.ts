@@ -43,6 +43,8 @@ export const sso: typeof english = {
     },
     save: 'Guardar proveedor',
     edit: 'Editar proveedor',
+    discardTitle: '¿Descartar los datos sin guardar del proveedor?',
+    discard: 'Descartar',
   },
   domains: {
     title: 'Verifica tu dominio',

@@ -69,7 +69,7 @@ export function AuditEventList({
             <EmptyState
               icon={ScrollText}
               title={t(hasFilter ? 'audit.noMatch' : 'audit.empty')}
-              message={t('audit.emptyMessage')}
+              message={t(hasFilter ? 'audit.noMatchMessage' : 'audit.emptyMessage')}
               action={
                 hasFilter ? { label: t('audit.filters.clear'), onPress: onClearFilter } : undefined
               }

@@ -7,7 +7,7 @@ import type { AuditEventView, Person } from '../../protocol/types.gen';
 import { describeEvent } from './describeEvent';
 
 function formatPerson(person: Person | null): string | null {
-  return person && `${person.displayName} (${person.email})`;
+  return person && `${person.displayName}\n${person.email}`.trim();
 }
 
 /** Shows the operation and record as the CSV export does, so that an auditor can match them. */

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Chip, ChipRow, Sheet, TextField } from '../../design';
-import { getRecentRange, parseDay, type DateRange } from './dateRange';
+import { getRecentRange, isRecentRange, parseDay, type DateRange } from './dateRange';
 
 const PRESET_DAY_COUNTS = [1, 7, 30];
 
@@ -41,6 +41,7 @@ export function DateRangeSheet({ range, onSelect, onClose }: DateRangeSheetProps
           <Chip
             key={count}
             label={t('audit.filters.recentDays', { count })}
+            selected={isRecentRange(range, count)}
             onPress={() => onSelect(getRecentRange(count))}
           />
         ))}

@@ -10,6 +10,11 @@ export function getRecentRange(dayCount: number, now = DateTime.now()): DateRang
   return { firstDay: now.minus({ days: dayCount - 1 }).toISODate(), lastDay: now.toISODate() };
 }
 
+export function isRecentRange(range: DateRange | undefined, dayCount: number): boolean {
+  const { firstDay, lastDay } = getRecentRange(dayCount);
+  return range?.firstDay === firstDay && range.lastDay === lastDay;
+}
+
 /** Accepts year, month and day with any separator. Returns null for a day that does not exist. */
 export function parseDay(input: string): string | null {
   const match = /^(\d{4})\D?(\d{1,2})\D?(\d{1,2})$/.exec(input.trim());

@@ -10,7 +10,7 @@ const AREA_PATTERNS: [keyof typeof en.audit.areas, RegExp][] = [
   ['organization', /organization|sso|member|admin|audit/],
   ['assistant', /assistant|create_report/],
   ['calls', /call|room|meeting|ice_configuration/],
-  ['messages', /msg:|message|conversation|device_key/],
+  ['messages', /msg:|message|conversation/],
   ['contacts', /contact|block/],
   ['files', /file/],
   ['dictation', /dictation|overlay/],

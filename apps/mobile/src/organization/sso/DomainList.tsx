@@ -3,7 +3,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
 
 import { Badge, Button, IconButton, Row, Text, useConfirm } from '../../design';
 import { addSsoDomain, deleteSsoDomain, verifySsoDomain } from '../../protocol/sdk.gen';
@@ -13,12 +12,8 @@ import { useOrganizationAction } from '../useOrganization';
 import { CopyField } from './CopyField';
 
 function parseDomain(input: string): string | null {
-  return (
-    z
-      .string()
-      .regex(/^@?[^\s@/:]+\.[^\s@/:]+$/)
-      .safeParse(input.trim()).data ?? null
-  );
+  const domain = input.trim();
+  return /^@?[^\s@/:]+\.[^\s@/:]+$/.test(domain) ? domain : null;
 }
 
 function DomainItem({ id, name, isVerified, recordName, recordValue }: SsoDomainView) {

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage } from '../../api/errors';
+import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { Banner, Button, Text, TextField } from '../../design';
 import { configureSsoMutation } from '../../protocol/@tanstack/react-query.gen';
 import type { SsoSetup } from '../../protocol/types.gen';
@@ -17,15 +18,21 @@ export function ProviderForm({ setup, onClose }: { setup: SsoSetup; onClose: () 
   const getErrorMessage = useErrorMessage();
   const { connection } = setup;
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const [values, setValues] = useState({
+  const savedValues = {
     issuer: connection?.issuer ?? '',
     clientId: connection?.clientId ?? '',
     clientSecret: '',
-  });
+  };
+  const [values, setValues] = useState(savedValues);
   const saving = useMutation({
     ...configureSsoMutation(),
     onSuccess: () => refreshOrganization(queryClient).then(onClose),
   });
+
+  useDiscardGuard(
+    FIELD_NAMES.some(name => values[name] !== savedValues[name]),
+    { title: t('sso.provider.discardTitle'), confirmLabel: t('sso.provider.discard') }
+  );
 
   const validity = {
     issuer: /^https?:\/\/\S+$/i.test(values.issuer.trim()),

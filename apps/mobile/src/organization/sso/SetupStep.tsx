@@ -3,7 +3,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createStyles, Icon, Panel, radius, Row, sizes, spacing, Text } from '../../design';
+import {
+  createStyles,
+  Icon,
+  LIMITED_FONT_SCALE,
+  Panel,
+  radius,
+  Row,
+  sizes,
+  spacing,
+  Text,
+} from '../../design';
 
 const MARKER_SIZE = 28;
 
@@ -31,7 +41,11 @@ export function SetupStep({ name, position, isDone, children }: SetupStepProps) 
           {isDone ? (
             <Icon icon={Check} color="success" size={sizes.smallIcon} />
           ) : (
-            <Text variant="metaStrong" color="textSecondary">
+            <Text
+              variant="metaStrong"
+              color="textSecondary"
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            >
               {position}
             </Text>
           )}

@@ -2,10 +2,14 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage } from '../../api/errors';
-import { Banner, Button } from '../../design';
+import { Banner, Button, type ButtonProps } from '../../design';
 import { useSsoSignIn } from './useSsoSignIn';
 
-export function SsoSignInButton({ email }: { email: string }) {
+interface SsoSignInButtonProps extends Pick<ButtonProps, 'variant' | 'disabled'> {
+  email: string;
+}
+
+export function SsoSignInButton({ email, ...buttonProps }: SsoSignInButtonProps) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const { startSignIn, isPending, isWaiting, error } = useSsoSignIn(email);
@@ -14,6 +18,7 @@ export function SsoSignInButton({ email }: { email: string }) {
       {error && <Banner tone="error" message={getErrorMessage(error)} />}
       {isWaiting && <Banner tone="primary" message={t('sso.waiting')} />}
       <Button
+        {...buttonProps}
         icon={KeyRound}
         label={t('sso.signIn.action')}
         loading={isPending}

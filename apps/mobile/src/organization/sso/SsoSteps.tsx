@@ -1,12 +1,23 @@
 import Pencil from 'lucide-react-native/icons/pencil';
+import Unplug from 'lucide-react-native/icons/unplug';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, IconButton, Row, StatusPill, SwitchRow, Text, useConfirm } from '../../design';
+import {
+  IconButton,
+  ListGroup,
+  ListRow,
+  Row,
+  StatusPill,
+  SwitchRow,
+  Text,
+  useConfirm,
+} from '../../design';
 import { deleteSso, disableSsoRequirement, enableSsoRequirement } from '../../protocol/sdk.gen';
 import type { SsoSetup } from '../../protocol/types.gen';
-import { useOrganizationAction } from '../useOrganization';
+import { PlanEndedBanner } from '../PlanEndedBanner';
+import { useOrganization, useOrganizationAction } from '../useOrganization';
 import { ConnectionTest } from './ConnectionTest';
 import { DomainList } from './DomainList';
 import { ProviderForm } from './ProviderForm';
@@ -15,12 +26,15 @@ import { SetupStep } from './SetupStep';
 export function SsoSteps({ setup }: { setup: SsoSetup }) {
   const { t } = useTranslation();
   const confirm = useConfirm();
+  const organization = useOrganization().data;
   const action = useOrganizationAction();
   const [isEditing, setIsEditing] = useState(false);
   const { connection } = setup;
   const hasDomain = connection !== null && connection.domains.some(domain => domain.isVerified);
-  const isActive = hasDomain && connection.testedAt !== null;
-  const isRequired = isActive && connection.isRequired;
+  const isTested = hasDomain && connection.testedAt !== null;
+  const isRequired = isTested && connection.isRequired;
+  const hasPlanEnded = organization?.isPlanActive === false;
+  const isActive = isTested && !hasPlanEnded;
   const activeStatus = isRequired ? 'required' : 'optional';
 
   async function confirmAction(
@@ -46,6 +60,7 @@ export function SsoSteps({ setup }: { setup: SsoSetup }) {
           label={t(`sso.statuses.${isActive ? activeStatus : 'off'}`)}
         />
       </Row>
+      {hasPlanEnded && <PlanEndedBanner ownerId={organization.ownerId} />}
       <SetupStep name="provider" position={1} isDone={connection !== null}>
         {connection && !isEditing ? (
           <Row>
@@ -65,11 +80,11 @@ export function SsoSteps({ setup }: { setup: SsoSetup }) {
       <SetupStep name="domains" position={2} isDone={hasDomain}>
         {connection && <DomainList domains={connection.domains} />}
       </SetupStep>
-      <SetupStep name="test" position={3} isDone={isActive}>
+      <SetupStep name="test" position={3} isDone={isTested}>
         {hasDomain && <ConnectionTest testedAt={connection.testedAt} />}
       </SetupStep>
       <SetupStep name="requirement" position={4} isDone={isRequired}>
-        {isActive && (
+        {isTested && (
           <SwitchRow
             title={t('sso.requirement.label')}
             subtitle={t('sso.requirement.message')}
@@ -84,11 +99,15 @@ export function SsoSteps({ setup }: { setup: SsoSetup }) {
         )}
       </SetupStep>
       {connection && (
-        <Button
-          variant="text"
-          label={t('sso.deletion.action')}
-          onPress={() => confirmAction('deletion', deleteSso)}
-        />
+        <ListGroup>
+          <ListRow
+            icon={Unplug}
+            tone="error"
+            title={t('sso.deletion.action')}
+            disabled={action.isPending}
+            onPress={() => confirmAction('deletion', deleteSso)}
+          />
+        </ListGroup>
       )}
     </>
   );
