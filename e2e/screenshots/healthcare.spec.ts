@@ -7,8 +7,17 @@ import {
   waitForHome,
 } from '../support/healthcare';
 import { createTextSessions, openHistory } from '../support/history';
+import {
+  createDomain,
+  createOrganization,
+  enableSso,
+  openOrganization,
+  openSsoSettings,
+} from '../support/organization';
 import { submitText } from '../support/text';
 import { captureScreen } from './capture';
+
+const TOAST_DURATION_MS = 3_000;
 
 test.beforeEach(({ page }) => page.clock.install());
 
@@ -33,6 +42,26 @@ test('Healthcare mode and the offline lock', async ({ page, signIn }) => {
   await advanceMinutes(page, 15);
   await expect(page.getByRole('button', { name: 'Unlock with Face ID' })).toBeVisible();
   await captureScreen(page, 'idle-lock-offline');
+});
+
+test('Idle lock with every unlock method', async ({ page, signIn }) => {
+  const domain = createDomain();
+  const clinician = await signIn({ ...CLINICIAN, plan: 'enterprise', email: `ana@${domain}` });
+  await createOrganization(clinician);
+  await enableFaceId(page);
+  await page.reload();
+  await openOrganization(page);
+  await openSsoSettings(page);
+  await enableSso(page, clinician, domain);
+  await advanceMinutes(page, 15);
+  await expect(page.getByRole('button', { name: 'Use single sign-on' })).toBeVisible();
+  await page.clock.runFor(TOAST_DURATION_MS);
+  await captureScreen(page, 'idle-lock-methods');
+
+  await page.route('**/auth/code/request', route => route.fulfill({ status: 500 }));
+  await page.getByRole('button', { name: 'Email me a code' }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'idle-lock-error');
 });
 
 test('machine translation label', async ({ page, signIn }) => {

@@ -28,6 +28,11 @@ export async function openOrganization(page: Page): Promise<void> {
   await page.getByRole('button', { name: /^Organisation/ }).click();
 }
 
+/** Starts on the Organisation screen. */
+export async function openSsoSettings(page: Page): Promise<void> {
+  await page.getByRole('button', { name: /^Single sign-on/ }).click();
+}
+
 export async function saveProvider(page: Page, admin: TestAccount): Promise<void> {
   const provider = await (await admin.api.get('/dev/sso-configuration')).json();
   await page.getByLabel('Issuer URL').fill(provider.issuer);
@@ -44,7 +49,7 @@ export async function addDomain(page: Page, domain: string): Promise<void> {
 }
 
 /** Publishes the TXT record that the screen shows, and has the server check it. */
-export async function proveDomain(page: Page, admin: TestAccount): Promise<void> {
+export async function verifyDomain(page: Page, admin: TestAccount): Promise<void> {
   const name = await page.getByText(/^_tolka\./).innerText();
   const value = await page.getByText(/^tolka-verification=/).innerText();
   await admin.api.put(`/dev/dns/${name}`, { data: { value } });
@@ -59,6 +64,15 @@ export async function signInAtProvider(page: Page, buttonName: string, email: st
   ]);
   await providerPage.getByLabel('Work email').fill(email);
   await providerPage.getByRole('button', { name: 'Sign in' }).click({ noWaitAfter: true });
+}
+
+/** Starts on the Single sign-on screen, and takes the first three steps. */
+export async function enableSso(page: Page, admin: TestAccount, domain: string): Promise<void> {
+  await saveProvider(page, admin);
+  await addDomain(page, domain);
+  await verifyDomain(page, admin);
+  await signInAtProvider(page, 'Run test', `it@${domain}`);
+  await expect(page.getByText('On, optional')).toBeVisible();
 }
 
 export async function submitEmail(page: Page, email: string): Promise<void> {
