@@ -20,8 +20,8 @@ const HOUR_MS = 60 * 60_000;
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delay) => timers.setTimeout(callback, delay).unref(),
   setInterval: (callback, delay) => timers.setInterval(callback, delay).unref(),
-  clearTimeout: timers.clearTimeout,
-  clearInterval: timers.clearInterval,
+  clearTimeout: id => timers.clearTimeout(Number(id)),
+  clearInterval: id => timers.clearInterval(Number(id)),
 });
 
 let clockOffsetMs = 0;
