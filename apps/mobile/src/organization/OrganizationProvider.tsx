@@ -1,6 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
-import type { PropsWithChildren } from 'react';
+import { useEffect, type PropsWithChildren } from 'react';
 
+import { useMe } from '../api/useMe';
+import { getOrganizationQueryKey } from '../protocol/@tanstack/react-query.gen';
 import { zOrganizationChanged } from '../protocol/zod.gen';
 import { useRealtimeEvent, useReconnectListener } from '../realtime/useRealtime';
 import { refreshOrganization } from './useOrganization';
@@ -14,6 +16,15 @@ export function OrganizationProvider({ children }: PropsWithChildren) {
 
   // The server closes the socket when healthcare mode starts, and sends no event while it is down.
   useReconnectListener(() => refreshOrganization(queryClient));
+
+  // `isPlanActive` follows the owner's subscription, whose changes cause no `organization:changed`.
+  const subscription = useMe().data?.subscription;
+  useEffect(() => {
+    void queryClient.invalidateQueries(
+      { queryKey: getOrganizationQueryKey() },
+      { cancelRefetch: false }
+    );
+  }, [queryClient, subscription?.plan, subscription?.status]);
 
   return children;
 }

@@ -42,7 +42,9 @@ export function OrganizationSummary({ organization, account }: OrganizationProps
           <Text variant="title">
             {account.subscription?.tokenBalance.toLocaleString(i18n.language)}
           </Text>
-          <Text color="textSecondary">{t('organization.sharedTokens')}</Text>
+          <Text color="textSecondary" style={styles.unit}>
+            {t('organization.sharedTokens')}
+          </Text>
         </Row>
       ) : (
         <PlanEndedBanner ownerId={organization.ownerId} />
@@ -63,4 +65,5 @@ const styles = StyleSheet.create({
   panel: { gap: spacing.md },
   name: { flex: 1 },
   balance: { alignItems: 'baseline' },
+  unit: { flexShrink: 1 },
 });

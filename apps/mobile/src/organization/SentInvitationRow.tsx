@@ -1,10 +1,11 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Mail from 'lucide-react-native/icons/mail';
 import MailX from 'lucide-react-native/icons/mail-x';
 import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListGroup, ListRow, Sheet, Text } from '../design';
+import { Icon, ListGroup, ListRow, Sheet, Text } from '../design';
 import { formatShortDate } from '../i18n/timeFormats';
 import { cancelMemberInvitation, inviteMember } from '../protocol/sdk.gen';
 import type { MemberInvitation } from '../protocol/types.gen';
@@ -38,6 +39,7 @@ export function SentInvitationRow({ id, email, role, expiresAt }: MemberInvitati
         title={email}
         subtitle={summary}
         numberOfLines={1}
+        trailing={<Icon icon={Ellipsis} color="textTertiary" />}
         disabled={renewal.isPending || cancellation.isPending}
         onPress={() => setIsOpen(true)}
       />

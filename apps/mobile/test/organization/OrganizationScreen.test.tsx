@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { credentials } from '../../dev/fakeApi/defaults';
+import { createMe, credentials } from '../../dev/fakeApi/defaults';
 import type { Role } from '../../src/protocol/types.gen';
 import { renderScreen, type RenderOptions } from '../support/render';
 import { organization } from './fixtures';
@@ -115,4 +115,24 @@ test('the owner of an ended plan is offered the plans', async () => {
   });
 
   expect(screen.getByRole('button', { name: 'See plans' })).toBeOnTheScreen();
+});
+
+test('the shared tokens return when the owner buys the plan again', async () => {
+  const ownOrganization = { ...organization, ownerId: credentials.userId };
+  const { api } = await openOrganization('admin', {
+    'GET /organization': { body: { ...ownOrganization, isPlanActive: false } },
+  });
+  await userEvent.press(screen.getByRole('button', { name: 'See plans' }));
+  const me = createMe({
+    orgId: organization.id,
+    role: 'admin',
+    subscription: { plan: 'enterprise' },
+  });
+  api.setRoute('GET /me', { body: me });
+  api.setRoute('GET /organization', { body: ownOrganization });
+
+  await userEvent.press(await screen.findByText('Enterprise'));
+  await userEvent.press(screen.getByRole('button', { name: 'Subscribe to Enterprise' }));
+
+  expect(await screen.findByText('shared tokens left')).toBeOnTheScreen();
 });
