@@ -1,6 +1,6 @@
 import { expect, test } from './fixtures';
-import { submitText } from './support/text';
 import { getVisibleText } from './support/locators';
+import { submitText } from './support/text';
 
 test('a new glossary term changes the next translation of the same text', async ({
   page,

@@ -56,7 +56,7 @@ test('on neural engines alone, spoken "I have chest pain" comes back with "peito
   const microphoneFile = synthesizeSpeechFile([{ text: 'I have chest pain.' }]);
   const { page, account } = await openDevice({ microphoneFile });
   await switchApi(page, neuralApiUrl);
-  await page.getByRole('button', { name: /: (Spanish|ES)$/ }).click();
+  await page.getByRole('button', { name: 'Translate to: Spanish' }).click();
   await page.getByRole('button', { name: /^Portuguese/ }).click();
   await getButton(page, 'Voice').click();
 

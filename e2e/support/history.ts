@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { expect } from '../fixtures';
-import type { TestAccount } from '../fixtures';
+import { expect, type TestAccount } from '../fixtures';
 
 /** Saves a Text session for each of `texts`, translated from English to Spanish. */
 export async function createTextSessions(account: TestAccount, texts: string[]): Promise<void> {

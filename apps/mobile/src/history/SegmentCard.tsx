@@ -10,7 +10,7 @@ import { useLanguages } from '../translation/useLanguages';
 /** One saved translation with all its actions: a phrase, or the whole of a Text session. */
 export function SegmentCard({ sessionId, segment }: { sessionId: string; segment: SegmentView }) {
   const styles = useStyles();
-  const { getLanguageName } = useLanguages();
+  const { getPairName } = useLanguages();
   const { sourceText, sourceLang, translatedText } = segment;
   const text = translatedText || sourceText;
   const language = translatedText ? segment.targetLang : sourceLang;
@@ -19,7 +19,7 @@ export function SegmentCard({ sessionId, segment }: { sessionId: string; segment
     <Panel padded={false} style={styles.card}>
       <View style={styles.content}>
         <Text variant="label" color="textTertiary">
-          {[...new Set([sourceLang, language])].map(getLanguageName).join(' → ')}
+          {getPairName(sourceLang, language)}
         </Text>
         {translatedText !== '' && (
           <Text selectable color="textSecondary" language={sourceLang}>

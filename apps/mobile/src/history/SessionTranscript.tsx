@@ -18,7 +18,7 @@ import { sessionLinks } from './sessionLinks';
 import { computeSpeakerShares, getSpeakerName } from './speakers';
 import { SpeakerShares } from './SpeakerShares';
 import { StarButton } from './StarButton';
-import { useSessionFacts } from './useSessionFacts';
+import { useSessionMetadata } from './useSessionMetadata';
 
 export function SessionTranscript({ session }: { session: SessionDetail }) {
   const { t } = useTranslation();
@@ -99,9 +99,9 @@ function SessionHeader({ session }: { session: SessionDetail }) {
   const navigation = useNavigation();
   const link = sessionLinks[session.mode];
   const hasOwnTitle = ['document', 'call', 'room'].includes(session.mode);
-  const facts = [
+  const metadata = [
     `${formatDay(t, session.createdAt)}, ${formatTime(session.createdAt)}`,
-    ...useSessionFacts(session),
+    ...useSessionMetadata(session),
     t('common.tokens', { count: session.tokensUsed }),
   ];
 
@@ -113,7 +113,7 @@ function SessionHeader({ session }: { session: SessionDetail }) {
         </Text>
       ) : null}
       <Text variant="meta" color="textTertiary">
-        {facts.join(' · ')}
+        {metadata.join(' · ')}
       </Text>
       {link && session.status !== 'failed' && (
         <Button

@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
 
-export const MAX_QUERY_LENGTH = 100;
+import { zSessionSearch } from '../protocol/zod.gen';
+
+export const MAX_QUERY_LENGTH = zSessionSearch.shape.query.maxLength ?? undefined;
 const DEBOUNCE_DELAY_MS = 200;
 
 /** The text of a session search field, and its trimmed and debounced value as `query`. */

@@ -11,6 +11,7 @@ import {
   Button,
   createStyles,
   IconButton,
+  LIMITED_FONT_SCALE,
   Panel,
   Screen,
   spacing,
@@ -29,22 +30,23 @@ import {
   UncertainLanguageSheet,
 } from '../translation/UncertainLanguageSheet';
 import { useLanguagePair } from '../translation/useLanguagePair';
-import { useTextProblem } from '../translation/useTextProblem';
 import { useTextTranslation } from '../translation/useTextTranslation';
+import { useValidationMessage } from '../translation/useValidationMessage';
 
 export function TextScreen({ navigation, route }: ScreenProps<'Text'>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const confirm = useConfirm();
   const getErrorMessage = useErrorMessage();
-  const { sourceLang, targetLang, setPair, swap } = useLanguagePair();
+  const { sourceLang, targetLang, setPair, swapPair } = useLanguagePair();
   const [text, setText] = useState(route.params?.text ?? '');
   const request = { text, sourceLang, targetLang };
   const { result, isPending, error, isTextSaved, translate, dismissError } =
     useTextTranslation(request);
-  const problem = useTextProblem(request);
+  const validationMessage = useValidationMessage(request);
   const candidateLanguages = getCandidateLanguages(error);
-  const notice = problem ?? (error && !candidateLanguages ? getErrorMessage(error) : null);
+  const errorMessage =
+    validationMessage ?? (error && !candidateLanguages ? getErrorMessage(error) : null);
   const hasText = text.trim() !== '';
 
   usePreventRemove(hasText && !isTextSaved, async ({ data }) => {
@@ -67,7 +69,7 @@ export function TextScreen({ navigation, route }: ScreenProps<'Text'>) {
 
   function swapLanguages() {
     if (!result) {
-      return swap();
+      return swapPair();
     }
     setText(result.translatedText);
     setPair({ sourceLang: result.targetLang, targetLang: result.sourceLang });
@@ -80,7 +82,12 @@ export function TextScreen({ navigation, route }: ScreenProps<'Text'>) {
       actions={
         <>
           {hasText && (
-            <Text variant="meta" color="textTertiary" style={styles.cost}>
+            <Text
+              variant="meta"
+              color="textTertiary"
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+              style={styles.cost}
+            >
               {t('common.tokens', { count: result?.tokensUsed ?? estimateTextCost(text) })}
             </Text>
           )}
@@ -93,12 +100,12 @@ export function TextScreen({ navigation, route }: ScreenProps<'Text'>) {
       }
       footer={
         <>
-          {notice ? <Banner tone="error" icon={CircleAlert} message={notice} /> : null}
+          {errorMessage ? <Banner tone="error" icon={CircleAlert} message={errorMessage} /> : null}
           {text !== '' && !result && (
             <Button
               label={t('translation.translate')}
               loading={isPending}
-              disabled={problem !== null}
+              disabled={validationMessage !== null}
               onPress={submitText}
             />
           )}

@@ -26,9 +26,9 @@ interface GlossaryListProps {
 export function GlossaryList({ entries, onEdit, onDelete }: GlossaryListProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { getLanguageName } = useLanguages();
+  const { getPairName } = useLanguages();
 
-  function startsPair(entry: GlossaryEntryView, index: number) {
+  function isFirstOfPair(entry: GlossaryEntryView, index: number) {
     const previous = entries[index - 1];
     return previous?.sourceLang !== entry.sourceLang || previous.targetLang !== entry.targetLang;
   }
@@ -46,13 +46,8 @@ export function GlossaryList({ entries, onEdit, onDelete }: GlossaryListProps) {
       }
       renderItem={({ item: entry, index }) => (
         <View style={styles.item}>
-          {startsPair(entry, index) && (
-            <SectionLabel>
-              {t('languages.pair', {
-                source: getLanguageName(entry.sourceLang),
-                target: getLanguageName(entry.targetLang),
-              })}
-            </SectionLabel>
+          {isFirstOfPair(entry, index) && (
+            <SectionLabel>{getPairName(entry.sourceLang, entry.targetLang)}</SectionLabel>
           )}
           <Panel padded={false} style={styles.panel}>
             <Touchable onPress={() => onEdit(entry)} style={styles.terms}>

@@ -7,6 +7,7 @@ import {
   createStyles,
   Icon,
   IconButton,
+  LIMITED_FONT_SCALE,
   radius,
   Row,
   sizes,
@@ -45,7 +46,7 @@ export function LanguagePairBar({
 
   function swapLanguages() {
     haptics.trigger('selection');
-    (onSwap ?? pair.swap)();
+    (onSwap ?? pair.swapPair)();
   }
 
   return (
@@ -107,7 +108,12 @@ function LanguageButton({ label, name, disabled, onPress }: LanguageButtonProps)
       onPress={onPress}
       style={styles.button}
     >
-      <Text variant="button" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.name}>
+      <Text
+        variant="button"
+        numberOfLines={1}
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        style={styles.name}
+      >
         {name}
       </Text>
       <Icon icon={ChevronDown} color="textTertiary" size={sizes.smallIcon} />

@@ -100,6 +100,7 @@ export function LanguageChoices({
         {() => (
           <FlashList
             data={items}
+            contentContainerStyle={styles.list}
             keyboardShouldPersistTaps="handled"
             showsVerticalScrollIndicator={false}
             maintainVisibleContentPosition={{ disabled: true }}
@@ -138,6 +139,6 @@ const useStyles = createStyles(() => ({
     flex: 1,
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
-    paddingBottom: spacing.md,
   },
+  list: { paddingBottom: spacing.md },
 }));

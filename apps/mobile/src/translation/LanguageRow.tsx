@@ -5,7 +5,17 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, createStyles, Icon, Row, sizes, spacing, Text, Touchable } from '../design';
+import {
+  Badge,
+  createStyles,
+  Icon,
+  LIMITED_FONT_SCALE,
+  Row,
+  sizes,
+  spacing,
+  Text,
+  Touchable,
+} from '../design';
 import type { LanguageView } from '../protocol/types.gen';
 
 const CAPABILITY_BADGES = [
@@ -55,8 +65,10 @@ export function LanguageRow({ language, selected, onPress }: LanguageRowProps) {
           </Text>
         )}
       </View>
-      {badges.map(({ capability, icon }) => (
-        <Icon key={capability} icon={icon} color="textTertiary" size={sizes.smallIcon} />
+      {CAPABILITY_BADGES.map(({ capability, icon }) => (
+        <View key={capability} style={styles.badgeColumn}>
+          {language[capability] && <Icon icon={icon} color="textTertiary" size={sizes.smallIcon} />}
+        </View>
       ))}
     </Touchable>
   );
@@ -64,12 +76,13 @@ export function LanguageRow({ language, selected, onPress }: LanguageRowProps) {
 
 export function CapabilityLegend() {
   const { t } = useTranslation();
+  const styles = useStyles();
   return (
-    <Row wrap gap="lg" justify="center">
+    <Row wrap gap="lg" justify="center" style={styles.legend}>
       {CAPABILITY_BADGES.map(({ capability, icon }) => (
         <Row key={capability} gap="xs">
           <Icon icon={icon} color="textTertiary" size={14} />
-          <Text variant="meta" color="textTertiary">
+          <Text variant="meta" color="textTertiary" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
             {t(`languages.capability.${capability}`)}
           </Text>
         </Row>
@@ -78,7 +91,7 @@ export function CapabilityLegend() {
   );
 }
 
-const useStyles = createStyles(() => ({
+const useStyles = createStyles(({ colors }) => ({
   row: {
     minHeight: 54,
     flexDirection: 'row',
@@ -87,4 +100,11 @@ const useStyles = createStyles(() => ({
     paddingVertical: 6,
   },
   names: { flex: 1 },
+  badgeColumn: { width: sizes.smallIcon },
+  legend: {
+    marginHorizontal: -spacing.gutter,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.outline,
+  },
 }));

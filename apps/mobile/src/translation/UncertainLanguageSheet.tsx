@@ -1,4 +1,3 @@
-import Languages from 'lucide-react-native/icons/languages';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -51,7 +50,6 @@ export function UncertainLanguageSheet({
             ))}
             <ListRow
               chevron
-              icon={Languages}
               title={t('translation.uncertain.other')}
               onPress={() => setShowsAll(true)}
             />

@@ -24,7 +24,9 @@ function createSection(section: LanguageSection, languages: LanguageView[]): Lan
 function searchLanguages(languages: LanguageView[], query: string): LanguageView[] {
   const getNames = ({ name, nativeName }: LanguageView) => [name, nativeName].map(foldText);
   const prefixMatches = languages.filter(
-    language => language.code === query || getNames(language).some(name => name.startsWith(query))
+    language =>
+      language.code.toLowerCase() === query ||
+      getNames(language).some(name => name.startsWith(query))
   );
   const otherMatches = languages.filter(language =>
     getNames(language).some(name => name.includes(query))
@@ -43,9 +45,9 @@ export function buildLanguageList(
   }
   const isPreferred = (language: LanguageView) =>
     preferredCapability === undefined || language[preferredCapability];
-  const recents = recentCodes.flatMap(code => languages.filter(item => item.code === code));
+  const recentLanguages = recentCodes.flatMap(code => languages.filter(item => item.code === code));
   return [
-    ...createSection('recent', recents),
+    ...createSection('recent', recentLanguages),
     ...createSection('all', languages.filter(isPreferred)),
     ...createSection(
       'textOnly',

@@ -1,4 +1,6 @@
-export const MAX_TEXT_LENGTH = 5000;
+import { zTranslationRequest } from '../protocol/zod.gen';
+
+export const MAX_TEXT_LENGTH = zTranslationRequest.shape.text.maxLength ?? Infinity;
 
 const CHARACTERS_PER_TOKEN = 100;
 

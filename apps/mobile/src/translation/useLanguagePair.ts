@@ -55,17 +55,17 @@ export function useLanguagePair() {
       code => code !== DETECT_LANGUAGE && code !== targetLang
     ) ?? defaultPair.targetLang;
 
-  function swap() {
+  function swapPair() {
     setPair({ sourceLang: targetLang, targetLang: spokenLang });
   }
 
   function setSourceLang(code: string) {
-    return code === targetLang ? swap() : setPair({ sourceLang: code, targetLang });
+    return code === targetLang ? swapPair() : setPair({ sourceLang: code, targetLang });
   }
 
   function setTargetLang(code: string) {
-    return code === sourceLang ? swap() : setPair({ sourceLang, targetLang: code });
+    return code === sourceLang ? swapPair() : setPair({ sourceLang, targetLang: code });
   }
 
-  return { sourceLang, spokenLang, targetLang, setPair, setSourceLang, setTargetLang, swap };
+  return { sourceLang, spokenLang, targetLang, setPair, setSourceLang, setTargetLang, swapPair };
 }

@@ -43,7 +43,7 @@ async function translateText() {
   await screen.findByText('buenos días');
 }
 
-test('the cost is shown before translating and counts an emoji as one character', async () => {
+test('the estimated cost counts an emoji as one character', async () => {
   await openText({ text: '😆'.repeat(101) });
   expect(screen.getByText('2 tokens')).toBeOnTheScreen();
 });
@@ -96,6 +96,15 @@ test('a failed translation shows the cause and keeps the text', async () => {
   await pressButton('Translate');
   expect(await screen.findByRole('alert')).toHaveTextContent(/you weren’t charged/);
   expect(input).toHaveDisplayValue('good morning');
+});
+
+test('undoing an edit restores the translation without a second request', async () => {
+  const { api, input } = await openText();
+  await translateText();
+  await userEvent.paste(input, 'good night');
+  await userEvent.paste(input, 'good morning');
+  expect(screen.getByText('buenos días')).toBeOnTheScreen();
+  expect(api.getRequests('POST /translations')).toHaveLength(1);
 });
 
 test('a clinician learns before typing that the languages are not approved', async () => {

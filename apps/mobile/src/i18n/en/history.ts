@@ -57,7 +57,6 @@ export const history = {
       organization: 'organisation',
       date: 'date',
       amount: 'amount',
-      name: 'name',
     },
     upgradeTitle: 'Get insights with Pro',
     upgradeMessage: 'See who spoke, the tone, the key phrases and the names mentioned.',

@@ -59,7 +59,6 @@ export const history: typeof english = {
       organization: 'organización',
       date: 'fecha',
       amount: 'cantidad',
-      name: 'nombre',
     },
     upgradeTitle: 'Obtén análisis con Pro',
     upgradeMessage: 'Descubre quién habló, el tono, las frases clave y los nombres mencionados.',

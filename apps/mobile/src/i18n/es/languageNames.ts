@@ -1,5 +1,7 @@
-/** Keyed by the codes of the server's language catalogue. Source: Unicode CLDR. */
-export const languageNames: Partial<Record<string, string>> = {
+import type { languageNames as english } from '../en/languageNames';
+
+/** Source: Unicode CLDR. */
+export const languageNames: typeof english = {
   af: 'Afrikáans',
   sq: 'Albanés',
   am: 'Amárico',
@@ -71,6 +73,7 @@ export const languageNames: Partial<Record<string, string>> = {
   lt: 'Lituano',
   nds: 'Bajo alemán',
   lg: 'Ganda',
+  luo: 'Luo',
   lb: 'Luxemburgués',
   mk: 'Macedonio',
   mg: 'Malgache',

@@ -12,7 +12,7 @@ export const languages: typeof english = {
   experimental: 'Experimental',
   notApproved: 'Sin aprobar',
   noMatchTitle: 'No se encontró el idioma',
-  noMatchMessage: 'Prueba con su nombre en inglés o en el propio idioma.',
+  noMatchMessage: 'Prueba con su nombre en español o en el propio idioma.',
   section: { recent: 'Recientes', all: 'Idiomas', textOnly: 'Solo texto escrito' },
   capability: { speechIn: 'Voz', speechOut: 'Lectura en voz alta', camera: 'Cámara' },
   errors: {},

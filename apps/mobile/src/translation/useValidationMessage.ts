@@ -6,7 +6,7 @@ import { DETECT_LANGUAGE } from './useLanguagePair';
 import { useLanguages } from './useLanguages';
 
 /** Returns the message for a request that the server is known to refuse, or null. */
-export function useTextProblem({
+export function useValidationMessage({
   text,
   sourceLang,
   targetLang,
