@@ -88,7 +88,11 @@ export function SessionTranscript({ session }: { session: SessionDetail }) {
       }
       ListFooterComponent={<View>{isTextSession && insights}</View>}
       ListEmptyComponent={
-        <EmptyState icon={modeIcons[session.mode]} title={t('history.detail.noText')} />
+        <EmptyState
+          icon={modeIcons[session.mode]}
+          title={t('history.detail.noText')}
+          message={t('history.detail.noTextMessage')}
+        />
       }
     />
   );

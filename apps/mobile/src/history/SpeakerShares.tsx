@@ -84,6 +84,11 @@ const useStyles = createStyles(() => ({
     columnGap: spacing.sm,
     marginBottom: -spacing.sm,
   },
-  target: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: sizes.touchTarget,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: spacing.sm,
+  },
   name: { flexShrink: 1 },
 }));

@@ -25,6 +25,7 @@ export const history = {
   detail: {
     transcript: 'Transcript',
     noText: 'No text was saved',
+    noTextMessage: 'Anything that’s said or translated appears here.',
     deletedTitle: 'This was deleted',
     renameSpeaker: 'Rename {{name}}',
     speakerName: 'Name',

@@ -27,6 +27,7 @@ export const history: typeof english = {
   detail: {
     transcript: 'Transcripción',
     noText: 'No se guardó texto',
+    noTextMessage: 'Aquí aparece lo que se dice o se traduce.',
     deletedTitle: 'Se ha eliminado',
     renameSpeaker: 'Cambiar el nombre de {{name}}',
     speakerName: 'Nombre',
