@@ -13,6 +13,7 @@ export const messages = {
   translate: 'Translate',
   translating: 'Translating…',
   translatedFrom: 'Auto-translated from {{language}}',
+  unsupportedLanguage: 'Tolka can’t translate this into your language yet.',
   notSent: 'This message wasn’t sent.',
   discardTitle: 'Delete this unsent message?',
   saveFailed: 'Couldn’t save the message on this phone. Free up some space and keep Tolka open.',

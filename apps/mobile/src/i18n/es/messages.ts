@@ -15,6 +15,7 @@ export const messages: typeof english = {
   translate: 'Traducir',
   translating: 'Traduciendo…',
   translatedFrom: 'Traducción automática: {{language}}',
+  unsupportedLanguage: 'Tolka aún no puede traducir esto a tu idioma.',
   notSent: 'Este mensaje no se envió.',
   discardTitle: '¿Eliminar este mensaje sin enviar?',
   saveFailed:

@@ -2,7 +2,7 @@ import Languages from 'lucide-react-native/icons/languages';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useErrorMessage } from '../../api/errors';
+import { getErrorCode, useErrorMessage } from '../../api/errors';
 import { ValuesWarning } from '../../components/ValuesWarning';
 import { createStyles, spacing, Text } from '../../design';
 import { useMachineTranslationLabel } from '../../healthcare/useMachineTranslationLabel';
@@ -27,6 +27,7 @@ export function IncomingMessage({ thread, message, text }: IncomingMessageProps)
   const { labelText } = useMachineTranslationLabel();
   const { translation, isOffered, isTranslating, error, requestTranslation } =
     useMessageTranslation(thread, message);
+  const isUnsupported = getErrorCode(error) === 'pair_unavailable';
 
   function renderTranslationStatus() {
     if (translation || (isOffered && isTranslating)) {
@@ -39,7 +40,8 @@ export function IncomingMessage({ thread, message, text }: IncomingMessageProps)
       );
     }
     return (
-      isOffered && (
+      isOffered &&
+      !isUnsupported && (
         <InlineAction
           icon={Languages}
           label={t('messages.translate')}
@@ -66,7 +68,7 @@ export function IncomingMessage({ thread, message, text }: IncomingMessageProps)
       )}
       {isOffered && error && !isTranslating && (
         <Text variant="meta" color="warning">
-          {getErrorMessage(error)}
+          {isUnsupported ? t('messages.unsupportedLanguage') : getErrorMessage(error)}
         </Text>
       )}
       <View style={styles.footer}>
