@@ -1,7 +1,8 @@
 import { expect, test } from './fixtures';
+import { createTextSessions } from './support/history';
+import { getVisibleText } from './support/locators';
 import { openSettings, setBillingOutcome } from './support/settings';
 import { submitText } from './support/text';
-import { getVisibleText } from './support/locators';
 
 const THOUSAND_CHARACTERS = 'The train is late.  '.repeat(50).replace(/ $/, '!');
 
@@ -80,4 +81,48 @@ test('a storage add-on raises the quota', async ({ page, signIn }) => {
   await page.getByRole('button', { name: 'Buy for $4.99' }).click();
 
   await expect(page.getByText('0 KB of 6 GB used')).toBeVisible();
+});
+
+test('an expired plan opens the Plan picker, and subscribing returns to Home', async ({
+  page,
+  signIn,
+}) => {
+  await signIn({ plan: 'personal', isPlanExpired: true });
+
+  await page.getByRole('button', { name: 'Subscribe to Personal' }).click();
+
+  await expect(page.getByLabel('Balance: 10,000 tokens')).toBeVisible();
+});
+
+test('an expired plan leaves History readable', async ({ page, signIn, createAccount }) => {
+  const account = await createAccount();
+  await createTextSessions(account, ['Good morning']);
+  await signIn({ email: account.email, isPlanExpired: true });
+
+  await page.getByRole('button', { name: 'Open History' }).click();
+  await page.getByRole('button', { name: /Good morning/ }).click();
+
+  await expect(page.getByRole('button', { name: /^Delete/ })).toBeVisible();
+  await expect(getVisibleText(page, /^Buenos días/)).toBeVisible();
+});
+
+test('an account with an expired plan exports its data', async ({ page, signIn }) => {
+  await signIn({ isPlanExpired: true });
+  await page.getByRole('button', { name: 'Back' }).click();
+  await openSettings(page, 'Export my data');
+
+  await page.getByRole('button', { name: 'Prepare export' }).click();
+
+  await expect(page.getByRole('button', { name: 'Save export' })).toBeVisible();
+});
+
+test('an account with an expired plan can be deleted', async ({ page, signIn }) => {
+  await signIn({ isPlanExpired: true });
+  await page.getByRole('button', { name: 'Back' }).click();
+  await openSettings(page, 'Delete account');
+
+  await page.getByLabel('Type DELETE to confirm').fill('DELETE');
+  await page.getByRole('button', { name: 'Delete my account' }).click();
+
+  await expect(page.getByText('Your account has been deleted')).toBeVisible();
 });

@@ -9,6 +9,8 @@ export interface AccountOptions {
   plan?: 'trial' | 'personal' | 'pro' | 'enterprise' | null;
   accountType?: 'standard' | 'healthcare';
   tokenBalance?: number;
+  /** Ends the plan now, also that of an existing account. */
+  isPlanExpired?: boolean;
   displayName?: string;
   language?: string;
   /** The address of an existing account signs that account in on another device. */

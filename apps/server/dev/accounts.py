@@ -24,6 +24,8 @@ class AccountOptions(ApiModel):
     account_type: AccountType = AccountType.STANDARD
     # Defaults to the plan's grant.
     token_balance: int | None = None
+    # Ends the plan now, also that of an existing account.
+    is_plan_expired: bool = False
     display_name: str | None = None
     language: str = "en"
 
@@ -92,6 +94,9 @@ async def grant_plan(
 async def create_signed_in_account(context: AppContext, options: AccountOptions) -> CreatedAccount:
     async with context.database.begin() as db_session:
         user = await create_user(db_session, context, options)
+        if options.is_plan_expired:
+            subscription = await db_session.get_one(Subscription, user.id)
+            subscription.period_end = context.get_time()
         tokens = await start_sign_in(db_session, context, user)
     return CreatedAccount(
         id=user.id, email=user.email, **tokens.model_dump(by_alias=False, exclude={"user_id"})

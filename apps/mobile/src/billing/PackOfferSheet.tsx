@@ -2,10 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import type { TFunction } from 'i18next';
 import { useEffect, useState } from 'react';
-import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { refreshMe, useMe } from '../api/useMe';
 import { QueryState } from '../components/QueryState';
@@ -17,7 +15,6 @@ import { OfferCard } from './OfferCard';
 import { PurchaseNotice } from './PurchaseNotice';
 import { useCatalog } from './useCatalog';
 import { usePurchase } from './usePurchase';
-import { usePurchaseDelivery } from './usePurchaseDelivery';
 
 const TOKENS_PER_SPEECH_MINUTE = 10;
 
@@ -40,7 +37,7 @@ function describeProducts(catalog: PricedCatalog, reason: PackOfferReason, t: TF
   }
 }
 
-function PackOfferSheet({ reason }: { reason: PackOfferReason }) {
+export function PackOfferSheet({ reason }: { reason: PackOfferReason }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -118,39 +115,6 @@ function PackOfferSheet({ reason }: { reason: PackOfferReason }) {
         </QueryState>
       )}
     </Sheet>
-  );
-}
-
-/** A member's purchase would add to their own balance, which they cannot spend. */
-function SharedBalanceSheet({ reason }: { reason: PackOfferReason }) {
-  const { t } = useTranslation();
-  const { packOffer } = useRuntime();
-  const close = () => packOffer.close(false);
-  return (
-    <Sheet
-      visible
-      title={t(`billing.packs.titles.${reason}`)}
-      footer={<Button variant="tonal" label={t('common.done')} onPress={close} />}
-      onClose={close}
-    >
-      <Text color="textSecondary">{t('billing.packs.askOwner')}</Text>
-    </Sheet>
-  );
-}
-
-/** Shows the pack offer over any screen, after a 402 or a `usePackOffer` call. */
-export function PackOfferProvider({ children }: PropsWithChildren) {
-  usePurchaseDelivery();
-  const offer = useStore(useRuntime().packOffer.store, state => state.offer);
-  const me = useMe().data;
-  // Packs and storage are usable only with a plan.
-  const hasPlan = me?.subscription && me.subscription.status !== 'expired';
-  const OfferSheet = me?.usesOrgTokens ? SharedBalanceSheet : PackOfferSheet;
-  return (
-    <>
-      {children}
-      {offer && <OfferSheet reason={hasPlan ? offer.reason : 'plan'} />}
-    </>
   );
 }
 

@@ -1,4 +1,4 @@
-import { PackOfferProvider } from '../billing/PackOfferSheet';
+import { PackOfferProvider } from '../billing/PackOfferProvider';
 import { PlanPickerScreen } from '../screens/PlanPickerScreen';
 import type { FeatureRoutes } from './types';
 

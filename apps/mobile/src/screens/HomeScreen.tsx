@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { refreshMe, useMe } from '../api/useMe';
 import { ExpiredPlanBanner } from '../billing/ExpiredPlanBanner';
 import { usePackOffer } from '../billing/packOffer';
+import { useExpiredPlanRedirect } from '../billing/useExpiredPlanRedirect';
 import { Chip, IconButton, Screen } from '../design';
 import { DictationCard } from '../dictation/DictationCard';
 import { refreshSessions } from '../history/refreshSessions';
@@ -17,15 +18,19 @@ import { RecentSessions } from '../home/RecentSessions';
 import { TranslatePrompt } from '../home/TranslatePrompt';
 import { LanguagePairBar } from '../translation/LanguagePairBar';
 
-const LOW_BALANCE = 100;
+const LOW_BALANCE_TOKENS = 100;
 
 export function HomeScreen() {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const openPackOffer = usePackOffer();
-  const balance = useMe().data?.subscription?.tokenBalance ?? 0;
+  const subscription = useMe().data?.subscription;
+  const balance = subscription?.tokenBalance ?? 0;
+  const isExpired = subscription?.status === 'expired';
+  const openPlanPicker = () => navigation.navigate('PlanPicker');
 
+  useExpiredPlanRedirect();
   useFocusEffect(
     useCallback(() => {
       refreshMe(queryClient);
@@ -40,12 +45,12 @@ export function HomeScreen() {
         <>
           <Chip
             icon={Coins}
-            tone={balance < LOW_BALANCE ? 'warning' : 'primary'}
+            tone={isExpired || balance < LOW_BALANCE_TOKENS ? 'warning' : 'primary'}
             label={balance.toLocaleString(i18n.language)}
             accessibilityLabel={t('home.balance', {
               tokens: t('common.tokens', { count: balance }),
             })}
-            onPress={() => openPackOffer('browse')}
+            onPress={isExpired ? openPlanPicker : () => openPackOffer('browse')}
           />
           <IconButton
             icon={History}
@@ -60,7 +65,7 @@ export function HomeScreen() {
         </>
       }
     >
-      <ExpiredPlanBanner />
+      <ExpiredPlanBanner action={{ label: t('billing.plans.title'), onPress: openPlanPicker }} />
       <LanguagePairBar />
       <TranslatePrompt />
       <ModeGrid />

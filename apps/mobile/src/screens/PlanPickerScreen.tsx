@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import { useMe } from '../api/useMe';
 import { useSignOut } from '../auth/useSignOut';
+import { HistoryNotice } from '../billing/HistoryNotice';
 import { PlanCard } from '../billing/PlanCard';
 import { PurchaseNotice } from '../billing/PurchaseNotice';
 import { useCatalog } from '../billing/useCatalog';
@@ -15,7 +16,16 @@ import { QueryState } from '../components/QueryState';
 import { Banner, Button, createStyles, IconButton, Screen, spacing, Text } from '../design';
 import type { ScreenProps } from '../navigation/types';
 import { ReceivedInvitations } from '../organization/ReceivedInvitations';
-import type { PlanOffer } from '../protocol/types.gen';
+import type { PlanOffer, SubscriptionView } from '../protocol/types.gen';
+
+/** The account's own plan, or the one chosen with its trial. Pro is the upgrade from Personal. */
+function getInitialPlan(subscription?: SubscriptionView | null): PlanOffer['plan'] {
+  const plan = subscription?.plan === 'trial' ? subscription.intendedPlan : subscription?.plan;
+  if (plan === 'enterprise' || (plan === 'personal' && subscription?.status !== 'active')) {
+    return plan;
+  }
+  return 'pro';
+}
 
 /** `FirstPlan` is the start screen of an account without a plan; `PlanPicker` changes the plan. */
 export function PlanPickerScreen({ navigation, route }: ScreenProps<'FirstPlan' | 'PlanPicker'>) {
@@ -26,10 +36,7 @@ export function PlanPickerScreen({ navigation, route }: ScreenProps<'FirstPlan' 
   const subscription = useMe().data?.subscription;
   const goBack = route.name === 'PlanPicker' ? navigation.goBack : undefined;
   const { trial, purchase, restoration } = usePlanActions(() => goBack?.());
-  // The initial selection is never a downgrade.
-  const [selectedPlan, setSelectedPlan] = useState<PlanOffer['plan']>(
-    subscription?.plan === 'enterprise' ? 'enterprise' : 'pro'
-  );
+  const [selectedPlan, setSelectedPlan] = useState(getInitialPlan(subscription));
 
   const currentPlan = subscription?.status === 'active' ? subscription.plan : null;
   const isTrialOffered = !subscription && catalog.data?.isTrialAvailable === true;
@@ -87,6 +94,7 @@ export function PlanPickerScreen({ navigation, route }: ScreenProps<'FirstPlan' 
       }
       footer={footer}
     >
+      <HistoryNotice />
       <ReceivedInvitations />
       <QueryState query={catalog}>
         {({ plans, trialDays, trialTokens }) => (
@@ -118,7 +126,7 @@ export function PlanPickerScreen({ navigation, route }: ScreenProps<'FirstPlan' 
               variant="text"
               label={t('billing.plans.restore')}
               loading={restoration.isPending}
-              onPress={restoration.mutate}
+              onPress={() => restoration.mutate()}
             />
           </>
         )}

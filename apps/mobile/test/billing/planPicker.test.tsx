@@ -5,6 +5,7 @@ import { createErrorResponse } from '../../dev/fakeApi/server';
 import { FakeBilling } from '../../dev/FakeBilling';
 import { pressButton } from '../support/interactions';
 import { renderApp, renderScreen } from '../support/render';
+import { createSession, createSessionRoutes } from '../support/sessions';
 
 const withoutPlan = { subscription: null };
 
@@ -85,4 +86,20 @@ test('plans that failed to load can be retried', async () => {
   await pressButton('Try again');
 
   expect(await screen.findAllByRole('radio')).toHaveLength(3);
+});
+
+test('the plan that was chosen with the trial is selected', async () => {
+  await renderScreen('PlanPicker', {
+    me: { subscription: { plan: 'trial', status: 'trialing', intendedPlan: 'personal' } },
+  });
+
+  expect(await screen.findByRole('button', { name: 'Subscribe to Personal' })).toBeEnabled();
+});
+
+test('an account without a subscription reaches its History', async () => {
+  await renderApp({ me: withoutPlan, routes: createSessionRoutes([createSession(1)]) });
+
+  await pressButton('Open History');
+
+  expect(await screen.findByText('Good morning')).toBeVisible();
 });

@@ -4,6 +4,8 @@ export const billing = {
   pending: 'Your purchase is waiting for approval. It will be added once the store confirms it.',
   trialEnded: 'Your free trial has ended. Your history is still here.',
   planEnded: 'Your plan has ended. Your history is still here.',
+  historyKept: 'Your history is still here.',
+  openHistory: 'Open History',
   benefits: {
     modes: 'Voice, text, photos, documents and calls',
     assistant: 'AI assistant',

@@ -6,6 +6,8 @@ export const billing: typeof english = {
   pending: 'Tu compra está pendiente de aprobación. Se añadirá cuando la tienda la confirme.',
   trialEnded: 'Tu prueba gratuita ha terminado. Tu historial sigue aquí.',
   planEnded: 'Tu plan ha terminado. Tu historial sigue aquí.',
+  historyKept: 'Tu historial sigue aquí.',
+  openHistory: 'Abrir historial',
   benefits: {
     modes: 'Voz, texto, fotos, documentos y llamadas',
     assistant: 'Asistente de IA',

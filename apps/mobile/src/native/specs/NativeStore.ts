@@ -38,7 +38,7 @@ export interface Spec extends TurboModule {
     replacedProof: string | null,
     retainedProductId: string | null
   ): Promise<PurchaseResult>;
-  /** Active subscriptions and every unfinished purchase. Never prompts the user. */
+  /** Active subscriptions and unfinished one-time purchases. Never prompts the user. */
   getPurchases(): Promise<StorePurchase[]>;
   /** Refreshes the store's records. iOS asks for credentials, so call it only from Restore. */
   syncPurchases(): Promise<void>;
