@@ -31,7 +31,7 @@ export function OfferCard({
           <View style={[styles.radio, isSelected && styles.selectedRadio]} />
           <View style={styles.text}>
             <Row wrap justify="space-between">
-              <Row>
+              <Row wrap style={styles.title}>
                 <Text variant="header">{title}</Text>
                 {badge}
               </Row>
@@ -59,5 +59,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.pill,
   },
   selectedRadio: { borderWidth: 6, borderColor: colors.primary },
+  title: { flexShrink: 1 },
   text: { flex: 1, gap: 2 },
 }));

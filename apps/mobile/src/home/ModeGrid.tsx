@@ -2,27 +2,30 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import {
-  createStyles,
-  IconTile,
-  radius,
-  spacing,
-  Text,
-  Touchable,
-  useIsNarrowWindow,
-} from '../design';
+import { createStyles, IconTile, radius, spacing, Text, Touchable } from '../design';
 import { modeIcons } from '../history/modeIcons';
 import { modeTiles } from './modeTiles';
 
-/** Grows with the font scale, so that large text gets one column instead of broken words. */
-const MIN_TILE_WIDTH = 130;
+const GAP = 10;
+/** A tile's width without its label, and that of the longest word in a label at font scale 1. */
+const TILE_WIDTHS = { regular: { fixed: 74, word: 90 }, compact: { fixed: 56, word: 74 } };
+
+/** The first layout in which no label breaks inside a word. */
+function useTileLayout(): 'regular' | 'compact' | 'fullWidth' {
+  const { width, fontScale } = useWindowDimensions();
+  const columnWidth = (width - 2 * spacing.gutter - GAP) / 2;
+  const layout = (['regular', 'compact'] as const).find(
+    name => TILE_WIDTHS[name].fixed + TILE_WIDTHS[name].word * fontScale <= columnWidth
+  );
+  return layout ?? 'fullWidth';
+}
 
 export function ModeGrid() {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
-  const isNarrow = useIsNarrowWindow();
+  const layout = useTileLayout();
+  const isCompact = layout === 'compact';
 
   return (
     <View style={styles.grid}>
@@ -32,12 +35,12 @@ export function ModeGrid() {
           onPress={() => open(navigation)}
           style={[
             styles.tile,
-            isNarrow && styles.narrowTile,
-            { minWidth: MIN_TILE_WIDTH * fontScale },
+            isCompact && styles.compactTile,
+            layout === 'fullWidth' && styles.fullWidthTile,
           ]}
         >
-          <IconTile icon={modeIcons[mode]} size={isNarrow ? 30 : 38} />
-          <Text variant={isNarrow ? 'metaStrong' : 'bodyStrong'} style={styles.label}>
+          <IconTile icon={modeIcons[mode]} size={isCompact ? 30 : 38} />
+          <Text variant={isCompact ? 'metaStrong' : 'bodyStrong'} style={styles.label}>
             {t(`history.mode.${mode}`)}
           </Text>
         </Touchable>
@@ -47,7 +50,7 @@ export function ModeGrid() {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
   tile: {
     flexBasis: '40%',
     flexGrow: 1,
@@ -62,6 +65,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.panel,
     backgroundColor: colors.surface,
   },
-  narrowTile: { minHeight: 52, gap: spacing.sm, paddingHorizontal: spacing.sm },
+  fullWidthTile: { flexBasis: '100%' },
+  compactTile: { minHeight: 52, gap: spacing.sm, paddingHorizontal: spacing.sm },
   label: { flex: 1 },
 }));

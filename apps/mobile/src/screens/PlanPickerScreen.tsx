@@ -13,7 +13,16 @@ import { PurchaseNotice } from '../billing/PurchaseNotice';
 import { useCatalog } from '../billing/useCatalog';
 import { usePlanActions } from '../billing/usePlanActions';
 import { QueryState } from '../components/QueryState';
-import { Banner, Button, createStyles, IconButton, Screen, spacing, Text } from '../design';
+import {
+  Banner,
+  Button,
+  createStyles,
+  IconButton,
+  LIMITED_FONT_SCALE,
+  Screen,
+  spacing,
+  Text,
+} from '../design';
 import type { ScreenProps } from '../navigation/types';
 import { ReceivedInvitations } from '../organization/ReceivedInvitations';
 import type { PlanOffer, SubscriptionView } from '../protocol/types.gen';
@@ -68,7 +77,12 @@ export function PlanPickerScreen({ navigation, route }: ScreenProps<'FirstPlan' 
           onPress={() => purchase.mutate(selectedOffer.productId)}
         />
       )}
-      <Text variant="meta" color="textTertiary" align="center">
+      <Text
+        variant="meta"
+        color="textTertiary"
+        align="center"
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+      >
         {t(isTrialOffered ? 'billing.plans.trialTerms' : 'billing.plans.terms', {
           price: getPrice(selectedOffer),
         })}

@@ -8,13 +8,13 @@ import { Button, createStyles, Screen, SectionLabel, SkeletonList, spacing, Text
 import type { ScreenProps } from '../navigation/types';
 import { getUsageOptions } from '../protocol/@tanstack/react-query.gen';
 import { listLedgerEntries } from '../protocol/sdk.gen';
+import type { Usage } from '../protocol/types.gen';
 import { LedgerRow } from '../settings/LedgerRow';
 import { UsageChart } from '../settings/UsageChart';
 
-export function UsageScreen({ navigation }: ScreenProps<'Usage'>) {
+function UsageList({ usage }: { usage: Usage }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const usage = useQuery({ ...getUsageOptions(), staleTime: 0 });
   const ledger = useInfiniteQuery({
     queryKey: ['ledger'],
     queryFn: async ({ pageParam: cursor }) => (await listLedgerEntries({ query: { cursor } })).data,
@@ -36,34 +36,40 @@ export function UsageScreen({ navigation }: ScreenProps<'Usage'>) {
   ) : null;
 
   return (
+    <FlashList
+      data={ledger.data?.pages.flatMap(page => page.items)}
+      contentContainerStyle={styles.list}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyExtractor={entry => entry.id}
+      renderItem={({ item }) => <LedgerRow entry={item} />}
+      onEndReached={loadNextPage}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <UsageChart usage={usage} />
+          <SectionLabel>{t('settings.usage.activity')}</SectionLabel>
+        </View>
+      }
+      ListEmptyComponent={
+        <QueryState query={ledger}>
+          {() => <Text color="textTertiary">{t('settings.usage.noActivity')}</Text>}
+        </QueryState>
+      }
+      ListFooterComponent={listFooter}
+    />
+  );
+}
+
+export function UsageScreen({ navigation }: ScreenProps<'Usage'>) {
+  const { t } = useTranslation();
+  const usage = useQuery({ ...getUsageOptions(), staleTime: 0 });
+  return (
     <Screen
       title={t('settings.usage.title')}
       scroll={false}
-      padded={false}
+      padded={!usage.data}
       onBack={navigation.goBack}
     >
-      <FlashList
-        data={ledger.data?.pages.flatMap(page => page.items)}
-        contentContainerStyle={styles.list}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyExtractor={entry => entry.id}
-        renderItem={({ item }) => <LedgerRow entry={item} />}
-        onEndReached={loadNextPage}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            <QueryState query={usage}>{data => <UsageChart usage={data} />}</QueryState>
-            {usage.data && <SectionLabel>{t('settings.usage.activity')}</SectionLabel>}
-          </View>
-        }
-        ListEmptyComponent={
-          usage.data && (
-            <QueryState query={ledger}>
-              {() => <Text color="textTertiary">{t('settings.usage.noActivity')}</Text>}
-            </QueryState>
-          )
-        }
-        ListFooterComponent={listFooter}
-      />
+      <QueryState query={usage}>{data => <UsageList usage={data} />}</QueryState>
     </Screen>
   );
 }
