@@ -165,6 +165,17 @@ test('a refused translation is reported although the peer has the reader’s lan
   expect(await screen.findByText('You don’t have enough tokens for this.')).toBeOnTheScreen();
 });
 
+test('a message in an unsupported language offers no translation', async () => {
+  const { api } = await renderThread();
+  const message = createMessage(1, { body: 'مرحبا' });
+  const response = createErrorResponse(422, 'unsupported_pair');
+  api.setRoute(`POST /messages/${message.id}/translation`, response);
+  api.emit('msg:new', message);
+
+  await screen.findByText('Tolka can’t translate this into your language yet.');
+  expect(screen.queryByRole('button', { name: 'Translate' })).toBeNull();
+});
+
 test('encrypted text reaches the server only after consent', async () => {
   const { api, receiveSealedMessage } = await renderThread({ e2ee: true });
   const route = `POST /messages/${(await receiveSealedMessage('Buenos días')).id}/translation`;

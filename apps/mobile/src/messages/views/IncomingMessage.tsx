@@ -27,7 +27,7 @@ export function IncomingMessage({ thread, message, text }: IncomingMessageProps)
   const { labelText } = useMachineTranslationLabel();
   const { translation, isOffered, isTranslating, error, requestTranslation } =
     useMessageTranslation(thread, message);
-  const isUnsupported = getErrorCode(error) === 'pair_unavailable';
+  const isUnsupported = getErrorCode(error) === 'unsupported_pair';
 
   function renderTranslationStatus() {
     if (translation || (isOffered && isTranslating)) {
