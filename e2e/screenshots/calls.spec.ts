@@ -1,19 +1,24 @@
+import type { Page } from '@playwright/test';
+
 import { expect, test } from '../fixtures';
-import {
-  acceptCall,
-  denyCapture,
-  openCallsTab,
-  placeCall,
-  waitForRemoteVideo,
-} from '../support/calls';
+import { acceptCall, openCallsTab, placeCall, waitForRemoteVideo } from '../support/calls';
 import { getButton, getVisibleText } from '../support/locators';
 import { linkContacts } from '../support/messaging';
-import { interceptSocket, synthesizeSpeechFile } from '../support/speech';
+import { denyMicrophone, interceptSocket, synthesizeSpeechFile } from '../support/speech';
 import { captureScreen } from './capture';
 
 const ADA = { displayName: 'Ada Whitfield' };
 const MARIA = { displayName: 'María Ruiz', language: 'es' };
 const LINES = Array.from({ length: 30 }, () => ({ text: 'I need a table for dinner.' }));
+
+/** Leaves the microphone available. */
+function denyCamera(page: Page): Promise<void> {
+  return page.evaluate(() => {
+    const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+    navigator.mediaDevices.getUserMedia = constraints =>
+      constraints?.video ? Promise.reject(new Error('NotAllowedError')) : getUserMedia(constraints);
+  });
+}
 
 test('calls without contacts', async ({ page, signIn }) => {
   await signIn();
@@ -86,7 +91,8 @@ test('a call that cannot start', async ({ page, signIn, createAccount }) => {
 test('a call without the microphone permission', async ({ openDevice }) => {
   const [caller, callee] = await Promise.all([openDevice(ADA), openDevice(MARIA)]);
   const { page } = callee;
-  await denyCapture(page, 'audio');
+  await denyMicrophone(page);
+  await page.reload();
   await placeCall(caller, callee, 'Call María Ruiz');
   await getButton(page, 'Accept').click();
   await expect(getButton(page, 'Open settings')).toBeVisible();
@@ -101,7 +107,7 @@ test('a call without the microphone permission', async ({ openDevice }) => {
 
 test('a video call without the camera permission', async ({ page, signIn, createAccount }) => {
   await linkContacts(await signIn(ADA), await createAccount(MARIA));
-  await denyCapture(page, 'video');
+  await denyCamera(page);
   await openCallsTab(page);
   await getButton(page, 'Video call María Ruiz').click();
   await expect(getVisibleText(page, /Camera access is off/)).toBeVisible();

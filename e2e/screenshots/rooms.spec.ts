@@ -1,9 +1,9 @@
 import { API_URL } from '../environment';
 import { expect, test } from '../fixtures';
-import { createRoom, denyCapture, joinRoom, openRooms } from '../support/calls';
+import { createRoom, joinRoom, openRooms } from '../support/calls';
 import { getButton, getVisibleText } from '../support/locators';
 import { sendMessage } from '../support/messaging';
-import { interceptSocket } from '../support/speech';
+import { denyMicrophone, interceptSocket } from '../support/speech';
 import { captureScreen } from './capture';
 
 const ADA = { displayName: 'Ada Whitfield' };
@@ -49,9 +49,9 @@ test('a room from creation to a removal', async ({ openDevice }) => {
   await captureScreen(page, 'room-open');
 
   await joinRoom(guest.page, code);
-  await sendMessage(guest.page, 'El tren llega mañana.');
+  await sendMessage(guest.page, 'El tren llega hoy.');
   await expect(getVisibleText(page, /train/)).toBeVisible();
-  await sendMessage(page, 'Thank you. I will wait at the station.');
+  await sendMessage(page, 'Thank you. I will call you.');
   await expect(getVisibleText(page, /You · English/)).toBeVisible();
   await getButton(page, 'Speak').click();
   await captureScreen(page, 'room-live');
@@ -121,8 +121,8 @@ test('a room without a connection', async ({ page, signIn }) => {
 });
 
 test('a room without the microphone permission', async ({ page, signIn }) => {
+  await denyMicrophone(page);
   await signIn();
-  await denyCapture(page, 'audio');
   await createRoom(page);
   await getButton(page, 'Speak').click();
   await expect(getButton(page, 'Open settings')).toBeVisible();

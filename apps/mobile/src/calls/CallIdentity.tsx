@@ -17,7 +17,13 @@ import {
 } from '../design';
 import { formatDuration, formatOffset } from '../i18n/timeFormats';
 import { useLanguages } from '../translation/useLanguages';
-import { getCallPhase, getOwnLanguage, isCallOpen, type CallState } from './callState';
+import {
+  getCallDurationMs,
+  getCallPhase,
+  getOwnLanguage,
+  isCallOpen,
+  type CallState,
+} from './callState';
 
 const SHORT_WINDOW_HEIGHT = 700;
 
@@ -34,6 +40,8 @@ export function CallIdentity({ state, isCompact }: { state: CallState; isCompact
   const isEstablished = phase === 'connected' || phase === 'reconnecting';
   const elapsed = formatOffset(useElapsedMs(isEstablished));
   const hasAvatar = !isCompact && !(isShortWindow && isEstablished);
+  const durationMs = call && getCallDurationMs(call);
+  const callType = t(hasVideo ? 'calls.video' : 'calls.voice');
   const ownLanguage = getOwnLanguage(state) ?? peer.language;
   const peerLanguageName = getLanguageName(peer.language);
   const languageLabel =
@@ -67,14 +75,14 @@ export function CallIdentity({ state, isCompact }: { state: CallState; isCompact
             maxFontSizeMultiplier={LIMITED_FONT_SCALE}
             style={styles.shrink}
           >
-            {isEstablished ? elapsed : t(hasVideo ? 'calls.video' : 'calls.voice')}
+            {isEstablished ? elapsed : callType}
             {` · ${languageLabel}`}
           </Text>
         </Row>
       )}
-      {call?.acceptedAt && call.endedAt && (
+      {durationMs !== null && (
         <Text variant="meta" color="textSecondary">
-          {formatDuration(t, Date.parse(call.endedAt) - Date.parse(call.acceptedAt))}
+          {`${callType} · ${formatDuration(t, durationMs)}`}
         </Text>
       )}
       {phase !== 'connected' && (

@@ -1,5 +1,6 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import CaptionsOff from 'lucide-react-native/icons/captions-off';
+import MicOff from 'lucide-react-native/icons/mic-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -55,10 +56,14 @@ export function CallNotice({ session, state }: { session: CallSession; state: Ca
       />
     );
   }
-  if (state.deniedPermission === 'camera') {
-    const action = { label: t('common.openSettings'), onPress: permissions.openSettings };
+  if (state.deniedPermission) {
     return (
-      <Banner tone="warning" icon={CameraOff} message={t('calls.cameraDenied')} action={action} />
+      <Banner
+        tone="warning"
+        icon={state.deniedPermission === 'camera' ? CameraOff : MicOff}
+        message={t(`calls.${state.deniedPermission}Denied`)}
+        action={{ label: t('common.openSettings'), onPress: permissions.openSettings }}
+      />
     );
   }
   return null;

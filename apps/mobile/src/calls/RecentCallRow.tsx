@@ -8,6 +8,7 @@ import { formatDuration, formatShortDate } from '../i18n/timeFormats';
 import type { CallView } from '../protocol/types.gen';
 import { useAccount } from '../state/account';
 import { useCalls } from './CallProvider';
+import { getCallDurationMs } from './callState';
 
 export function RecentCallRow({ call }: { call: CallView }) {
   const { t } = useTranslation();
@@ -17,9 +18,8 @@ export function RecentCallRow({ call }: { call: CallView }) {
   const isMissed = !isOutgoing && (call.status === 'missed' || call.status === 'busy');
 
   function describeOutcome(): string {
-    if (call.acceptedAt && call.endedAt) {
-      return formatDuration(t, Date.parse(call.endedAt) - Date.parse(call.acceptedAt));
-    }
+    const durationMs = getCallDurationMs(call);
+    if (durationMs !== null) return formatDuration(t, durationMs);
     return isMissed ? t('calls.outcome.missedByMe') : t(`calls.outcome.${call.status}`);
   }
 

@@ -86,6 +86,11 @@ export function getOwnLanguage({ call, isOutgoing }: CallState): string | null {
   return (isOutgoing ? call?.caller : call?.callee)?.language ?? null;
 }
 
+/** Null unless the call was accepted and has ended. */
+export function getCallDurationMs({ acceptedAt, endedAt }: CallView): number | null {
+  return acceptedAt && endedAt ? Date.parse(endedAt) - Date.parse(acceptedAt) : null;
+}
+
 export function isCallOpen(state: CallState): boolean {
   return OPEN_PHASES.includes(getCallPhase(state));
 }

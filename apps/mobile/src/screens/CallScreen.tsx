@@ -93,7 +93,7 @@ function CallContent({ session }: { session: CallSession }) {
       )}
       <View style={[styles.content, safeArea]}>
         <ScrollView style={styles.fill} contentContainerStyle={styles.grow}>
-          {state.deniedPermission === 'microphone' ? (
+          {state.isOutgoing && state.deniedPermission === 'microphone' ? (
             <PermissionNotice permission="microphone" onOpenSettings={permissions.openSettings} />
           ) : (
             <Row justify="space-between" style={styles.top}>

@@ -151,6 +151,15 @@ test('a refused microphone links to the settings and rings nobody', async () => 
   expect(api.getEventPayloads('call:start')).toEqual([]);
 });
 
+test('a refused microphone keeps an incoming call ringing, with its caller', async () => {
+  await receiveCall({ permissions: { request: async () => 'denied', openSettings: jest.fn() } });
+
+  await pressButton('Accept');
+
+  await screen.findByRole('button', { name: 'Open settings' });
+  expect(screen.getByRole('heading', { name: 'Beto' })).toBeOnTheScreen();
+});
+
 test('a refused camera leaves a voice call', async () => {
   const request = async (name: string) => (name === 'camera' ? 'denied' : 'granted');
 

@@ -70,6 +70,7 @@ export const calls = {
   captionsFailed: 'Your words aren’t being captioned right now.',
   captionsPaused: 'Captions are paused until you’re back online.',
   peerCaptionsStopped: 'Captions from {{name}} have stopped.',
+  microphoneDenied: 'Allow the microphone to answer.',
   cameraDenied: 'Camera access is off, so you’re on voice only.',
   cameraUnavailable: 'The camera couldn’t be opened.',
   viewTranscript: 'View transcript',

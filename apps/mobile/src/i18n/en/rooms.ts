@@ -1,7 +1,7 @@
 export const rooms = {
   title: 'Rooms',
-  summary: 'Group meetings in any language',
-  headline: 'Meet in every language',
+  summary: 'Translated group meetings',
+  headline: 'Meet across languages',
   introduction:
     'Everyone speaks or types in their own language, and reads everyone else in it too.',
   code: 'Room code',

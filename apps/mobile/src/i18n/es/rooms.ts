@@ -2,8 +2,8 @@ import type { rooms as english } from '../en/rooms';
 
 export const rooms: typeof english = {
   title: 'Salas',
-  summary: 'Reuniones en cualquier idioma',
-  headline: 'Reúnete en cualquier idioma',
+  summary: 'Reuniones con traducción',
+  headline: 'Reúnete en varios idiomas',
   introduction: 'Cada persona habla o escribe en su idioma y lee a los demás en ese mismo idioma.',
   code: 'Código de la sala',
   codePlaceholder: 'ABC 234',
