@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import BookA from 'lucide-react-native/icons/book-a';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState } from 'react';
@@ -6,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { useErrorMessage } from '../api/errors';
+import { useDiscardGuard } from '../components/useDiscardGuard';
 import {
   Banner,
   Button,
@@ -16,7 +16,6 @@ import {
   Screen,
   spacing,
   Text,
-  useConfirm,
 } from '../design';
 import type { ScreenProps } from '../navigation/types';
 import { BackTranslation } from '../translation/BackTranslation';
@@ -36,7 +35,6 @@ import { useValidationMessage } from '../translation/useValidationMessage';
 export function TextScreen({ navigation, route }: ScreenProps<'Text'>) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const confirm = useConfirm();
   const getErrorMessage = useErrorMessage();
   const { sourceLang, targetLang, setPair, swapPair } = useLanguagePair();
   const [text, setText] = useState(route.params?.text ?? '');
@@ -49,17 +47,11 @@ export function TextScreen({ navigation, route }: ScreenProps<'Text'>) {
     validationMessage ?? (error && !candidateLanguages ? getErrorMessage(error) : null);
   const hasText = text.trim() !== '';
 
-  usePreventRemove(hasText && !isTextSaved, async ({ data }) => {
-    const isConfirmed = await confirm({
-      title: t('translation.discardTitle'),
-      message: t('translation.discardMessage'),
-      confirmLabel: t('translation.discard'),
-      cancelLabel: t('translation.keepEditing'),
-      destructive: true,
-    });
-    if (isConfirmed) {
-      navigation.dispatch(data.action);
-    }
+  useDiscardGuard(hasText && !isTextSaved, {
+    title: t('translation.discardTitle'),
+    message: t('translation.discardMessage'),
+    confirmLabel: t('translation.discard'),
+    cancelLabel: t('translation.keepEditing'),
   });
 
   function submitText() {
