@@ -53,20 +53,14 @@ function createStorageState(items: Record<string, string> = {}) {
   return { cookies: [], origins: [{ origin: PREVIEW_URL, localStorage }] };
 }
 
-async function openSignedInApp(
-  page: Page,
-  { id, accessToken, refreshToken }: TestAccount,
-  storageItems: Record<string, string> = {}
-) {
+async function openSignedInApp(page: Page, { id, accessToken, refreshToken }: TestAccount) {
   const credentials = JSON.stringify({
     userId: id,
     accessToken,
     refreshToken,
     signedInAt: Date.now(),
   });
-  await page
-    .context()
-    .setStorageState(createStorageState({ 'keychain:credentials': credentials, ...storageItems }));
+  await page.context().setStorageState(createStorageState({ 'keychain:credentials': credentials }));
   await page.goto(PREVIEW_URL);
 }
 
@@ -103,8 +97,14 @@ export const test = base.extend<Fixtures>({
       const context = await browser.newContext();
       contexts.push(context);
       const [page, account] = await Promise.all([context.newPage(), createAccount(options)]);
-      const microphoneAudio = microphoneFile ? readFileSync(microphoneFile, 'base64') : '';
-      await openSignedInApp(page, account, { microphoneAudio });
+      if (microphoneFile) {
+        // An item of this size can be missing after `setStorageState`.
+        await page.addInitScript(
+          audio => localStorage.setItem('microphoneAudio', audio),
+          readFileSync(microphoneFile, 'base64')
+        );
+      }
+      await openSignedInApp(page, account);
       return { page, account };
     });
     await Promise.all(contexts.map(context => context.close()));
