@@ -5,10 +5,11 @@ import secrets
 
 from sqlalchemy.dialects.postgresql import insert
 
-from tolka.accounts.mail_templates import SIGN_IN_CODE, render_mail
+from tolka.auth.mail_templates import SIGN_IN_CODE
 from tolka.context import AppContext
 from tolka.core.encryption import compute_keyed_hash
 from tolka.core.errors import ApiError
+from tolka.mail.templates import render_mail
 from tolka.models.auth import SignInCode
 
 

@@ -1,9 +1,9 @@
 from uuid import UUID
 
-from tolka.accounts.invitation_mail import send_invitation_mail
 from tolka.contacts.mail_templates import INVITATION
 from tolka.context import AppContext
 from tolka.job_table import JobTable
+from tolka.mail.invitations import send_invitation_mail
 from tolka.models.contact import ContactInvitation
 
 jobs = JobTable()

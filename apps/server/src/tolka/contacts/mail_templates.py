@@ -1,4 +1,4 @@
-from tolka.accounts.mail_templates import Mail
+from tolka.mail.templates import Mail
 
 INVITATION = {
     "en": Mail(

@@ -4,10 +4,11 @@ from uuid import UUID
 from sqlalchemy import and_, or_
 from sqlmodel import col, select, update
 
-from tolka.accounts.mail_templates import EXPORT_READY, render_mail
 from tolka.context import AppContext
 from tolka.exports.archive import ZIP_MIME, generate_parts
+from tolka.exports.mail_templates import EXPORT_READY
 from tolka.job_table import JobTable
+from tolka.mail.templates import render_mail
 from tolka.models.export import DataExport, ExportStatus
 from tolka.models.healthcare import AccountHold
 from tolka.models.user import User

@@ -2,9 +2,9 @@ from uuid import UUID
 
 from sqlmodel import col, delete
 
-from tolka.accounts.invitation_mail import send_invitation_mail
 from tolka.context import AppContext
 from tolka.job_table import JobTable
+from tolka.mail.invitations import send_invitation_mail
 from tolka.models.organization import OrganizationInvitation
 from tolka.organizations.mail_templates import INVITATION
 

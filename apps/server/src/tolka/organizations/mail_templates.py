@@ -1,4 +1,4 @@
-from tolka.accounts.mail_templates import Mail
+from tolka.mail.templates import Mail
 
 # Names only the sender's verified address: an organization's name could carry any text.
 INVITATION = {

@@ -3,8 +3,8 @@ from uuid import UUID
 
 from sqlmodel import select
 
-from tolka.accounts.mail_templates import Mail, render_mail
 from tolka.context import AppContext
+from tolka.mail.templates import Mail, render_mail
 from tolka.models.user import User
 
 
