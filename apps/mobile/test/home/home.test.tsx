@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { createMe } from '../../dev/fakeApi/defaults';
 import { pressButton } from '../support/interactions';
@@ -30,3 +31,19 @@ test('only the three newest sessions are listed', async () => {
 
   expect(await screen.findAllByText('Good morning')).toHaveLength(3);
 });
+
+test.each([
+  { width: 390, fontScale: 1, flexBasis: '40%' },
+  { width: 320, fontScale: 1, flexBasis: '40%' },
+  { width: 320, fontScale: 1.3, flexBasis: '100%' },
+  { width: 390, fontScale: 2, flexBasis: '100%' },
+])(
+  'a tile takes $flexBasis of $width points at font scale $fontScale',
+  async ({ width, fontScale, flexBasis }) => {
+    Dimensions.set({ window: { ...Dimensions.get('window'), width, fontScale } });
+
+    await renderApp();
+
+    expect(await screen.findByRole('button', { name: 'Transcribe' })).toHaveStyle({ flexBasis });
+  }
+);
