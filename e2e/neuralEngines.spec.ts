@@ -7,7 +7,7 @@ import { API_URL, DATABASE_URL } from './environment';
 import { expect, test as base } from './fixtures';
 import { findFreePort } from './support/apiProcess';
 import { getButton, getVisibleText } from './support/locators';
-import { holdButton, synthesizeSpeechFile } from './support/speech';
+import { holdButton, synthesizeSpeechFile, waitForEndOfSpeech } from './support/speech';
 
 const SERVER_DIRECTORY = path.resolve(__dirname, '../apps/server');
 const STARTUP_TIMEOUT_MS = 90_000;
@@ -62,6 +62,7 @@ test('on neural engines alone, spoken "I have chest pain" comes back with "peito
 
   await holdButton(page, 'Speak English');
   await expect(getVisibleText(page, /chest pain/)).toBeVisible();
+  await waitForEndOfSpeech(page);
   await page.mouse.up();
 
   await expect(getVisibleText(page, /peito/)).toBeVisible();

@@ -3,7 +3,7 @@ import { expect, test } from '../fixtures';
 import { chooseFile } from '../support/files';
 import { createTextSessions } from '../support/history';
 import { getButton, getVisibleText } from '../support/locators';
-import { synthesizeSpeechFile } from '../support/speech';
+import { synthesizeSpeechFile, waitForEndOfSpeech } from '../support/speech';
 import { captureScreen } from './capture';
 
 const MENU_HTML = `
@@ -30,6 +30,7 @@ test('home and voice', async ({ openDevice }) => {
   await getButton(page, 'Voice').click();
   await getButton(page, 'Speak English').click();
   await expect(getVisibleText(page, /two people/)).toBeVisible();
+  await waitForEndOfSpeech(page);
   await getButton(page, 'Finish speaking English').click();
   await getButton(page, 'Type in Spanish').click();
   await page
