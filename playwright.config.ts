@@ -21,7 +21,7 @@ if (!executablePath) {
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  // Chromium's fake microphone starts at a varying offset, so the recogniser can mishear a word.
+  // A call's audio passes through WebRTC in real time, so the recogniser can mishear a word.
   // A test that passes only on a retry is reported as flaky.
   retries: process.env.CI ? 2 : 0,
   workers: Number(process.env.BROWSER_WORKERS ?? 1),
