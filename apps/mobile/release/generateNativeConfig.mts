@@ -15,6 +15,8 @@ const debugConfigSchema = z
     error: 'must be set if googleIosClientId is set',
   });
 
+const pageUrlSchema = z.url({ protocol: /^https$/, error: 'must be an HTTPS URL' });
+
 const releaseConfigSchema = debugConfigSchema.safeExtend({
   apiUrl: z
     .url({
@@ -31,6 +33,8 @@ const releaseConfigSchema = debugConfigSchema.safeExtend({
   certificatePins: z
     .array(z.hash('sha256', { enc: 'base64', error: 'must be a base64 SHA-256 digest' }))
     .refine(pins => new Set(pins).size >= 2, 'must hold a current pin and a different backup pin'),
+  termsOfUseUrl: pageUrlSchema,
+  privacyPolicyUrl: pageUrlSchema,
 });
 
 type DebugConfig = z.infer<typeof debugConfigSchema>;

@@ -51,6 +51,10 @@ export function createPreviewServices(apiUrl: string): AppServices {
     identityProviders: previewIdentityProviders,
     keepAwake: previewKeepAwake,
     keyValueStorage: createPreviewStorage('storage:'),
+    legalUrls: {
+      termsOfUse: 'https://tolka.test/terms',
+      privacyPolicy: 'https://tolka.test/privacy',
+    },
     links: previewLinks,
     locale: previewLocale,
     network: previewNetwork,

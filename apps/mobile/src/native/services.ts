@@ -49,6 +49,8 @@ export interface AppServices {
   identityProviders: IdentityProviders;
   keepAwake: KeepAwake;
   keyValueStorage: KeyValueStorage;
+  /** An address is empty if it is not configured. */
+  legalUrls: { termsOfUse: string; privacyPolicy: string };
   links: Links;
   locale: Locale;
   microphone: Microphone;

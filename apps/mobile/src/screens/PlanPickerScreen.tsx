@@ -12,6 +12,7 @@ import { PlanCard } from '../billing/PlanCard';
 import { PurchaseNotice } from '../billing/PurchaseNotice';
 import { useCatalog } from '../billing/useCatalog';
 import { usePlanActions } from '../billing/usePlanActions';
+import { LegalLinks } from '../components/LegalLinks';
 import { QueryState } from '../components/QueryState';
 import {
   Banner,
@@ -135,13 +136,16 @@ export function PlanPickerScreen({ navigation, route }: ScreenProps<'FirstPlan' 
             <Text variant="meta" color="textTertiary" align="center">
               {t('billing.tokenValue')}
             </Text>
-            <Button
-              compact
-              variant="text"
-              label={t('billing.plans.restore')}
-              loading={restoration.isPending}
-              onPress={() => restoration.mutate()}
-            />
+            <View>
+              <Button
+                compact
+                variant="text"
+                label={t('billing.plans.restore')}
+                loading={restoration.isPending}
+                onPress={() => restoration.mutate()}
+              />
+              <LegalLinks />
+            </View>
           </>
         )}
       </QueryState>

@@ -7,6 +7,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { refreshMe, useMe } from '../api/useMe';
+import { LegalLinks } from '../components/LegalLinks';
 import { QueryState } from '../components/QueryState';
 import { ListGroup, ListRow, Screen, SectionLabel } from '../design';
 import { useServices } from '../native/services';
@@ -81,6 +82,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
 
             <SectionLabel>{t('settings.sections.account')}</SectionLabel>
             <AccountRows />
+            <LegalLinks />
           </>
         )}
       </QueryState>

@@ -18,6 +18,8 @@ function generateConfig(target: string, overrides = {}) {
   const config = {
     apiUrl: 'https://API.example.org:8443',
     certificatePins: PINS,
+    termsOfUseUrl: 'https://example.org/terms',
+    privacyPolicyUrl: 'https://example.org/privacy',
     googleIosClientId: '',
     googleWebClientId: '34-cd.apps.googleusercontent.com',
     ...overrides,
@@ -82,6 +84,7 @@ describe.each(['android-release', 'ios-release'])('%s', target => {
       { googleIosClientId: '12-ab.apps.googleusercontent.com', googleWebClientId: '' },
       'googleWebClientId must be set',
     ],
+    ['no privacy policy', { privacyPolicyUrl: '' }, 'privacyPolicyUrl must be an HTTPS URL'],
     ['no pins', { certificatePins: [] }, 'backup pin'],
     ['the same pin twice', { certificatePins: [PINS[0], PINS[0]] }, 'backup pin'],
     ['a prefixed pin', { certificatePins: [PINS[0], `sha256/${PINS[1]}`] }, 'base64 SHA-256'],

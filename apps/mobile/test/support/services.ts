@@ -53,6 +53,10 @@ export function createTestServices(overrides: Partial<AppServices> = {}): AppSer
     },
     keepAwake: { setEnabled: jest.fn() },
     keyValueStorage: createMemoryStorage(),
+    legalUrls: {
+      termsOfUse: 'https://tolka.test/terms',
+      privacyPolicy: 'https://tolka.test/privacy',
+    },
     links: {
       ssoRedirectUri: 'com.tolka.app:/sso',
       openUrl: jest.fn(async () => {}),

@@ -1,5 +1,6 @@
 import 'react-native-get-random-values';
 
+import { privacyPolicyUrl, termsOfUseUrl } from '../../../release/config.json';
 import type { AppServices } from '../services';
 import { phoneBilling } from './billing';
 import NativeScreenPrivacy from '../specs/NativeScreenPrivacy';
@@ -40,6 +41,7 @@ export function createPhoneServices(apiUrl: string): AppServices {
     identityProviders: phoneIdentityProviders,
     keepAwake: phoneKeepAwake,
     keyValueStorage: phoneKeyValueStorage,
+    legalUrls: { termsOfUse: termsOfUseUrl, privacyPolicy: privacyPolicyUrl },
     links: phoneLinks,
     locale: phoneLocale,
     microphone: phoneMicrophone,
