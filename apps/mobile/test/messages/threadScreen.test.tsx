@@ -133,6 +133,18 @@ test('a plaintext message is translated, with the original beneath', async () =>
   expect(screen.getByText('Buenos días')).toBeOnTheScreen();
 });
 
+test('a screen reader can copy a message', async () => {
+  const { services } = await renderThread();
+  await sendText('See you at noon');
+  await screen.findByRole('img', { name: 'Sent' });
+
+  await fireEvent(screen.getByText('See you at noon').parent!, 'accessibilityAction', {
+    nativeEvent: { actionName: 'copy' },
+  });
+
+  expect(await services.clipboard.getText()).toBe('See you at noon');
+});
+
 test('a translation that changed a number carries a warning', async () => {
   const { api } = await renderThread();
   const message = createMessage(1, { body: 'Tome 15 mg' });

@@ -1,29 +1,42 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { useTextActions } from '../../components/useTextActions';
-import { createStyles, spacing } from '../../design';
+import { createStyles, spacing, Text } from '../../design';
 import { useServices } from '../../native/services';
 
 export const BUBBLE_RADIUS = 18;
 
 interface BubbleProps {
   isOutgoing: boolean;
-  /** The text that a long press copies. */
   text: string;
+  /** BCP 47 tag of `text`. */
+  language: string;
+  /** What a long press or the screen reader's Copy action copies. Defaults to `text`. */
+  clipboardText?: string;
+  /** Shown inside the bubble, under `text`. */
   children: ReactNode;
   /** Shown under the bubble, on the same side. */
   footer?: ReactNode;
 }
 
-export function Bubble({ isOutgoing, text, children, footer }: BubbleProps) {
+export function Bubble({
+  isOutgoing,
+  text,
+  language,
+  clipboardText = text,
+  children,
+  footer,
+}: BubbleProps) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { haptics } = useServices();
   const { copyText } = useTextActions();
 
   function copyMessage(): void {
     haptics.trigger('selection');
-    void copyText(text);
+    void copyText(clipboardText);
   }
 
   return (
@@ -34,6 +47,16 @@ export function Bubble({ isOutgoing, text, children, footer }: BubbleProps) {
         onLongPress={copyMessage}
         style={[styles.bubble, isOutgoing ? styles.outgoing : styles.incoming]}
       >
+        <View
+          accessible
+          accessibilityLanguage={language}
+          accessibilityActions={[{ name: 'copy', label: t('common.copy') }]}
+          onAccessibilityAction={copyMessage}
+        >
+          <Text color={isOutgoing ? 'onPrimary' : 'text'} language={language}>
+            {text}
+          </Text>
+        </View>
         {children}
       </Pressable>
       {footer}

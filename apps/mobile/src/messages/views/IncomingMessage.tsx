@@ -52,10 +52,14 @@ export function IncomingMessage({ thread, message, text }: IncomingMessageProps)
   }
 
   return (
-    <Bubble isOutgoing={false} text={translation ? labelText(translation.text) : text}>
-      {translation ? (
+    <Bubble
+      isOutgoing={false}
+      text={translation?.text ?? text}
+      language={translation?.targetLang ?? thread.conversation.peer.language}
+      clipboardText={translation ? labelText(translation.text) : text}
+    >
+      {translation && (
         <>
-          <Text language={translation.targetLang}>{translation.text}</Text>
           <View style={styles.original}>
             <Text variant="meta" color="textSecondary" language={translation.sourceLang}>
               {text}
@@ -63,8 +67,6 @@ export function IncomingMessage({ thread, message, text }: IncomingMessageProps)
           </View>
           {!translation.valuesPreserved && <ValuesWarning />}
         </>
-      ) : (
-        <Text language={thread.conversation.peer.language}>{text}</Text>
       )}
       {isOffered && error && !isTranslating && (
         <Text variant="meta" color="warning">

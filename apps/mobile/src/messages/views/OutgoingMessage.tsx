@@ -55,10 +55,7 @@ export function OutgoingMessage(props: OutgoingMessageProps) {
   );
 
   return (
-    <Bubble isOutgoing text={text} footer={footer}>
-      <Text color="onPrimary" language={language}>
-        {text}
-      </Text>
+    <Bubble isOutgoing text={text} language={language} footer={footer}>
       <Row gap="xs" justify="flex-end">
         <Text variant="meta" color="onPrimary">
           {formatTime(timestamp)}
