@@ -177,6 +177,6 @@ test('a long thread opens at its end and pages back to its start', async ({
     await expect(getExactVisibleText(page, 'Line 1')).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [0] });
 
-  await page.getByRole('button', { name: 'Go to newest message' }).click();
+  await page.getByRole('button', { name: 'Go to newest' }).click();
   await expect(getExactVisibleText(page, 'Line 160')).toBeInViewport();
 });

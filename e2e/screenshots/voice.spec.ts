@@ -137,10 +137,10 @@ test('live captions', async ({ openDevice }) => {
   await expect(getVisibleText(page, 'Speaker 1')).toHaveCount(3);
   await page.getByTestId('captions').hover();
   await page.mouse.wheel(0, -400);
-  await expect(getButton(page, 'Jump to latest')).toBeVisible();
+  await expect(getButton(page, 'Go to newest')).toBeVisible();
   await captureScreen(page, 'captions-scrolled-back');
 
-  await getButton(page, 'Jump to latest').click();
+  await getButton(page, 'Go to newest').click();
   await getButton(page, 'Stop').click();
   await expect(getButton(page, 'Open session')).toBeVisible();
   await captureScreen(page, 'captions-saved');

@@ -1,12 +1,10 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, spacing } from '../design';
+import { ScrollToNewestButton } from '../components/ScrollToNewestButton';
+import { useFollowNewest } from '../components/useFollowNewest';
 import type { AssistantTurn, ReplyView } from '../protocol/types.gen';
-import { useFollowNewest } from '../voice/useFollowNewest';
 import { ReportSheet } from './ReportSheet';
 import { TurnView } from './TurnView';
 
@@ -17,15 +15,14 @@ interface TurnListProps {
 }
 
 export function TurnList({ turns, isPhi, onRegenerate }: TurnListProps) {
-  const { t } = useTranslation();
   const listRef = useRef<FlashListRef<AssistantTurn>>(null);
   const [reportedReply, setReportedReply] = useState<ReplyView | null>(null);
-  const { isFollowing, follow, scrollProps } = useFollowNewest(() =>
+  const { isFollowing, scrollToNewest, scrollProps } = useFollowNewest(() =>
     listRef.current?.scrollToEnd({ animated: false })
   );
-  const followNewReply = useEffectEvent(follow);
+  const scrollToNewReply = useEffectEvent(scrollToNewest);
   const newestReplyId = turns.at(-1)?.replies.at(-1)?.id;
-  useEffect(() => followNewReply(), [newestReplyId]);
+  useEffect(() => scrollToNewReply(), [newestReplyId]);
 
   return (
     <View style={styles.fill}>
@@ -46,15 +43,7 @@ export function TurnList({ turns, isPhi, onRegenerate }: TurnListProps) {
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
       />
-      {!isFollowing && (
-        <IconButton
-          icon={ArrowDown}
-          variant="tonal"
-          label={t('messages.scrollToNewest')}
-          onPress={follow}
-          style={styles.scrollButton}
-        />
-      )}
+      {!isFollowing && <ScrollToNewestButton onPress={scrollToNewest} />}
       {reportedReply && (
         <ReportSheet reply={reportedReply} isPhi={isPhi} onClose={() => setReportedReply(null)} />
       )}
@@ -64,5 +53,4 @@ export function TurnList({ turns, isPhi, onRegenerate }: TurnListProps) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  scrollButton: { position: 'absolute', alignSelf: 'center', bottom: spacing.sm },
 });

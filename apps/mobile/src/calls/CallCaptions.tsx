@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useFollowNewest } from '../components/useFollowNewest';
 import { LIMITED_FONT_SCALE, Panel, spacing, Text } from '../design';
 import type { CaptionFeed } from '../meetings/captionFeed';
 import { getLineKey, MeetingCaptionRow } from '../meetings/MeetingCaptionRow';
 import type { CallParty } from '../protocol/types.gen';
-import { useFollowNewest } from '../voice/useFollowNewest';
 
 const MAX_CAPTION_COUNT = 20;
 const MAX_HEIGHT_RATIO = { voice: 0.28, video: 0.18 };

@@ -25,7 +25,6 @@ export interface ListRowProps {
   selected?: boolean;
   disabled?: boolean;
   onPress?: () => void;
-  onLongPress?: () => void;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -43,7 +42,6 @@ export function ListRow({
   selected,
   disabled,
   onPress,
-  onLongPress,
   accessibilityLabel,
   style,
 }: ListRowProps) {
@@ -91,7 +89,6 @@ export function ListRow({
       aria-selected={selected}
       disabled={disabled}
       onPress={() => onPress()}
-      onLongPress={onLongPress}
       style={[styles.row, style]}
     >
       {content}

@@ -11,7 +11,7 @@ export { IconButton } from './IconButton';
 export { Input } from './Input';
 export { Introduction } from './Introduction';
 export { ListGroup } from './ListGroup';
-export { ListRow } from './ListRow';
+export { ListRow, type ListRowProps } from './ListRow';
 export { Modal } from './Modal';
 export { Panel } from './Panel';
 export { ProgressBar } from './ProgressBar';

@@ -1,10 +1,8 @@
-import Languages from 'lucide-react-native/icons/languages';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage } from '../api/errors';
-import { ListRow, useToast } from '../design';
-import { LanguagePicker } from '../translation/LanguagePicker';
+import { useToast } from '../design';
+import { LanguageSettingRow } from '../translation/LanguageSettingRow';
 import { useLanguages } from '../translation/useLanguages';
 import { useUpdateOverlayPreference } from './useDictation';
 
@@ -14,7 +12,6 @@ export function DictationLanguageRow({ language }: { language: string }) {
   const getErrorMessage = useErrorMessage();
   const { getLanguage, getLanguageName } = useLanguages();
   const update = useUpdateOverlayPreference();
-  const [isPickerVisible, setIsPickerVisible] = useState(false);
 
   function getLanguageWarning(code: string): string | undefined {
     return getLanguage(code)?.speechIn === false
@@ -31,25 +28,17 @@ export function DictationLanguageRow({ language }: { language: string }) {
 
   const warning = getLanguageWarning(language);
   return (
-    <>
-      <ListRow
-        icon={Languages}
-        tone={warning ? 'warning' : 'primary'}
-        title={t('dictation.language')}
-        subtitle={warning ?? getLanguageName(language)}
-        chevron
-        disabled={update.isPending}
-        onPress={() => setIsPickerVisible(true)}
-      />
-      <LanguagePicker
-        visible={isPickerVisible}
-        title={t('dictation.language')}
-        side="source"
-        preferredCapability="speechIn"
-        selected={language}
-        onSelect={selectLanguage}
-        onClose={() => setIsPickerVisible(false)}
-      />
-    </>
+    <LanguageSettingRow
+      tone={warning ? 'warning' : 'primary'}
+      title={t('dictation.language')}
+      subtitle={warning ?? getLanguageName(language)}
+      disabled={update.isPending}
+      picker={{
+        side: 'source',
+        preferredCapability: 'speechIn',
+        selected: language,
+        onSelect: selectLanguage,
+      }}
+    />
   );
 }

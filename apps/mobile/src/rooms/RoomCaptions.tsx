@@ -1,16 +1,16 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { IconButton, spacing, Text } from '../design';
+import { ScrollToNewestButton } from '../components/ScrollToNewestButton';
+import { useFollowNewest } from '../components/useFollowNewest';
+import { spacing, Text } from '../design';
 import type { CaptionFeed } from '../meetings/captionFeed';
 import { getLineKey, MeetingCaptionRow, type MeetingLine } from '../meetings/MeetingCaptionRow';
 import { useAccount } from '../state/account';
 import { useLanguages } from '../translation/useLanguages';
-import { useFollowNewest } from '../voice/useFollowNewest';
 import { RoomInvitation } from './RoomInvitation';
 
 interface RoomCaptionsProps {
@@ -25,7 +25,7 @@ export function RoomCaptions({ feed, code, language }: RoomCaptionsProps) {
   const { getLanguageName } = useLanguages();
   const { captions, partials } = useStore(feed.store);
   const list = useRef<FlashListRef<MeetingLine>>(null);
-  const { isFollowing, follow, scrollProps } = useFollowNewest(() =>
+  const { isFollowing, scrollToNewest, scrollProps } = useFollowNewest(() =>
     list.current?.scrollToEnd({ animated: false })
   );
   const lines = [...captions, ...partials];
@@ -65,13 +65,7 @@ export function RoomCaptions({ feed, code, language }: RoomCaptionsProps) {
         {...scrollProps}
       />
       {!isFollowing && (
-        <IconButton
-          icon={ArrowDown}
-          variant="primary"
-          label={t('rooms.showNewest')}
-          onPress={follow}
-          style={styles.follow}
-        />
+        <ScrollToNewestButton onPress={scrollToNewest} style={styles.scrollButton} />
       )}
     </View>
   );
@@ -80,5 +74,6 @@ export function RoomCaptions({ feed, code, language }: RoomCaptionsProps) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   empty: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
-  follow: { position: 'absolute', end: 0, bottom: spacing.sm },
+  // The screen already pads the list.
+  scrollButton: { end: 0 },
 });

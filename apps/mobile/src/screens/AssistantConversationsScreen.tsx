@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { QueryState } from '../components/QueryState';
+import { useNextPage } from '../components/useNextPage';
 import { EmptyState, IconButton, ListRow, Row, Screen, SearchField } from '../design';
 import { MAX_QUERY_LENGTH, useSearchQuery } from '../history/useSearchQuery';
 import { useSessions } from '../history/useSessions';
@@ -24,12 +25,7 @@ export function AssistantConversationsScreen({
   const { searchText, setSearchText, query } = useSearchQuery();
   const filter = useMemo(() => ({ query, mode: 'assistant' as const }), [query]);
   const { sessions, remote } = useSessions(filter);
-
-  function loadNextPage() {
-    if (isOnline && remote.hasNextPage && !remote.isFetching) {
-      void remote.fetchNextPage();
-    }
-  }
+  const nextPageProps = useNextPage(remote);
 
   function renderConversation({ id: sessionId, title, tokensUsed, createdAt }: SessionSummary) {
     const name = title || t('assistant.title');
@@ -87,7 +83,7 @@ export function AssistantConversationsScreen({
               extraData={isOnline}
               keyExtractor={session => session.id}
               renderItem={({ item }) => renderConversation(item)}
-              onEndReached={loadNextPage}
+              {...nextPageProps}
               maintainVisibleContentPosition={{ disabled: true }}
               keyboardShouldPersistTaps="handled"
               keyboardDismissMode="on-drag"

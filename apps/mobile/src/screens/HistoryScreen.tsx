@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { QueryState } from '../components/QueryState';
+import { useNextPage } from '../components/useNextPage';
 import {
   Banner,
   createStyles,
@@ -38,13 +39,8 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
   const [isRefreshing, setIsRefreshing] = useState(false);
   const filter = useMemo(() => ({ query, mode }), [query, mode]);
   const { sessions, remote } = useSessions(filter);
+  const nextPageProps = useNextPage(remote);
   const items = useMemo(() => sessions && insertDayHeadings(sessions), [sessions]);
-
-  function loadNextPage() {
-    if (isOnline && remote.hasNextPage && !remote.isFetching) {
-      remote.fetchNextPage();
-    }
-  }
 
   async function refreshList() {
     setIsRefreshing(true);
@@ -67,18 +63,6 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
         action={{ label: t('history.emptyAction'), onPress: () => navigation.navigate('Text') }}
       />
     );
-
-  const listFooter = (
-    <View style={styles.listFooter}>
-      {remote.isFetchingNextPage && <SkeletonList rowCount={2} />}
-      {isOnline && remote.isFetchNextPageError && !remote.isFetching && (
-        <Banner
-          message={t('history.loadMoreFailed')}
-          action={{ label: t('common.retry'), onPress: loadNextPage }}
-        />
-      )}
-    </View>
-  );
 
   return (
     <Screen
@@ -125,10 +109,9 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
               maintainVisibleContentPosition={{ disabled: true }}
               refreshing={isRefreshing}
               onRefresh={refreshList}
-              onEndReached={loadNextPage}
+              {...nextPageProps}
               getItemType={item => item.type}
               keyExtractor={item => `${item.type}:${item.session.id}`}
-              ListFooterComponent={listFooter}
               renderItem={({ item: { type, session } }) =>
                 type === 'heading' ? (
                   <SectionLabel>{formatDay(t, session.createdAt)}</SectionLabel>
@@ -146,5 +129,4 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
 
 const useStyles = createStyles(() => ({
   gutter: { paddingHorizontal: spacing.gutter },
-  listFooter: { paddingBottom: spacing.lg },
 }));

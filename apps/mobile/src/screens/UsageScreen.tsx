@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { QueryState } from '../components/QueryState';
-import { Button, createStyles, Screen, SectionLabel, SkeletonList, spacing, Text } from '../design';
+import { useNextPage } from '../components/useNextPage';
+import { createStyles, Screen, SectionLabel, spacing, Text } from '../design';
 import type { ScreenProps } from '../navigation/types';
 import { getUsageOptions } from '../protocol/@tanstack/react-query.gen';
 import { listLedgerEntries } from '../protocol/sdk.gen';
@@ -22,18 +23,7 @@ function UsageList({ usage }: { usage: Usage }) {
     getNextPageParam: page => page.nextCursor,
     gcTime: 0,
   });
-
-  function loadNextPage(): void {
-    if (ledger.hasNextPage && !ledger.isFetching) {
-      ledger.fetchNextPage();
-    }
-  }
-
-  const listFooter = ledger.isFetchingNextPage ? (
-    <SkeletonList rowCount={2} />
-  ) : ledger.isFetchNextPageError ? (
-    <Button variant="text" label={t('common.retry')} onPress={loadNextPage} />
-  ) : null;
+  const nextPageProps = useNextPage(ledger);
 
   return (
     <FlashList
@@ -42,7 +32,7 @@ function UsageList({ usage }: { usage: Usage }) {
       maintainVisibleContentPosition={{ disabled: true }}
       keyExtractor={entry => entry.id}
       renderItem={({ item }) => <LedgerRow entry={item} />}
-      onEndReached={loadNextPage}
+      {...nextPageProps}
       ListHeaderComponent={
         <View style={styles.header}>
           <UsageChart usage={usage} />
@@ -54,7 +44,6 @@ function UsageList({ usage }: { usage: Usage }) {
           {() => <Text color="textTertiary">{t('settings.usage.noActivity')}</Text>}
         </QueryState>
       }
-      ListFooterComponent={listFooter}
     />
   );
 }
@@ -75,6 +64,6 @@ export function UsageScreen({ navigation }: ScreenProps<'Usage'>) {
 }
 
 const useStyles = createStyles(() => ({
-  list: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
+  list: { paddingHorizontal: spacing.gutter },
   header: { gap: spacing.md, paddingVertical: spacing.xs },
 }));

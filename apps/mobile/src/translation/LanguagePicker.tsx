@@ -22,7 +22,7 @@ import { CapabilityLegend, LanguageRow } from './LanguageRow';
 import { DETECT_LANGUAGE, useRecentLanguages } from './useLanguagePair';
 import { useLanguages, type LanguageCapability } from './useLanguages';
 
-interface LanguageChoicesProps {
+export interface LanguageChoicesProps {
   selected?: string;
   /** Lists the languages that can be translated from, or else into. Defaults to `target`. */
   side?: 'source' | 'target';

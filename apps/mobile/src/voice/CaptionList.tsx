@@ -1,15 +1,15 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { memo, useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ScrollToNewestButton } from '../components/ScrollToNewestButton';
 import { SegmentRow } from '../components/SegmentRow';
+import { useFollowNewest } from '../components/useFollowNewest';
 import { ValuesWarning } from '../components/ValuesWarning';
-import { IconButton, createStyles, spacing } from '../design';
+import { createStyles, spacing } from '../design';
 import { getSpeakerName } from '../history/speakers';
 import type { Caption } from './captions';
-import { useFollowNewest } from './useFollowNewest';
 
 interface Languages {
   sourceLang: string;
@@ -53,10 +53,9 @@ export function CaptionList({
   sourceLang,
   targetLang,
 }: Languages & { captions: Caption[] }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const list = useRef<FlashListRef<Caption>>(null);
-  const { isFollowing, follow, scrollProps } = useFollowNewest(() =>
+  const { isFollowing, scrollToNewest, scrollProps } = useFollowNewest(() =>
     list.current?.scrollToEnd({ animated: false })
   );
   const renderItem = useCallback(
@@ -78,15 +77,7 @@ export function CaptionList({
         contentContainerStyle={styles.content}
         {...scrollProps}
       />
-      {!isFollowing && (
-        <IconButton
-          variant="primary"
-          icon={ArrowDown}
-          label={t('voice.jumpToLatest')}
-          onPress={follow}
-          style={styles.jumpButton}
-        />
-      )}
+      {!isFollowing && <ScrollToNewestButton onPress={scrollToNewest} />}
     </View>
   );
 }
@@ -94,5 +85,4 @@ export function CaptionList({
 const useStyles = createStyles(() => ({
   container: { flex: 1 },
   content: { paddingHorizontal: spacing.gutter },
-  jumpButton: { position: 'absolute', bottom: spacing.sm, end: spacing.gutter },
 }));

@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../dev/fakeApi/server';
 import { renderScreen } from '../support/render';
@@ -37,6 +37,20 @@ test('a failed list loads after Try again', async () => {
 
   api.setRoute('GET /sessions', { body: { items: [greeting], nextCursor: null } });
   await userEvent.press(retryButton);
+
+  expect(await screen.findByRole('button', { name: /Good morning/ })).toBeOnTheScreen();
+});
+
+test('a failed next page loads after Try again', async () => {
+  const routes = { 'GET /sessions': { body: { items: [meeting], nextCursor: 'older' } } };
+  const { api } = await renderScreen('History', { routes });
+  await screen.findByRole('button', { name: /Thanks for coming/ });
+  api.setRoute('GET /sessions', createErrorResponse(500, 'internal_error'));
+  await fireEvent(screen.getByRole('button', { name: /Thanks for coming/ }), 'endReached');
+  await screen.findByText('Older items didn’t load.');
+
+  api.setRoute('GET /sessions', { body: { items: [greeting], nextCursor: null } });
+  await userEvent.press(screen.getByRole('button', { name: 'Try again' }));
 
   expect(await screen.findByRole('button', { name: /Good morning/ })).toBeOnTheScreen();
 });

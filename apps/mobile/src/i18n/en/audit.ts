@@ -6,7 +6,6 @@ export const audit = {
   noMatch: 'No matching activity',
   noMatchMessage: 'Try another member, action or date.',
   emptyMessage: 'Sign-ins, reads, changes, exports and deletions appear here.',
-  loadMoreFailed: 'Couldn’t load older activity.',
   deletedAccount: 'Deleted account',
   someone: 'a member',
   failed: 'Failed',

@@ -3,6 +3,8 @@ export const components = {
   errorTitle: 'That didn’t load',
   offlineTitle: 'You’re offline',
   offlineMessage: 'This will load when you’re connected again.',
+  nextPageFailed: 'Older items didn’t load.',
+  scrollToNewest: 'Go to newest',
   showSomeone: 'Show full screen',
   flipText: 'Turn towards the other person',
   tooLong_one: '1 character too long. A message holds up to {{limit, number}}.',
@@ -21,5 +23,4 @@ export const components = {
       message: 'Allow photos in Settings. Tolka reads only the photo that you choose.',
     },
   },
-  errors: {},
 };

@@ -59,5 +59,4 @@ export const dictation = {
       body: 'Use Tolka’s settings or Android’s accessibility settings.',
     },
   },
-  errors: {},
 };

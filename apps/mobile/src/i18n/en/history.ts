@@ -21,7 +21,6 @@ export const history = {
   emptyAction: 'Translate something',
   noMatchTitle: 'No matches',
   noMatchMessage: 'Try other words or another filter.',
-  loadMoreFailed: 'Older items didn’t load.',
   detail: {
     transcript: 'Transcript',
     noText: 'No text was saved',

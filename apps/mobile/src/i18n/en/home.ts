@@ -6,5 +6,4 @@ export const home = {
   speak: 'Speak to translate',
   recent: 'Recent',
   seeAll: 'See all',
-  errors: {},
 };

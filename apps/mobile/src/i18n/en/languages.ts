@@ -13,5 +13,4 @@ export const languages = {
   noMatchMessage: 'Try its English name or its own name.',
   section: { recent: 'Recent', all: 'Languages', textOnly: 'Typed text only' },
   capability: { speechIn: 'Speech', speechOut: 'Read aloud', camera: 'Camera' },
-  errors: {},
 };

@@ -9,7 +9,6 @@ export const messages = {
   composer: 'Message',
   send: 'Send',
   resend: 'Send again',
-  scrollToNewest: 'Go to newest message',
   translate: 'Translate',
   translating: 'Translating…',
   translatedFrom: 'Auto-translated from {{language}}',

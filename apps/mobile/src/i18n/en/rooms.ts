@@ -24,7 +24,6 @@ export const rooms = {
   invitation: 'Join my room in Tolka with the code {{code}}',
   shareCode: 'Share code',
   noCaptions: 'Everything said here will appear in {{language}}.',
-  showNewest: 'Show the newest captions',
   you: 'You',
   host: 'Host',
   speaking: 'Speaking',

@@ -8,7 +8,6 @@ export const voice = {
   reconnecting: 'Reconnecting. You can keep talking.',
   lowBalance_one: 'Your tokens run out in about {{count}} second.',
   lowBalance_other: 'Your tokens run out in about {{count}} seconds.',
-  jumpToLatest: 'Jump to latest',
   notTranslated: 'This part couldn’t be translated.',
   conversation: {
     title: 'Voice',

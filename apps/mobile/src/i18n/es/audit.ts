@@ -9,7 +9,6 @@ export const audit: typeof english = {
   noMatchMessage: 'Prueba con otro miembro, otra acción u otra fecha.',
   emptyMessage:
     'Aquí aparecen inicios de sesión, lecturas, cambios, exportaciones y eliminaciones.',
-  loadMoreFailed: 'No se pudo cargar la actividad anterior.',
   deletedAccount: 'Cuenta eliminada',
   someone: 'un miembro',
   failed: 'Fallido',

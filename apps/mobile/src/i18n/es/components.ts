@@ -5,6 +5,8 @@ export const components: typeof english = {
   errorTitle: 'No se pudo cargar',
   offlineTitle: 'Sin conexión',
   offlineMessage: 'Se cargará cuando vuelvas a tener conexión.',
+  nextPageFailed: 'No se cargaron los elementos anteriores.',
+  scrollToNewest: 'Ir a lo más reciente',
   showSomeone: 'Mostrar a pantalla completa',
   flipText: 'Girar hacia la otra persona',
   tooLong_one: 'Sobra 1 carácter. Un mensaje admite hasta {{limit, number}}.',
@@ -23,5 +25,4 @@ export const components: typeof english = {
       message: 'Permite las fotos en Ajustes. Tolka solo lee la foto que elijas.',
     },
   },
-  errors: {},
 };

@@ -62,5 +62,4 @@ export const dictation: typeof english = {
       body: 'Usa los ajustes de Tolka o los ajustes de accesibilidad de Android.',
     },
   },
-  errors: {},
 };

@@ -23,7 +23,6 @@ export const history: typeof english = {
   emptyAction: 'Traducir algo',
   noMatchTitle: 'Sin resultados',
   noMatchMessage: 'Prueba con otras palabras u otro filtro.',
-  loadMoreFailed: 'No se cargaron los elementos anteriores.',
   detail: {
     transcript: 'Transcripción',
     noText: 'No se guardó texto',

@@ -8,5 +8,4 @@ export const home: typeof english = {
   speak: 'Habla para traducir',
   recent: 'Recientes',
   seeAll: 'Ver todo',
-  errors: {},
 };

@@ -15,5 +15,4 @@ export const languages: typeof english = {
   noMatchMessage: 'Prueba con su nombre en español o en el propio idioma.',
   section: { recent: 'Recientes', all: 'Idiomas', textOnly: 'Solo texto escrito' },
   capability: { speechIn: 'Voz', speechOut: 'Lectura en voz alta', camera: 'Cámara' },
-  errors: {},
 };

@@ -11,7 +11,6 @@ export const messages: typeof english = {
   composer: 'Mensaje',
   send: 'Enviar',
   resend: 'Volver a enviar',
-  scrollToNewest: 'Ir al último mensaje',
   translate: 'Traducir',
   translating: 'Traduciendo…',
   translatedFrom: 'Traducción automática: {{language}}',

@@ -25,7 +25,6 @@ export const rooms: typeof english = {
   invitation: 'Entra en mi sala de Tolka con el código {{code}}',
   shareCode: 'Compartir el código',
   noCaptions: 'Todo lo que se diga aparecerá en {{language, lowercase}}.',
-  showNewest: 'Ver lo más reciente',
   you: 'Tú',
   host: 'Anfitrión',
   speaking: 'Hablando',

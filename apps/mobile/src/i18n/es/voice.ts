@@ -10,7 +10,6 @@ export const voice: typeof english = {
   reconnecting: 'Reconectando. Puedes seguir hablando.',
   lowBalance_one: 'Tus tokens se agotan en {{count}} segundo.',
   lowBalance_other: 'Tus tokens se agotan en unos {{count}} segundos.',
-  jumpToLatest: 'Ir a lo último',
   notTranslated: 'Esta parte no se pudo traducir.',
   conversation: {
     title: 'Voz',

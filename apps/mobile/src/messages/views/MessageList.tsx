@@ -1,10 +1,8 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
 
-import { IconButton, spacing } from '../../design';
+import { ScrollToNewestButton } from '../../components/ScrollToNewestButton';
 import { useMessenger } from '../MessengerProvider';
 import type { Thread } from '../thread';
 import { buildThreadRows, type ThreadRow } from '../threadRows';
@@ -18,7 +16,6 @@ const POSITION_OPTIONS = {
 };
 
 export function MessageList({ thread }: { thread: Thread }) {
-  const { t } = useTranslation();
   const { store } = useMessenger();
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
   const [isFollowing, setIsFollowing] = useState(true);
@@ -37,14 +34,14 @@ export function MessageList({ thread }: { thread: Thread }) {
   }
 
   /** Keeps the newest message in view when the keyboard or the composer shrinks the list. */
-  function followResize(): void {
+  function scrollIfFollowing(): void {
     if (isFollowing) {
       listRef.current?.scrollToEnd({ animated: false });
     }
   }
 
   return (
-    <View style={styles.container} onLayout={followResize}>
+    <View style={styles.container} onLayout={scrollIfFollowing}>
       <FlashList
         ref={listRef}
         data={rows}
@@ -60,20 +57,11 @@ export function MessageList({ thread }: { thread: Thread }) {
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
       />
-      {!isFollowing && (
-        <IconButton
-          icon={ArrowDown}
-          variant="tonal"
-          label={t('messages.scrollToNewest')}
-          onPress={() => listRef.current?.scrollToEnd()}
-          style={styles.scrollButton}
-        />
-      )}
+      {!isFollowing && <ScrollToNewestButton onPress={() => listRef.current?.scrollToEnd()} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  scrollButton: { position: 'absolute', end: spacing.gutter, bottom: spacing.sm },
 });

@@ -1,13 +1,12 @@
 import Globe from 'lucide-react-native/icons/globe';
 import Languages from 'lucide-react-native/icons/languages';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMe } from '../../api/useMe';
 import { useErrorToast } from '../../components/useErrorToast';
-import { ListGroup, ListRow, SwitchRow } from '../../design';
+import { ListGroup, SwitchRow } from '../../design';
 import { useUpdateProfile } from '../../settings/useUpdateProfile';
-import { LanguagePicker } from '../../translation/LanguagePicker';
+import { LanguageSettingRow } from '../../translation/LanguageSettingRow';
 import { useLanguages } from '../../translation/useLanguages';
 import { useMessenger } from '../MessengerProvider';
 import { isEncrypted, type Thread } from '../thread';
@@ -21,7 +20,6 @@ export function TranslationSettings({ thread }: { thread: Thread }) {
   const requestConsent = useTranslationConsent(thread);
   const { getLanguageName } = useLanguages();
   const language = useMe().data?.language ?? thread.conversation.me.language;
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const hasEncryption = isEncrypted(thread);
 
   async function setAutoTranslate(autoTranslate: boolean): Promise<void> {
@@ -35,33 +33,25 @@ export function TranslationSettings({ thread }: { thread: Thread }) {
     }));
   }
 
+  function selectLanguage(code: string): void {
+    profileUpdate.mutate({ body: { language: code } }, { onError: showErrorToast });
+  }
+
   return (
-    <>
-      <ListGroup>
-        <SwitchRow
-          icon={Languages}
-          title={t('messages.autoTranslate.title')}
-          subtitle={t(`messages.autoTranslate.${hasEncryption ? 'encrypted' : 'plain'}`)}
-          value={thread.autoTranslate && (!hasEncryption || thread.hasTranslationConsent)}
-          onValueChange={setAutoTranslate}
-        />
-        <ListRow
-          chevron
-          icon={Globe}
-          title={t('messages.readingLanguage')}
-          subtitle={getLanguageName(language)}
-          onPress={() => setIsPickerOpen(true)}
-        />
-      </ListGroup>
-      <LanguagePicker
-        visible={isPickerOpen}
-        title={t('messages.readingLanguage')}
-        selected={language}
-        onSelect={code =>
-          profileUpdate.mutate({ body: { language: code } }, { onError: showErrorToast })
-        }
-        onClose={() => setIsPickerOpen(false)}
+    <ListGroup>
+      <SwitchRow
+        icon={Languages}
+        title={t('messages.autoTranslate.title')}
+        subtitle={t(`messages.autoTranslate.${hasEncryption ? 'encrypted' : 'plain'}`)}
+        value={thread.autoTranslate && (!hasEncryption || thread.hasTranslationConsent)}
+        onValueChange={setAutoTranslate}
       />
-    </>
+      <LanguageSettingRow
+        icon={Globe}
+        title={t('messages.readingLanguage')}
+        subtitle={getLanguageName(language)}
+        picker={{ selected: language, onSelect: selectLanguage }}
+      />
+    </ListGroup>
   );
 }

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { QueryState } from '../../components/QueryState';
-import { Banner, EmptyState, SectionLabel, SkeletonList, spacing } from '../../design';
+import { useNextPage } from '../../components/useNextPage';
+import { EmptyState, SectionLabel, SkeletonList, spacing } from '../../design';
 import { formatDay } from '../../i18n/timeFormats';
 import type { AuditEventView } from '../../protocol/types.gen';
 import { AuditEventRow } from './AuditEventRow';
@@ -21,14 +22,9 @@ export function AuditEventList({
 }) {
   const { t } = useTranslation();
   const query = useAuditEvents(filter);
+  const nextPageProps = useNextPage(query);
   const [openEvent, setOpenEvent] = useState<AuditEventView | null>(null);
   const hasFilter = Object.values(filter).some(Boolean);
-
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching) {
-      query.fetchNextPage();
-    }
-  }
 
   function renderEvent({ item, index }: { item: AuditEventView; index: number }) {
     const day = formatDay(t, item.at);
@@ -41,18 +37,6 @@ export function AuditEventList({
       </View>
     );
   }
-
-  const footer = (
-    <View style={styles.footer}>
-      {query.isFetchingNextPage && <SkeletonList rowCount={2} />}
-      {query.isFetchNextPageError && !query.isFetching && (
-        <Banner
-          message={t('audit.loadMoreFailed')}
-          action={{ label: t('common.retry'), onPress: loadNextPage }}
-        />
-      )}
-    </View>
-  );
 
   return (
     <>
@@ -83,8 +67,7 @@ export function AuditEventList({
               maintainVisibleContentPosition={{ disabled: true }}
               refreshing={query.isRefetching}
               onRefresh={query.refetch}
-              onEndReached={loadNextPage}
-              ListFooterComponent={footer}
+              {...nextPageProps}
             />
           )
         }
@@ -96,5 +79,4 @@ export function AuditEventList({
 
 const styles = StyleSheet.create({
   gutter: { paddingHorizontal: spacing.gutter },
-  footer: { paddingBottom: spacing.lg },
 });

@@ -25,14 +25,14 @@ export function useFollowNewest(scrollToEnd: () => void) {
     if (isFollowing) scrollToEnd();
   }
 
-  function follow() {
+  function scrollToNewest() {
     setIsFollowing(true);
     scrollToEnd();
   }
 
   return {
     isFollowing,
-    follow,
+    scrollToNewest,
     scrollProps: {
       onScroll: handleScroll,
       onContentSizeChange: scrollIfFollowing,
