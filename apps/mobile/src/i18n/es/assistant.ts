@@ -131,7 +131,7 @@ export const assistant: typeof english = {
     search: 'Buscar',
     details: 'Detalles de {{name}}',
     emptyTitle: 'Aún no hay conversaciones',
-    emptyMessage: 'Lo que preguntes al asistente se guarda aquí y en el Historial.',
+    emptyMessage: 'Lo que preguntes al asistente se guarda aquí y en el historial.',
   },
   report: {
     action: 'Denunciar',

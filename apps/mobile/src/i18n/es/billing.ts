@@ -31,7 +31,7 @@ export const billing: typeof english = {
     owned: 'Ya tienes {{plan}}',
     terms: 'Se renueva por {{price}} al mes hasta que canceles.',
     restore: 'Restaurar compras',
-    trialStarted: 'Tu prueba gratis ha empezado',
+    trialStarted: 'Tu prueba gratuita ha empezado',
     subscribed: 'Tu plan está activo',
     scheduled: 'Tu nuevo plan empieza en la próxima renovación',
     restored: 'Compras restauradas',
@@ -41,7 +41,7 @@ export const billing: typeof english = {
     titles: {
       tokens: 'No tienes suficientes tokens',
       browse: 'Añadir tokens',
-      storage: 'Añadir almacenamiento',
+      storage: 'Añadir espacio',
       plan: 'Elige un plan para continuar',
     },
     messages: {
@@ -52,13 +52,12 @@ export const billing: typeof english = {
     },
     speechValue: 'Unos {{minutes, number}} minutos de voz',
     gigabytes: '{{gigabytes, number}} GB',
-    storageValue: 'Además del almacenamiento de tu plan',
+    storageValue: 'Además del espacio de tu plan',
     buy: 'Comprar por {{price}}',
-    askOwner:
-      'Tu organización comparte un plan. Pide a su titular que añada tokens o almacenamiento.',
+    askOwner: 'Tu organización comparte un plan. Pide a su propietario que añada tokens o espacio.',
     seePlans: 'Ver planes',
     tokensAdded: 'Tokens añadidos',
-    storageAdded: 'Almacenamiento añadido',
+    storageAdded: 'Espacio añadido',
   },
   errors: {
     already_owned: 'Ya lo tienes. Toca Restaurar compras para añadirlo.',
@@ -71,7 +70,7 @@ export const billing: typeof english = {
       'Tu plan se paga con otra cuenta de tienda. Cámbialo o cancélalo allí primero.',
     insufficient_tokens: 'No tienes suficientes tokens para esto.',
     plan_required: 'Elige un plan para continuar.',
-    trial_used: 'Esta cuenta ya ha usado su prueba gratis.',
+    trial_used: 'Esta cuenta ya ha usado su prueba gratuita.',
     purchase_failed: 'La compra no se completó. No se te ha cobrado nada.',
     store_unavailable: 'La tienda no está disponible ahora. Inténtalo más tarde.',
   },

@@ -72,7 +72,7 @@ export const calls: typeof english = {
   captionsFailed: 'Tus palabras no se están subtitulando.',
   captionsPaused: 'Los subtítulos están en pausa hasta que vuelva la conexión.',
   peerCaptionsStopped: 'Los subtítulos de {{name}} se han detenido.',
-  microphoneDenied: 'Permite el micrófono para contestar.',
+  microphoneDenied: 'Permite el acceso al micrófono para contestar.',
   cameraDenied: 'La cámara no tiene permiso, así que solo se te oye.',
   cameraUnavailable: 'No se pudo abrir la cámara.',
   viewTranscript: 'Ver la transcripción',

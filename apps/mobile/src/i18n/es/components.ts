@@ -14,15 +14,16 @@ export const components: typeof english = {
   permission: {
     microphone: {
       title: 'Tolka no puede oírte',
-      message: 'Permite el micrófono en Ajustes. Tolka solo escucha cuando se lo pides.',
+      message: 'Permite el acceso al micrófono en Ajustes. Tolka solo escucha cuando se lo pides.',
     },
     camera: {
       title: 'Tolka no puede usar la cámara',
-      message: 'Permite la cámara en Ajustes. Tolka solo la usa mientras ves la imagen.',
+      message:
+        'Permite el acceso a la cámara en Ajustes. Tolka solo la usa mientras ves la imagen.',
     },
     photos: {
       title: 'Tolka no puede abrir tus fotos',
-      message: 'Permite las fotos en Ajustes. Tolka solo lee la foto que elijas.',
+      message: 'Permite el acceso a las fotos en Ajustes. Tolka solo lee la foto que elijas.',
     },
   },
 };

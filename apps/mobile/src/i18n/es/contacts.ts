@@ -23,7 +23,7 @@ export const contacts: typeof english = {
   },
   invite: {
     label: 'Invitar por correo',
-    placeholder: 'nombre@ejemplo.com',
+    placeholder: 'nombre@example.com',
     submit: 'Invitar',
     sent: 'Invitación enviada',
   },

@@ -6,7 +6,7 @@ export const organization: typeof english = {
   memberCount_one: '{{count, number}} miembro',
   memberCount_other: '{{count, number}} miembros',
   sharedTokens: 'tokens compartidos disponibles',
-  healthcare: 'Sanidad',
+  healthcare: 'Sanitaria',
   planEnded:
     'El plan Empresa ha terminado. Hasta que el propietario lo renueve, cada miembro usa su propio plan y el inicio de sesión único está desactivado.',
   privacy:

@@ -38,7 +38,7 @@ export const rooms: typeof english = {
   speak: 'Hablar',
   stopSpeaking: 'Dejar de hablar',
   typeOnly: 'No hay reconocimiento de voz en {{language, lowercase}}; puedes escribir.',
-  microphoneDenied: 'Permite el micrófono para hablar. Puedes seguir escribiendo.',
+  microphoneDenied: 'Permite el acceso al micrófono para hablar. Puedes seguir escribiendo.',
   lock: 'Cerrar la sala',
   lockHint: 'No puede entrar nadie nuevo',
   leave: {
@@ -66,7 +66,7 @@ export const rooms: typeof english = {
     },
     room_ended: {
       title: 'La sala ha finalizado',
-      message: 'Para reuniros de nuevo, crea una sala o pide otro código.',
+      message: 'Para otra reunión, crea una sala o pide otro código.',
     },
     room_locked: {
       title: 'La sala está cerrada',

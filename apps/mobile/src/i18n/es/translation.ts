@@ -21,7 +21,8 @@ export const translation: typeof english = {
   discard: 'Descartar',
   keepEditing: 'Seguir editando',
   valuesDiffer: 'Los números no coinciden con el original. Compruébalos antes de usarlos.',
-  experimental: '{{language}} es experimental. Confirma lo importante con alguien que lo hable.',
+  experimental:
+    'El {{language, lowercase}} es experimental. Confirma lo importante con alguien que lo hable.',
   check: {
     action: 'Comprobar traducción',
     title: 'Traducido de vuelta: {{language}}',

@@ -14,7 +14,8 @@ export const voice: typeof english = {
   conversation: {
     title: 'Voz',
     emptyTitle: 'Hablando se entiende la gente',
-    emptyMessage: 'Mantén tu botón y habla, o tócalo para empezar y terminar. Tolka hace el resto.',
+    emptyMessage:
+      'Mantén pulsado tu botón y habla, o tócalo para empezar y terminar. Tolka hace el resto.',
     faceToFace: 'Vista cara a cara',
     listLayout: 'Vista de lista',
     mute: 'No leer las traducciones en voz alta',
@@ -29,7 +30,8 @@ export const voice: typeof english = {
     speakLabel: 'Hablar en {{language, lowercase}}',
     finishLabel: 'Terminar de hablar en {{language, lowercase}}',
     typeLabel: 'Escribir en {{language, lowercase}}',
-    typeInstead: 'Tolka no puede escuchar {{language, lowercase}}, así que ese lado escribe.',
+    typeInstead:
+      'No hay reconocimiento de voz en {{language, lowercase}}, así que ese lado escribe.',
     translate: 'Traducir',
     message: '¿Qué quieres decir?',
     replay: 'Volver a escuchar',
@@ -50,7 +52,7 @@ export const voice: typeof english = {
     listeningMessage: 'Las palabras aparecen aquí en cuanto alguien habla.',
     stop: 'Detener',
     saved: 'Guardado en el historial',
-    openSession: 'Abrir sesión',
+    openSession: 'Ver en el historial',
     startAgain: 'Nueva grabación',
   },
   unavailable: {
@@ -59,7 +61,8 @@ export const voice: typeof english = {
       message: 'Elige otro idioma al que traducir.',
     },
     notApproved: {
-      title: 'De {{source, lowercase}} a {{target, lowercase}} no está aprobado para uso clínico',
+      title:
+        'La traducción de {{source, lowercase}} a {{target, lowercase}} no está aprobada para uso sanitario',
       message: 'Elige otros idiomas o pide a tu administrador que apruebe este par.',
     },
     noTranslation: {
@@ -67,7 +70,7 @@ export const voice: typeof english = {
       message: 'Elige otros idiomas para continuar.',
     },
     noRecognition: {
-      title: 'Tolka no puede escuchar {{source, lowercase}}',
+      title: 'No hay reconocimiento de voz en {{source, lowercase}}',
       message: 'Elige un idioma con el icono del micrófono o escribe en Texto.',
     },
   },
@@ -78,9 +81,9 @@ export const voice: typeof english = {
       'La grabación se detuvo porque se agotaron tus tokens. Lo que ves se conserva.',
     stream_engine_failed: 'La grabación se detuvo por un problema nuestro. Inténtalo de nuevo.',
     speech_capacity_exceeded: 'Tolka tiene mucho trabajo ahora. Inténtalo en un momento.',
-    recognition_unavailable: 'Tolka no puede escuchar este idioma. Puedes escribirlo.',
+    recognition_unavailable: 'No hay reconocimiento de voz en este idioma. Puedes escribirlo.',
     recognition_not_approved:
-      'El reconocimiento de voz de este idioma no está aprobado para uso clínico.',
+      'El reconocimiento de voz de este idioma no está aprobado para uso sanitario.',
     recognition_failed: 'Tolka no pudo procesar lo que se dijo. Inténtalo de nuevo.',
     synthesis_failed: 'No se pudo leer en voz alta. Inténtalo de nuevo.',
     synthesis_unavailable: 'No hay voz para este idioma ni en este teléfono ni en Tolka.',
