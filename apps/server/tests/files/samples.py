@@ -13,7 +13,7 @@ from docx.shared import Inches
 from fpdf import FPDF
 from PIL import Image, ImageDraw, ImageFilter, ImageFont
 
-from tolka.files.formats.pdf_reading import open_pdf, render_page
+from tolka.files.formats.pdf_pages import open_pdf, render_page
 from tolka.files.layout.fonts import match_font
 from tolka.files.layout.geometry import Typeface
 

@@ -3,7 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from tolka.auth.dependencies import CurrentUser
-from tolka.contacts import service
+from tolka.contacts import invitations, service
 from tolka.contacts.schemas import ContactInvitationRequest, ContactList
 from tolka.context import Context, DbSession
 from tolka.core.errors import NotFoundError, declare_errors
@@ -22,34 +22,36 @@ async def list_contacts(db_session: DbSession, user: CurrentUser) -> ContactList
     "/invitations",
     status_code=204,
     responses=declare_errors(
-        service.OwnAddressError, service.AlreadyContactError, service.BlockedAddressError
+        invitations.OwnAddressError,
+        invitations.AlreadyContactError,
+        invitations.BlockedAddressError,
     ),
 )
 async def invite_contact(
     db_session: DbSession, context: Context, user: CurrentUser, body: ContactInvitationRequest
 ) -> None:
-    await service.invite_contact(db_session, context, user, body.email)
+    await invitations.invite_contact(db_session, context, user, body.email)
 
 
 @router.post("/invitations/{invitation_id}/accept", status_code=204, responses=NOT_FOUND)
 async def accept_contact_invitation(
     db_session: DbSession, context: Context, user: CurrentUser, invitation_id: UUID
 ) -> None:
-    await service.accept_invitation(db_session, context, user, invitation_id)
+    await invitations.accept_invitation(db_session, context, user, invitation_id)
 
 
 @router.post("/invitations/{invitation_id}/decline", status_code=204, responses=NOT_FOUND)
 async def decline_contact_invitation(
     db_session: DbSession, context: Context, user: CurrentUser, invitation_id: UUID
 ) -> None:
-    await service.decline_invitation(db_session, context, user, invitation_id)
+    await invitations.decline_invitation(db_session, context, user, invitation_id)
 
 
 @router.delete("/invitations/{invitation_id}", status_code=204, responses=NOT_FOUND)
 async def cancel_contact_invitation(
     db_session: DbSession, context: Context, user: CurrentUser, invitation_id: UUID
 ) -> None:
-    await service.cancel_invitation(db_session, context, user, invitation_id)
+    await invitations.cancel_invitation(db_session, context, user, invitation_id)
 
 
 @router.delete("/{user_id}", status_code=204, responses=NOT_FOUND)

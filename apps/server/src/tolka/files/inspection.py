@@ -11,7 +11,7 @@ from tolka.files.failures import FailureCode, FileProcessingError, NoTextFoundEr
 from tolka.files.file_types import JPEG, PDF, PHOTO_TYPES
 from tolka.files.formats.base import SizeEstimate
 from tolka.files.formats.detection import detect_mime, open_document
-from tolka.files.formats.pdf_reading import PDFIUM_LOCK, open_pdf, render_page
+from tolka.files.formats.pdf_pages import PDFIUM_LOCK, open_pdf, render_page
 from tolka.files.formats.photo import ESTIMATED_CHARACTER_COUNT, encode_photo, load_photo
 from tolka.files.limits import MAX_CHARACTER_COUNT, check_limit
 

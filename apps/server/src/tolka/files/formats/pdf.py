@@ -10,14 +10,8 @@ from tolka.engines.ocr.preprocessing import convert_to_gray
 from tolka.files.failures import FailureCode, FileProcessingError
 from tolka.files.formats.base import PageText, SizeEstimate, Translations, check_ocr_language
 from tolka.files.formats.pdf_continuations import ContinuationFinder
-from tolka.files.formats.pdf_reading import (
-    MAX_SCAN_CHARACTER_COUNT,
-    PDFIUM_LOCK,
-    get_view_frame,
-    open_pdf,
-    read_page_content,
-    render_page,
-)
+from tolka.files.formats.pdf_pages import PDFIUM_LOCK, get_view_frame, open_pdf, render_page
+from tolka.files.formats.pdf_reading import MAX_SCAN_CHARACTER_COUNT, read_page_content
 from tolka.files.formats.pdf_rules import find_rules, is_underline
 from tolka.files.formats.pdf_writing import Overlay
 from tolka.files.layout.blocks import group_lines
