@@ -1,5 +1,5 @@
 import { expect, test } from './fixtures';
-import { acceptCall, openCallsTab, placeCall, waitForRemoteVideo } from './support/calls';
+import { acceptCall, openCallsTab, startCall, waitForRemoteVideo } from './support/calls';
 import { getButton, getVisibleText } from './support/locators';
 import { interceptSocket, synthesizeSpeechFile } from './support/speech';
 
@@ -13,7 +13,7 @@ test('the callee of a video call reads translated captions and keeps them', asyn
 }) => {
   const caller = await openDevice({ ...ADA, microphoneFile: synthesizeSpeechFile(SENTENCES) });
   const callee = await openDevice(BETO);
-  await placeCall(caller, callee, 'Video call Beto');
+  await startCall(caller, callee, 'Video call Beto');
 
   await acceptCall(callee);
 
@@ -27,7 +27,7 @@ test('the callee of a video call reads translated captions and keeps them', asyn
 
 test('the camera can be turned on during a voice call', async ({ openDevice }) => {
   const [caller, callee] = await Promise.all([openDevice(ADA), openDevice(BETO)]);
-  await placeCall(caller, callee, 'Call Beto');
+  await startCall(caller, callee, 'Call Beto');
   await acceptCall(callee);
 
   await getButton(callee.page, 'Turn camera on').click();
@@ -40,7 +40,7 @@ test('a call without tokens continues without captions', async ({ openDevice }) 
     openDevice({ ...ADA, tokenBalance: 0 }),
     openDevice(BETO),
   ]);
-  await placeCall(caller, callee, 'Call Beto');
+  await startCall(caller, callee, 'Call Beto');
 
   await acceptCall(callee);
 
@@ -51,7 +51,7 @@ test('a call without tokens continues without captions', async ({ openDevice }) 
 test('a call outlasts a lost socket', async ({ openDevice }) => {
   const [caller, callee] = await Promise.all([openDevice(ADA), openDevice(BETO)]);
   const socket = await interceptSocket(caller.page);
-  await placeCall(caller, callee, 'Call Beto');
+  await startCall(caller, callee, 'Call Beto');
   await acceptCall(callee);
 
   await socket.disconnect();
@@ -63,7 +63,7 @@ test('a call outlasts a lost socket', async ({ openDevice }) => {
 
 test('a cancelled call is listed as missed', async ({ openDevice }) => {
   const [caller, callee] = await Promise.all([openDevice(ADA), openDevice(BETO)]);
-  await placeCall(caller, callee, 'Call Beto');
+  await startCall(caller, callee, 'Call Beto');
 
   await getButton(caller.page, 'End call').click();
 

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from '../fixtures';
-import { acceptCall, openCallsTab, placeCall, waitForRemoteVideo } from '../support/calls';
+import { acceptCall, openCallsTab, startCall, waitForRemoteVideo } from '../support/calls';
 import { getButton, getVisibleText } from '../support/locators';
 import { linkContacts } from '../support/messaging';
 import { denyMicrophone, interceptSocket, synthesizeSpeechFile } from '../support/speech';
@@ -36,7 +36,7 @@ test('a call from ring to end', async ({ openDevice }) => {
   const callee = await openDevice(MARIA);
   const { page } = callee;
   await openCallsTab(page);
-  await placeCall(caller, callee, 'Call María Ruiz');
+  await startCall(caller, callee, 'Call María Ruiz');
   await captureScreen(caller.page, 'call-calling');
   await captureScreen(page, 'call-incoming');
 
@@ -69,7 +69,7 @@ test('a call without tokens, then without a connection', async ({ openDevice }) 
     openDevice(MARIA),
   ]);
   const socket = await interceptSocket(caller.page);
-  await placeCall(caller, callee, 'Call María Ruiz');
+  await startCall(caller, callee, 'Call María Ruiz');
   await acceptCall(callee);
   await expect(getButton(caller.page, 'Get tokens')).toBeVisible();
   await captureScreen(caller.page, 'call-no-tokens');
@@ -93,7 +93,7 @@ test('a call without the microphone permission', async ({ openDevice }) => {
   const { page } = callee;
   await denyMicrophone(page);
   await page.reload();
-  await placeCall(caller, callee, 'Call María Ruiz');
+  await startCall(caller, callee, 'Call María Ruiz');
   await getButton(page, 'Accept').click();
   await expect(getButton(page, 'Open settings')).toBeVisible();
   await captureScreen(page, 'call-incoming-permission');

@@ -1,5 +1,5 @@
 import { expect, test } from '../fixtures';
-import { acceptCall, openCallsTab, placeCall } from '../support/calls';
+import { acceptCall, openCallsTab, startCall } from '../support/calls';
 import { getButton, getExactVisibleText } from '../support/locators';
 import { linkContacts, openDetails, openThread, sendMessage } from '../support/messaging';
 import { addMember, createOrganization } from '../support/organization';
@@ -27,7 +27,7 @@ test('long names in settings', async ({ page, signIn, createAccount }) => {
 test('long names in a call', async ({ openDevice }) => {
   const caller = await openDevice({ displayName: LONG_NAME });
   const callee = await openDevice({ displayName: LONG_WORD });
-  await placeCall(caller, callee, `Call ${LONG_WORD}`);
+  await startCall(caller, callee, `Call ${LONG_WORD}`);
   await expect(getButton(callee.page, 'Accept')).toBeVisible();
   await captureScreen(callee.page, 'long-name-call-incoming');
 

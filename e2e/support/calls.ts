@@ -9,7 +9,7 @@ export async function openCallsTab(page: Page): Promise<void> {
 }
 
 /** Makes the two contacts and presses the caller's button named `buttonName`. */
-export async function placeCall(caller: Device, callee: Device, buttonName: string): Promise<void> {
+export async function startCall(caller: Device, callee: Device, buttonName: string): Promise<void> {
   await linkContacts(caller.account, callee.account);
   await openCallsTab(caller.page);
   await getButton(caller.page, buttonName).click();

@@ -34,7 +34,7 @@ class StreamClient:
 
     async def send_chunk(self, sequence: int, pcm: bytes) -> Payload:
         audio = b64encode(pcm).decode()
-        return await self._call("stream:audio", sequence=sequence, audio=audio)
+        return await self._send_request("stream:audio", sequence=sequence, audio=audio)
 
     async def send_audio(self, pcm: bytes, chunk_bytes: int = 16_000) -> None:
         for chunk in split_chunks(pcm, chunk_bytes):
@@ -44,16 +44,16 @@ class StreamClient:
     async def resume(self, socket: socketio.AsyncClient, next_index: int = 0) -> Payload:
         """Continue on `socket`, and send the chunks that the server asks for again."""
         self.socket = socket
-        resumed = await self._call("stream:resume", nextIndex=next_index)
+        resumed = await self._send_request("stream:resume", nextIndex=next_index)
         if resumed["ended"] is None:
             for sequence in range(resumed["nextSequence"], len(self.chunks)):
                 await self.send_chunk(sequence, self.chunks[sequence])
         return resumed
 
     async def stop(self) -> Payload:
-        return await self._call("stream:stop", chunkCount=len(self.chunks))
+        return await self._send_request("stream:stop", chunkCount=len(self.chunks))
 
-    async def _call(self, event: str, **payload: object) -> Payload:
+    async def _send_request(self, event: str, **payload: object) -> Payload:
         return await call_event(self.socket, event, streamId=self.stream_id, **payload)
 
 

@@ -6,7 +6,7 @@ interface LiveReply {
 }
 
 /** What the socket has delivered, by reply ID. It can be ahead of the stored conversation. */
-export type LiveReplies = Partial<Record<string, LiveReply>>;
+type LiveReplies = Partial<Record<string, LiveReply>>;
 
 export type LiveReplyEvent =
   { type: 'delta'; delta: ReplyDelta } | { type: 'snapshot'; reply: ReplyView };

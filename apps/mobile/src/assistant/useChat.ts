@@ -18,7 +18,7 @@ import { applyLiveReplies, reduceLiveReplies } from './liveReplies';
 // Polling finds the end of a reply that finished while the socket was down.
 const POLL_INTERVAL_MS = 3_000;
 
-export type ChatRequest = Omit<ReplyRequest, 'replyId' | 'sessionId'>;
+type ChatRequest = Omit<ReplyRequest, 'replyId' | 'sessionId'>;
 
 function getQueryKey(sessionId: string | null) {
   return [...HISTORY_QUERY_KEY, 'assistant', sessionId];

@@ -88,14 +88,14 @@ export function CallProvider({ children }: PropsWithChildren) {
     if (call.endedAt) void refreshMe(queryClient);
   });
 
-  const catchUpOnCalls = useEffectEvent(async () => {
+  const synchronizeCalls = useEffectEvent(async () => {
     const page = await listCalls().catch(() => null);
     page?.data.items.forEach(applyCall);
     void refreshCalls(queryClient);
   });
 
   useEffect(() => {
-    if (isConnected) void catchUpOnCalls();
+    if (isConnected) void synchronizeCalls();
   }, [isConnected]);
 
   // A call can ring at launch, before the navigator has mounted.

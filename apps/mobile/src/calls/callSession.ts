@@ -179,7 +179,7 @@ export class CallSession {
     }
     if (!this.isOpen) return;
     this.media?.setAttached(true);
-    feed?.catchUp();
+    feed?.syncCaptions();
   }
 
   private handleSignal({ callId, signal }: CallSignal): void {

@@ -3,7 +3,7 @@ import type { CandidateSignal, DescriptionSignal } from '../protocol/types.gen';
 /** While the link is down, the caller restarts ICE at this interval. */
 const OFFER_INTERVAL_MS = 8000;
 
-export type LinkSignal = DescriptionSignal | CandidateSignal;
+type LinkSignal = DescriptionSignal | CandidateSignal;
 
 interface PeerLinkOptions {
   connection: RTCPeerConnection;

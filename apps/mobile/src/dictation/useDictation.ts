@@ -9,7 +9,7 @@ import {
 } from '../protocol/@tanstack/react-query.gen';
 
 /** `pending`: the disclosure is accepted, and the service is off in the system settings. */
-export type DictationStatus = 'off' | 'pending' | 'active';
+type DictationStatus = 'off' | 'pending' | 'active';
 
 export function useDictationService(): Dictation {
   const { dictation } = useServices();

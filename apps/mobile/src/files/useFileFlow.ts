@@ -2,7 +2,7 @@ import { getErrorCode } from '../api/errors';
 import { useFileJob } from './useFileJob';
 import { useFileUpload } from './useFileUpload';
 
-export interface FileFailure {
+interface FileFailure {
   code: string;
   isRefunded: boolean;
 }

@@ -2,7 +2,7 @@ import { DateTime } from 'luxon';
 
 import type { SessionSummary } from '../protocol/types.gen';
 
-export interface HistoryItem {
+interface HistoryItem {
   /** A heading shows the day of its `session`, which is that day's newest. */
   type: 'heading' | 'session';
   session: SessionSummary;

@@ -11,7 +11,6 @@ declare module 'i18next' {
 }
 
 export const INTERFACE_LANGUAGES = ['en', 'es'] as const;
-export type InterfaceLanguage = (typeof INTERFACE_LANGUAGES)[number];
 
 /** Returns the first of `languageTags` that has strings, with its region for number formats. */
 export function selectInterfaceLanguage(languageTags: string[]): string {

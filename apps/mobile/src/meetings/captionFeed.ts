@@ -17,7 +17,7 @@ export class CaptionFeed {
 
   private readonly liveListeners = new Set<(caption: MeetingCaptionView) => void>();
   private readonly unsubscribers: (() => void)[];
-  private catchUpTask: Promise<void> = Promise.resolve();
+  private syncTask: Promise<void> = Promise.resolve();
   private retryTimer?: ReturnType<typeof setTimeout>;
 
   constructor(
@@ -43,12 +43,12 @@ export class CaptionFeed {
   }
 
   /** Call after each join or reconnection. */
-  catchUp(): void {
+  syncCaptions(): void {
     clearTimeout(this.retryTimer);
-    this.catchUpTask = this.catchUpTask
+    this.syncTask = this.syncTask
       .then(() => this.fetchMissedCaptions())
       .catch(() => {
-        if (!this.isClosed) this.retryTimer = setTimeout(() => this.catchUp(), RETRY_DELAY_MS);
+        if (!this.isClosed) this.retryTimer = setTimeout(() => this.syncCaptions(), RETRY_DELAY_MS);
       });
   }
 
@@ -66,7 +66,7 @@ export class CaptionFeed {
   private addLiveCaption(caption: MeetingCaptionView): void {
     this.store.setState(log => addCaptions(removePartial(log, caption.speaker.id), [caption]));
     this.liveListeners.forEach(listener => listener(caption));
-    if (hasGap(this.store.getState())) this.catchUp();
+    if (hasGap(this.store.getState())) this.syncCaptions();
   }
 
   private async fetchMissedCaptions(): Promise<void> {

@@ -1,6 +1,6 @@
 import type { MeetingCaptionView, MeetingPartial } from '../protocol/types.gen';
 
-export interface CaptionLog {
+interface CaptionLog {
   /** Ordered by index. */
   captions: MeetingCaptionView[];
   /** The open utterance of each participant who is speaking. */

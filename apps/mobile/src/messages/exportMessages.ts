@@ -1,7 +1,7 @@
 import type { Cache } from '../state/storage';
 import { readMessages, readThreadRecords } from './threadCache';
 
-export interface ExportedMessage {
+interface ExportedMessage {
   id: string;
   conversationId: string;
   senderEmail: string;

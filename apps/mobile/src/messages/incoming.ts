@@ -5,7 +5,7 @@ import { removeEntry } from './outbox';
 import { pinIdentityKeys } from './pinning';
 import type { MessageContent, Thread, UnreadableReason } from './thread';
 
-export interface ReceivedMessage {
+interface ReceivedMessage {
   message: MessageView;
   /** Null for a plaintext message. */
   envelope: OpenResult | null;

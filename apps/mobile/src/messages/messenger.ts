@@ -23,7 +23,7 @@ import { RetryingTask } from './retryingTask';
 import { drainOutbox } from './sender';
 import { ThreadStore } from './threadStore';
 
-export interface MessengerOptions {
+interface MessengerOptions {
   userId: string;
   cache: Cache;
   secrets: SecureStorage;

@@ -3,7 +3,7 @@ import { verifyKeyBundle, type DeviceKeys } from './encryption/deviceKeys';
 import { sealEnvelope, type Recipient } from './encryption/envelope';
 import { isEncrypted, type OutboxEntry, type Thread } from './thread';
 
-export type SendBlocker = 'unreachable' | 'peerHasNoKey';
+type SendBlocker = 'unreachable' | 'peerHasNoKey';
 
 export function findSendBlocker(thread: Thread): SendBlocker | null {
   const { isReachable, peer } = thread.conversation;

@@ -15,7 +15,7 @@ const STALE_CODES = ['stale_devices', 'peer_has_no_key', 'encryption_required'];
 const REFUSAL_CODES = ['not_reachable', 'not_found', 'conflict', 'invalid_request'];
 const MAX_STALE_ATTEMPTS = 3;
 
-export interface SenderDependencies {
+interface SenderDependencies {
   store: ThreadStore;
   keyStore: DeviceKeyStore;
   realtime: Realtime;

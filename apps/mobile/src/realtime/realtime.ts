@@ -39,7 +39,7 @@ export interface Realtime {
   close(): void;
 }
 
-export interface RealtimeOptions {
+interface RealtimeOptions {
   url: string;
   getAccessToken(): string | undefined;
   refreshTokens(): Promise<void>;

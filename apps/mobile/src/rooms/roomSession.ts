@@ -10,7 +10,7 @@ import type { Realtime } from '../realtime/realtime';
 const REJOIN_DELAY_MS = 5000;
 const TRANSIENT_ERROR_CODES = ['network', 'timeout', 'unavailable', 'rate_limited'];
 
-export interface RoomSessionState {
+interface RoomSessionState {
   /** Null until the first join succeeds. */
   room: RoomView | null;
   participants: RoomParticipant[];
@@ -130,7 +130,7 @@ export class RoomSession {
           .filter(({ roomId }) => roomId === room.id)
           .reduce(applyParticipant, participants),
       });
-      feed.catchUp();
+      feed.syncCaptions();
     } catch (error) {
       const errorCode = getErrorCode(error);
       if (store.getState().exitCode) return;

@@ -5,7 +5,7 @@ import type { ZodType } from 'zod';
 
 import type { KeyValueStorage } from '../native/keyValueStorage';
 
-export interface ScopedStorage extends KeyValueStorage {
+interface ScopedStorage extends KeyValueStorage {
   /** Removes every item and ignores later writes, which work still in flight may attempt. */
   destroy(): Promise<void>;
 }

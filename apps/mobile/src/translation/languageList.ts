@@ -2,9 +2,9 @@ import type { LanguageView } from '../protocol/types.gen';
 import { foldText } from './foldText';
 import type { LanguageCapability } from './useLanguages';
 
-export type LanguageSection = 'recent' | 'all' | 'textOnly';
+type LanguageSection = 'recent' | 'all' | 'textOnly';
 
-export type LanguageListItem =
+type LanguageListItem =
   | { type: 'heading'; section: LanguageSection }
   | { type: 'language'; section: LanguageSection; language: LanguageView };
 

@@ -45,13 +45,13 @@ const responseSchema = z.object({
   ),
 });
 
-export interface ExampleQuery {
+interface ExampleQuery {
   phrase: string;
   sourceLang: string;
   targetLang: string;
 }
 
-export interface Example {
+interface Example {
   id: number;
   text: string;
   translatedText: string;

@@ -13,7 +13,7 @@ const RESUME_DELAY_MS = 500;
 export const CONNECT_INTERVAL_MS = 4000;
 
 /** The requests that differ between kinds of stream. A rejection leads to another resume. */
-export interface AudioUploadOptions {
+interface AudioUploadOptions {
   /** Resolves to the sequence that the server expects, which is at least `firstHeldSequence`. */
   resumeStream(streamId: string, firstHeldSequence: number): Promise<number>;
   /** Called after the last chunk is sent. */

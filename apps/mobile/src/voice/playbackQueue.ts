@@ -5,7 +5,7 @@ const ECHO_DURATION_MS = 300;
 /** In a fast conversation the oldest waiting job is dropped, so that speech stays near the captions. */
 const MAX_WAITING_JOB_COUNT = 4;
 
-export interface PlaybackJob {
+interface PlaybackJob {
   id: string;
   /** Identifies the caller for `stopPlayback`. */
   ownerId: string;

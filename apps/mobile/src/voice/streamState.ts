@@ -15,7 +15,7 @@ export interface StreamState {
   remainingSeconds: number | null;
 }
 
-export type StreamAction =
+type StreamAction =
   | StreamEvent
   | { type: 'requested' }
   | { type: 'permissionDenied' }

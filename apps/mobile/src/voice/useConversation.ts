@@ -71,7 +71,7 @@ export function useConversation({ readsAloud }: { readsAloud: boolean }) {
   }
 
   /** A session that was deleted on another device cannot be continued; the next turn starts one. */
-  function forgetDeletedSession(pairKey: string, error: unknown) {
+  function clearDeletedSessionId(pairKey: string, error: unknown) {
     if (getErrorCode(error) === 'not_found') sessionIds.current.delete(pairKey);
   }
 
@@ -85,7 +85,7 @@ export function useConversation({ readsAloud }: { readsAloud: boolean }) {
     sessionIds.current.set(pairKey, result.sessionId);
     const { segments, openPartial, error } = result;
     if (error) {
-      forgetDeletedSession(pairKey, error);
+      clearDeletedSessionId(pairKey, error);
       // The user keeps what was on screen, but an unfinished sentence is not read aloud.
       const parts = openPartial
         ? [...segments, { ...openPartial, sourceText: openPartial.text }]
@@ -111,7 +111,7 @@ export function useConversation({ readsAloud }: { readsAloud: boolean }) {
       void refreshMe(queryClient);
       void refreshSessions(queryClient);
     } catch (error) {
-      forgetDeletedSession(pairKey, error);
+      clearDeletedSessionId(pairKey, error);
       throw error;
     } finally {
       setActiveInput(null);

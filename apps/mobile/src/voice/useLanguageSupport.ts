@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useLanguages } from '../translation/useLanguages';
 
 /** Tells the user, before any recording, why the server cannot serve the chosen languages. */
-export interface UnavailableNotice {
+interface UnavailableNotice {
   icon: LucideIcon;
   title: string;
   message: string;

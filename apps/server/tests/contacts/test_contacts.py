@@ -163,9 +163,9 @@ async def test_invitation_from_blocked_user_is_hidden(account, sign_in):
 
 
 async def test_blocking_a_stranger_does_not_reveal_their_address(account, sign_in):
-    stranger = await sign_in(display_name="Sam")
+    other_account = await sign_in(display_name="Sam")
 
-    await account.client.put(f"/contacts/blocks/{stranger.user.id}")
+    await account.client.put(f"/contacts/blocks/{other_account.user.id}")
 
     blocked = (await get_contact_list(account))["blocked"]
-    assert blocked == [{"id": str(stranger.user.id), "displayName": "Sam"}]
+    assert blocked == [{"id": str(other_account.user.id), "displayName": "Sam"}]

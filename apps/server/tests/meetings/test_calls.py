@@ -92,9 +92,11 @@ async def test_signal_reaches_the_peer_on_another_api_instance(connect_contacts,
 
 async def test_outsider_cannot_signal(connect_contacts, connect_member):
     call = await establish_call(*await connect_contacts())
-    outsider = await connect_member()
+    non_participant = await connect_member()
 
-    error_code = await outsider.get_error_code("call:signal", callId=call["id"], signal=OFFER)
+    error_code = await non_participant.get_error_code(
+        "call:signal", callId=call["id"], signal=OFFER
+    )
 
     assert error_code == "not_participant"
 

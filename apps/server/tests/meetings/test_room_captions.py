@@ -175,9 +175,9 @@ async def test_repeated_chunks_are_captioned_once(room, host):
 
 async def test_outsider_cannot_send_audio_to_a_room(room, host, connect_member):
     await host.send("room:start-speech", roomId=room["id"])
-    outsider = await connect_member()
+    non_participant = await connect_member()
 
-    error_code = await outsider.get_error_code(
+    error_code = await non_participant.get_error_code(
         "stream:audio", streamId=room["id"], sequence=0, audio="AAAAAA=="
     )
 

@@ -27,7 +27,7 @@ class Admin:
     async def verify_domain(self, domain):
         return await self.client.post(f"/organization/sso/domains/{domain['id']}/verify")
 
-    async def prove_domain(self, name):
+    async def add_verified_domain(self, name):
         domain = await self.add_domain(name)
         records = self.context.providers.dns_resolver.text_records
         records.setdefault(domain["recordName"], []).append(domain["recordValue"])
@@ -44,7 +44,7 @@ def admin(context, organization):
 
 async def test_passed_test_turns_single_sign_on_on(admin, phone, domain):
     await admin.configure_provider()
-    await admin.prove_domain(domain)
+    await admin.add_verified_domain(domain)
     assert (await phone.start_sso(f"ana@{domain}")).status_code == 404
 
     result = await phone.authorize(await admin.start_test(), f"ana@{domain}")
@@ -55,7 +55,7 @@ async def test_passed_test_turns_single_sign_on_on(admin, phone, domain):
 
 async def test_wrong_secret_fails_the_test(admin, phone, domain):
     await admin.configure_provider(clientSecret="wrong")
-    await admin.prove_domain(domain)
+    await admin.add_verified_domain(domain)
 
     result = await phone.authorize(await admin.start_test(), f"ana@{domain}")
 
@@ -64,7 +64,7 @@ async def test_wrong_secret_fails_the_test(admin, phone, domain):
 
 async def test_requirement_needs_a_passed_test(admin, domain):
     await admin.configure_provider()
-    await admin.prove_domain(domain)
+    await admin.add_verified_domain(domain)
 
     response = await admin.client.put("/organization/sso/requirement")
 
@@ -151,10 +151,10 @@ async def test_domain_belongs_to_one_organization(
 ):
     other_admin = Admin(context, (await create_owned_organization()).owner)
     await other_admin.configure_provider()
-    await other_admin.prove_domain(domain)
+    await other_admin.add_verified_domain(domain)
     await admin.configure_provider()
 
-    assert (await admin.prove_domain(domain)).json()["code"] == "domain_taken"
+    assert (await admin.add_verified_domain(domain)).json()["code"] == "domain_taken"
 
 
 @pytest.mark.parametrize(
@@ -165,7 +165,7 @@ async def test_domain_lapses_a_week_after_its_record_disappears(
     has_record, day_count, is_verified, admin, context, domain, clock
 ):
     await admin.configure_provider()
-    await admin.prove_domain(domain)
+    await admin.add_verified_domain(domain)
     if not has_record:
         del context.providers.dns_resolver.text_records[f"_tolka.{domain}"]
 
@@ -180,7 +180,7 @@ async def test_lapsed_domain_is_audited(
     admin, organization, context, domain, clock, list_audit_events
 ):
     await admin.configure_provider()
-    await admin.prove_domain(domain)
+    await admin.add_verified_domain(domain)
     del context.providers.dns_resolver.text_records[f"_tolka.{domain}"]
     clock.advance(days=8)
 

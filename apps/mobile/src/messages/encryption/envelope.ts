@@ -39,7 +39,7 @@ export type Recipient = z.infer<typeof recipientSchema>;
 export type Payload = z.infer<typeof payloadSchema>;
 
 /** The routing fields that the server sees. They are signed, so it cannot alter them. */
-export interface MessageHeader {
+interface MessageHeader {
   id: string;
   conversationId: string;
   senderId: string;
@@ -91,7 +91,7 @@ function listSignedFields(header: MessageHeader, envelope: Omit<Envelope, 'signa
   ];
 }
 
-export interface SealInput {
+interface SealInput {
   header: MessageHeader;
   payload: Payload;
   /** Must increase with every envelope that this device seals for the conversation. */

@@ -18,7 +18,7 @@ export const cipherSuite = new CipherSuite(
 export const { encode: encodeBase64, decode: decodeBase64 } = base64urlnopad;
 
 /** Prefixes `bytes` with their length as a big-endian 32-bit integer. */
-function prefixLength(bytes: Uint8Array): Uint8Array {
+function addLengthPrefix(bytes: Uint8Array): Uint8Array {
   const prefix = new Uint8Array(4);
   new DataView(prefix.buffer).setUint32(0, bytes.length);
   return concatBytes(prefix, bytes);
@@ -26,7 +26,7 @@ function prefixLength(bytes: Uint8Array): Uint8Array {
 
 /** Length prefixes make the encoding injective: no two field lists share an encoding. */
 export function encodeFields(fields: readonly string[]): Uint8Array {
-  return concatBytes(...fields.map(field => prefixLength(utf8ToBytes(field))));
+  return concatBytes(...fields.map(field => addLengthPrefix(utf8ToBytes(field))));
 }
 
 export function signFields(fields: readonly string[], identitySecret: string): string {

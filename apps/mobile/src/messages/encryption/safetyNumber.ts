@@ -7,7 +7,7 @@ const GROUPS_PER_MEMBER = 6;
 const BYTES_PER_GROUP = 5;
 const DIGITS_PER_GROUP = 5;
 
-export interface MemberIdentity {
+interface MemberIdentity {
   userId: string;
   identityKeys: readonly string[];
 }

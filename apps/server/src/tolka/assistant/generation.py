@@ -78,7 +78,7 @@ class Generation:
             self._record_outcome(producer)
             async with self.context.database.begin() as db_session:
                 reply = await settle_reply(db_session, self.context, self.reply)
-            await self._emit("assistant:reply", build_reply_view(self._cipher, reply))
+            await self._emit_event("assistant:reply", build_reply_view(self._cipher, reply))
         except Exception:
             # After a database outage, for example. `fail_abandoned_replies` refunds the reply.
             logger.exception("reply_abandoned", session_id=str(self.reply.session_id))
@@ -127,7 +127,7 @@ class Generation:
                 self._text += event.text
                 delta = ReplyDelta(reply_id=self.reply.id, offset=offset, text=event.text)
                 offset += len(event.text.encode("utf-16-le")) // 2
-                await self._emit("assistant:delta", delta)
+                await self._emit_event("assistant:delta", delta)
         if not self._text.strip():
             raise ChatEngineError(ChatFailure.INVALID_OUTPUT)
 
@@ -151,7 +151,7 @@ class Generation:
             self.stop()
         else:
             self._encrypt_text()
-            await self._emit("assistant:reply", build_reply_view(self._cipher, self.reply))
+            await self._emit_event("assistant:reply", build_reply_view(self._cipher, self.reply))
 
     def _record_outcome(self, producer: asyncio.Task[None]) -> None:
         reply = self.reply
@@ -181,7 +181,7 @@ class Generation:
     def _encrypt_text(self) -> None:
         self.reply.encrypted_text = self._cipher.encrypt_text(self._text, self.reply.id)
 
-    async def _emit(self, event: str, payload: ApiModel) -> None:
+    async def _emit_event(self, event: str, payload: ApiModel) -> None:
         await self.context.sockets.emit_to_room(self._room, event, payload)
 
 

@@ -73,7 +73,7 @@ class JobAttempt:
             cost = compute_text_cost(sum(len(text) for page in pages for text in page.paragraphs))
             await self._reserve_up_to(cost)
             translated = await pipeline.translate_pages(pages, source_lang, job.target_lang)
-        await self._complete(translated, pages, source_lang, cost)
+        await self._complete_job(translated, pages, source_lang, cost)
 
     @asynccontextmanager
     async def _open_pipeline(
@@ -122,7 +122,7 @@ class JobAttempt:
             message = f"The file costs {cost} tokens and {reservation.total_tokens} are available."
             raise FileProcessingError(FailureCode.OUT_OF_TOKENS, message)
 
-    async def _complete(
+    async def _complete_job(
         self, translated: TranslatedDocument, pages: list[PageText], source_lang: str, cost: int
     ) -> None:
         context, user = self._context, self._user

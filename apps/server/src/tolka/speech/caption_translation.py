@@ -35,13 +35,13 @@ class CaptionTranslator:
     async def translate_text(self, text: str) -> dict[str, TranslationResult]:
         """A language whose translation fails is absent from the result."""
         languages = list(self._get_target_langs())
-        results = await asyncio.gather(*(self._translate(text, lang) for lang in languages))
+        results = await asyncio.gather(*(self._translate_text(text, lang) for lang in languages))
         return {lang: result for lang, result in zip(languages, results, strict=True) if result}
 
     def reset_utterance(self) -> None:
         self._stabilizers.clear()
 
-    async def _translate(self, text: str, target_lang: str) -> TranslationResult | None:
+    async def _translate_text(self, text: str, target_lang: str) -> TranslationResult | None:
         try:
             return await self._translator.translate(text, self._source_lang, target_lang)
         except ApiError as error:

@@ -66,7 +66,7 @@ class RecognitionRoute:
             try:
                 return await self._candidates[0].load(self.language)
             except RecognitionEngineError as error:
-                self._fall_back(error)
+                self._select_next_recognizer(error)
 
     async def decode(self, audio: Samples, *, is_final: bool) -> str:
         """Decode the open utterance. The call after a final one starts a new utterance."""
@@ -76,9 +76,9 @@ class RecognitionRoute:
             try:
                 return await decoder.decode(audio, is_final=is_final)
             except RecognitionEngineError as error:
-                self._fall_back(error)
+                self._select_next_recognizer(error)
 
-    def _fall_back(self, error: RecognitionEngineError) -> None:
+    def _select_next_recognizer(self, error: RecognitionEngineError) -> None:
         logger.warning("recognizer_failed", engine=self.engine_name)
         self._decoder = None
         if len(self._candidates) == 1:

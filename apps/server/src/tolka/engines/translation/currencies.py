@@ -38,8 +38,8 @@ def replace_signs_with_codes(text: str) -> str:
     def replace_match(match: regex.Match[str]) -> str:
         if match[0] not in UNAMBIGUOUS_SIGN_CODES:
             return str(match[0])
-        before = " " * text[: match.start()][-1:].isalnum()
-        after = " " * text[match.end() :][:1].isalnum()
+        before = " " if text[: match.start()][-1:].isalnum() else ""
+        after = " " if text[match.end() :][:1].isalnum() else ""
         return before + UNAMBIGUOUS_SIGN_CODES[match[0]] + after
 
     return str(_SIGN_PATTERN.sub(replace_match, text))

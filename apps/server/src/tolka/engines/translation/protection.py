@@ -38,7 +38,8 @@ async def translate_with_protection(
         batch.mask_lost_values,
         batch.mask_all_values,
     ):
-        pending = await batch.attempt_translation({s: mask_sentence(s) for s in pending})
+        masked_sentences = {sentence: mask_sentence(sentence) for sentence in pending}
+        pending = await batch.attempt_translation(masked_sentences)
     for sentence in pending:
         await batch.recover_lost_placeholders(sentence)
     return batch.results
@@ -85,7 +86,9 @@ class _Batch:
             if masked.has_all_placeholders(outputs[masked.text]):
                 await self._store_result(sentence, masked, outputs[masked.text])
         return [
-            s for s in sentences if not (s in self.results and self.results[s].values_preserved)
+            sentence
+            for sentence in sentences
+            if not (sentence in self.results and self.results[sentence].values_preserved)
         ]
 
     async def recover_lost_placeholders(self, sentence: str) -> None:
@@ -113,7 +116,9 @@ class _Batch:
 
     async def _translate_texts(self, texts: Sequence[str]) -> dict[str, str]:
         """The engine receives each text once. A text without words maps to itself."""
-        inputs = [t for t in dict.fromkeys(texts) if t not in self._outputs and _has_words(t)]
+        inputs = [
+            text for text in dict.fromkeys(texts) if text not in self._outputs and _has_words(text)
+        ]
         self._outputs.update(zip(inputs, await self._translate(inputs), strict=True))
         return {text: self._outputs.setdefault(text, text) for text in texts}
 

@@ -79,7 +79,7 @@ class Overlay:
                 ):
                     page = document.pages[index]
                     remove_page_text(document, page, edited_forms, text_symbol_fonts[index])
-                    stamp_page(document, page, overlay_page, view)
+                    draw_overlay(document, page, overlay_page, view)
                 document.Root.Lang = language
                 label_as_machine_translation(document)
                 # The structure tree refers to the removed text and can hold copies of it.
@@ -154,7 +154,7 @@ def remove_text(
     return b"q\n" + pikepdf.unparse_content_stream(instructions) + closing
 
 
-def stamp_page(
+def draw_overlay(
     document: pikepdf.Pdf, page: pikepdf.Page, overlay_page: pikepdf.Page, view: Frame
 ) -> None:
     form = document.copy_foreign(overlay_page.as_form_xobject())

@@ -65,7 +65,7 @@ class Typesetter:
         ):
             alignment = "right" if is_rtl else "left"
 
-        lines, font_size, pitch = self._fit(block, split_tokens(text), fonts, box)
+        lines, font_size, pitch = self._fit_lines(block, split_tokens(text), fonts, box)
         first_baseline = 0.0 if len(lines) == 1 else box.top + ASCENT * font_size
         runs = []
         for line_index, line in enumerate(lines):
@@ -83,14 +83,14 @@ class Typesetter:
                 x += width
         return runs
 
-    def _fit(
+    def _fit_lines(
         self, block: TextBlock, tokens: list[str], fonts: FontStack, box: Box
     ) -> tuple[list[str], float, float]:
         """Return the wrapped lines, their font size and the distance between their baselines."""
         line_height = measure_line_height(block)
         font_size = block.font_size
         while True:
-            lines, widest = self._wrap(tokens, fonts, box.width / font_size)
+            lines, widest = self._wrap_tokens(tokens, fonts, box.width / font_size)
             pitch = line_height * font_size
             height = (len(lines) - 1) * pitch + (ASCENT + DESCENT) * font_size
             # A label reads better slightly smaller than broken in two.
@@ -102,23 +102,23 @@ class Typesetter:
             if line_height > DEFAULT_LINE_HEIGHT:
                 line_height *= SHRINK_STEP
 
-    def _wrap(
+    def _wrap_tokens(
         self, tokens: list[str], fonts: FontStack, max_width: float
     ) -> tuple[list[str], float]:
         """Return the lines and the width of the widest, with widths in font sizes."""
         lines = [""]
         line_width = widest = 0.0
         for token in tokens:
-            visible_width = self._measure(token.rstrip(), fonts)
+            visible_width = self._measure_width(token.rstrip(), fonts)
             if lines[-1] and line_width + visible_width > max_width * 1.01:
                 lines.append("")
                 line_width = 0.0
             lines[-1] += token
             widest = max(widest, line_width + visible_width)
-            line_width += self._measure(token, fonts)
+            line_width += self._measure_width(token, fonts)
         return [line.strip() for line in lines], widest
 
-    def _measure(self, token: str, fonts: FontStack) -> float:
+    def _measure_width(self, token: str, fonts: FontStack) -> float:
         widths = self._token_widths[fonts]
         if token not in widths:
             widths[token] = fonts.measure_width(token)
