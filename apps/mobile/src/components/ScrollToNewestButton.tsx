@@ -15,7 +15,7 @@ export function ScrollToNewestButton({ onPress, style }: ScrollToNewestButtonPro
   return (
     <IconButton
       icon={ArrowDown}
-      variant="primary"
+      variant="tonal"
       label={t('components.scrollToNewest')}
       onPress={onPress}
       style={[styles.button, style]}
