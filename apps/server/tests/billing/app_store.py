@@ -111,7 +111,7 @@ class AppStoreSigner:
     async def submit_purchase(self, account, transaction):
         return await account.client.post("/billing/purchases", json=self.build_proof(transaction))
 
-    async def send_notification(self, notification_type, transaction=None, **renewal_fields):
+    def build_notification(self, notification_type, transaction=None, **renewal_fields):
         data = {"bundleId": BUNDLE_ID, "appAppleId": APP_APPLE_ID, "environment": "Production"}
         if transaction:
             data["signedTransactionInfo"] = self.sign_payload(transaction)
@@ -119,6 +119,12 @@ class AppStoreSigner:
             renewal = {"environment": "Production", "autoRenewStatus": 1} | renewal_fields
             data["signedRenewalInfo"] = self.sign_payload(renewal)
         payload = self.sign_payload({"notificationType": notification_type, "data": data})
-        return await self.client.post(
-            "/billing/notifications/app-store", json={"signedPayload": payload}
+        return {"signedPayload": payload}
+
+    async def post_notification(self, notification):
+        return await self.client.post("/billing/notifications/app-store", json=notification)
+
+    async def send_notification(self, notification_type, transaction=None, **renewal_fields):
+        return await self.post_notification(
+            self.build_notification(notification_type, transaction, **renewal_fields)
         )

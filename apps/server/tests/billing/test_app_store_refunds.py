@@ -65,6 +65,15 @@ async def test_reversed_refund_returns_only_the_unspent_tokens(context, store, b
     assert await get_plan_state(buyer) == ("personal", "active", 9_600)
 
 
+async def test_pack_refund_that_arrives_after_its_reversal_is_ignored(store, buyer, pack):
+    delayed_refund = store.build_notification("REFUND", pack | {"revocationDate": get_time_ms()})
+    await store.send_notification("REFUND_REVERSED", pack)
+
+    await store.post_notification(delayed_refund)
+
+    assert await buyer.get_balance() == 7_000
+
+
 @pytest.fixture
 async def second_plan(context, store, buyer, plan):
     """Runs beside `plan`, which has 9,600 tokens left, and has 9,000 left itself."""

@@ -174,8 +174,9 @@ def _is_running(purchase: Purchase, at: datetime) -> bool:
 
 
 def _copy_state(purchase: Purchase, transaction: StoreTransaction) -> None:
-    # A proof from the app has no renewal state, so it must not outdate a delayed notification.
-    if transaction.will_renew is not None or transaction.is_revoked != purchase.is_revoked:
+    # A plan's proof from the app has no renewal state, so it must not outdate a late notification.
+    is_partial = transaction.expires_at is not None and transaction.will_renew is None
+    if not is_partial or transaction.is_revoked != purchase.is_revoked:
         purchase.observed_at = transaction.observed_at
     if transaction.is_revoked is not None:
         purchase.is_revoked = transaction.is_revoked
