@@ -29,8 +29,11 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   const me = useMe().data;
   const [confirmation, setConfirmation] = useState('');
   const word = t('settings.deletion.word');
+  const { plan, status } = me?.subscription ?? {};
+  // The store can still renew an expired plan that is paused or awaits a payment retry.
+  const mayRenew = status === 'active' || (status === 'expired' && plan !== 'trial');
   // A member's own plan is hidden while their organization pays, so it may still renew.
-  const mayBeCharged = me?.usesOrgTokens || me?.subscription?.status === 'active';
+  const mayBeCharged = me?.usesOrgTokens || mayRenew;
   const organization = useOrganization().data;
   const ownsOrganization = organization?.ownerId === account.userId;
   const hasOtherMembers = ownsOrganization && organization.members.length > 1;

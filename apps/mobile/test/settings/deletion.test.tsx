@@ -64,6 +64,12 @@ test('a member is warned about their own subscription whatever the organizationâ
   expect(await screen.findByText(/Cancel yours in the store/)).toBeOnTheScreen();
 });
 
+test('an account with an expired plan is warned, because the store may retry the payment', async () => {
+  await renderScreen('DeleteAccount', { me: { subscription: { plan: 'pro', status: 'expired' } } });
+
+  expect(await screen.findByText(/Cancel yours in the store/)).toBeOnTheScreen();
+});
+
 test('an organizationâ€™s only member is told that it is deleted too', async () => {
   await renderForOwner([]);
 
