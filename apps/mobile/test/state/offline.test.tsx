@@ -15,7 +15,7 @@ test('the offline banner appears when the phone loses its network', async () => 
 
   await act(() => network.setConnected(false));
 
-  expect(screen.getByText(OFFLINE_BANNER)).toBeVisible();
+  expect(screen.getByText('You’re offline. Connect to sign in.')).toBeVisible();
 });
 
 test('the app recovers by itself when an unreachable server returns', async () => {
