@@ -120,3 +120,18 @@ test('deletion removes the account from the server and the phone', async ({ page
   expect((await api.get('/me')).status()).toBe(401);
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(id);
 });
+
+for (const accountType of ['standard', 'healthcare'] as const) {
+  test(`deleting a ${accountType} account erases it from its other device`, async ({
+    page,
+    signIn,
+  }) => {
+    const { api, id } = await signIn({ accountType });
+    await page.getByRole('button', { name: 'Settings' }).waitFor();
+
+    await api.delete('/me');
+
+    await expect(page.getByText('Your account has been deleted')).toBeVisible();
+    expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(id);
+  });
+}

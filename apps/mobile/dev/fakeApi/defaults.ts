@@ -82,6 +82,7 @@ export const defaultRoutes: Record<string, RouteHandler> = {
   'GET /health': { body: {} },
   'POST /auth/code/request': { status: 204 },
   'POST /auth/code/verify': { body: credentials },
+  'POST /auth/deletion-status': { body: { isDeleted: false } },
   'POST /auth/sso': { status: 404, body: { code: 'sso_not_available', message: 'No SSO.' } },
   'POST /auth/refresh': { body: credentials },
   'POST /auth/sign-out': { status: 204 },

@@ -39,14 +39,22 @@ export async function persistQueries(
   queryClient: QueryClient,
   storage: KeyValueStorage
 ): Promise<() => void> {
+  let isStopped = false;
+  // The persister throttles its writes, so the last one could follow a wipe of the storage.
+  const setItem = (key: string, value: string) =>
+    isStopped ? undefined : storage.setItem(key, value);
   const options = {
     queryClient,
-    persister: createAsyncStoragePersister({ storage, key: 'queries' }),
+    persister: createAsyncStoragePersister({ storage: { ...storage, setItem }, key: 'queries' }),
     buster: version,
     maxAge: MAX_PERSISTED_AGE_MS,
     dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
   };
   await persistQueryClientRestore(options);
   await queryClient.invalidateQueries();
-  return persistQueryClientSubscribe(options);
+  const unsubscribe = persistQueryClientSubscribe(options);
+  return () => {
+    isStopped = true;
+    unsubscribe();
+  };
 }

@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useDeletedAccountWipe } from '../auth/useDeletedAccountWipe';
 import { createStyles, useTheme } from '../design';
 import { AccountProvider } from '../state/AccountProvider';
 import { useRuntime } from '../state/runtime';
@@ -35,6 +36,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
   const styles = useStyles();
   const theme = useNavigationTheme();
   const userId = useStore(useRuntime().auth.store, state => state.credentials?.userId);
+  useDeletedAccountWipe(userId);
 
   return (
     <View style={styles.root}>

@@ -6,7 +6,7 @@ import type { SecureStorage } from '../native/secureStorage';
 import type { AppServices } from '../native/services';
 import { connectRealtime } from '../realtime/realtime';
 import type { Realtime } from '../realtime/realtime';
-import { openAccountStorage } from './accountStorage';
+import { openAccountStorage, STATUS_TOKEN_NAME } from './accountStorage';
 import { selectIsOnline } from './connectivityStore';
 import { loadPreferenceStore } from './preferenceStore';
 import type { PreferenceStore } from './preferenceStore';
@@ -34,7 +34,11 @@ export async function openAccount(
   runtime: Runtime,
   userId: string
 ): Promise<Account> {
+  const accessToken = runtime.auth.getCredentials()?.accessToken;
   const storage = await openAccountStorage(services, userId);
+  if (accessToken) {
+    await storage.secrets.setItem(STATUS_TOKEN_NAME, accessToken);
+  }
   const cache = createCache(storage.encrypted);
   const preferences = await loadPreferenceStore(cache);
   const queryClient = createQueryClient();

@@ -1,11 +1,12 @@
 import pytest
 from sqlalchemy import Text, cast, exists, literal_column, or_, select
-from sqlmodel import SQLModel, col, update
+from sqlmodel import SQLModel, col, delete, update
 
 from tests.fixtures.identity import BUNDLE_ID, SERVICES_ID
 from tests.fixtures.waiting import wait_until
 from tolka.models.healthcare import AccountHold
 from tolka.models.identity import LinkedIdentity
+from tolka.models.user import User
 from tolka.storage.jobs import erase_released_files
 from tolka.storage.service import get_storage_key
 
@@ -67,6 +68,41 @@ async def test_other_devices_lose_their_tokens_and_sockets(
     await wait_until(lambda: not socket.connected)
     refresh = await client.post("/auth/refresh", json={"refreshToken": tablet.refresh_token})
     assert (refresh.status_code, (await tablet.client.get("/me")).status_code) == (401, 401)
+
+
+async def fetch_deletion_status(client, access_token):
+    return (await client.post("/auth/deletion-status", json={"accessToken": access_token})).json()
+
+
+@pytest.mark.parametrize("account_type", ["standard", "healthcare"])
+async def test_expired_token_learns_of_the_deletion(client, clock, sign_in, account_type):
+    account = await sign_in(account_type=account_type)
+    await account.client.delete("/me")
+
+    clock.advance(days=365)
+
+    assert await fetch_deletion_status(client, account.access_token) == {"isDeleted": True}
+
+
+async def test_signed_out_account_is_not_reported_as_deleted(client, account):
+    await account.client.post("/auth/sign-out")
+
+    assert await fetch_deletion_status(client, account.access_token) == {"isDeleted": False}
+
+
+async def test_account_missing_from_a_restored_database_is_not_reported_as_deleted(
+    context, client, account
+):
+    async with context.database.begin() as db_session:
+        await db_session.exec(delete(User).where(col(User.id) == account.user.id))
+
+    assert await fetch_deletion_status(client, account.access_token) == {"isDeleted": False}
+
+
+async def test_deletion_status_needs_a_valid_signature(client, account):
+    unsigned_token = account.access_token.rpartition(".")[0] + "."
+
+    assert (await fetch_deletion_status(client, unsigned_token))["code"] == "unauthorized"
 
 
 async def test_same_address_gets_no_second_trial(sign_in):

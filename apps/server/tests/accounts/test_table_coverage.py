@@ -10,6 +10,7 @@ from tolka.exports.tables import TABLE_EXPORTS, UNEXPORTED_TABLES
 UNCASCADED_TABLES = {
     "audit_events": "Append-only, and holds no content or address.",
     "conversations": "Deleted with its last member.",
+    "deleted_accounts": "A hash of the ID, which tells other devices to erase their data.",
     "early_refunds": "Names no user.",
     "healthcare_agreements": "The operator's record of a signed agreement.",
     "meetings": "Names no user.",

@@ -201,6 +201,7 @@ CALLER_OPERATIONS = {
 # These need no access token.
 PUBLIC_OPERATIONS = {
     "create_nonce",
+    "get_deletion_status",
     "get_sign_in_providers",
     "redeem_sso_ticket",
     "refresh_tokens",

@@ -1,6 +1,10 @@
 """Deleting the user's row destroys the data key, and cascades to every row that they own."""
 
+from hashlib import sha256
+from uuid import UUID
+
 from sqlalchemy import exists
+from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -13,7 +17,7 @@ from tolka.models.auth import SignIn, SignInCode
 from tolka.models.contact import ContactInvitation
 from tolka.models.identity import LinkedIdentity
 from tolka.models.message import Conversation, ConversationMember
-from tolka.models.user import User
+from tolka.models.user import DeletedAccount, User
 from tolka.organizations.membership import release_account, require_releasable
 from tolka.retention.holds import hold_account
 
@@ -30,12 +34,24 @@ async def delete_account(context: AppContext, user: User) -> None:
             delete(LinkedIdentity).where(col(LinkedIdentity.user_id) == user.id),
             delete(SignInCode).where(col(SignInCode.email_hash) == hash_email(context, user.email)),
             delete(ContactInvitation).where(col(ContactInvitation.email) == user.email),
+            insert(DeletedAccount)
+            .values(user_id_hash=_hash_user_id(user.id))
+            .on_conflict_do_nothing(),
         ):
             await db_session.exec(statement)
         if user.is_healthcare:
             await hold_account(db_session, context, user)
         else:
             await _erase_user(db_session, context, user)
+
+
+async def is_account_deleted(db_session: AsyncSession, user_id: UUID) -> bool:
+    """A missing user row is no proof: a database restored from a backup lacks newer accounts."""
+    return await db_session.get(DeletedAccount, _hash_user_id(user_id)) is not None
+
+
+def _hash_user_id(user_id: UUID) -> str:
+    return sha256(user_id.bytes).hexdigest()
 
 
 async def _erase_user(db_session: AsyncSession, context: AppContext, user: User) -> None:

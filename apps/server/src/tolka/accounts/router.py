@@ -1,10 +1,17 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 
 from tolka.accounts import deletion, devices
-from tolka.accounts.schemas import Account, DeviceList, ProfileUpdate
-from tolka.auth.dependencies import CurrentPrincipal, CurrentUser
+from tolka.accounts.schemas import (
+    Account,
+    DeletionStatus,
+    DeletionStatusRequest,
+    DeviceList,
+    ProfileUpdate,
+)
+from tolka.auth.dependencies import CurrentPrincipal, CurrentUser, limit_sign_in_attempts
+from tolka.auth.tokens import verify_signature
 from tolka.billing.schemas import SubscriptionView
 from tolka.billing.subscriptions import get_subscription
 from tolka.context import Context, DbSession
@@ -36,6 +43,15 @@ async def update_profile(
 @router.delete("/me", status_code=204, responses=declare_errors(OwnerRequiredError))
 async def delete_account(context: Context, user: CurrentUser) -> None:
     await deletion.delete_account(context, user)
+
+
+@router.post("/auth/deletion-status", dependencies=[Depends(limit_sign_in_attempts)])
+async def get_deletion_status(
+    db_session: DbSession, context: Context, body: DeletionStatusRequest
+) -> DeletionStatus:
+    """Tells a device whose sign-in has ended whether to erase the account's data."""
+    user_id = verify_signature(context, body.access_token, "access").sub
+    return DeletionStatus(is_deleted=await deletion.is_account_deleted(db_session, user_id))
 
 
 @router.get("/me/devices")

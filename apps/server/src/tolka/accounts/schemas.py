@@ -1,6 +1,8 @@
 from datetime import datetime
 from uuid import UUID
 
+from pydantic import Field
+
 from tolka.billing.schemas import SubscriptionView
 from tolka.core.schemas import ApiModel, DisplayName, LanguageTag
 from tolka.models.user import AccountType, Role
@@ -23,6 +25,15 @@ class Account(ApiModel):
 class ProfileUpdate(ApiModel):
     display_name: DisplayName | None = None
     language: LanguageTag | None = None
+
+
+class DeletionStatusRequest(ApiModel):
+    # Any access token of the account, even an expired or revoked one.
+    access_token: str = Field(max_length=2_000)
+
+
+class DeletionStatus(ApiModel):
+    is_deleted: bool
 
 
 class DeviceView(ApiModel):

@@ -17,6 +17,7 @@ TokenKind = Literal["access", "refresh"]
 
 
 class TokenClaims(BaseModel):
+    sub: UUID
     sid: UUID
     generation: int
     exp: int
@@ -37,19 +38,24 @@ def encode_token(context: AppContext, sign_in: SignIn, kind: TokenKind, lifetime
     return jwt.encode(claims, load_signing_key(context), ALGORITHM)
 
 
-def decode_token(context: AppContext, token: str, kind: TokenKind) -> TokenClaims:
+def verify_signature(context: AppContext, token: str, kind: TokenKind) -> TokenClaims:
+    """Accepts an expired `token`, so the result must not authorize access to an account."""
     try:
         payload = jwt.decode(
             token,
             load_signing_key(context),
             [ALGORITHM],
             audience=kind,
-            # PyJWT reads the system clock; expiry is checked below against the injected one.
+            # PyJWT reads the system clock; `decode_token` checks expiry with the injected one.
             options={"verify_exp": False},
         )
     except (jwt.InvalidTokenError, UnicodeError):
         raise UnauthorizedError from None
-    claims = TokenClaims.model_validate(payload)
+    return TokenClaims.model_validate(payload)
+
+
+def decode_token(context: AppContext, token: str, kind: TokenKind) -> TokenClaims:
+    claims = verify_signature(context, token, kind)
     if claims.exp <= context.get_time().timestamp():
         raise UnauthorizedError
     return claims

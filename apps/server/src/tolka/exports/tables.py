@@ -39,6 +39,7 @@ from tolka.translation.glossary import get_record_id as get_glossary_record_id
 # By table name, with the reason.
 UNEXPORTED_TABLES = {
     "account_holds": "Exists only for a deleted account.",
+    "deleted_accounts": "Exists only for a deleted account.",
     "dictation_credentials": "A credential.",
     "early_refunds": "A store's order ID, which names no user.",
     "search_tokens": "Keyed hashes of the exported segments.",

@@ -46,3 +46,11 @@ class User(Table, table=True):
     @property
     def is_healthcare(self) -> bool:
         return self.account_type == AccountType.HEALTHCARE
+
+
+class DeletedAccount(Table, table=True):
+    """Outlives the account, so that its other devices can confirm the deletion."""
+
+    __tablename__ = "deleted_accounts"
+
+    user_id_hash: str = Field(primary_key=True)
