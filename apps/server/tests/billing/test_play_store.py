@@ -210,6 +210,22 @@ async def test_resubscribing_within_the_period_does_not_refill_it(buyer):
     assert await get_plan_state(buyer) == ("personal", "active", 9_600)
 
 
+async def test_resubscription_that_is_reported_days_late_does_not_refill_the_period(
+    context, clock, sign_in, play, send_push, buyer, plan_token
+):
+    await spend_tokens(context, buyer.user, 400)
+    token = play.add_subscription(
+        buyer, "plan.personal", linkedPurchaseToken=plan_token, startTime=clock().isoformat()
+    )
+    play.purchases[plan_token]["subscriptionState"] = "SUBSCRIPTION_STATE_EXPIRED"
+    await send_push(build_subscription_push(plan_token))
+    clock.advance(days=2)
+
+    await send_push(build_subscription_push(token))
+
+    assert await (await sign_in(email=buyer.user.email)).get_balance() == 9_600
+
+
 async def test_renewal_after_resubscribing_is_granted(play, send_push, buyer, resubscribed_token):
     renewal = build_line_item("plan.personal", remaining_days=60)
     play.purchases[resubscribed_token]["lineItems"] = [renewal]

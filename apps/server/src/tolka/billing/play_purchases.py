@@ -78,7 +78,7 @@ async def refresh_stale_purchases(context: AppContext) -> None:
             )
             await apply_play_purchase(context, play_purchase)
         except ApiError as error:
-            logger.warning("play_refresh_failed", code=error.code)
+            logger.warning("play_refresh_failed", error_code=error.code)
 
 
 async def _list_stale_purchases(db_session: AsyncSession, now: datetime) -> list[Purchase]:

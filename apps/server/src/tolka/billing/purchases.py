@@ -135,12 +135,13 @@ async def _build_purchase(
 
 def _is_carried_over(previous: Purchase, transaction: StoreTransaction) -> bool:
     """Play moves a paid period to a new series, with a free order, on a downgrade or re-signup."""
+    started_at = transaction.series_started_at or transaction.purchased_at
     return (
         not transaction.is_renewal
         and previous.series_id == transaction.replaced_series_id
         and previous.product_id == transaction.product_id
         and previous.expires_at is not None
-        and previous.expires_at > transaction.purchased_at - REPLACEMENT_DELAY
+        and previous.expires_at > started_at - REPLACEMENT_DELAY
     )
 
 

@@ -35,6 +35,8 @@ class StoreTransaction:
     is_revoked: bool | None = None
     # The series that this one ends after a plan change.
     replaced_series_id: str | None = None
+    # Play only: when the series began.
+    series_started_at: datetime | None = None
     # Play only: False for the first order of a series, which can be free.
     is_renewal: bool = False
 

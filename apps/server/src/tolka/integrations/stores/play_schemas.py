@@ -48,6 +48,8 @@ class SubscriptionPurchase(ApiModel):
     subscription_state: str
     acknowledgement_state: str
     line_items: list[LineItem] = Field(min_length=1)
+    # Absent while the first payment is pending.
+    start_time: AwareDatetime | None = None
     linked_purchase_token: str | None = None
     test_purchase: dict[str, object] | None = None
     external_account_identifiers: AccountIdentifiers = AccountIdentifiers()

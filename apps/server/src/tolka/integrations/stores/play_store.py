@@ -88,6 +88,7 @@ class PlayStore:
                 item.auto_renewing_plan.auto_renew_enabled for item in purchase.line_items
             ),
             replaced_series_id=purchase.linked_purchase_token,
+            series_started_at=purchase.start_time,
             is_renewal=RENEWAL_ORDER_SEPARATOR in order_id,
         )
         is_open = is_entitled and purchase.acknowledgement_state == "ACKNOWLEDGEMENT_STATE_PENDING"
