@@ -12,7 +12,7 @@ const CACHE_KEY_BYTES = 32;
 /** A secret that outlasts its sign-in. It lets the phone ask whether the account was deleted. */
 export const STATUS_TOKEN_NAME = 'deletionStatusToken';
 
-export interface AccountStorage {
+interface AccountStorage {
   encrypted: KeyValueStorage;
   secrets: SecureStorage;
   wipe(): Promise<void>;
