@@ -3,15 +3,17 @@ import { useEffect, type PropsWithChildren } from 'react';
 import { useAccount } from '../state/account';
 import { useIsOnline } from '../state/connectivity';
 import { syncSessions } from './sessionCache';
+import { useBackgroundJobPolling } from './useBackgroundJobPolling';
 import { usePhrasebook } from './usePhrasebook';
 import { useRecentSessions } from './useSessions';
 
-/** Keeps the newest sessions and the phrasebook in the encrypted cache. */
+/** Keeps the newest sessions and the phrasebook up to date in the encrypted cache. */
 export function OfflineHistoryProvider({ children }: PropsWithChildren) {
   const { cache } = useAccount();
   const isOnline = useIsOnline();
   const { data: page, isFetchedAfterMount } = useRecentSessions();
   usePhrasebook();
+  useBackgroundJobPolling();
 
   useEffect(() => {
     if (!page || !isFetchedAfterMount || !isOnline) {

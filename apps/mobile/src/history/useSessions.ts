@@ -1,4 +1,4 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { listSessions, searchSessions } from '../protocol/sdk.gen';
@@ -11,12 +11,14 @@ import { loadSessions, sortNewestFirst } from './sessionCache';
 
 const RECENT_SESSION_COUNT = 50;
 
+export const recentSessionsOptions = queryOptions({
+  queryKey: [...HISTORY_QUERY_KEY, 'recent'],
+  queryFn: async () => (await listSessions({ query: { limit: RECENT_SESSION_COUNT } })).data,
+  meta: { persist: true },
+});
+
 export function useRecentSessions() {
-  return useQuery({
-    queryKey: [...HISTORY_QUERY_KEY, 'recent'],
-    queryFn: async () => (await listSessions({ query: { limit: RECENT_SESSION_COUNT } })).data,
-    meta: { persist: true },
-  });
+  return useQuery(recentSessionsOptions);
 }
 
 async function fetchSessionPage(

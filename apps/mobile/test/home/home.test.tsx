@@ -24,6 +24,30 @@ test('the balance is refreshed on returning to Home', async () => {
   expect(await screen.findByRole('button', { name: 'Balance: 7 tokens' })).toBeVisible();
 });
 
+describe('a document that is translated in the background', () => {
+  async function failJob() {
+    const job = createSession(1, { mode: 'document', status: 'processing' });
+    const { api } = await renderApp({ routes: createSessionRoutes([job]) });
+    await screen.findByText(/In progress/);
+    api.setRoute('GET /me', { body: createMe({ subscription: { tokenBalance: 340 } }) });
+    api.setRoute('GET /sessions', {
+      body: { items: [{ ...job, status: 'failed' }], nextCursor: null },
+    });
+  }
+
+  test('shows its final status', async () => {
+    await failJob();
+
+    expect(await screen.findByText(/Didn’t finish/)).toBeVisible();
+  });
+
+  test('shows its refund in the balance', async () => {
+    await failJob();
+
+    expect(await screen.findByRole('button', { name: 'Balance: 340 tokens' })).toBeVisible();
+  });
+});
+
 test('only the three newest sessions are listed', async () => {
   await renderApp({
     routes: createSessionRoutes([4, 3, 2, 1].map(number => createSession(number))),
