@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import Ear from 'lucide-react-native/icons/ear';
@@ -62,6 +62,11 @@ export function LiveTranscript({
     }
   }
 
+  /** Replaces this screen, whose transcript would outlive a deletion of the session. */
+  function openSession(sessionId: string) {
+    navigation.dispatch(StackActions.replace('SessionDetail', { sessionId }));
+  }
+
   function renderPlaceholder() {
     if (stream.isPermissionDenied) {
       return (
@@ -114,7 +119,7 @@ export function LiveTranscript({
             </Row>
             <Button
               label={t('voice.live.openSession')}
-              onPress={() => navigation.navigate('SessionDetail', { sessionId: savedSessionId })}
+              onPress={() => openSession(savedSessionId)}
             />
           </>
         )}

@@ -64,6 +64,17 @@ describe('a recording', () => {
     expect(screen.getByText('Buenos días.')).toBeOnTheScreen();
   });
 
+  it('leaves no transcript behind Session detail', async () => {
+    const { api } = await startCaptions();
+    api.emit('stream:final', { streamId: STREAM_ID, segment: createSegment() });
+    api.emit('stream:ended', createEnded({ segmentCount: 1 }));
+
+    await pressButton('Open session');
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: 'Settings' })).toBeVisible();
+  });
+
   it('keeps the display awake only while recording', async () => {
     const { services } = await startCaptions();
     expect(services.keepAwake.setEnabled).toHaveBeenLastCalledWith(true);
