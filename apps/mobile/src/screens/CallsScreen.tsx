@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import { CallContactList } from '../calls/CallContactList';
 import { RecentCallList } from '../calls/RecentCallList';
 import { useMissedCallCount, useRecentCalls } from '../calls/useRecentCalls';
+import { InvitationBanner } from '../contacts/InvitationBanner';
 import { useContacts } from '../contacts/useContacts';
 import { Chip, IconButton, ListRow, Panel, Row, Screen, spacing } from '../design';
 import { OwnLanguageChip } from '../meetings/OwnLanguageChip';
@@ -37,6 +38,7 @@ export function CallsScreen() {
         </>
       }
     >
+      <InvitationBanner />
       <Panel padded={false} style={styles.roomsPanel}>
         <ListRow
           chevron

@@ -3,21 +3,12 @@ import { FlashList } from '@shopify/flash-list';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Search from 'lucide-react-native/icons/search';
 import SquarePen from 'lucide-react-native/icons/square-pen';
-import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useContacts } from '../contacts/useContacts';
-import {
-  Banner,
-  EmptyState,
-  IconButton,
-  Screen,
-  SearchField,
-  SkeletonList,
-  spacing,
-} from '../design';
+import { InvitationBanner } from '../contacts/InvitationBanner';
+import { EmptyState, IconButton, Screen, SearchField, SkeletonList, spacing } from '../design';
 import { listActiveThreads, matchesSearch } from '../messages/conversationList';
 import { useThreadsState } from '../messages/MessengerProvider';
 import { ConversationRow } from '../messages/views/ConversationRow';
@@ -51,7 +42,6 @@ export function MessagesScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const threads = listActiveThreads(useThreadsState(state => state.threads));
-  const invitationCount = useContacts().data?.receivedInvitations.length ?? 0;
   const [search, setSearch] = useState('');
   const openContacts = () => navigation.navigate('Contacts');
 
@@ -66,14 +56,7 @@ export function MessagesScreen() {
         {threads.length > 0 && (
           <SearchField label={t('messages.search')} value={search} onChangeText={setSearch} />
         )}
-        {invitationCount > 0 && (
-          <Banner
-            icon={UserPlus}
-            tone="primary"
-            message={t('contacts.invitationCount', { count: invitationCount })}
-            action={{ label: t('contacts.review'), onPress: openContacts }}
-          />
-        )}
+        <InvitationBanner />
       </View>
       {threads.length === 0 ? (
         <NoConversations />

@@ -54,3 +54,21 @@ test('a contact added during a disconnect appears after the reconnect', async ()
 
   expect(await screen.findByRole('button', { name: 'Message Luis' })).toBeOnTheScreen();
 });
+
+test.each(['Calls', 'Messages'] as const)(
+  'the %s tab leads to a received invitation',
+  async tab => {
+    await renderScreen('Tabs', {
+      params: { screen: tab },
+      routes: {
+        'GET /contacts': {
+          body: { ...EMPTY_CONTACT_LIST, receivedInvitations: [{ id: LUIS.id, sender: LUIS }] },
+        },
+      },
+    });
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Review' }));
+
+    expect(await screen.findByRole('button', { name: /^Accept/ })).toBeOnTheScreen();
+  }
+);
