@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
 import { ApiError } from '../../api/errors';
-import { getDeviceName } from '../../auth/deviceName';
+import { getSignInDetails } from '../../auth/signInDetails';
 import { useErrorToast } from '../../components/useErrorToast';
 import { useServices } from '../../native/services';
 import { redeemSsoTicket } from '../../protocol/sdk.gen';
@@ -28,9 +28,8 @@ function useRedemption() {
       if (!ticket) {
         throw new ApiError(parameters.get('error') ?? 'unknown');
       }
-      const language = locale.getLanguageTags()[0]?.split('-')[0];
       const { data } = await redeemSsoTicket({
-        body: { ticket, codeVerifier, language, deviceName: getDeviceName() },
+        body: { ticket, codeVerifier, ...getSignInDetails(locale) },
       });
       await auth.signIn(data);
     },
