@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useErrorMessage } from '../api/errors';
 import { useMe } from '../api/useMe';
+import { useDismissPaymentError } from '../billing/useDismissPaymentError';
 import { QueryState } from '../components/QueryState';
 import { Banner, Chip, ChipRow, EmptyState, Row, Screen, SkeletonList, spacing } from '../design';
 import type { ModelCapability, SessionSummary } from '../protocol/types.gen';
@@ -54,6 +55,7 @@ export function ChatView(props: ChatViewProps) {
   const isLoaded = conversation !== undefined && modelQuery.data !== undefined;
   const isReady = isLoaded && selectedModel !== undefined;
   const error = send.error ?? (generatingReplyId && stop.error);
+  useDismissPaymentError(send.error, send.reset);
   useDraftGuard(onBack !== undefined && isReady && draft.trim() !== '');
 
   function selectKind(preferredKind: ModelCapability): ModelCapability {

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 
 import { getErrorCode } from '../api/errors';
 import { refreshMe } from '../api/useMe';
+import { useDismissPaymentError } from '../billing/useDismissPaymentError';
 import { refreshSessions } from '../history/refreshSessions';
 import { cancelFileJob, getFileJob, startFileJob } from '../protocol/sdk.gen';
 import type { FileJobView } from '../protocol/types.gen';
@@ -54,13 +55,15 @@ export function useFileJob(jobId: string | null) {
 
 export function useStartJob(jobId: string, onStarted: () => void) {
   const queryClient = useQueryClient();
-  return useMutation({
+  const mutation = useMutation({
     mutationFn: (body: LanguagePair) => startFileJob({ path: { job_id: jobId }, body }),
     onSuccess({ data }) {
       onStarted();
       return storeJob(queryClient, data);
     },
   });
+  useDismissPaymentError(mutation.error, mutation.reset);
+  return mutation;
 }
 
 export function useCancelJob() {

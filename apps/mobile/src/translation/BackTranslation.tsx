@@ -3,6 +3,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage } from '../api/errors';
+import { useDismissPaymentError } from '../billing/useDismissPaymentError';
 import { Banner, Button, Panel, Text } from '../design';
 import { createBackTranslationMutation } from '../protocol/@tanstack/react-query.gen';
 import type { TranslationView } from '../protocol/types.gen';
@@ -17,7 +18,8 @@ export function BackTranslation({ translation }: BackTranslationProps) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const { getLanguage, getLanguageName } = useLanguages();
-  const { data, error, isPending, mutate } = useMutation(createBackTranslationMutation());
+  const { data, error, isPending, mutate, reset } = useMutation(createBackTranslationMutation());
+  useDismissPaymentError(error, reset);
   const { sessionId, sourceLang, targetLang } = translation;
 
   if (!getLanguage(targetLang)?.textSource || !getLanguage(sourceLang)?.textTarget) {

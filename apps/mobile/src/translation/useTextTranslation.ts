@@ -2,6 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { refreshMe } from '../api/useMe';
+import { useDismissPaymentError } from '../billing/useDismissPaymentError';
 import { refreshSessions } from '../history/refreshSessions';
 import { createTranslation } from '../protocol/sdk.gen';
 import type { GlossaryView, TranslationRequest, TranslationView } from '../protocol/types.gen';
@@ -52,6 +53,7 @@ export function useTextTranslation(request: TranslationRequest) {
       refreshSessions(queryClient);
     },
   });
+  useDismissPaymentError(mutation.error, mutation.reset);
   const isSubmitted =
     mutation.variables !== undefined && isSameRequest(mutation.variables.body, request);
 

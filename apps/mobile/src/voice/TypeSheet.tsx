@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorCode, useErrorMessage } from '../api/errors';
 import { isPaymentError } from '../billing/paymentErrors';
+import { useDismissPaymentError } from '../billing/useDismissPaymentError';
 import { Button, createStyles, Sheet, TextField } from '../design';
 import { countCharacters, MAX_TEXT_LENGTH } from '../translation/textLimits';
 import { useLanguages } from '../translation/useLanguages';
@@ -21,19 +22,21 @@ export function TypeSheet({ lang, visible, onVisibleChange, onSubmit }: TypeShee
   const { getLanguageName } = useLanguages();
   const getErrorMessage = useErrorMessage();
   const [draft, setDraft] = useState('');
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [submitError, setSubmitError] = useState<unknown>(null);
+  useDismissPaymentError(submitError, () => setSubmitError(null));
+  const errorMessage = submitError ? getErrorMessage(submitError) : null;
   const excessLength = countCharacters(draft) - MAX_TEXT_LENGTH;
   const isTooLong = excessLength > 0;
 
   async function submit() {
     // The sheet is a native modal and would cover the pack offer.
     onVisibleChange(false);
-    setErrorMessage(null);
+    setSubmitError(null);
     try {
       await onSubmit(draft.trim());
       setDraft('');
     } catch (error) {
-      setErrorMessage(getErrorMessage(error));
+      setSubmitError(error);
       // The pack offer has explained a payment error, and its modal is still closing.
       if (!isPaymentError(getErrorCode(error))) onVisibleChange(true);
     }
