@@ -1,4 +1,8 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  createBottomTabNavigator,
+  type BottomTabBarButtonProps,
+} from '@react-navigation/bottom-tabs';
+import { PlatformPressable } from '@react-navigation/elements';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -29,6 +33,16 @@ function TabIcon({ tab, isFocused }: { tab: TabRoute; isFocused: boolean }) {
   );
 }
 
+/** Adds the badge's count to the accessibility label, which replaces the content on iOS. */
+function TabButton({ tab, buttonProps }: { tab: TabRoute; buttonProps: BottomTabBarButtonProps }) {
+  const { t } = useTranslation();
+  const { useBadgeCount = () => 0 } = tab;
+  const count = useBadgeCount();
+  const label = buttonProps['aria-label'] ?? t(tab.labelKey);
+  const badgeProps = count > 0 && { 'aria-label': t('home.tabWithBadge', { label, count }) };
+  return <PlatformPressable {...buttonProps} {...badgeProps} />;
+}
+
 export function TabNavigator() {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -56,6 +70,7 @@ export function TabNavigator() {
           component={tab.component}
           options={{
             title: t(tab.labelKey),
+            tabBarButton: buttonProps => <TabButton tab={tab} buttonProps={buttonProps} />,
             tabBarIcon: ({ focused }) => <TabIcon tab={tab} isFocused={focused} />,
           }}
         />

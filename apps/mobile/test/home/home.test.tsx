@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { createMe } from '../../dev/fakeApi/defaults';
+import { EMPTY_CONTACT_LIST, LUIS } from '../contacts/fixtures';
 import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/render';
 import { createSession, createSessionRoutes } from '../support/sessions';
@@ -46,6 +47,16 @@ describe('a document that is translated in the background', () => {
 
     expect(await screen.findByRole('button', { name: 'Balance: 340 tokens' })).toBeVisible();
   });
+});
+
+test('a tab announces its badge to a screen reader', async () => {
+  const receivedInvitations = [{ id: LUIS.id, sender: LUIS }];
+
+  await renderApp({
+    routes: { 'GET /contacts': { body: { ...EMPTY_CONTACT_LIST, receivedInvitations } } },
+  });
+
+  expect(await screen.findByRole('button', { name: /^Messages.*1 new item$/ })).toBeVisible();
 });
 
 test('only the three newest sessions are listed', async () => {
