@@ -25,7 +25,7 @@ import { useConversation } from '../voice/useConversation';
 import { useLanguageSupport } from '../voice/useLanguageSupport';
 
 const booleanSchema = z.boolean();
-/** Below this window height, in points, smaller orbs leave room for the text. */
+/** Below this window height, in points at a font scale of 1, the buttons shrink to fit the text. */
 const COMPACT_WINDOW_HEIGHT = 700;
 const ORB_SIZES = {
   regular: { list: 88, faceToFace: 68 },
@@ -35,7 +35,7 @@ const ORB_SIZES = {
 export function VoiceScreen({ navigation }: ScreenProps<'Voice'>) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { height: windowHeight } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const { query: languagesQuery } = useLanguages();
   const { spokenLang: firstLang, targetLang: secondLang } = useLanguagePair();
   const { translationNotice } = useLanguageSupport(firstLang, secondLang);
@@ -47,8 +47,13 @@ export function VoiceScreen({ navigation }: ScreenProps<'Voice'>) {
   const isReady =
     languagesQuery.data !== undefined && !translationNotice && !stream.isPermissionDenied;
   const isFaceToFace = prefersFaceToFace && isReady;
-  const orbSizes = ORB_SIZES[windowHeight < COMPACT_WINDOW_HEIGHT ? 'compact' : 'regular'];
-  const buttonProps = { conversation, orbSize: orbSizes[isFaceToFace ? 'faceToFace' : 'list'] };
+  const isCompact = height / fontScale < COMPACT_WINDOW_HEIGHT;
+  const orbSizes = ORB_SIZES[isCompact ? 'compact' : 'regular'];
+  const buttonProps = {
+    conversation,
+    orbSize: orbSizes[isFaceToFace ? 'faceToFace' : 'list'],
+    isInline: isFaceToFace && isCompact,
+  };
   const firstButton = (
     <SideButton tone="primary" sourceLang={firstLang} targetLang={secondLang} {...buttonProps} />
   );
@@ -104,12 +109,14 @@ export function VoiceScreen({ navigation }: ScreenProps<'Voice'>) {
             lang={secondLang}
             incomingTone="primary"
             latestTurn={turns.at(-1)}
+            isCompact={isCompact}
             button={secondButton}
           />
           <FaceToFaceHalf
             lang={firstLang}
             incomingTone="secondary"
             latestTurn={turns.at(-1)}
+            isCompact={isCompact}
             button={firstButton}
           />
         </View>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { ValuesWarning } from '../components/ValuesWarning';
-import { createStyles, radius, spacing } from '../design';
+import { createStyles, radius, sizes, spacing } from '../design';
 import { getFullText } from './captions';
 import { ListenButton } from './ListenButton';
 import { LiveText } from './LiveText';
@@ -16,6 +16,8 @@ interface FaceToFaceHalfProps {
   incomingTone: SideTone;
   latestTurn: Turn | undefined;
   isRotated?: boolean;
+  /** Uses smaller text, and expects a `button` whose label is inline. */
+  isCompact: boolean;
   button: ReactNode;
 }
 
@@ -25,6 +27,7 @@ export function FaceToFaceHalf({
   incomingTone,
   latestTurn,
   isRotated = false,
+  isCompact,
   button,
 }: FaceToFaceHalfProps) {
   const { t } = useTranslation();
@@ -50,7 +53,7 @@ export function FaceToFaceHalf({
         )}
         {incomingTurn && (
           <LiveText
-            variant="translationLarge"
+            variant={isCompact ? 'translation' : 'translationLarge'}
             color={incomingTone}
             align="center"
             language={lang}
@@ -62,9 +65,9 @@ export function FaceToFaceHalf({
           />
         )}
       </ScrollView>
-      <View style={styles.button}>{button}</View>
+      <View style={isCompact ? styles.compactButton : styles.button}>{button}</View>
       {incomingTurn?.status === 'done' && !hasFailed && (
-        <View style={styles.replay}>
+        <View style={[styles.replay, isCompact && styles.compactReplay]}>
           <ListenButton
             id={incomingTurn.id}
             text={incomingTurn.translation.stable}
@@ -81,7 +84,6 @@ export function FaceToFaceHalf({
 const useStyles = createStyles(({ colors }) => ({
   half: {
     flex: 1,
-    paddingBottom: spacing.md,
     borderWidth: 1,
     borderColor: colors.outline,
     borderRadius: radius.panel,
@@ -95,6 +97,8 @@ const useStyles = createStyles(({ colors }) => ({
     paddingTop: spacing.md,
     paddingHorizontal: spacing.lg,
   },
-  button: { alignItems: 'center' },
+  button: { alignItems: 'center', paddingBottom: spacing.md },
+  compactButton: { alignItems: 'flex-start', paddingEnd: sizes.touchTarget + spacing.sm },
   replay: { position: 'absolute', end: spacing.sm, bottom: spacing.sm },
+  compactReplay: { bottom: spacing.lg },
 }));

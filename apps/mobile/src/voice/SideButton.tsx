@@ -9,12 +9,18 @@ import { TypeSheet } from './TypeSheet';
 import type { Direction, useConversation } from './useConversation';
 import { useLanguageSupport } from './useLanguageSupport';
 
-interface SideButtonProps extends Direction, Pick<SideProps, 'tone' | 'orbSize'> {
+interface SideButtonProps extends Direction, Pick<SideProps, 'tone' | 'orbSize' | 'isInline'> {
   conversation: ReturnType<typeof useConversation>;
 }
 
 /** Starts one side's turn: by voice if the server recognises `sourceLang`, otherwise by keyboard. */
-export function SideButton({ conversation, tone, orbSize, ...direction }: SideButtonProps) {
+export function SideButton({
+  conversation,
+  tone,
+  orbSize,
+  isInline,
+  ...direction
+}: SideButtonProps) {
   const { sourceLang, targetLang } = direction;
   const { openTurn, stream } = conversation;
   const { getLanguage, getLanguageName } = useLanguages();
@@ -31,6 +37,7 @@ export function SideButton({ conversation, tone, orbSize, ...direction }: SideBu
     nativeName: language?.nativeName ?? getLanguageName(sourceLang),
     tone,
     orbSize,
+    isInline,
     disabled: !isRecording && !canStart,
   };
 

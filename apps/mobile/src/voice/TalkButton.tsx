@@ -70,7 +70,7 @@ export function TalkButton({ isRecording, level, onStart, onStop, ...side }: Tal
         aria-disabled={side.disabled}
         accessibilityActions={[{ name: 'activate' }]}
         onAccessibilityAction={toggleRecording}
-        style={[styles.side, side.disabled && styles.disabled]}
+        style={[styles.side, side.isInline && styles.inline, side.disabled && styles.disabled]}
       >
         <TalkOrb
           active={isRecording}

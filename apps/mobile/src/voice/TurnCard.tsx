@@ -1,6 +1,7 @@
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { ValuesWarning } from '../components/ValuesWarning';
 import { createStyles, IconButton, Panel, Row, spacing, Text, useTheme } from '../design';
@@ -60,7 +61,11 @@ export const TurnCard = memo(function TurnCard({
           <Text selectable variant="translation" color={tone} language={turn.targetLang}>
             {translation.stable}
           </Text>
-          {!turn.valuesPreserved && <ValuesWarning />}
+          {!turn.valuesPreserved && (
+            <View style={styles.warning}>
+              <ValuesWarning />
+            </View>
+          )}
           <Row gap="xs" justify="flex-end" style={styles.actions}>
             <IconButton
               icon={Maximize2}
@@ -88,5 +93,6 @@ const useStyles = createStyles(() => ({
   card: { gap: spacing.xs },
   primary: { marginEnd: spacing.xxl },
   secondary: { marginStart: spacing.xxl },
+  warning: { marginVertical: spacing.xs },
   actions: { marginTop: -spacing.xs, marginBottom: -spacing.md, marginEnd: -spacing.sm },
 }));

@@ -13,7 +13,7 @@ export function TypeButton({ onPress, ...side }: SideProps & { onPress: () => vo
       aria-label={t('voice.conversation.typeLabel', { language: side.languageName })}
       disabled={side.disabled}
       onPress={onPress}
-      style={styles.side}
+      style={[styles.side, side.isInline && styles.inline]}
     >
       <TalkOrb icon={Keyboard} tone={side.tone} size={side.orbSize} />
       <SideLabel {...side} hint="tapToType" />
