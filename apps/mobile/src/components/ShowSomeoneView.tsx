@@ -1,6 +1,6 @@
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import RotateCwSquare from 'lucide-react-native/icons/rotate-cw-square';
 import X from 'lucide-react-native/icons/x';
-import { use, useState, type ReactNode } from 'react';
+import { use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,14 +14,19 @@ import {
   spacing,
   Text,
 } from '../design';
+import { ListenButton } from '../voice/ListenButton';
+
+const BUTTON_SIZE = 56;
 
 interface ShowSomeoneViewProps {
   visible: boolean;
   text: string;
-  language?: string;
+  language: string;
   /** Shown small beneath `text`, so that the phone's owner knows what it says. */
   sourceText?: string;
-  actions?: ReactNode;
+  /** The `id` of the caller's `ListenButton` for `text`, so that either button stops playback. */
+  playbackId: string;
+  isPlaybackDisabled?: boolean;
   onClose: () => void;
 }
 
@@ -37,7 +42,8 @@ export function ShowSomeoneView({
   text,
   language,
   sourceText,
-  actions,
+  playbackId,
+  isPlaybackDisabled,
   onClose,
 }: ShowSomeoneViewProps) {
   const { t } = useTranslation();
@@ -72,17 +78,25 @@ export function ShowSomeoneView({
         {notice}
         <Row justify="space-between" style={styles.controls}>
           <IconButton
-            icon={RotateCw}
+            icon={RotateCwSquare}
             variant="tonal"
-            size={56}
+            size={BUTTON_SIZE}
             label={t('components.flipText')}
             onPress={() => setIsFlipped(!isFlipped)}
           />
-          {actions}
+          <ListenButton
+            id={playbackId}
+            text={text}
+            lang={language}
+            variant="primary"
+            size={BUTTON_SIZE}
+            label={t('translation.listenToTranslation')}
+            disabled={isPlaybackDisabled}
+          />
           <IconButton
             icon={X}
             variant="tonal"
-            size={56}
+            size={BUTTON_SIZE}
             label={t('common.close')}
             onPress={onClose}
           />
@@ -95,6 +109,6 @@ export function ShowSomeoneView({
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   flipped: { transform: [{ rotate: '180deg' }] },
-  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, padding: spacing.xl },
+  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, padding: spacing.gutter },
   controls: { padding: spacing.gutter },
 }));

@@ -33,19 +33,19 @@ export function TranslationActions({
   const { copyText, shareText } = useTextActions();
   const { labelText } = useMachineTranslationLabel();
   const [isFullScreen, setIsFullScreen] = useState(false);
-  const listenButton = (
-    <ListenButton
-      id={`${sessionId}:${segmentIndex}`}
-      text={text}
-      lang={language}
-      color="primary"
-      label={t('translation.listenToTranslation')}
-    />
-  );
+  const playbackId = `${sessionId}:${segmentIndex}`;
 
   return (
     <View style={styles.row}>
-      <View style={styles.start}>{listenButton}</View>
+      <View style={styles.start}>
+        <ListenButton
+          id={playbackId}
+          text={text}
+          lang={language}
+          color="primary"
+          label={t('translation.listenToTranslation')}
+        />
+      </View>
       <StarButton sessionId={sessionId} segmentIndex={segmentIndex} />
       <IconButton
         icon={Maximize2}
@@ -70,7 +70,7 @@ export function TranslationActions({
         text={text}
         language={language}
         sourceText={sourceText}
-        actions={listenButton}
+        playbackId={playbackId}
         onClose={() => setIsFullScreen(false)}
       />
     </View>

@@ -46,6 +46,8 @@ export function TurnList({ turns, secondLang, canReplay }: TurnListProps) {
           text={shownTurn.translation.stable}
           language={shownTurn.targetLang}
           sourceText={shownTurn.source.stable}
+          playbackId={shownTurn.id}
+          isPlaybackDisabled={!canReplay}
           onClose={() => setShownTurn(null)}
         />
       )}

@@ -182,6 +182,17 @@ describe('playback', () => {
 
     await waitFor(() => expect(context.speechOutput.playWav).toHaveBeenCalledTimes(1));
   });
+
+  it('plays the translation from the full-screen view', async () => {
+    const context = await renderSpeechScreen('Voice', { segments });
+    await userEvent.press(await screen.findByLabelText('Don’t read translations aloud'));
+    await speakEnglish(context);
+    await userEvent.press(await screen.findByRole('button', { name: 'Show full screen' }));
+
+    await userEvent.press(screen.getByRole('button', { name: 'Listen to the translation' }));
+
+    await waitFor(() => expect(context.speechOutput.playWav).toHaveBeenCalledTimes(1));
+  });
 });
 
 describe('a side without a recogniser', () => {
