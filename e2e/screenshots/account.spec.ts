@@ -52,6 +52,15 @@ test('sign-in without a connection', async ({ page }) => {
   await captureScreen(page, 'sign-in-no-connection');
 });
 
+test('sign-in code without a connection', async ({ page }) => {
+  await submitEmail(page, `ana.${randomUUID().slice(0, 6)}@tolka.test`);
+  await expect(page.getByLabel('6-digit code')).toBeVisible();
+  await page.context().setOffline(true);
+  await page.getByLabel('6-digit code').fill('481902');
+  await expect(page.getByText('Can’t reach Tolka.')).toBeVisible();
+  await captureScreen(page, 'sign-in-code-no-connection');
+});
+
 test('expired sign-in', async ({ page, signIn }) => {
   const { api } = await signIn();
   await api.post('/auth/sign-out');

@@ -17,14 +17,14 @@ import { useSsoLaunch } from '../organization/sso/useSsoSignIn';
 import { requestCode } from '../protocol/sdk.gen';
 import { useRuntime } from '../state/runtime';
 
-// At a font scale of 1. Below it, the title and the orb push the provider buttons out of view.
-const MIN_BRANDING_WINDOW_HEIGHT = 700;
+// At a font scale of 1. Below it, the header and the orb push the provider buttons out of view.
+const COMPACT_WINDOW_HEIGHT = 700;
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
   const { height, fontScale } = useWindowDimensions();
-  const showsBranding = height / fontScale >= MIN_BRANDING_WINDOW_HEIGHT;
+  const isCompact = height / fontScale < COMPACT_WINDOW_HEIGHT;
   const { links, SignInAccessory } = useServices();
   const getErrorMessage = useErrorMessage();
   const isExpired = useStore(useRuntime().auth.store, state => state.isExpired);
@@ -60,7 +60,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
 
   return (
     <Screen
-      title={showsBranding ? t('common.appName') : undefined}
+      title={isCompact ? undefined : t('common.appName')}
       contentStyle={styles.content}
       footer={
         <>
@@ -89,8 +89,14 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       }
     >
       <View style={styles.hero}>
-        {showsBranding && <TalkOrb active icon={Languages} size={76} />}
-        <Text role="heading" variant="display">
+        {isCompact ? (
+          <Text variant="header" color="primary">
+            {t('common.appName')}
+          </Text>
+        ) : (
+          <TalkOrb active icon={Languages} size={76} />
+        )}
+        <Text role="heading" variant={isCompact ? 'title' : 'display'}>
           {t('auth.headline')}
         </Text>
         <Text color="textSecondary">{t('auth.tagline')}</Text>

@@ -4,7 +4,7 @@ import ShieldPlus from 'lucide-react-native/icons/shield-plus';
 import { useTranslation } from 'react-i18next';
 
 import { useErrorToast } from '../components/useErrorToast';
-import { Banner, Button, Introduction, Screen, Text } from '../design';
+import { Banner, Button, Introduction, LIMITED_FONT_SCALE, Screen, Text } from '../design';
 import type { ScreenProps } from '../navigation/types';
 import { SsoSignInButton } from '../organization/sso/SsoSignInButton';
 import { requestCodeMutation } from '../protocol/@tanstack/react-query.gen';
@@ -40,7 +40,9 @@ export function SignInSsoScreen({ navigation, route }: ScreenProps<'SignInSso'>)
         title={t('sso.signIn.title', { name: organizationName })}
         message={t(isRequired ? 'sso.signIn.required' : 'sso.signIn.optional')}
       >
-        <Text variant="bodyStrong">{email}</Text>
+        <Text variant="bodyStrong" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+          {email}
+        </Text>
       </Introduction>
       {isHealthcare && (
         <Banner icon={ShieldPlus} tone="warning" message={t('sso.signIn.healthcare')} />

@@ -23,7 +23,7 @@ export const auth = {
     action: 'Sign out',
     title: 'Sign out of Tolka?',
     message:
-      'Everything saved on this phone will be erased. Encrypted messages and messages you haven’t sent can’t be recovered. Your history stays in your account.',
+      'Tolka’s data on this phone will be erased. Encrypted messages and messages you haven’t sent can’t be recovered. Your history stays in your account.',
   },
   errors: {
     invalid_id_token: 'We couldn’t confirm that sign-in. Please try again.',

@@ -4,7 +4,7 @@ export const auth: typeof english = {
   headline: 'Hazte entender, estés donde estés.',
   tagline: 'Traduce voz, texto, fotos y llamadas.',
   expired: 'Vuelve a iniciar sesión. Todo lo de este teléfono sigue aquí.',
-  offline: 'No tienes conexión. Conéctate para iniciar sesión.',
+  offline: 'Sin conexión. Conéctate para entrar.',
   email: {
     label: 'Correo electrónico',
     submit: 'Continuar con el correo',
@@ -14,7 +14,7 @@ export const auth: typeof english = {
   providers: { or: 'o', apple: 'Continuar con Apple', google: 'Continuar con Google' },
   code: {
     title: 'Revisa tu correo',
-    sentTo: 'Escribe el código de 6 dígitos que enviamos a',
+    sentTo: 'Escribe el código que enviamos a',
     label: 'Código de 6 dígitos',
     submit: 'Iniciar sesión',
     resend: 'Enviar otro código',
@@ -25,7 +25,7 @@ export const auth: typeof english = {
     action: 'Cerrar sesión',
     title: '¿Cerrar sesión en Tolka?',
     message:
-      'Se borrará todo lo guardado en este teléfono. Los mensajes cifrados y los que no hayas enviado no se podrán recuperar. Tu historial seguirá en tu cuenta.',
+      'Se borrarán los datos de Tolka de este teléfono. Los mensajes cifrados y los que no hayas enviado no se podrán recuperar. Tu historial seguirá en tu cuenta.',
   },
   errors: {
     invalid_id_token: 'No hemos podido confirmar el inicio de sesión. Inténtalo de nuevo.',
