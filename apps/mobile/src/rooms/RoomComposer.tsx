@@ -5,7 +5,7 @@ import { v4 as createUuid } from 'uuid';
 
 import { useOfferPackOrShowError } from '../billing/useOfferPackOrShowError';
 import { Composer, COMPOSER_HEIGHT } from '../components/Composer';
-import { Banner, createStyles, TalkOrb, Text, Touchable } from '../design';
+import { Banner, createStyles, spacing, TalkOrb, Text, Touchable } from '../design';
 import { useServices } from '../native/services';
 import { useLanguages } from '../translation/useLanguages';
 import type { RoomSession } from './roomSession';
@@ -98,10 +98,11 @@ export function RoomComposer({ session, roomId, language, isAttached }: RoomComp
 }
 
 const useStyles = createStyles(() => ({
-  // The rings draw outside the button, so that the row keeps its height.
+  // The rings draw outside the button, so that the row keeps its height; the margin clears the field.
   orb: {
     width: COMPOSER_HEIGHT,
     height: COMPOSER_HEIGHT,
+    marginStart: spacing.sm,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -2,7 +2,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Panel, Text } from '../design';
+import { Button, Panel, spacing, Text } from '../design';
 import { useServices } from '../native/services';
 import { formatRoomCode } from './roomCode';
 
@@ -26,9 +26,18 @@ export function RoomInvitation({ code }: { code: string }) {
       <Text color="textSecondary" align="center">
         {t('rooms.invitationHint')}
       </Text>
-      <Button variant="tonal" icon={Share2} label={t('rooms.shareCode')} onPress={shareCode} />
+      <Button
+        variant="tonal"
+        icon={Share2}
+        label={t('rooms.shareCode')}
+        onPress={shareCode}
+        style={styles.shareButton}
+      />
     </Panel>
   );
 }
 
-const styles = StyleSheet.create({ code: { letterSpacing: 4 } });
+const styles = StyleSheet.create({
+  code: { letterSpacing: 4 },
+  shareButton: { marginTop: spacing.sm },
+});

@@ -3,7 +3,7 @@ export const rooms = {
   summary: 'Translated group meetings',
   headline: 'Meet across languages',
   introduction:
-    'Everyone speaks or types in their own language, and reads everyone else in it too.',
+    'Everyone speaks or types in their own language, and Tolka translates for the others.',
   code: 'Room code',
   codePlaceholder: 'ABC 234',
   codeIncomplete: 'A room code has six letters and numbers.',
@@ -37,7 +37,7 @@ export const rooms = {
   speak: 'Speak',
   stopSpeaking: 'Stop speaking',
   typeOnly: 'Speech isn’t available in {{language}}, so type instead.',
-  microphoneDenied: 'Allow the microphone to speak. You can still type.',
+  microphoneDenied: 'Tolka can’t use the microphone.',
   lock: 'Lock room',
   lockHint: 'No one new can join',
   leave: {
@@ -81,7 +81,7 @@ export const rooms = {
     },
     room_not_found: {
       title: 'No room has this code',
-      message: 'Check the code with the host and try again.',
+      message: 'Check the code with the host.',
     },
     room_removed: {
       title: 'The host removed you',
