@@ -78,6 +78,15 @@ testDataStates('session', async ({ page, signIn, interceptRequests }) => {
   await openMeeting(page);
 });
 
+testDataStates('session-assistant', async ({ page, signIn, interceptRequests }) => {
+  await interceptRequests();
+  // The latest route wins, so the meeting loads and the assistant's models do not.
+  await serveMeeting(page);
+  await signIn();
+  await openMeeting(page);
+  await getButton(page, 'Ask about this').click();
+});
+
 test('session with two speakers', async ({ page, signIn }) => {
   await serveMeeting(page);
   await signIn();

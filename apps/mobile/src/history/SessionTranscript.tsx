@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { AskAssistantButtons } from '../assistant/AskAssistantButtons';
 import { SavedTurn } from '../assistant/SavedTurn';
@@ -25,9 +25,21 @@ export function SessionTranscript({ session }: { session: SessionDetail }) {
   const styles = useStyles();
   const shares = useMemo(() => computeSpeakerShares(session.segments), [session.segments]);
   const isTextSession = session.mode === 'text';
-  const hasText = session.segments.length > 0;
 
-  const insights = hasText && (
+  if (session.segments.length === 0) {
+    return (
+      <ScrollView contentContainerStyle={[styles.list, styles.empty]}>
+        <SessionHeader session={session} />
+        <EmptyState
+          icon={modeIcons[session.mode]}
+          title={t('history.detail.noText')}
+          message={t('history.detail.noTextMessage')}
+        />
+      </ScrollView>
+    );
+  }
+
+  const insights = (
     <InsightsPanel
       sessionId={session.id}
       speakers={shares.length > 0 && <SpeakerShares session={session} shares={shares} />}
@@ -77,23 +89,12 @@ export function SessionTranscript({ session }: { session: SessionDetail }) {
       ListHeaderComponent={
         <View style={styles.header}>
           <SessionHeader session={session} />
-          {hasText && session.mode !== 'assistant' && (
-            <AskAssistantButtons sourceSessionId={session.id} />
-          )}
+          {session.mode !== 'assistant' && <AskAssistantButtons sourceSessionId={session.id} />}
           {!isTextSession && insights}
-          {!isTextSession && hasText && (
-            <SectionLabel>{t('history.detail.transcript')}</SectionLabel>
-          )}
+          {!isTextSession && <SectionLabel>{t('history.detail.transcript')}</SectionLabel>}
         </View>
       }
       ListFooterComponent={<View>{isTextSession && insights}</View>}
-      ListEmptyComponent={
-        <EmptyState
-          icon={modeIcons[session.mode]}
-          title={t('history.detail.noText')}
-          message={t('history.detail.noTextMessage')}
-        />
-      }
     />
   );
 }
@@ -106,7 +107,8 @@ function SessionHeader({ session }: { session: SessionDetail }) {
   const metadata = [
     `${formatDay(t, session.createdAt)}, ${formatTime(session.createdAt)}`,
     ...useSessionMetadata(session),
-    t('common.tokens', { count: session.tokensUsed }),
+    // The no-break space keeps the count on the same line as its unit.
+    t('common.tokens', { count: session.tokensUsed }).replace(' ', '\u00a0'),
   ];
 
   return (
@@ -133,5 +135,6 @@ function SessionHeader({ session }: { session: SessionDetail }) {
 
 const useStyles = createStyles(() => ({
   list: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
+  empty: { flexGrow: 1, gap: spacing.md },
   header: { gap: spacing.md, paddingBottom: spacing.sm },
 }));

@@ -73,7 +73,10 @@ export function SourceTextEditor({
         onChangeText={onChangeText}
         style={[styles.input, detectedLang === undefined && styles.untranslatedInput]}
       />
-      <Row justify="space-between" style={styles.footer}>
+      <Row
+        justify="space-between"
+        style={[styles.footer, detectedLang === undefined && styles.untranslatedFooter]}
+      >
         <View style={text === '' && styles.paste}>
           {text === '' && (
             <Chip icon={ClipboardPaste} label={t('translation.paste')} onPress={pasteIntoInput} />
@@ -97,10 +100,16 @@ export function SourceTextEditor({
 }
 
 const useStyles = createStyles(() => ({
-  header: { minHeight: sizes.touchTarget, paddingStart: spacing.lg },
+  header: {
+    minHeight: sizes.touchTarget,
+    marginTop: spacing.xs,
+    paddingStart: spacing.lg,
+    paddingEnd: spacing.xs,
+  },
   label: { flex: 1 },
   input: { maxHeight: 220, marginHorizontal: spacing.lg },
   untranslatedInput: { minHeight: 112 },
   footer: { minHeight: 52, paddingStart: spacing.xs, paddingEnd: spacing.lg },
+  untranslatedFooter: { marginBottom: spacing.xs },
   paste: { paddingStart: spacing.md },
 }));
