@@ -45,7 +45,7 @@ test('a call without tokens continues without captions', async ({ openDevice }) 
   await acceptCall(callee);
 
   await expect(getVisibleText(caller.page, /You’re out of tokens/)).toBeVisible();
-  await expect(getVisibleText(callee.page, 'Captions from Ada have stopped.')).toBeVisible();
+  await expect(getVisibleText(callee.page, 'Captions from Ada aren’t available.')).toBeVisible();
 });
 
 test('a call outlasts a lost socket', async ({ openDevice }) => {

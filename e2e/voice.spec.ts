@@ -130,7 +130,7 @@ test('acceptance check 7: a two-speaker Pro session shows speakers, sentiment an
   await waitForEndOfSpeech(page);
   await getButton(page, 'Stop').click();
 
-  await getButton(page, 'Open session').click();
+  await getButton(page, 'View in History').click();
 
   await expect(getVisibleText(page, /^Positive$/)).toBeVisible();
   await expect(getVisibleText(page, /^(new )?delivery schedule$/i)).toBeVisible();

@@ -142,7 +142,7 @@ test('live captions', async ({ openDevice }) => {
 
   await getButton(page, 'Go to newest').click();
   await getButton(page, 'Stop').click();
-  await expect(getButton(page, 'Open session')).toBeVisible();
+  await expect(getButton(page, 'View in History')).toBeVisible();
   await captureScreen(page, 'captions-saved');
 });
 

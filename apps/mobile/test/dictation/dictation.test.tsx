@@ -110,7 +110,7 @@ test('a failed acceptance shows the error and stays on the disclosure', async ()
 
   await pressButton('Agree and continue');
 
-  expect(await screen.findByText('Something went wrong. Please try again.')).toBeOnTheScreen();
+  expect(await screen.findByText('Something went wrong. Try again.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', SYSTEM_LINK)).toBeNull();
 });
 

@@ -5,7 +5,7 @@ import { waitForPersistedQuery } from '../support/cache';
 import { renderApp } from '../support/render';
 import { createFakeNetwork } from '../support/services';
 
-const OFFLINE_BANNER = /You’re offline. Saved items/;
+const OFFLINE_BANNER = 'You’re offline. Features are limited.';
 const withoutPlan = { subscription: null };
 
 test('the offline banner appears when the phone loses its network', async () => {

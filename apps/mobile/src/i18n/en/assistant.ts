@@ -41,7 +41,7 @@ export const assistant = {
       image: 'Images',
     },
     pricing:
-      'You can switch at any point. A reply costs 1 token for every 100 that the model reads and writes.',
+      'You can switch at any point. A reply costs 1 Tolka token per 100 model tokens, read or written.',
     approvedOnly: 'Only models approved for health information are shown.',
   },
   unavailable: {

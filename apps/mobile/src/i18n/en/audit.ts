@@ -19,6 +19,7 @@ export const audit = {
     anyTime: 'Any time',
     recentDays_one: 'Today',
     recentDays_other: '{{count}} days',
+    customRange: 'Or choose dates',
     firstDay: 'From',
     lastDay: 'To',
     invalidDay: 'Enter year, month and day, as in 2027-01-31.',

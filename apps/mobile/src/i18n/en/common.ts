@@ -24,13 +24,13 @@ export const common = {
   kilobytes: '{{size, number}} KB',
   megabytes: '{{size, number(maximumFractionDigits: 1)}} MB',
   gigabytes: '{{size, number(maximumFractionDigits: 1)}} GB',
-  offline: 'You’re offline. Saved items are still available.',
+  offline: 'You’re offline. Features are limited.',
   crash: {
     title: 'Something went wrong',
     message: 'Your history and messages are safe. Try again to reopen Tolka.',
   },
   errors: {
-    unknown: 'Something went wrong. Please try again.',
+    unknown: 'Something went wrong. Try again.',
     network: 'Can’t reach Tolka. Check your connection and try again.',
     forbidden: 'You don’t have access to this.',
     not_found: 'This is no longer available.',

@@ -2,7 +2,7 @@ export const components = {
   clearSearch: 'Clear search',
   errorTitle: 'That didn’t load',
   offlineTitle: 'You’re offline',
-  offlineMessage: 'This will load when you’re connected again.',
+  offlineMessage: 'This will load when you reconnect.',
   nextPageFailed: 'Older items didn’t load.',
   scrollToNewest: 'Go to newest',
   showSomeone: 'Show full screen',

@@ -27,7 +27,7 @@ export const voice = {
     speakLabel: 'Speak {{language}}',
     finishLabel: 'Finish speaking {{language}}',
     typeLabel: 'Type in {{language}}',
-    typeInstead: 'Tolka can’t listen to {{language}}, so that side types.',
+    typeInstead: 'Speech isn’t available in {{language}}, so type instead.',
     translate: 'Translate',
     message: 'What do you want to say?',
     replay: 'Play again',
@@ -48,7 +48,7 @@ export const voice = {
     listeningMessage: 'Words appear here as soon as someone speaks.',
     stop: 'Stop',
     saved: 'Saved to History',
-    openSession: 'Open session',
+    openSession: 'View in History',
     startAgain: 'New recording',
   },
   unavailable: {

@@ -19,7 +19,7 @@ export const assistant: typeof english = {
   imageOf: 'Imagen generada: {{prompt}}',
   newConversation: 'Nueva conversación',
   openConversation: 'Abrir conversación',
-  askAboutThis: 'Preguntar sobre esto',
+  askAboutThis: 'Preguntar',
   transcriptOf: 'Transcripción: {{title}}',
   cost: {
     estimate_one: 'Estimación: {{count, number}} token',
@@ -44,7 +44,7 @@ export const assistant: typeof english = {
       image: 'Imágenes',
     },
     pricing:
-      'Puedes cambiar en cualquier momento. Una respuesta cuesta 1 token por cada 100 que el modelo lee y escribe.',
+      'Puedes cambiar en cualquier momento. Una respuesta cuesta 1 token de Tolka por cada 100 tokens que el modelo lee o escribe.',
     approvedOnly: 'Solo se muestran los modelos aprobados para información de salud.',
   },
   unavailable: {

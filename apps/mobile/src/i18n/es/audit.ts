@@ -22,6 +22,7 @@ export const audit: typeof english = {
     anyTime: 'Cualquier fecha',
     recentDays_one: 'Hoy',
     recentDays_other: '{{count}} días',
+    customRange: 'O elige las fechas',
     firstDay: 'Desde',
     lastDay: 'Hasta',
     invalidDay: 'Escribe año, mes y día, como en 2027-01-31.',

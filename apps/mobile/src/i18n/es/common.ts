@@ -26,7 +26,7 @@ export const common: typeof english = {
   kilobytes: '{{size, number}} KB',
   megabytes: '{{size, number(maximumFractionDigits: 1)}} MB',
   gigabytes: '{{size, number(maximumFractionDigits: 1)}} GB',
-  offline: 'Sin conexión. Lo guardado sigue disponible.',
+  offline: 'Sin conexión. Funciones limitadas.',
   crash: {
     title: 'Algo ha fallado',
     message: 'Tu historial y tus mensajes están a salvo. Reinténtalo para volver a abrir Tolka.',

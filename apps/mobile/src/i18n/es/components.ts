@@ -4,7 +4,7 @@ export const components: typeof english = {
   clearSearch: 'Borrar búsqueda',
   errorTitle: 'No se pudo cargar',
   offlineTitle: 'Sin conexión',
-  offlineMessage: 'Se cargará cuando vuelvas a tener conexión.',
+  offlineMessage: 'Se cargará al volver la conexión.',
   nextPageFailed: 'No se cargaron los elementos anteriores.',
   scrollToNewest: 'Ir a lo más reciente',
   showSomeone: 'Mostrar a pantalla completa',

@@ -3,7 +3,7 @@ import type { dictation as english } from '../en/dictation';
 export const dictation: typeof english = {
   title: 'Burbuja de dictado',
   status: {
-    off: 'Habla en vez de escribir, en cualquier app',
+    off: 'Dicta en cualquier app',
     pending: 'Falta un paso para terminar',
     active: 'Activada. Tócala en cualquier app para dictar',
   },
@@ -21,7 +21,7 @@ export const dictation: typeof english = {
     'Tu cuenta se bloquea tras 15 minutos sin actividad, y la burbuja también. Abre Tolka para desbloquearlas.',
   setup: {
     title: 'Termina en los ajustes de Android',
-    openSettings: 'Abrir ajustes de accesibilidad',
+    openSettings: 'Abrir Accesibilidad',
     openFailed: 'Tolka no pudo abrir los ajustes. Ve a Ajustes y luego a Accesibilidad.',
     steps: {
       find: 'En Aplicaciones descargadas, elige «Burbuja de dictado de Tolka».',

@@ -30,14 +30,13 @@ export const voice: typeof english = {
     speakLabel: 'Hablar en {{language, lowercase}}',
     finishLabel: 'Terminar de hablar en {{language, lowercase}}',
     typeLabel: 'Escribir en {{language, lowercase}}',
-    typeInstead:
-      'No hay reconocimiento de voz en {{language, lowercase}}, así que ese lado escribe.',
+    typeInstead: 'No hay reconocimiento de voz en {{language, lowercase}}; usa el teclado.',
     translate: 'Traducir',
     message: '¿Qué quieres decir?',
     replay: 'Volver a escuchar',
   },
   live: {
-    captionsTitle: 'Subtítulos en directo',
+    captionsTitle: 'Subtítulos',
     captionsEmptyTitle: 'No te pierdas ni una palabra',
     captionsEmptyMessage:
       'Acerca el teléfono a quien habla. La traducción aparece mientras lo hace.',

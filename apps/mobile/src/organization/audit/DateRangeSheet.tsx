@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Chip, ChipRow, Sheet, TextField } from '../../design';
+import { Button, Chip, ChipRow, SectionLabel, Sheet, TextField } from '../../design';
 import { getRecentRange, isRecentRange, parseDay, type DateRange } from './dateRange';
 
 const PRESET_DAY_COUNTS = [1, 7, 30];
@@ -46,6 +46,7 @@ export function DateRangeSheet({ range, onSelect, onClose }: DateRangeSheetProps
           />
         ))}
       </ChipRow>
+      <SectionLabel>{t('audit.filters.customRange')}</SectionLabel>
       {(['firstDay', 'lastDay'] as const).map(name => (
         <TextField
           key={name}
