@@ -1,4 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -49,7 +48,6 @@ export function ReplyBody({ reply, prompt, onRetry }: ReplyBodyProps) {
       {reply.errorCode !== null && (
         <Banner
           tone="error"
-          icon={CircleAlert}
           message={getErrorMessage(new ApiError(reply.errorCode))}
           action={retryAction}
         />

@@ -1,4 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 
@@ -15,7 +14,7 @@ export function PurchaseNotice({ error, outcome }: PurchaseNoticeProps) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   if (error) {
-    return <Banner tone="error" icon={CircleAlert} message={getErrorMessage(error)} />;
+    return <Banner tone="error" message={getErrorMessage(error)} />;
   }
   return outcome === 'pending' && <Banner icon={Clock} message={t('billing.pending')} />;
 }

@@ -1,4 +1,3 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../design';
@@ -6,5 +5,5 @@ import { Banner } from '../design';
 /** Accompanies a translation whose `valuesPreserved` is false, in every mode. */
 export function ValuesWarning() {
   const { t } = useTranslation();
-  return <Banner tone="warning" icon={TriangleAlert} message={t('translation.valuesDiffer')} />;
+  return <Banner tone="warning" message={t('translation.valuesDiffer')} />;
 }

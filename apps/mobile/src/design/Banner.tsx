@@ -1,4 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 
 import { Icon } from './Icon';
@@ -7,8 +10,14 @@ import { createStyles, useTheme } from './theme';
 import { LIMITED_FONT_SCALE, radius, sizes, spacing, tones, type Tone } from './tokens';
 import { Touchable } from './Touchable';
 
+const TONE_ICONS: Partial<Record<Tone, LucideIcon>> = {
+  error: CircleAlert,
+  warning: TriangleAlert,
+};
+
 interface BannerProps {
   message: string;
+  /** Replaces the default icon of `tone`. */
   icon?: LucideIcon;
   tone?: Tone;
   action?: { label: string; onPress: () => void };
@@ -18,8 +27,8 @@ interface BannerProps {
 
 export function Banner({
   message,
-  icon,
   tone = 'warning',
+  icon = TONE_ICONS[tone] ?? Info,
   action,
   fullWidth = false,
 }: BannerProps) {
@@ -34,7 +43,7 @@ export function Banner({
         { backgroundColor: colors[background] },
       ]}
     >
-      {icon && <Icon icon={icon} color={foreground} size={sizes.smallIcon} />}
+      <Icon icon={icon} color={foreground} size={sizes.smallIcon} />
       <Text
         role="alert"
         aria-live="polite"
@@ -70,6 +79,7 @@ const useStyles = createStyles(() => ({
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
     maxWidth: '40%',
+    marginStart: spacing.xs,
     justifyContent: 'center',
   },
 }));

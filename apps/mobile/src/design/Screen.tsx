@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { createContext, useContext, type ReactNode } from 'react';
+import { createContext, useContext, useState, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -13,6 +13,8 @@ import { Header, type HeaderProps } from './Header';
 import { createStyles } from './theme';
 import { spacing } from './tokens';
 
+const CONTENT_BOTTOM_PADDING = spacing.lg;
+
 /** The app-wide banner, such as the offline notice, that every `Screen` shows under its header. */
 export const ScreenBannerContext = createContext<ReactNode>(null);
 
@@ -22,7 +24,7 @@ export const ScreenNoticeContext = createContext<ReactNode>(null);
 interface ScreenProps extends HeaderProps {
   /** Replaces the app-wide banner. */
   banner?: ReactNode;
-  /** Pinned above the keyboard and the bottom inset. */
+  /** Pinned above the keyboard and the bottom inset. A divider marks content that overflows it. */
   footer?: ReactNode;
   /** Pass false when the content scrolls itself, as a list does. */
   scroll?: boolean;
@@ -48,6 +50,9 @@ export function Screen({
   const appBanner = useContext(ScreenBannerContext);
   const notice = useContext(ScreenNoticeContext);
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = scroll && contentHeight - CONTENT_BOTTOM_PADDING > viewportHeight;
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   const safeArea = {
     paddingTop: insets.top,
@@ -73,13 +78,17 @@ export function Screen({
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.scrollContent, padded && styles.padded, contentStyle]}
+            onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
           >
             {children}
           </ScrollView>
         ) : (
           <View style={[styles.fill, padded && styles.padded, contentStyle]}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={[styles.footer, isOverflowing && styles.footerDivider]}>{footer}</View>
+        ) : null}
       </View>
     </KeyboardAvoidingView>
   );
@@ -88,12 +97,15 @@ export function Screen({
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
-  scrollContent: { flexGrow: 1, paddingBottom: spacing.lg },
+  scrollContent: { flexGrow: 1, paddingBottom: CONTENT_BOTTOM_PADDING },
   padded: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
   footer: {
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: 'transparent',
   },
+  footerDivider: { borderTopColor: colors.outline },
 }));

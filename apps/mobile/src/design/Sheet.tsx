@@ -47,7 +47,7 @@ export function Sheet({ visible, title, onClose, footer, scroll = true, children
           style={[styles.sheet, !scroll && styles.fill, { paddingBottom: insets.bottom }]}
         >
           <View style={styles.header}>
-            <Text role="heading" variant="header" style={styles.fill}>
+            <Text role="heading" variant="header" style={styles.title}>
               {title}
             </Text>
             <IconButton icon={X} label={t('common.close')} onPress={onClose} />
@@ -59,7 +59,7 @@ export function Sheet({ visible, title, onClose, footer, scroll = true, children
           ) : (
             <View style={styles.fill}>{children}</View>
           )}
-          {footer ? <View style={styles.content}>{footer}</View> : null}
+          {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -82,5 +82,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingEnd: spacing.sm,
     paddingVertical: spacing.sm,
   },
+  title: { flex: 1, paddingVertical: spacing.sm },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
+  footer: { paddingTop: spacing.sm },
 }));

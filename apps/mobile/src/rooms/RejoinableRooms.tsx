@@ -1,9 +1,9 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Users from 'lucide-react-native/icons/users';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Banner, ListRow, SectionLabel, SkeletonList } from '../design';
 import { listRoomsOptions } from '../protocol/@tanstack/react-query.gen';
@@ -23,7 +23,6 @@ export function RejoinableRooms() {
     ) : (
       <Banner
         tone="error"
-        icon={CircleAlert}
         message={t('rooms.listFailed')}
         action={{ label: t('common.retry'), onPress: refetch }}
       />
@@ -33,16 +32,18 @@ export function RejoinableRooms() {
   return (
     <>
       <SectionLabel>{t('rooms.yourRooms')}</SectionLabel>
-      {rooms.items.map(room => (
-        <ListRow
-          key={room.id}
-          chevron
-          icon={Users}
-          title={t('rooms.roomTitle', { code: formatRoomCode(room.code) })}
-          subtitle={t(`rooms.status.${room.isLocked ? 'locked' : room.state}`)}
-          onPress={() => navigation.navigate('Room', { code: room.code })}
-        />
-      ))}
+      <View>
+        {rooms.items.map(room => (
+          <ListRow
+            key={room.id}
+            chevron
+            icon={Users}
+            title={t('rooms.roomTitle', { code: formatRoomCode(room.code) })}
+            subtitle={t(`rooms.status.${room.isLocked ? 'locked' : room.state}`)}
+            onPress={() => navigation.navigate('Room', { code: room.code })}
+          />
+        ))}
+      </View>
     </>
   );
 }

@@ -1,4 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import Download from 'lucide-react-native/icons/download';
@@ -7,6 +6,7 @@ import History from 'lucide-react-native/icons/history';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { QueryState } from '../components/QueryState';
 import { Banner, Button, ListRow, Panel, ProgressBar, Screen, Text } from '../design';
@@ -35,6 +35,7 @@ function ReadyPanel({ ready, save }: ReadyPanelProps) {
           size: formatByteSize(t, sizeBytes),
           date: expiresAt && formatDate(expiresAt),
         })}
+        style={styles.statusRow}
       />
       {Array.from({ length: partCount }, (_, partIndex) => (
         <Button
@@ -81,13 +82,12 @@ export function ExportScreen({ navigation }: ScreenProps<'Export'>) {
                   icon={Clock}
                   title={t('settings.export.queued')}
                   subtitle={t('settings.export.queuedMessage')}
+                  style={styles.statusRow}
                 />
                 <ProgressBar label={t('settings.export.queued')} />
               </Panel>
             )}
-            {status === 'failed' && (
-              <Banner tone="error" icon={CircleAlert} message={t('settings.export.failed')} />
-            )}
+            {status === 'failed' && <Banner tone="error" message={t('settings.export.failed')} />}
             {status === 'expired' && <Banner icon={Clock} message={t('settings.export.expired')} />}
             <ContentsSummary
               icon={current ? undefined : Download}
@@ -109,3 +109,5 @@ export function ExportScreen({ navigation }: ScreenProps<'Export'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ statusRow: { minHeight: 0, paddingTop: 0 } });

@@ -1,5 +1,4 @@
 import BookA from 'lucide-react-native/icons/book-a';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -92,7 +91,7 @@ export function TextScreen({ navigation, route }: ScreenProps<'Text'>) {
       }
       footer={
         <>
-          {errorMessage ? <Banner tone="error" icon={CircleAlert} message={errorMessage} /> : null}
+          {errorMessage ? <Banner tone="error" message={errorMessage} /> : null}
           {text !== '' && !result && (
             <Button
               label={t('translation.translate')}
