@@ -6,7 +6,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { IconTile, ListGroup, ListRow, spacing, Text } from '../design';
+import { IconTile, ListGroup, ListRow, spacing, Text, useIsNarrowWindow } from '../design';
 import { useLanguagePair } from '../translation/useLanguagePair';
 import { useLanguages } from '../translation/useLanguages';
 
@@ -26,13 +26,14 @@ export function Starters({ hasTranscript, onSelect }: StartersProps) {
   const { t } = useTranslation();
   const { spokenLang, targetLang } = useLanguagePair();
   const { getLanguageName } = useLanguages();
+  const isNarrowWindow = useIsNarrowWindow();
   const names = { source: getLanguageName(spokenLang), target: getLanguageName(targetLang) };
   const group = hasTranscript ? 'transcript' : 'general';
 
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <View style={styles.introduction}>
-        <IconTile icon={Sparkles} size={56} />
+        {!isNarrowWindow && <IconTile icon={Sparkles} size={56} />}
         <Text role="heading" variant="translation" align="center">
           {t(`assistant.starters.${group}.title`)}
         </Text>

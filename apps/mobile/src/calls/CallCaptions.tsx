@@ -8,6 +8,7 @@ import { LIMITED_FONT_SCALE, Panel, spacing, Text } from '../design';
 import type { CaptionFeed } from '../meetings/captionFeed';
 import { getLineKey, MeetingCaptionRow } from '../meetings/MeetingCaptionRow';
 import type { CallParty } from '../protocol/types.gen';
+import { CaptionFade } from './CaptionFade';
 
 const MAX_CAPTION_COUNT = 20;
 const MAX_HEIGHT_RATIO = { voice: 0.28, video: 0.18 };
@@ -34,7 +35,12 @@ export function CallCaptions({ feed, peer, language, isStopped, isOverVideo }: C
 
   return (
     <Panel padded={false} style={styles.panel}>
-      <ScrollView ref={list} style={{ maxHeight }} {...scrollProps}>
+      <ScrollView
+        ref={list}
+        style={{ maxHeight }}
+        contentContainerStyle={styles.lines}
+        {...scrollProps}
+      >
         {lines.length === 0 && !isStopped && (
           <Text color="textSecondary" style={styles.placeholder}>
             {t('calls.captionsPlaceholder', { name: peer.displayName })}
@@ -50,6 +56,7 @@ export function CallCaptions({ feed, peer, language, isStopped, isOverVideo }: C
           />
         ))}
       </ScrollView>
+      <CaptionFade />
       {isStopped && (
         <Text variant="metaStrong" color="warning" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
           {t('calls.peerCaptionsStopped', { name: peer.displayName })}
@@ -67,8 +74,8 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     gap: spacing.xs,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
+  lines: { paddingTop: spacing.sm },
   placeholder: { paddingVertical: spacing.sm },
 });

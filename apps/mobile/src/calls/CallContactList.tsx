@@ -35,7 +35,7 @@ export function CallContactList() {
                 leading={<Avatar name={contact.displayName} />}
                 title={contact.displayName}
                 subtitle={getLanguageName(contact.language)}
-                numberOfLines={1}
+                numberOfLines={2}
                 trailing={<CallButtons peer={contact} />}
               />
             )}

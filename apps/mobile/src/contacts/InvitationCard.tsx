@@ -19,16 +19,14 @@ export function InvitationCard({ invitation: { id, sender }, actions }: Invitati
         leading={<Avatar name={sender.displayName} tone="secondary" />}
         title={sender.displayName}
         subtitle={sender.email}
-        trailing={
-          <IconButton
-            icon={Ban}
-            label={t('contacts.block.action', { name: sender.displayName })}
-            onPress={() => actions.blockPerson(sender)}
-          />
-        }
         style={styles.sender}
       />
-      <Row>
+      <Row wrap>
+        <IconButton
+          icon={Ban}
+          label={t('contacts.block.action', { name: sender.displayName })}
+          onPress={() => actions.blockPerson(sender)}
+        />
         <Button
           compact
           variant="outline"
@@ -52,5 +50,5 @@ export function InvitationCard({ invitation: { id, sender }, actions }: Invitati
 const styles = StyleSheet.create({
   card: { gap: spacing.md, marginTop: spacing.md },
   sender: { minHeight: 0, paddingVertical: 0 },
-  button: { flex: 1 },
+  button: { flexGrow: 1 },
 });

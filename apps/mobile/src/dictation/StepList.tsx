@@ -24,7 +24,7 @@ export function StepList({ title, steps, highlighted }: StepListProps) {
       <SectionLabel>{title}</SectionLabel>
       <Panel highlighted={highlighted}>
         {steps.map((step, index) => (
-          <Row key={step} gap="md">
+          <Row key={step} gap="md" style={styles.row}>
             <View style={styles.number}>
               <Text variant="label" color="primary" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
                 {index + 1}
@@ -39,6 +39,7 @@ export function StepList({ title, steps, highlighted }: StepListProps) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  row: { alignItems: 'flex-start' },
   number: {
     minWidth: spacing.xl,
     minHeight: spacing.xl,

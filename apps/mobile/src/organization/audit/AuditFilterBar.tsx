@@ -1,9 +1,10 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Chip, ChipRow, spacing } from '../../design';
+import { Avatar, Chip, ChipRow, spacing } from '../../design';
 import { zAuditAction } from '../../protocol/zod.gen';
 import { ChoiceSheet } from './ChoiceSheet';
 import { formatRange } from './dateRange';
@@ -51,11 +52,12 @@ export function AuditFilterBar({ filter, onChange }: AuditFilterBarProps) {
         <ChoiceSheet
           title={t('audit.filters.member')}
           choices={[
-            { value: undefined, title: t('audit.filters.everyone') },
+            { value: undefined, title: t('audit.filters.everyone'), icon: Users },
             ...members.map(({ id, displayName, email }) => ({
               value: id,
               title: displayName,
               subtitle: email,
+              leading: <Avatar name={displayName} />,
             })),
           ]}
           selectedValue={filter.userId}
@@ -86,4 +88,4 @@ export function AuditFilterBar({ filter, onChange }: AuditFilterBarProps) {
   );
 }
 
-const styles = StyleSheet.create({ bar: { paddingHorizontal: spacing.gutter, rowGap: 0 } });
+const styles = StyleSheet.create({ bar: { paddingHorizontal: spacing.gutter } });

@@ -2,11 +2,11 @@ import { FlashList } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet } from 'react-native';
 
-import { Icon, ListRow, Sheet, spacing } from '../../design';
+import { Icon, ListRow, Sheet, spacing, type ListRowProps } from '../../design';
 
 interface ChoiceSheetProps<Value> {
   title: string;
-  choices: { value: Value; title: string; subtitle?: string }[];
+  choices: ({ value: Value } & Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'leading'>)[];
   selectedValue: Value;
   onSelect: (value: Value) => void;
   onClose: () => void;
@@ -24,9 +24,9 @@ export function ChoiceSheet<Value>({
       <FlashList
         data={choices}
         contentContainerStyle={styles.list}
-        renderItem={({ item: { value, ...labels } }) => (
+        renderItem={({ item: { value, ...rowProps } }) => (
           <ListRow
-            {...labels}
+            {...rowProps}
             selected={value === selectedValue}
             trailing={value === selectedValue && <Icon icon={Check} color="primary" />}
             onPress={() => onSelect(value)}
