@@ -69,7 +69,7 @@ describe('a recording', () => {
     api.emit('stream:final', { streamId: STREAM_ID, segment: createSegment() });
     api.emit('stream:ended', createEnded({ segmentCount: 1 }));
 
-    await pressButton('Open session');
+    await pressButton('View in History');
     await pressButton('Back');
 
     expect(await screen.findByRole('button', { name: 'Settings' })).toBeVisible();
