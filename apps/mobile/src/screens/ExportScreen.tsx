@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { QueryState } from '../components/QueryState';
-import { Banner, Button, ListRow, Panel, ProgressBar, Screen, Text } from '../design';
+import { Banner, Button, ListRow, Panel, ProgressBar, Screen, spacing, Text } from '../design';
 import { formatByteSize } from '../i18n/byteSize';
 import { formatDate } from '../i18n/timeFormats';
 import type { ScreenProps } from '../navigation/types';
@@ -110,4 +110,6 @@ export function ExportScreen({ navigation }: ScreenProps<'Export'>) {
   );
 }
 
-const styles = StyleSheet.create({ statusRow: { minHeight: 0, paddingTop: 0 } });
+const styles = StyleSheet.create({
+  statusRow: { minHeight: 0, paddingVertical: 0, marginBottom: spacing.sm },
+});
