@@ -62,6 +62,35 @@ test('image without the camera permission', async ({ page, signIn }) => {
   await captureScreen(page, 'image-permission');
 });
 
+test('image without the photos permission', async ({ page, signIn }) => {
+  await emulateCamera(page, 'menu.jpg');
+  await page.addInitScript(() => localStorage.setItem('denyPhotos', 'true'));
+  await signIn();
+  await pressButton(page, 'Image');
+  await pressButton(page, 'Choose from gallery');
+  await expect(getButton(page, 'Open settings')).toBeVisible();
+  await captureScreen(page, 'image-photos-permission');
+});
+
+for (const { state, errorName, title } of [
+  { state: 'missing', errorName: 'NotFoundError', title: 'No back camera found' },
+  { state: 'failed', errorName: 'NotReadableError', title: 'Camera unavailable' },
+]) {
+  test(`image with a ${state} camera`, async ({ page, signIn }) => {
+    await page.addInitScript(name => {
+      // The permission request passes `video: true`, and only the viewfinder passes a size.
+      navigator.mediaDevices.getUserMedia = async constraints =>
+        constraints?.video === true
+          ? new MediaStream()
+          : Promise.reject(new DOMException('', name));
+    }, errorName);
+    await signIn();
+    await pressButton(page, 'Image');
+    await expect(getVisibleText(page, title)).toBeVisible();
+    await captureScreen(page, `image-camera-${state}`);
+  });
+}
+
 test('image without text', async ({ page, signIn }) => {
   await signIn();
   await pressButton(page, 'Image');

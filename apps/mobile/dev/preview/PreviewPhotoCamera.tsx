@@ -22,7 +22,7 @@ export function PreviewPhotoCamera({ ref, isActive, onReady, onError }: PhotoCam
     }
     const opening = navigator.mediaDevices.getUserMedia({ video: { width: 1920 } }).then(
       stream => (video.srcObject = stream),
-      () => reportError()
+      (error: Error) => reportError(error.name === 'NotFoundError' ? 'missing' : 'failed')
     );
     return () => void opening.then(stream => stream?.getTracks().forEach(track => track.stop()));
   }, [isActive]);

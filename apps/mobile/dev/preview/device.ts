@@ -40,6 +40,10 @@ export const previewNetwork: Network = {
 
 export const previewPermissions: Permissions = {
   async request(name) {
+    // A browser's file picker needs no permission, so a `localStorage` item simulates the refusal.
+    if (name === 'photos' && localStorage.getItem('denyPhotos')) {
+      return 'denied';
+    }
     if (name !== 'microphone' && name !== 'camera') {
       return 'granted';
     }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../design';
 
-export function OfflineBanner() {
+export function OfflineBanner({ message }: { message?: string }) {
   const { t } = useTranslation();
-  return <Banner fullWidth icon={WifiOff} message={t('common.offline')} />;
+  return <Banner fullWidth icon={WifiOff} message={message ?? t('common.offline')} />;
 }

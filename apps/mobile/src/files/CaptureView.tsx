@@ -8,6 +8,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { OfflineBanner } from '../components/OfflineBanner';
 import { PermissionNotice } from '../components/PermissionNotice';
 import {
   Banner,
@@ -25,7 +26,7 @@ import {
   useToast,
 } from '../design';
 import type { LocalFile } from '../native/deviceFiles';
-import type { PhotoCameraHandle } from '../native/photoCamera';
+import type { PhotoCameraError, PhotoCameraHandle } from '../native/photoCamera';
 import { useServices } from '../native/services';
 import { useIsOnline } from '../state/connectivity';
 import { LanguagePairBar } from '../translation/LanguagePairBar';
@@ -51,12 +52,13 @@ export function CaptureView({ onBack, onPhoto }: CaptureViewProps) {
   const isOnline = useIsOnline();
   const sourceLanguage = useLanguages().getLanguage(useLanguagePair().sourceLang);
   const cameraRef = useRef<PhotoCameraHandle>(null);
-  const [camera, setCamera] = useState<{ hasTorch: boolean } | 'failed' | null>(null);
+  const [camera, setCamera] = useState<{ hasTorch: boolean } | null>(null);
+  const [cameraError, setCameraError] = useState<PhotoCameraError | null>(null);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isBusy, setIsBusy] = useState(false);
   const [isGalleryDenied, setIsGalleryDenied] = useState(false);
 
-  const isCameraReady = permission === 'granted' && camera !== null && camera !== 'failed';
+  const isCameraReady = permission === 'granted' && camera !== null;
   const isOcrUnavailable = sourceLanguage?.camera === false;
   const isCaptureDisabled = isBusy || isOcrUnavailable || !isOnline;
 
@@ -97,23 +99,33 @@ export function CaptureView({ onBack, onPhoto }: CaptureViewProps) {
     return isDenied ? null : deviceFiles.pickPhoto();
   }
 
+  function showCameraError(error: PhotoCameraError) {
+    setCamera(null);
+    setCameraError(error);
+  }
+
+  function renderCameraNotice() {
+    if (permission === 'denied') {
+      return <PermissionNotice permission="camera" onOpenSettings={openSettings} />;
+    }
+    const retryAction = { label: t('common.retry'), onPress: () => setCameraError(null) };
+    return (
+      cameraError && (
+        <EmptyState
+          icon={CameraOff}
+          tone="warning"
+          title={t(`files.image.cameraErrors.${cameraError}.title`)}
+          message={t(`files.image.cameraErrors.${cameraError}.message`)}
+          action={cameraError === 'failed' ? retryAction : undefined}
+        />
+      )
+    );
+  }
+
   function renderViewfinder() {
-    if (permission === 'denied' || camera === 'failed') {
-      return (
-        <ScrollView contentContainerStyle={styles.notice}>
-          {permission === 'denied' ? (
-            <PermissionNotice permission="camera" onOpenSettings={openSettings} />
-          ) : (
-            <EmptyState
-              icon={CameraOff}
-              tone="warning"
-              title={t('files.image.cameraFailedTitle')}
-              message={t('files.image.cameraFailedMessage')}
-              action={{ label: t('common.retry'), onPress: () => setCamera(null) }}
-            />
-          )}
-        </ScrollView>
-      );
+    const notice = renderCameraNotice();
+    if (notice) {
+      return <ScrollView contentContainerStyle={styles.notice}>{notice}</ScrollView>;
     }
     return (
       permission === 'granted' && (
@@ -123,7 +135,7 @@ export function CaptureView({ onBack, onPhoto }: CaptureViewProps) {
             isActive={isFocused && isForeground}
             isTorchOn={isTorchOn}
             onReady={setCamera}
-            onError={() => setCamera('failed')}
+            onError={showCameraError}
           />
           <View style={styles.hint}>
             <Chip icon={ScanText} label={t('files.image.hint')} />
@@ -166,7 +178,13 @@ export function CaptureView({ onBack, onPhoto }: CaptureViewProps) {
   );
 
   return (
-    <Screen title={t('files.image.title')} onBack={onBack} scroll={false} footer={footer}>
+    <Screen
+      title={t('files.image.title')}
+      onBack={onBack}
+      banner={!isOnline && <OfflineBanner message={t('files.offline')} />}
+      scroll={false}
+      footer={footer}
+    >
       <MediaFrame>{renderViewfinder()}</MediaFrame>
       {isOcrUnavailable && <Banner tone="warning" message={t('files.errors.ocr_unavailable')} />}
       <Sheet

@@ -107,7 +107,7 @@ function PageText({ segment, version }: PageTextProps) {
   const text = (isOriginal ? segment?.sourceText : segment?.translatedText) ?? '';
   return (
     <>
-      <Text variant="label" color="textTertiary">
+      <Text variant="meta" color="textTertiary">
         {t('files.document.textPreview')}
       </Text>
       {text.split('\n\n').map((paragraph, index) => (

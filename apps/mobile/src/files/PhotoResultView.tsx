@@ -1,8 +1,8 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Copy from 'lucide-react-native/icons/copy';
 import Download from 'lucide-react-native/icons/download';
+import ScanText from 'lucide-react-native/icons/scan-text';
 import Share from 'lucide-react-native/icons/share-2';
-import TextIcon from 'lucide-react-native/icons/text-align-start';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -42,7 +42,7 @@ export function PhotoResultView({ job, onBack, onRestart }: PhotoResultViewProps
     <>
       <Row justify="space-between">
         <IconButton
-          icon={TextIcon}
+          icon={ScanText}
           label={t('files.image.showText')}
           onPress={() => setIsTextOpen(true)}
         />

@@ -2,6 +2,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useTranslation } from 'react-i18next';
 
+import { OfflineBanner } from '../components/OfflineBanner';
 import {
   Button,
   Chip,
@@ -64,7 +65,12 @@ export function PickDocumentView({
   );
 
   return (
-    <Screen title={t('files.document.title')} onBack={onBack} footer={footer}>
+    <Screen
+      title={t('files.document.title')}
+      onBack={onBack}
+      banner={!isOnline && <OfflineBanner message={t('files.offline')} />}
+      footer={footer}
+    >
       {latestJob && latestJob.status !== 'estimated' && (
         <>
           <SectionLabel>{t('files.document.latest')}</SectionLabel>

@@ -1,13 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useErrorMessage } from '../api/errors';
 import { CodeIntroduction } from '../auth/CodeIntroduction';
 import { EmailCodeForm } from '../auth/EmailCodeForm';
+import { OfflineBanner } from '../components/OfflineBanner';
 import { Banner, Button, createStyles, IconTile, Screen, spacing, Text } from '../design';
 import { SsoSignInButton } from '../organization/sso/SsoSignInButton';
 import { useSsoOffer } from '../organization/sso/useSsoOffer';
@@ -55,7 +55,7 @@ export function IdleLockView({ email, onUnlockKey }: IdleLockViewProps) {
   );
   return (
     <Screen
-      banner={!isOnline && <Banner fullWidth icon={WifiOff} message={offlineMessage} />}
+      banner={!isOnline && <OfflineBanner message={offlineMessage} />}
       footer={
         <>
           {biometricUnlock.isError && (
@@ -113,6 +113,12 @@ export function IdleLockView({ email, onUnlockKey }: IdleLockViewProps) {
 }
 
 const useStyles = createStyles(() => ({
-  hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
+  hero: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    paddingTop: spacing.sm,
+  },
   email: { alignSelf: 'stretch' },
 }));

@@ -1,11 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClientProvider } from '@tanstack/react-query';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createQueryClient } from '../api/queryClient';
-import { Banner, ScreenBannerContext } from '../design';
+import { OfflineBanner } from '../components/OfflineBanner';
+import { ScreenBannerContext } from '../design';
 import { SignInCodeScreen } from '../screens/SignInCodeScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { SignInSsoScreen } from '../screens/SignInSsoScreen';
@@ -18,7 +18,7 @@ export function SignInNavigator() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const [queryClient] = useState(createQueryClient);
-  const offlineBanner = <Banner fullWidth icon={WifiOff} message={t('auth.offline')} />;
+  const offlineBanner = <OfflineBanner message={t('auth.offline')} />;
   return (
     <QueryClientProvider client={queryClient}>
       <ScreenBannerContext value={isOnline ? null : offlineBanner}>

@@ -2,15 +2,14 @@ import { FlashList } from '@shopify/flash-list';
 import History from 'lucide-react-native/icons/history';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Star from 'lucide-react-native/icons/star';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { OfflineBanner } from '../components/OfflineBanner';
 import { QueryState } from '../components/QueryState';
 import { useNextPage } from '../components/useNextPage';
 import {
-  Banner,
   createStyles,
   EmptyState,
   IconButton,
@@ -75,7 +74,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
           onPress={() => navigation.navigate('Phrasebook')}
         />
       }
-      banner={isOnline ? null : <Banner fullWidth icon={WifiOff} message={t('history.offline')} />}
+      banner={isOnline ? null : <OfflineBanner message={t('history.offline')} />}
       scroll={false}
       padded={false}
     >

@@ -1,7 +1,9 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { useEffect } from 'react';
 
 import type { RouteHandler } from '../../dev/fakeApi/server';
 import type { PermissionName } from '../../src/native/permissions';
+import type { PhotoCameraProps } from '../../src/native/photoCamera';
 import { createFakeDeviceFiles } from '../support/files';
 import { pressButton } from '../support/interactions';
 import { renderScreen } from '../support/render';
@@ -17,6 +19,11 @@ const routes: Record<string, RouteHandler> = {
 function denyPermission(deniedName: PermissionName) {
   const request = async (name: PermissionName) => (name === deniedName ? 'denied' : 'granted');
   return { permissions: { request, openSettings: jest.fn() } };
+}
+
+function MissingCamera({ onError }: PhotoCameraProps) {
+  useEffect(() => onError('missing'), [onError]);
+  return null;
 }
 
 test('uploads the cropped photo', async () => {
@@ -89,6 +96,12 @@ test('the gallery works without the camera permission', async () => {
   await pressButton('Choose from gallery');
 
   expect(await screen.findByLabelText('Picture of the translation')).toBeOnTheScreen();
+});
+
+test('a missing back camera is explained', async () => {
+  await renderScreen('Image', { services: { PhotoCamera: MissingCamera } });
+
+  expect(await screen.findByText('No back camera found')).toBeOnTheScreen();
 });
 
 test('a refused photo permission is explained', async () => {

@@ -1,6 +1,6 @@
 import { act, render } from '@testing-library/react-native';
 import { createRef, useImperativeHandle, type Ref } from 'react';
-import { Camera } from 'react-native-vision-camera';
+import { Camera, VisionCamera } from 'react-native-vision-camera';
 
 import { PhonePhotoCamera } from '../../src/native/phone/PhonePhotoCamera';
 
@@ -12,9 +12,12 @@ jest.mock('react-native-vision-camera', () => ({
   Camera: jest.fn(),
   useCameraDevice: () => ({ hasTorch: true }),
   usePhotoOutput: () => ({}),
+  VisionCamera: { createDeviceFactory: jest.fn() },
 }));
 
-async function renderCamera(setTorchMode: jest.Mock) {
+async function renderCamera(setTorchMode: jest.Mock, position = 'back') {
+  const createDeviceFactory = VisionCamera.createDeviceFactory as jest.Mock;
+  createDeviceFactory.mockResolvedValue({ cameraDevices: [{ position }] });
   const camera = Camera as unknown as jest.Mock;
   camera.mockImplementation(function FakeCamera({ ref }: { ref: Ref<unknown> }) {
     useImperativeHandle(ref, () => ({ controller: { setTorchMode } }));
@@ -44,4 +47,10 @@ test('does not report a rejected torch change as a camera failure', async () => 
   await startCamera();
 
   expect(onError).not.toHaveBeenCalled();
+});
+
+test('reports a device that has only a front camera', async () => {
+  const { onError } = await renderCamera(jest.fn(), 'front');
+
+  expect(onError.mock.calls).toEqual([['missing']]);
 });

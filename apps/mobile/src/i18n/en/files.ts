@@ -2,6 +2,7 @@ export const files = {
   translate: 'Translate',
   download: 'Download',
   saved: 'Saved',
+  offline: 'You’re offline. Connect to translate.',
   uploading: 'Uploading',
   checking: 'Checking the file',
   percent: '{{value}}%',
@@ -36,8 +37,16 @@ export const files = {
     showText: 'Show as text',
     textTitle: 'Text in this photo',
     photoFailed: 'Couldn’t get that photo. Please try again.',
-    cameraFailedTitle: 'Camera unavailable',
-    cameraFailedMessage: 'Another app may be using it. You can still choose from your gallery.',
+    cameraErrors: {
+      missing: {
+        title: 'No back camera found',
+        message: 'You can still translate a photo from your gallery.',
+      },
+      failed: {
+        title: 'Camera unavailable',
+        message: 'Another app may be using it. You can still choose from your gallery.',
+      },
+    },
   },
   document: {
     title: 'Document',
@@ -55,7 +64,7 @@ export const files = {
     refundNote: 'If you cancel or it doesn’t work, you get every token back.',
     scanNote: 'This file has scanned pages. You pay only for the text that Tolka finds on them.',
     leaveNote: 'You can leave this screen. The translation will be waiting in History.',
-    textPreview: 'Text only · the file keeps its formatting',
+    textPreview: 'Text preview. The file keeps its formatting.',
     previousPage: 'Previous page',
     nextPage: 'Next page',
   },

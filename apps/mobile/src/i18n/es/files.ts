@@ -4,6 +4,7 @@ export const files: typeof english = {
   translate: 'Traducir',
   download: 'Descargar',
   saved: 'Guardado',
+  offline: 'Sin conexión. Conéctate para traducir.',
   uploading: 'Subiendo',
   checking: 'Comprobando el archivo',
   percent: '{{value}} %',
@@ -38,8 +39,16 @@ export const files: typeof english = {
     showText: 'Ver como texto',
     textTitle: 'Texto de esta foto',
     photoFailed: 'No se pudo obtener la foto. Inténtalo de nuevo.',
-    cameraFailedTitle: 'Cámara no disponible',
-    cameraFailedMessage: 'Puede que otra app la esté usando. Aún puedes elegir de tu galería.',
+    cameraErrors: {
+      missing: {
+        title: 'No hay cámara trasera',
+        message: 'Aún puedes traducir una foto de tu galería.',
+      },
+      failed: {
+        title: 'Cámara no disponible',
+        message: 'Puede que otra app la esté usando. Aún puedes elegir de tu galería.',
+      },
+    },
   },
   document: {
     title: 'Documento',
@@ -57,7 +66,7 @@ export const files: typeof english = {
     refundNote: 'Si cancelas o algo falla, recuperas todos los tokens.',
     scanNote: 'Este archivo tiene páginas escaneadas. Solo pagas por el texto que Tolka encuentre.',
     leaveNote: 'Puedes salir de esta pantalla. La traducción te esperará en el historial.',
-    textPreview: 'Solo texto · el archivo conserva su formato',
+    textPreview: 'Vista previa del texto. El archivo conserva su formato.',
     previousPage: 'Página anterior',
     nextPage: 'Página siguiente',
   },

@@ -1,10 +1,15 @@
-import { useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Camera, useCameraDevice, usePhotoOutput } from 'react-native-vision-camera';
+import { Camera, useCameraDevice, usePhotoOutput, VisionCamera } from 'react-native-vision-camera';
 import type { CameraRef } from 'react-native-vision-camera';
 
 import type { PhotoCameraProps } from '../photoCamera';
 import { createLocalFile } from './deviceFiles';
+
+async function hasBackCamera(): Promise<boolean> {
+  const { cameraDevices } = await VisionCamera.createDeviceFactory();
+  return cameraDevices.some(device => device.position === 'back');
+}
 
 export function PhonePhotoCamera({ ref, isActive, isTorchOn, onReady, onError }: PhotoCameraProps) {
   const device = useCameraDevice('back');
@@ -12,6 +17,19 @@ export function PhonePhotoCamera({ ref, isActive, isTorchOn, onReady, onError }:
   const photoOutput = usePhotoOutput({ containerFormat: 'jpeg' });
   const cameraRef = useRef<CameraRef>(null);
   const [isRunning, setIsRunning] = useState(false);
+  const reportError = useEffectEvent(onError);
+
+  // `device` is also undefined while the device list loads, so it does not prove a missing camera.
+  useEffect(() => {
+    hasBackCamera().then(
+      isPresent => {
+        if (!isPresent) {
+          reportError('missing');
+        }
+      },
+      () => reportError('failed')
+    );
+  }, []);
 
   // Android rejects a torch change while the camera starts or stops, or when another replaces it.
   // The `torchMode` prop would pass that to `onError`, as a failure of the whole camera.
@@ -45,7 +63,7 @@ export function PhonePhotoCamera({ ref, isActive, isTorchOn, onReady, onError }:
         onReady({ hasTorch: device.hasTorch });
       }}
       onStopped={() => setIsRunning(false)}
-      onError={onError}
+      onError={() => onError('failed')}
     />
   );
 }
