@@ -7,7 +7,7 @@ import { View } from 'react-native';
 
 import { refreshMe, useMe } from '../api/useMe';
 import { QueryState } from '../components/QueryState';
-import { Button, createStyles, Sheet, SkeletonList, spacing, Text, useToast } from '../design';
+import { Button, createStyles, Sheet, SkeletonPanels, spacing, Text, useToast } from '../design';
 import type { PricedCatalog } from '../native/billing';
 import type { PackOfferReason } from '../state/packOfferStore';
 import { useRuntime } from '../state/runtime';
@@ -97,7 +97,7 @@ export function PackOfferSheet({ reason }: { reason: PackOfferReason }) {
         })}
       </Text>
       {reason !== 'plan' && (
-        <QueryState query={catalog} skeleton={<SkeletonList rowCount={3} />}>
+        <QueryState query={catalog} skeleton={<SkeletonPanels />}>
           {() => (
             <View role="radiogroup" style={styles.products}>
               {products.map(({ productId, title, subtitle }, index) => (

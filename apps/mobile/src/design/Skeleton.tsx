@@ -8,14 +8,16 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import { Panel } from './Panel';
 import { createStyles, useTheme } from './theme';
 import { radius, spacing } from './tokens';
 
 const PULSE_DURATION_MS = 800;
+const PANEL_COUNT = 3;
 
 interface SkeletonProps {
   width?: DimensionValue;
-  height?: number;
+  height?: DimensionValue;
   borderRadius?: number;
 }
 
@@ -52,7 +54,27 @@ export function SkeletonList({ rowCount = 5 }: { rowCount?: number }) {
   );
 }
 
+/** The placeholder for a list of panels, each with a title and `lineCount` lines of text. */
+export function SkeletonPanels({ lineCount = 1 }: { lineCount?: number }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.panels}>
+      {Array.from({ length: PANEL_COUNT }, (_, index) => (
+        <Panel key={index} style={styles.panel}>
+          <Skeleton width={index % 2 === 0 ? '56%' : '44%'} />
+          {Array.from({ length: lineCount }, (_line, lineIndex) => (
+            <Skeleton key={lineIndex} width={lineIndex % 2 === 0 ? '72%' : '60%'} height={10} />
+          ))}
+        </Panel>
+      ))}
+    </View>
+  );
+}
+
 const useStyles = createStyles(() => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 10 },
+  panel: { gap: spacing.md },
+  panels: { gap: spacing.md },
   lines: { flex: 1, gap: spacing.sm },
 }));

@@ -21,7 +21,7 @@ export { ActivityContext, useIsScreenLocked } from './screenLock';
 export { SearchField } from './SearchField';
 export { SectionLabel } from './SectionLabel';
 export { Sheet } from './Sheet';
-export { Skeleton, SkeletonList } from './Skeleton';
+export { Skeleton, SkeletonList, SkeletonPanels } from './Skeleton';
 export { StatusPill } from './StatusPill';
 export { SwitchRow } from './SwitchRow';
 export { TalkOrb } from './TalkOrb';

@@ -8,8 +8,8 @@ import { EstimateView } from '../files/EstimateView';
 import { FailureView } from '../files/FailureView';
 import { FileCard } from '../files/FileCard';
 import { JobProgressPanel, UploadProgressPanel } from '../files/JobProgressPanel';
-import { MediaSpinner } from '../files/MediaFrame';
 import { PickDocumentView } from '../files/PickDocumentView';
+import { ResultSkeleton } from '../files/ResultSkeleton';
 import { useFileFlow } from '../files/useFileFlow';
 import type { ScreenProps } from '../navigation/types';
 import { usePreference } from '../state/preferences';
@@ -54,7 +54,7 @@ export function DocumentScreen({ navigation, route }: ScreenProps<'Document'>) {
   if (upload.jobId !== null) {
     return (
       <Screen title={title} onBack={onBack}>
-        <QueryState query={jobQuery} skeleton={<MediaSpinner />}>
+        <QueryState query={jobQuery} skeleton={<ResultSkeleton />}>
           {runningJob => (
             <>
               <FileCard

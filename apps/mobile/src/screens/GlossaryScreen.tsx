@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryState } from '../components/QueryState';
 import { useErrorToast } from '../components/useErrorToast';
-import { Button, EmptyState, Screen, useConfirm, useToast } from '../design';
+import { Button, EmptyState, Screen, SkeletonPanels, useConfirm, useToast } from '../design';
 import type { ScreenProps } from '../navigation/types';
 import type { GlossaryEntryView } from '../protocol/types.gen';
 import { GlossaryEntrySheet } from '../translation/GlossaryEntrySheet';
@@ -76,7 +76,7 @@ export function GlossaryScreen({ navigation }: ScreenProps<'Glossary'>) {
         </>
       }
     >
-      <QueryState query={glossaryQuery}>
+      <QueryState query={glossaryQuery} skeleton={<SkeletonPanels />}>
         {({ items }) =>
           items.length === 0 ? (
             <EmptyState

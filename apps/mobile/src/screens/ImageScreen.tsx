@@ -6,8 +6,9 @@ import { Screen } from '../design';
 import { CaptureView } from '../files/CaptureView';
 import { FailureView } from '../files/FailureView';
 import { JobProgressPanel, UploadProgressPanel } from '../files/JobProgressPanel';
-import { MediaFrame, MediaSpinner } from '../files/MediaFrame';
+import { MediaFrame } from '../files/MediaFrame';
 import { PhotoResultView } from '../files/PhotoResultView';
+import { ResultSkeleton } from '../files/ResultSkeleton';
 import { useFileFlow } from '../files/useFileFlow';
 import type { ScreenProps } from '../navigation/types';
 
@@ -54,7 +55,7 @@ export function ImageScreen({ navigation, route }: ScreenProps<'Image'>) {
   if (upload.jobId !== null) {
     return (
       <Screen title={title} onBack={onBack}>
-        <QueryState query={jobQuery} skeleton={<MediaSpinner />}>
+        <QueryState query={jobQuery} skeleton={<ResultSkeleton />}>
           {runningJob => <JobProgressPanel job={runningJob} />}
         </QueryState>
       </Screen>

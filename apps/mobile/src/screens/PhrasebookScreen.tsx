@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryState } from '../components/QueryState';
-import { EmptyState, Screen, SearchField } from '../design';
+import { EmptyState, Screen, SearchField, SkeletonPanels } from '../design';
 import { getSegmentText, matchesQuery } from '../history/searchOffline';
 import { SegmentCard } from '../history/SegmentCard';
 import { usePhrasebook } from '../history/usePhrasebook';
@@ -18,13 +18,17 @@ export function PhrasebookScreen({ navigation }: ScreenProps<'Phrasebook'>) {
 
   return (
     <Screen title={t('history.phrasebook.title')} onBack={navigation.goBack} scroll={false}>
-      <QueryState query={phrasebook}>
+      <QueryState query={phrasebook} skeleton={<SkeletonPanels lineCount={4} />}>
         {({ items }) =>
           items.length === 0 ? (
             <EmptyState
               icon={Star}
               title={t('history.phrasebook.emptyTitle')}
               message={t('history.phrasebook.emptyMessage')}
+              action={{
+                label: t('history.emptyAction'),
+                onPress: () => navigation.navigate('Text'),
+              }}
             />
           ) : (
             <PhraseList phrases={items} />

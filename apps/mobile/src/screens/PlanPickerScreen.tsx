@@ -21,6 +21,7 @@ import {
   IconButton,
   LIMITED_FONT_SCALE,
   Screen,
+  SkeletonPanels,
   spacing,
   Text,
 } from '../design';
@@ -111,7 +112,7 @@ export function PlanPickerScreen({ navigation, route }: ScreenProps<'FirstPlan' 
     >
       <HistoryNotice />
       <ReceivedInvitations />
-      <QueryState query={catalog}>
+      <QueryState query={catalog} skeleton={<SkeletonPanels lineCount={4} />}>
         {({ plans, trialDays, trialTokens }) => (
           <>
             {isTrialOffered && (
