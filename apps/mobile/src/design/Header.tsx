@@ -51,6 +51,7 @@ const useStyles = createStyles(() => ({
     gap: spacing.xs,
     paddingStart: spacing.gutter,
     paddingEnd: spacing.md,
+    paddingVertical: spacing.xs,
   },
   withBackButton: { paddingStart: spacing.sm },
   title: { flex: 1 },

@@ -49,5 +49,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.control,
     backgroundColor: colors.surfaceVariant,
   },
-  input: { flex: 1, minHeight: 48 },
+  input: { flex: 1, minHeight: 48, paddingVertical: spacing.sm },
 }));

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconTile, Panel, Row, Text } from '../design';
+import { IconTile, Panel, Row, spacing, Text } from '../design';
 import { formatByteSize } from '../i18n/byteSize';
 
 interface FileCardProps {
@@ -31,10 +31,10 @@ export function FileCard({ name, sizeBytes, pageCount, action }: FileCardProps) 
             {details.filter(Boolean).join(' · ')}
           </Text>
         </View>
-        {action}
+        {action ? <View style={styles.action}>{action}</View> : null}
       </Row>
     </Panel>
   );
 }
 
-const styles = StyleSheet.create({ text: { flex: 1 } });
+const styles = StyleSheet.create({ text: { flex: 1 }, action: { marginEnd: -spacing.md } });

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useErrorToast } from '../components/useErrorToast';
-import { Button, Panel, ProgressBar, Row, Text } from '../design';
+import { Button, createStyles, Panel, ProgressBar, Row, spacing, Text } from '../design';
 import type { FileJobView } from '../protocol/types.gen';
 import { getJobProgress } from './jobProgress';
 import { useCancelJob } from './useFileJob';
@@ -18,8 +17,9 @@ interface ProgressPanelProps {
 
 function ProgressPanel({ title, detail, progress, isCancelling, onCancel }: ProgressPanelProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   return (
-    <Panel>
+    <Panel style={styles.panel}>
       <Row justify="space-between" wrap>
         <Text aria-live="polite" variant="bodyStrong" style={styles.title}>
           {title}
@@ -72,4 +72,8 @@ export function JobProgressPanel({ job }: { job: FileJobView }) {
   );
 }
 
-const styles = StyleSheet.create({ title: { flexShrink: 1 } });
+const useStyles = createStyles(() => ({
+  // The Cancel button's touch target already pads the bottom edge.
+  panel: { paddingBottom: spacing.xs },
+  title: { flexShrink: 1 },
+}));

@@ -1,10 +1,11 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Badge, ListGroup, ListRow, Sheet, Text, useConfirm } from '../design';
+import { Avatar, Badge, Icon, ListGroup, ListRow, Sheet, Text, useConfirm } from '../design';
 import { grantAdminRole, removeMember, revokeAdminRole } from '../protocol/sdk.gen';
 import type { Member } from '../protocol/types.gen';
 import { useOrganizationAction } from './useOrganization';
@@ -63,12 +64,15 @@ export function MemberRow({ member, isOwner, isSelf, isViewerAdmin }: MemberRowP
         subtitle={member.email}
         numberOfLines={1}
         trailing={
-          isAdmin && (
-            <Badge
-              tone={isOwner ? 'primary' : 'secondary'}
-              label={t(isOwner ? 'organization.roles.owner' : 'organization.roles.admin')}
-            />
-          )
+          <>
+            {isAdmin && (
+              <Badge
+                tone={isOwner ? 'primary' : 'secondary'}
+                label={t(isOwner ? 'organization.roles.owner' : 'organization.roles.admin')}
+              />
+            )}
+            {isViewerAdmin && !isOwner && <Icon icon={Ellipsis} color="textTertiary" />}
+          </>
         }
         disabled={roleChange.isPending || removal.isPending}
         onPress={isViewerAdmin ? () => setIsOpen(true) : undefined}

@@ -4,7 +4,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, IconButton, IconTile, Panel, Row, spacing, Text } from '../design';
+import {
+  Badge,
+  IconButton,
+  IconTile,
+  LIMITED_FONT_SCALE,
+  Panel,
+  Row,
+  spacing,
+  Text,
+} from '../design';
 import type { Account, OrganizationView } from '../protocol/types.gen';
 import { NameSheet } from './NameSheet';
 import { PlanEndedBanner } from './PlanEndedBanner';
@@ -22,7 +31,7 @@ export function OrganizationSummary({ organization, account }: OrganizationProps
       <Row gap="md">
         <IconTile icon={Building} size={48} />
         <View style={styles.name}>
-          <Text role="heading" variant="header" numberOfLines={2}>
+          <Text role="heading" variant="header" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
             {organization.name}
           </Text>
           <Text variant="meta" color="textSecondary">
@@ -34,6 +43,7 @@ export function OrganizationSummary({ organization, account }: OrganizationProps
             icon={Pencil}
             label={t('organization.rename')}
             onPress={() => setIsRenaming(true)}
+            style={styles.renameButton}
           />
         )}
       </Row>
@@ -64,6 +74,7 @@ export function OrganizationSummary({ organization, account }: OrganizationProps
 const styles = StyleSheet.create({
   panel: { gap: spacing.md },
   name: { flex: 1 },
+  renameButton: { marginHorizontal: -spacing.md },
   balance: { alignItems: 'baseline' },
   unit: { flexShrink: 1 },
 });
