@@ -38,7 +38,7 @@ test('contacts and a translated conversation', async ({
   await captureScreen(page, 'messages-list');
 
   await page.getByLabel('Search by name').fill('Zoe');
-  await expect(page.getByText('No conversation matches')).toBeVisible();
+  await expect(page.getByText('No matches')).toBeVisible();
   await captureScreen(page, 'messages-no-matches');
 
   await page.getByRole('button', { name: 'New message' }).click();

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -72,7 +72,13 @@ export function MessagesScreen() {
               }
             />
           )}
-          ListEmptyComponent={<EmptyState icon={Search} title={t('messages.noMatches')} />}
+          ListEmptyComponent={
+            <EmptyState
+              icon={SearchX}
+              title={t('messages.noMatchTitle')}
+              message={t('messages.noMatchMessage')}
+            />
+          }
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
         />

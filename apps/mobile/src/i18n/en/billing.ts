@@ -12,7 +12,7 @@ export const billing = {
     messages: 'End-to-end encrypted messages',
     personal: 'Everything in Personal',
     speakers: 'Speaker identification',
-    analytics: 'Sentiment, key phrases and entities',
+    analytics: 'Sentiment, key phrases and mentions',
     pro: 'Everything in Pro',
     organization: 'Team management and single sign-on',
     audit: 'Full audit log',
@@ -20,7 +20,7 @@ export const billing = {
   plans: {
     title: 'Choose a plan',
     trialOffer: 'Free for {{days}} days, with {{tokens, number}} tokens',
-    allowance: '{{tokens, number}} tokens a month · {{gigabytes, number}} GB',
+    allowance: '{{tokens, number}} tokens a month, {{gigabytes, number}}\u00a0GB\u00a0storage',
     monthlyPrice: '{{price}}/mo',
     current: 'Current',
     startTrial: 'Start free trial',

@@ -14,8 +14,8 @@ export const healthcare = {
     offlineWithBiometrics: 'You’re offline. You can still unlock and read what’s saved.',
   },
   biometrics: {
-    faceId: 'Face ID',
-    touchId: 'Touch ID',
+    faceId: 'Face\u00a0ID',
+    touchId: 'Touch\u00a0ID',
     other: 'biometrics',
     unlockWith: 'Unlock with {{name}}',
     detail: 'Works offline too. Anyone enrolled on this phone can unlock.',
@@ -29,7 +29,7 @@ export const healthcare = {
   signIn: {
     heading: 'On this phone',
     idle: 'Locks after 15 minutes',
-    idleDetail: 'Touching, typing and speaking keep it open.',
+    idleDetail: 'Touching, typing or speaking restarts the timer.',
     end: 'Signed in until {{time}}',
     endDetail: 'A sign-in lasts 8 hours. Your messages stay on this phone.',
   },

@@ -14,7 +14,7 @@ export const billing: typeof english = {
     messages: 'Mensajes cifrados de extremo a extremo',
     personal: 'Todo lo de Personal',
     speakers: 'Identificación de hablantes',
-    analytics: 'Tono, frases clave y entidades',
+    analytics: 'Tono, frases clave y menciones',
     pro: 'Todo lo de Pro',
     organization: 'Gestión de equipos e inicio de sesión único',
     audit: 'Registro de auditoría completo',
@@ -22,7 +22,8 @@ export const billing: typeof english = {
   plans: {
     title: 'Elige un plan',
     trialOffer: 'Gratis {{days}} días, con {{tokens, number}} tokens',
-    allowance: '{{tokens, number}} tokens al mes · {{gigabytes, number}} GB',
+    allowance:
+      '{{tokens, number}} tokens al mes, {{gigabytes, number}}\u00a0GB\u00a0de\u00a0espacio',
     monthlyPrice: '{{price}}/mes',
     current: 'Actual',
     startTrial: 'Empezar la prueba gratis',

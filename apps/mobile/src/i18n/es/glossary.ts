@@ -9,7 +9,7 @@ export const glossary: typeof english = {
   add: 'Añadir un término',
   edit: 'Editar término',
   termLabel: 'Término en {{language, lowercase}}',
-  translationLabel: 'Traducción en {{language, lowercase}}',
+  translationLabel: 'Traducción al {{language, lowercase}}',
   translationHint: 'Se usa tal como la escribas.',
   termRequired: 'Escribe la palabra o la frase.',
   translationRequired: 'Escribe cómo debe traducirse.',

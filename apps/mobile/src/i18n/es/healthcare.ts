@@ -7,8 +7,8 @@ export const healthcare: typeof english = {
   holdMessage:
     'Desaparece ahora de todos tus dispositivos. Al ser un registro de salud, se conserva cifrado hasta el {{date}} y después se borra.',
   lock: {
-    title: 'Tolka está bloqueada',
-    message: 'No se ha usado en 15 minutos. Desbloquéala para seguir donde lo dejaste.',
+    title: 'Sesión bloqueada',
+    message: 'Pasaron 15 minutos sin uso. Desbloquea para continuar.',
     sendCode: 'Enviarme un código',
     unlock: 'Desbloquear',
     switchAccount: 'Usar otra cuenta',
@@ -16,8 +16,8 @@ export const healthcare: typeof english = {
     offlineWithBiometrics: 'No tienes conexión. Aun así puedes desbloquear y leer lo guardado.',
   },
   biometrics: {
-    faceId: 'Face ID',
-    touchId: 'Touch ID',
+    faceId: 'Face\u00a0ID',
+    touchId: 'Touch\u00a0ID',
     other: 'biometría',
     unlockWith: 'Desbloquear con {{name}}',
     detail: 'Funciona sin conexión. Cualquier persona registrada en este teléfono puede usarlo.',
@@ -31,7 +31,7 @@ export const healthcare: typeof english = {
   signIn: {
     heading: 'En este teléfono',
     idle: 'Se bloquea a los 15 minutos',
-    idleDetail: 'Tocar, escribir y hablar la mantienen abierta.',
+    idleDetail: 'Tocar, escribir o hablar reinicia el tiempo.',
     end: 'Sesión abierta hasta: {{time}}',
     endDetail: 'Una sesión dura 8 horas. Tus mensajes siguen en este teléfono.',
   },

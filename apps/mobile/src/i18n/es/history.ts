@@ -28,7 +28,7 @@ export const history: typeof english = {
     noText: 'No se guardó texto',
     noTextMessage: 'Aquí aparece lo que se dice o se traduce.',
     deletedTitle: 'Se ha eliminado',
-    renameSpeaker: 'Cambiar el nombre de {{name}}',
+    renameSpeaker: 'Renombrar a {{name}}',
     speakerName: 'Nombre',
     renamed: 'Nombre cambiado',
     open: { document: 'Abrir documento', image: 'Abrir imagen' },
@@ -72,7 +72,8 @@ export const history: typeof english = {
     added: 'Añadida a mis frases',
     removed: 'Quitada de mis frases',
     emptyTitle: 'Aún no hay frases',
-    emptyMessage: 'Destaca una traducción para guardarla aquí. Tus frases funcionan sin conexión.',
+    emptyMessage:
+      'Toca la estrella de una traducción para guardarla aquí. Tus frases funcionan sin conexión.',
     noMatchMessage: 'Prueba con otras palabras.',
   },
   errors: {

@@ -17,7 +17,7 @@ export const sso: typeof english = {
     required: 'Los miembros de tu organización deben usar su cuenta de trabajo.',
     healthcare:
       '¿Es tu primera vez? Al iniciar sesión aceptas la invitación y tu cuenta pasa a ser sanitaria para siempre: se bloquea por inactividad y sus registros se conservan seis años.',
-    action: 'Usar el inicio de sesión único',
+    action: 'Usar cuenta de trabajo',
     useCode: 'Prefiero un código por correo',
   },
   provider: {
