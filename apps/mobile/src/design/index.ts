@@ -6,6 +6,7 @@ export { Chip, ChipRow } from './Chip';
 export { useConfirm, type ConfirmOptions } from './ConfirmProvider';
 export { DesignProvider } from './DesignProvider';
 export { EmptyState, ErrorState } from './EmptyState';
+export { HeaderPill } from './HeaderPill';
 export { Icon, IconTile } from './Icon';
 export { IconButton } from './IconButton';
 export { Input } from './Input';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { refreshMe } from '../api/useMe';
-import { Chip, Row, Screen, SkeletonList, StatusPill, useConfirm } from '../design';
+import { Chip, HeaderPill, Row, Screen, SkeletonList, StatusPill, useConfirm } from '../design';
 import { OwnLanguageChip } from '../meetings/OwnLanguageChip';
 import { TranslatedAudioChip } from '../meetings/TranslatedAudioChip';
 import { useCaptionActivity } from '../meetings/useCaptionActivity';
@@ -102,12 +102,14 @@ export function RoomScreen({ navigation, route }: ScreenProps<'Room'>) {
       {...header}
       scroll={false}
       actions={
-        <Chip
-          icon={Users}
-          label={String(participants.length)}
-          accessibilityLabel={t('rooms.participantCount', { count: participants.length })}
-          onPress={() => setIsSheetOpen(true)}
-        />
+        <HeaderPill>
+          <Chip
+            icon={Users}
+            label={String(participants.length)}
+            accessibilityLabel={t('rooms.participantCount', { count: participants.length })}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        </HeaderPill>
       }
       footer={
         <>

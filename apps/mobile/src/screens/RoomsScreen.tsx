@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useErrorToast } from '../components/useErrorToast';
-import { Button, Introduction, Panel, Screen, TextField } from '../design';
+import { Button, HeaderPill, Introduction, Panel, Screen, TextField } from '../design';
 import { OwnLanguageChip } from '../meetings/OwnLanguageChip';
 import type { ScreenProps } from '../navigation/types';
 import { createRoomMutation } from '../protocol/@tanstack/react-query.gen';
@@ -32,7 +32,15 @@ export function RoomsScreen({ navigation }: ScreenProps<'Rooms'>) {
   }
 
   return (
-    <Screen title={t('rooms.title')} onBack={navigation.goBack} actions={<OwnLanguageChip />}>
+    <Screen
+      title={t('rooms.title')}
+      onBack={navigation.goBack}
+      actions={
+        <HeaderPill>
+          <OwnLanguageChip />
+        </HeaderPill>
+      }
+    >
       <Introduction icon={Users} title={t('rooms.headline')} message={t('rooms.introduction')} />
       <Panel>
         <TextField
