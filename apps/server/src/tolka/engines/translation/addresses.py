@@ -29,7 +29,8 @@ def replace_addresses(text: str, replacement: str) -> str:
 
 
 def contains_addresses(source: str, translation: str) -> bool:
-    return _count_addresses(source) <= _count_addresses(translation)
+    expected = _count_addresses(source)
+    return not expected or expected <= _count_addresses(translation)
 
 
 def _count_addresses(text: str) -> Counter[str]:

@@ -59,7 +59,8 @@ def contains_value(value: str, translation: str, pair: LanguagePair) -> bool:
 
 
 def _contains_symbols(source: str, translation: str, pair: LanguagePair) -> bool:
-    has_symbols = Counter(_SYMBOL_PATTERN.findall(source)) <= Counter(translation)
+    symbols = _SYMBOL_PATTERN.findall(source)
+    has_symbols = all(translation.count(symbol) >= symbols.count(symbol) for symbol in set(symbols))
     return has_symbols and contains_currencies(source, translation, pair.target)
 
 
